@@ -1,0 +1,5 @@
+import './global.css';
+import App from 'app-root';
+import { registerRootComponent } from 'expo';
+
+registerRootComponent(App);
