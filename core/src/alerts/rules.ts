@@ -1,0 +1,44 @@
+import type { TaskInstance } from '../chores/schemas';
+import { derivedId } from '../common/ids';
+import { plural } from '../common/text';
+import { instantAt, type Offset } from '../time/wallClock';
+import type { AlertType, NotificationSettings, Push } from './schemas';
+
+export const EVERY_NOTIFICATION: NotificationSettings = {
+  mutedTypes: [],
+  mutedChildIds: [],
+  quietHours: null,
+};
+
+/** The id of the one alert about a subject, so that deciding the subject can withdraw it. */
+export const alertId = (type: AlertType, refId: string): string => derivedId('alert', type, refId);
+
+export const isMuted = (
+  settings: NotificationSettings,
+  { kind, childId }: Pick<Push, 'kind' | 'childId'>,
+): boolean =>
+  kind !== 'sos' &&
+  (settings.mutedTypes.some((type) => type === kind) ||
+    settings.mutedChildIds.some((id) => id === childId));
+
+/** `time` is the caregiver's own wall clock. Quiet hours may run past midnight. */
+export const isQuietAt = ({ from, to }: { from: string; to: string }, time: string): boolean =>
+  from <= to ? time >= from && time < to : time >= from || time < to;
+
+/** When the child is reminded of an instance, if at all. */
+export const reminderAt = (instance: TaskInstance, offsets: readonly Offset[]): string | null =>
+  instance.status === 'open' && instance.reminderTime !== null
+    ? instantAt(offsets, instance.date, instance.reminderTime)
+    : null;
+
+/** The phone's own reminder and the server's push share an id, so only one of them shows. */
+export const reminderFor = (
+  instance: Pick<TaskInstance, 'id' | 'childId' | 'title' | 'points'>,
+): Push => ({
+  id: derivedId('reminder', instance.id),
+  kind: 'reminder',
+  title: instance.title,
+  body: `Still to do, for ${plural(instance.points, 'point')}.`,
+  childId: instance.childId,
+  refId: instance.id,
+});

@@ -1,0 +1,7 @@
+export * from './days';
+export * from './decisions';
+export * from './endpoints';
+export * from './schedule';
+export * from './schemas';
+export * from './tasks';
+export * from './ticks';

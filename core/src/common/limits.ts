@@ -1,0 +1,42 @@
+/** Every limit of the product. Text lengths count the characters a person sees. */
+export const LIMITS = {
+  childrenPerFamily: 20,
+  caregiversPerFamily: 20,
+  activeTasks: 500,
+  rewards: 500,
+  zonesPerChild: 10,
+  batchItems: 100,
+  requestBytes: 64 * 1024,
+  idempotencyKeyLength: 200,
+  pageSize: 50,
+
+  childName: 30,
+  displayName: 30,
+  familyName: 40,
+  taskTitle: 60,
+  rewardName: 40,
+  goalName: 40,
+  proposalText: 80,
+  lessonSubject: 40,
+  zoneName: 40,
+  note: 200,
+  email: 254,
+  passwordMin: 8,
+  passwordMax: 200,
+
+  earliestBirthYear: 1990,
+  taskPoints: 500,
+  adjustment: 10_000,
+  rewardCost: 10_000,
+  zoneRadiusMin: 50,
+  zoneRadiusMax: 1000,
+
+  /** How far back a day can be changed, a tick can arrive and an approval can be undone. */
+  daysBack: 7,
+  daysOffAhead: 90,
+  childCodeMinutes: 15,
+  caregiverCodeMinutes: 24 * 60,
+  resetCodeMinutes: 30,
+  trialDays: 7,
+  trialWarningDays: 2,
+} as const;

@@ -1,0 +1,56 @@
+import { z } from 'zod';
+import { day, id, instant, requiredText, wholeNumber } from '../common/fields';
+import { LIMITS } from '../common/limits';
+
+export const pointReason = z.enum([
+  'task',
+  'undo',
+  'redeem',
+  'refund',
+  'deposit',
+  'withdraw',
+  'adjust',
+]);
+export type PointReason = z.infer<typeof pointReason>;
+
+export const pointEntry = z.object({
+  id,
+  childId: id,
+  delta: z.int(),
+  balance: z.int().describe('The balance after this entry.'),
+  reason: pointReason,
+  refId: id,
+  label: z.string().nullable().describe('The task, reward or goal, as it was called then.'),
+  note: z.string().nullable(),
+  authorId: id.nullable().describe('A caregiver or the child.'),
+  date: day.describe('The day that it counts for.'),
+  at: instant,
+});
+export type PointEntry = z.infer<typeof pointEntry>;
+
+/** What a rule says about points. The ledger fills in the rest. */
+export type PointMove = Pick<PointEntry, 'childId' | 'delta' | 'reason' | 'refId'> &
+  Partial<Pick<PointEntry, 'id' | 'label' | 'note' | 'date'>>;
+
+export const adjustmentInput = z.object({
+  id: id.optional(),
+  delta: wholeNumber('Points', -LIMITS.adjustment, LIMITS.adjustment).refine(
+    (delta) => delta !== 0,
+    'Enter at least 1 point.',
+  ),
+  note: requiredText('The note', LIMITS.note),
+});
+export type AdjustmentInput = z.infer<typeof adjustmentInput>;
+
+export const badgeType = z.enum([
+  'first_task',
+  'streak_3',
+  'streak_7',
+  'streak_30',
+  'tasks_50',
+  'first_goal',
+]);
+export type BadgeType = z.infer<typeof badgeType>;
+
+export const badge = z.object({ childId: id, type: badgeType, earnedAt: instant });
+export type Badge = z.infer<typeof badge>;

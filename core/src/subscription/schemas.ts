@@ -1,0 +1,7 @@
+import { z } from 'zod';
+
+export const subStatus = z.enum(['trial', 'active', 'grace', 'expired']);
+export type SubStatus = z.infer<typeof subStatus>;
+
+/** What a caregiver's latest receipt says. */
+export type ReceiptStatus = Exclude<SubStatus, 'trial'>;

@@ -1,0 +1,14 @@
+import { z } from 'zod';
+import { push } from '../alerts/schemas';
+
+/** The first and only message that a device sends on `GET /live`. */
+export const liveHello = z.object({ token: z.string() });
+
+export const liveMessage = z.discriminatedUnion('type', [
+  z.object({ type: z.literal('changed'), version: z.int() }),
+  push.extend({ type: z.literal('push'), alarm: z.boolean() }),
+]);
+export type LiveMessage = z.infer<typeof liveMessage>;
+
+/** The close code for a token that is not, or is no longer, a member's. */
+export const LIVE_NOT_A_MEMBER = 4401;
