@@ -1,0 +1,23 @@
+// Exports the JavaScript of both apps for Android and iOS, which needs no native SDK.
+import { APP_NAMES } from '../server/src/web/apps';
+import { expoOptions } from './lib/expo';
+import { run, script, step } from './lib/run';
+
+// Hermes ships no compiler for Linux on Arm.
+const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+
+await script(async () => {
+  for (const app of APP_NAMES) {
+    const args = [
+      '--platform',
+      'android',
+      '--platform',
+      'ios',
+      '--output-dir',
+      `dist/phones/${app}`,
+    ];
+    await step(`Exporting the ${app} app for Android and iOS`, () =>
+      run('expo', ['export', ...args, ...bytecode], expoOptions(app)),
+    );
+  }
+});

@@ -1,0 +1,67 @@
+// With no arguments, runs the everyday parts. Otherwise runs the one named, passing on the rest.
+import { buildServer } from './build/server';
+import { buildWebApps } from './build/web';
+import { ensureBrowser } from './lib/browser';
+import { startPostgres } from './lib/postgres';
+import { run, runAloud, script, step, StepFailed } from './lib/run';
+
+const TYPED_PROJECTS = ['core', 'server', 'app', '.'];
+const testEnv = { NODE_ENV: 'test' };
+
+const vitest = (projects: string[], args: string[], env = {}) =>
+  runAloud('vitest', ['run', ...projects.map((name) => `--project=${name}`), ...args], {
+    env: { ...testEnv, ...env },
+  });
+
+const PARTS = {
+  lint: (files) => run('eslint', ['--max-warnings=0', ...files]),
+  format: (files) => run('prettier', ['--check', '--cache', ...(files.length ? files : ['.'])]),
+  async types(projects) {
+    for (const project of projects.length ? projects : TYPED_PROJECTS) {
+      await run('tsc', ['--project', project]);
+    }
+  },
+  unit: (args) => vitest(['unit', 'api'], args),
+  screens: (args) =>
+    runAloud('jest', ['--config', 'app/jest.config.js', ...args], { env: testEnv }),
+  async e2e(args) {
+    await ensureBrowser();
+    await buildWebApps();
+    await runAloud('playwright', ['test', ...args], { env: testEnv });
+  },
+  async postgres(args) {
+    const postgres = await startPostgres(['fsync=off', 'max_connections=300']);
+    await vitest(['api'], args, { TEST_DATABASE_URL: postgres.url }).finally(postgres.remove);
+  },
+  async faults(args) {
+    await buildServer();
+    const rest = args.filter((arg) => arg !== '--quick');
+    await vitest(['faults'], rest, rest.length < args.length ? { KILLS: '3' } : {});
+  },
+  package: (args) => vitest(['package'], args),
+} satisfies Record<string, (args: string[]) => Promise<unknown>>;
+
+type Part = keyof typeof PARTS;
+const isPart = (name: string): name is Part => Object.hasOwn(PARTS, name);
+const runPart = (part: Part, args: string[]) =>
+  step<unknown>(`test:${part}`, () => PARTS[part](args));
+
+/** The static checks use one core each, so they share a stage. The test runners fill every core. */
+const STAGES: Part[][] = [['lint', 'types', 'format'], ['unit'], ['screens'], ['e2e']];
+
+async function runEverything(): Promise<void> {
+  const failed: Part[] = [];
+  for (const stage of STAGES) {
+    await Promise.all(stage.map((part) => runPart(part, []).catch(() => failed.push(part))));
+  }
+  console.error(failed.length ? `\nFailed: ${failed.join(', ')}` : '\nEverything passed.');
+  if (failed.length) throw new StepFailed();
+}
+
+const [name, ...args] = process.argv.slice(2);
+if (name === undefined) await script(runEverything);
+else if (isPart(name)) await script(() => runPart(name, args));
+else {
+  console.error(`There is no part "${name}". Choose from: ${Object.keys(PARTS).join(', ')}.`);
+  process.exitCode = 2;
+}

@@ -1,0 +1,5 @@
+import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+/** The checkout or the installed package: two folders above server/src and dist/server alike. */
+export const ROOT = join(fileURLToPath(import.meta.url), '../../..');
