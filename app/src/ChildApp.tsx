@@ -1,5 +1,10 @@
-import { View } from 'react-native';
+import { ChildNavigator } from '@/navigation/ChildNavigator';
+import { UiProvider } from '@/providers/UiProvider';
 
 export default function ChildApp() {
-  return <View className="flex-1 bg-page" />;
+  return (
+    <UiProvider>
+      <ChildNavigator stage="unpaired" />
+    </UiProvider>
+  );
 }

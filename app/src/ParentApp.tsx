@@ -1,5 +1,10 @@
-import { View } from 'react-native';
+import { ParentNavigator } from '@/navigation/ParentNavigator';
+import { UiProvider } from '@/providers/UiProvider';
 
 export default function ParentApp() {
-  return <View className="flex-1 bg-page" />;
+  return (
+    <UiProvider>
+      <ParentNavigator stage="signedOut" />
+    </UiProvider>
+  );
 }

@@ -1,0 +1,64 @@
+import { ActivityIndicator, View } from 'react-native';
+import type { Tone } from '@/constants/tokens';
+import { useShades } from '@/hooks/useColors';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+import type { IconName } from './types';
+
+export interface ButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
+  label: string;
+  variant?: 'primary' | 'secondary' | 'danger' | 'ghost';
+  /** Recolours any variant: a `secondary` in `danger` is a quiet Delete. */
+  tone?: Tone;
+  size?: 'regular' | 'small';
+  icon?: IconName;
+  loading?: boolean;
+}
+
+/** A labelled button. It takes no presses while it is loading. */
+export function Button({
+  label,
+  variant = 'primary',
+  tone = variant === 'danger' ? 'danger' : 'brand',
+  size = 'regular',
+  icon,
+  loading = false,
+  disabled,
+  className = '',
+  ...props
+}: ButtonProps) {
+  const shades = useShades(disabled ? 'neutral' : tone);
+  const solid = !disabled && (variant === 'primary' || variant === 'danger');
+  const ground = variant === 'ghost' ? 'transparent' : solid ? shades.fill : shades.tint;
+  const ink = disabled ? shades.bright : solid ? shades.on : shades.text;
+  const small = size === 'small';
+  const shape = small ? 'min-h-11 rounded-full px-4 py-2' : 'min-h-[52px] rounded-2xl px-4 py-3';
+  return (
+    <Touchable
+      aria-label={label}
+      aria-busy={loading}
+      disabled={disabled || loading}
+      className={`flex-row items-center justify-center gap-2 ${shape} ${className}`}
+      style={{ backgroundColor: ground }}
+      {...props}
+    >
+      {loading ? (
+        <View aria-hidden>
+          <ActivityIndicator color={ink} />
+        </View>
+      ) : (
+        icon && <Icon name={icon} size={small ? 18 : 20} color={ink} />
+      )}
+      <Text
+        variant={small ? 'label' : 'strong'}
+        weight="heavy"
+        color={ink}
+        center
+        className="shrink"
+      >
+        {label}
+      </Text>
+    </Touchable>
+  );
+}

@@ -1,0 +1,30 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { View } from 'react-native';
+import { useColors } from '@/hooks/useColors';
+import { toneColor, type TextTone } from './Text';
+import type { IconName } from './types';
+
+interface IconProps {
+  name: IconName;
+  size?: number;
+  tone?: TextTone;
+  color?: string;
+  /** Without a label the icon is decoration, and screen readers skip it. */
+  label?: string;
+}
+
+/** An Ionicons glyph, in a box that keeps its size while the font loads. */
+export function Icon({ name, size = 22, tone = 'ink', color, label }: IconProps) {
+  const theme = useColors();
+  return (
+    <View
+      className="items-center justify-center"
+      style={{ width: size, height: size }}
+      {...(label
+        ? { accessible: true, role: 'img', 'aria-label': label }
+        : { 'aria-hidden': true })}
+    >
+      <Ionicons name={name} size={size} color={color ?? toneColor(theme, tone)} />
+    </View>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Tone } from '@/constants/tokens';
+import { useShades } from '@/hooks/useColors';
+import { CountBadge } from './CountBadge';
+import { Icon } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+import type { IconName } from './types';
+
+interface IconButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
+  icon: IconName;
+  label: string;
+  tone?: Tone;
+  variant?: 'plain' | 'tint' | 'fill';
+  count?: number;
+}
+
+/** A round 44 px button that shows only an icon, and a badge when it has a count. */
+export function IconButton({
+  icon,
+  label,
+  tone = 'neutral',
+  variant = 'plain',
+  count = 0,
+  className = '',
+  ...props
+}: IconButtonProps) {
+  const shades = useShades(tone);
+  return (
+    <Touchable
+      aria-label={count > 0 ? `${label}, ${count} new` : label}
+      className={`h-11 w-11 items-center justify-center rounded-full ${props.disabled ? 'opacity-40' : ''} ${className}`}
+      style={{ backgroundColor: variant === 'plain' ? 'transparent' : shades[variant] }}
+      {...props}
+    >
+      <Icon name={icon} size={24} color={variant === 'fill' ? shades.on : shades.text} />
+      <CountBadge count={count} className="-right-0.5 top-0" />
+    </Touchable>
+  );
+}

@@ -1,0 +1,39 @@
+import { View } from 'react-native';
+import type { Tone } from '@/constants/tokens';
+import { useShades } from '@/hooks/useColors';
+import { Icon } from './Icon';
+import type { IconName } from './types';
+
+interface IconCircleProps {
+  icon: IconName;
+  tone?: Tone;
+  color?: string;
+  size?: number;
+  solid?: boolean;
+  label?: string;
+}
+
+/** An icon in a tinted circle. */
+export function IconCircle({
+  icon,
+  tone = 'brand',
+  color,
+  size = 40,
+  solid,
+  label,
+}: IconCircleProps) {
+  const shades = useShades(tone, color);
+  return (
+    <View
+      className="items-center justify-center rounded-full"
+      style={{ width: size, height: size, backgroundColor: solid ? shades.fill : shades.tint }}
+    >
+      <Icon
+        name={icon}
+        size={Math.round(size / 2)}
+        color={solid ? shades.on : shades.text}
+        label={label}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './Icon';
+import { Text, type TextTone } from './Text';
+import { Touchable } from './Touchable';
+
+export interface ListRowProps {
+  title: string;
+  titleTone?: TextTone;
+  subtitle?: ReactNode;
+  leading?: ReactNode;
+  /** Something to read, such as a pill. It is part of the row's button. */
+  trailing?: ReactNode;
+  /** Something to press. It sits beside the row's button, since buttons cannot nest. */
+  action?: ReactNode;
+  chevron?: boolean;
+  onPress?: () => void;
+  'aria-label'?: string;
+  testID?: string;
+}
+
+/** One line of a list, for use inside a ListCard. */
+export function ListRow({
+  title,
+  titleTone,
+  subtitle,
+  leading,
+  trailing,
+  action,
+  onPress,
+  chevron = Boolean(onPress) && !action && !trailing,
+  'aria-label': spoken,
+  testID,
+}: ListRowProps) {
+  const layout = `min-h-[60px] flex-1 flex-row items-center gap-3 py-3 pl-4 ${action ? 'pr-2' : 'pr-4'}`;
+  const content = (
+    <>
+      {leading}
+      <View className="flex-1 gap-0.5">
+        <Text variant="strong" tone={titleTone}>
+          {title}
+        </Text>
+        {typeof subtitle === 'string'
+          ? subtitle !== '' && <Text variant="caption">{subtitle}</Text>
+          : subtitle}
+      </View>
+      {trailing}
+      {chevron && <Icon name="chevron-forward" size={18} tone="muted" />}
+    </>
+  );
+  return (
+    <View testID={testID} className="flex-row items-center">
+      {onPress ? (
+        <Touchable aria-label={spoken} onPress={onPress} className={layout}>
+          {content}
+        </Touchable>
+      ) : (
+        <View className={layout}>{content}</View>
+      )}
+      {action ? <View className="flex-row items-center gap-1 pr-3">{action}</View> : null}
+    </View>
+  );
+}

@@ -1,0 +1,68 @@
+import { FlashList } from '@shopify/flash-list';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { GUTTER } from '@/constants/tokens';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { ErrorState } from './ErrorState';
+import { BottomClearanceContext } from './screenContext';
+import { SkeletonList } from './Skeleton';
+import { Spinner } from './Spinner';
+
+interface PagedListProps<T> {
+  items: readonly T[];
+  keyOf: (item: T) => string;
+  renderItem: (item: T, index: number) => ReactElement;
+  empty: ReactElement;
+  header?: ReactNode;
+  /** True joins the rows into one card. False leaves each item to draw its own. */
+  grouped?: boolean;
+  /** A skeleton while there are no items, and a spinner under them once there are. */
+  loading?: boolean;
+  /** Given after a failure: shows the error, with this as its Retry. */
+  onRetry?: () => void;
+  onEndReached?: () => void;
+  onRefresh?: () => unknown;
+}
+
+const cardPart = (first: boolean, last: boolean) =>
+  `overflow-hidden border-x border-b border-line bg-card ${first ? 'rounded-t-2xl border-t' : ''} ${last ? 'rounded-b-2xl' : ''}`;
+
+/** A long list that draws only what is in sight, for a Screen with `scroll={false}`. */
+export function PagedList<T>({
+  items,
+  keyOf,
+  renderItem,
+  empty,
+  header,
+  grouped = true,
+  loading,
+  onRetry,
+  onEndReached,
+  onRefresh,
+}: PagedListProps<T>) {
+  const paddingBottom = useContext(BottomClearanceContext);
+  const refreshControl = usePullToRefresh(onRefresh);
+  const hasItems = items.length > 0;
+  const waiting = loading && (hasItems ? <Spinner /> : <SkeletonList />);
+  const failure = onRetry && <ErrorState onRetry={onRetry} compact={hasItems} />;
+  return (
+    <FlashList
+      data={items}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => (
+        <View className={grouped ? cardPart(index === 0, index === items.length - 1) : 'pb-3'}>
+          {renderItem(item, index)}
+        </View>
+      )}
+      ListHeaderComponent={header ? <View className="gap-4 pb-3">{header}</View> : null}
+      ListFooterComponent={waiting || failure || (hasItems ? null : empty)}
+      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom }}
+      // Otherwise a new first item would arrive out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+      onEndReached={loading || onRetry ? undefined : onEndReached}
+      onEndReachedThreshold={0.6}
+    />
+  );
+}

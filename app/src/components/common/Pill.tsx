@@ -1,0 +1,68 @@
+import { View } from 'react-native';
+import type { Tone } from '@/constants/tokens';
+import { useShades } from '@/hooks/useColors';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import type { IconName } from './types';
+
+export interface PillProps {
+  label: string;
+  tone?: Tone;
+  color?: string;
+  solid?: boolean;
+  icon?: IconName;
+  onPress?: () => void;
+  disabled?: boolean;
+  'aria-label'?: string;
+  className?: string;
+}
+
+/** A count or a status, or with `onPress` a small action inside a 44 px target. */
+export function Pill({
+  label,
+  tone = 'brand',
+  color,
+  solid,
+  icon,
+  onPress,
+  disabled,
+  'aria-label': spoken,
+  className = '',
+}: PillProps) {
+  const shades = useShades(tone, color);
+  const ink = solid ? shades.on : shades.text;
+  const pill = (
+    <View
+      className={`shrink flex-row items-center gap-1 rounded-full ${onPress ? 'px-3.5 py-1.5' : 'px-2.5 py-0.5'}`}
+      style={{ backgroundColor: solid ? shades.fill : shades.tint }}
+    >
+      {icon && <Icon name={icon} size={onPress ? 16 : 14} color={ink} />}
+      <Text variant="label" weight="heavy" color={ink} numberOfLines={1} className="shrink">
+        {label}
+      </Text>
+    </View>
+  );
+  // The outer row lets the pill hug its text in a column, and still be centred in a row.
+  const frame = `max-w-full flex-row items-center ${className}`;
+  if (!onPress) {
+    return (
+      <View
+        className={frame}
+        {...(spoken ? { accessible: true, role: 'img', 'aria-label': spoken } : null)}
+      >
+        {pill}
+      </View>
+    );
+  }
+  return (
+    <Touchable
+      aria-label={spoken ?? label}
+      onPress={onPress}
+      disabled={disabled}
+      className={`min-h-11 min-w-11 ${disabled ? 'opacity-40' : ''} ${frame}`}
+    >
+      {pill}
+    </Touchable>
+  );
+}

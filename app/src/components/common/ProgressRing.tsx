@@ -1,0 +1,61 @@
+import { useEffect, useState, type ReactNode } from 'react';
+import { Animated, View } from 'react-native';
+import Svg, { Circle } from 'react-native-svg';
+import { useShades } from '@/hooks/useColors';
+import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { progressRole, shareOf, type ProgressProps } from './progress';
+
+interface ProgressRingProps extends ProgressProps {
+  size?: number;
+  /** Shown in the middle. */
+  children?: ReactNode;
+}
+
+function useGlide(target: number): number {
+  const reduced = useReducedMotion();
+  const [shown, setShown] = useState(target);
+  const [value] = useState(() => new Animated.Value(target));
+  useEffect(() => {
+    const listener = value.addListener((frame) => setShown(frame.value));
+    Animated.timing(value, { toValue: target, duration: 450, useNativeDriver: false }).start();
+    return () => {
+      value.stopAnimation();
+      value.removeListener(listener);
+    };
+  }, [value, target]);
+  return reduced ? target : shown;
+}
+
+/** A ring that fills clockwise from the top. */
+export function ProgressRing({ size = 88, children, ...props }: ProgressRingProps) {
+  const { bright } = useShades(props.tone ?? 'brand', props.color);
+  const share = useGlide(shareOf(props.value, props.max));
+  const strokeWidth = size / 9;
+  const radius = (size - strokeWidth) / 2;
+  const length = 2 * Math.PI * radius;
+  const circle = {
+    cx: size / 2,
+    cy: size / 2,
+    r: radius,
+    fill: 'none',
+    stroke: bright,
+    strokeWidth,
+  };
+  return (
+    <View
+      {...progressRole(props)}
+      className="items-center justify-center"
+      style={{ width: size, height: size }}
+    >
+      <View className="absolute" style={{ transform: [{ rotate: '-90deg' }] }}>
+        <Svg width={size} height={size}>
+          <Circle {...circle} strokeOpacity={0.22} />
+          {share > 0 && (
+            <Circle {...circle} strokeLinecap="round" strokeDasharray={[length * share, length]} />
+          )}
+        </Svg>
+      </View>
+      {children}
+    </View>
+  );
+}

@@ -1,0 +1,113 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useState, type ReactNode } from 'react';
+import { KeyboardAvoidingView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { useToastStore } from '@/stores/toastStore';
+import { BottomClearanceContext, StatusBannerContext, TabBarHeightContext } from './screenContext';
+import { LargeHeader, StackHeader } from './ScreenHeader';
+import { Scroller } from './Scroller';
+
+const FAB_ROOM = 74;
+
+interface ScreenProps {
+  /** Without a title there is no header. */
+  title?: string;
+  subtitle?: string;
+  /** Before a tab's title, such as the Logo. */
+  leading?: ReactNode;
+  actions?: ReactNode;
+  /** Replaces going back. Null hides the arrow. */
+  onBack?: (() => void) | null;
+  /** Pinned under the header, such as a child switcher. */
+  top?: ReactNode;
+  /** False gives the children the bare remaining space, for a PagedList or a map. */
+  scroll?: boolean;
+  onRefresh?: () => unknown;
+  /** Pinned at the bottom, and above the keyboard. */
+  footer?: ReactNode;
+  fab?: ReactNode;
+  hideStatus?: boolean;
+  children?: ReactNode;
+}
+
+/** Keeps toasts above this many pixels whenever the screen has the focus. */
+function useToastClearance(clearance: number) {
+  const navigation = useContext(NavigationContext);
+  useEffect(() => {
+    const claim = () => useToastStore.setState({ clearance });
+    if (navigation?.isFocused() ?? true) claim();
+    return navigation?.addListener('focus', claim);
+  }, [navigation, clearance]);
+}
+
+/** The frame of every screen: safe areas, header, body, and what is pinned around the body. */
+export function Screen({
+  title,
+  leading,
+  onBack,
+  scroll = true,
+  footer,
+  fab,
+  ...props
+}: ScreenProps) {
+  const navigation = useContext(NavigationContext);
+  const statusBanner = useContext(StatusBannerContext);
+  const tabBarHeight = useContext(TabBarHeightContext);
+  const insets = useSafeAreaInsets();
+  const refreshControl = usePullToRefresh(props.onRefresh);
+  const [footerHeight, setFooterHeight] = useState(0);
+
+  const edge = tabBarHeight || insets.bottom;
+  const floor = footer ? 0 : edge;
+  const fabRoom = fab ? FAB_ROOM : 0;
+  const clearance = floor + fabRoom + 24;
+  useToastClearance((footer ? footerHeight : edge) + fabRoom);
+
+  const header = { subtitle: props.subtitle, actions: props.actions };
+  const isFirst = navigation?.getState().index === 0;
+  const goBack = navigation && !isFirst ? () => navigation.goBack() : undefined;
+  const back = onBack === null ? undefined : (onBack ?? goBack);
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <View role="main" className="flex-1 bg-page" style={{ paddingTop: insets.top }}>
+        {title !== undefined &&
+          (tabBarHeight ? (
+            <LargeHeader title={title} leading={leading} {...header} />
+          ) : (
+            <StackHeader title={title} onBack={back} {...header} />
+          ))}
+        {!props.hideStatus && <View className="px-5">{statusBanner}</View>}
+        {props.top ? <View className="gap-3 px-5 pb-2 pt-1">{props.top}</View> : null}
+        <View className="flex-1">
+          <BottomClearanceContext value={clearance}>
+            {scroll ? (
+              <Scroller refreshControl={refreshControl} contentContainerStyle={{ flexGrow: 1 }}>
+                <View className="grow gap-4 px-5 pt-2" style={{ paddingBottom: clearance }}>
+                  {props.children}
+                </View>
+              </Scroller>
+            ) : (
+              props.children
+            )}
+          </BottomClearanceContext>
+          {fab ? (
+            <View className="absolute right-5" style={{ bottom: floor + 16 }}>
+              {fab}
+            </View>
+          ) : null}
+        </View>
+        {footer ? (
+          <View
+            className="gap-2 border-t border-line bg-card px-5 pt-3"
+            style={{ paddingBottom: tabBarHeight ? tabBarHeight + 12 : Math.max(edge, 12) }}
+            onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          >
+            {footer}
+          </View>
+        ) : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}

@@ -1,0 +1,19 @@
+import { useEffect, useId } from 'react';
+import { useSheetStore } from '@/stores/sheetStore';
+import { Overlays } from './Overlays';
+import { SheetFrame, type SheetFrameProps } from './SheetFrame';
+
+function OpenSheet(props: SheetFrameProps) {
+  const layer = useId();
+  useEffect(() => {
+    useSheetStore.setState(({ layers }) => ({ layers: [...layers, layer] }));
+    return () =>
+      useSheetStore.setState(({ layers }) => ({ layers: layers.filter((id) => id !== layer) }));
+  }, [layer]);
+  return <SheetFrame {...props} overlay={<Overlays layer={layer} />} />;
+}
+
+/** A bottom sheet. Its cross, the backdrop, Escape and Android's back all call `onClose`. */
+export function Sheet({ visible = true, ...props }: SheetFrameProps & { visible?: boolean }) {
+  return visible ? <OpenSheet {...props} /> : null;
+}

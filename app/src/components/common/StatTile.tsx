@@ -1,0 +1,35 @@
+import { View } from 'react-native';
+import type { Tone } from '@/constants/tokens';
+import { formatNumber } from '@/utils/text';
+import { Card } from './Card';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
+import type { IconName } from './types';
+
+interface StatTileProps {
+  label: string;
+  value: number | string;
+  icon: IconName;
+  tone?: Tone;
+  hint?: string;
+  onPress?: () => void;
+  testID?: string;
+}
+
+/** One figure on a card. Tiles share the width of a `flex-row gap-3`. */
+export function StatTile({ label, value, icon, tone, hint, ...props }: StatTileProps) {
+  return (
+    <Card className="flex-1 gap-1.5" {...props}>
+      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+        <IconCircle icon={icon} tone={tone} size={32} />
+        <Text variant="number">{typeof value === 'number' ? formatNumber(value) : value}</Text>
+      </View>
+      <View>
+        <Text variant="label" tone="neutral">
+          {label}
+        </Text>
+        {hint ? <Text variant="caption">{hint}</Text> : null}
+      </View>
+    </Card>
+  );
+}

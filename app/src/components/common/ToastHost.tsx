@@ -1,0 +1,79 @@
+import { useEffect } from 'react';
+import { Animated, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { COLUMN_WIDTH, SHADOWS, THEMES } from '@/constants/tokens';
+import { useColors } from '@/hooks/useColors';
+import { useEntrance } from '@/hooks/useEntrance';
+import { dismissToast, useToastStore, type Toast } from '@/stores/toastStore';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const ICONS = {
+  brand: 'checkmark-circle',
+  info: 'information-circle',
+  danger: 'alert-circle',
+} as const;
+
+function ToastCard({ message, tone = 'brand', action }: Toast) {
+  // A toast's ground is the opposite of the page's, so it takes the other theme's inks.
+  const inverse = useColors() === THEMES.dark ? THEMES.light : THEMES.dark;
+  const entrance = useEntrance(180);
+  const scale = entrance.interpolate({ inputRange: [0, 1], outputRange: [0.9, 1] });
+  const duration = action || tone === 'danger' ? 7000 : 3500;
+  useEffect(() => {
+    const timer = setTimeout(dismissToast, duration);
+    return () => clearTimeout(timer);
+  }, [duration]);
+
+  return (
+    <Animated.View style={[styles.passThrough, { transform: [{ scale }] }]}>
+      <View
+        className="min-h-[52px] flex-row items-center gap-2.5 rounded-2xl bg-neutral-fill px-4"
+        style={[SHADOWS.floating, action ? null : styles.untouchable]}
+      >
+        <Icon name={ICONS[tone]} color={inverse[tone].text} />
+        <Text variant="label" className="flex-1 py-3 text-neutral-on">
+          {message}
+        </Text>
+        {action && (
+          <Touchable
+            className="min-h-11 min-w-11 items-end justify-center"
+            onPress={() => {
+              dismissToast();
+              action.onPress();
+            }}
+          >
+            <Text variant="label" weight="heavy" color={inverse.brand.text}>
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </Animated.View>
+  );
+}
+
+/** The live region for toasts: above the screen's pinned parts, or at the top over a sheet. */
+export function ToastHost({ atTop }: { atTop: boolean }) {
+  const current = useToastStore((state) => state.current);
+  const clearance = useToastStore((state) => state.clearance);
+  const { top } = useSafeAreaInsets();
+  const place = atTop
+    ? { marginTop: top, marginBottom: 'auto' as const }
+    : { marginBottom: clearance };
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.layer, styles.passThrough]}>
+      <View aria-live="polite" testID="toast" style={[styles.region, styles.passThrough, place]}>
+        {current && <ToastCard key={current.id} {...current} />}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'flex-end' },
+  region: { width: '100%', maxWidth: COLUMN_WIDTH, paddingHorizontal: 16, paddingVertical: 12 },
+  passThrough: { pointerEvents: 'box-none' },
+  untouchable: { pointerEvents: 'none' },
+});

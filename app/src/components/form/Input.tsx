@@ -1,0 +1,58 @@
+import { useState, type ReactNode, type Ref } from 'react';
+import { TextInput, View, type TextInputProps } from 'react-native';
+import { Icon, type IconName } from '@/components/common';
+import { useColors } from '@/hooks/useColors';
+import { Outline } from './Outline';
+
+export interface InputProps extends TextInputProps {
+  label: string;
+  invalid?: boolean;
+  icon?: IconName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+/** An outlined text box that belongs to no form, such as a search box. */
+export function Input({
+  label,
+  invalid = false,
+  icon,
+  leading,
+  trailing,
+  onFocus,
+  onBlur,
+  className = '',
+  ...props
+}: InputProps) {
+  const { muted } = useColors();
+  const [focused, setFocused] = useState(false);
+  return (
+    <Outline focused={focused} invalid={invalid}>
+      {leading}
+      {icon && (
+        <View className="pl-3">
+          <Icon name={icon} size={20} tone="muted" />
+        </View>
+      )}
+      <TextInput
+        aria-label={label}
+        aria-invalid={invalid}
+        placeholderTextColor={muted}
+        textAlignVertical={props.multiline ? 'top' : 'center'}
+        maxFontSizeMultiplier={2}
+        className={`min-w-0 flex-1 p-3 font-regular text-[16px] text-ink ${props.multiline ? 'min-h-[96px]' : 'min-h-[50px]'} ${className}`}
+        onFocus={(event) => {
+          setFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={(event) => {
+          setFocused(false);
+          onBlur?.(event);
+        }}
+        {...props}
+      />
+      {trailing}
+    </Outline>
+  );
+}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+import { Icon, IconButton } from '@/components/common';
+import { FieldFrame, type FieldProps } from './FieldFrame';
+import { Outline } from './Outline';
+import { Picker, type PickerProps } from './Picker';
+import { useField } from './useField';
+
+interface PickerFieldProps extends FieldProps, Pick<PickerProps, 'placeholder' | 'min' | 'max'> {
+  clearable?: boolean;
+}
+
+function PickerField({ hint, clearable, ...props }: PickerFieldProps & Pick<PickerProps, 'mode'>) {
+  const { value, error, change, frameRef } = useField<string | null>();
+  const [focused, setFocused] = useState(false);
+  return (
+    <FieldFrame ref={frameRef} label={props.label} hint={hint} error={error}>
+      <Outline focused={focused} invalid={error !== undefined}>
+        <View className="pl-3">
+          <Icon name={props.mode === 'date' ? 'calendar' : 'time'} size={20} tone="brand" />
+        </View>
+        <Picker
+          value={value}
+          onChange={(next) => change(next)}
+          onFocusChange={setFocused}
+          {...props}
+        />
+        {clearable && value ? (
+          <IconButton
+            icon="close-circle"
+            label={`Clear ${props.label}`}
+            onPress={() => change(null)}
+          />
+        ) : null}
+      </Outline>
+    </FieldFrame>
+  );
+}
+
+/** `YYYY-MM-DD`, or null. */
+export function DateField(props: PickerFieldProps) {
+  return <PickerField mode="date" {...props} />;
+}
+
+/** `HH:mm`, or null. */
+export function TimeField(props: PickerFieldProps) {
+  return <PickerField mode="time" {...props} />;
+}

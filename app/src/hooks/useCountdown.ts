@@ -1,0 +1,18 @@
+import { useNow } from './useNow';
+
+const twoDigits = (value: number) => String(value).padStart(2, '0');
+
+/**
+ * The time left until an instant, as "14:59" or "23 h 59 min".
+ * `clockOffsetMs` is how far the server's clock is ahead of this device's.
+ */
+export function useCountdown(expiresAt: string | number, clockOffsetMs = 0) {
+  const now = useNow(1000) + clockOffsetMs;
+  const secondsLeft = Math.max(0, Math.ceil((new Date(expiresAt).getTime() - now) / 1000));
+  const minutes = Math.floor(secondsLeft / 60);
+  const text =
+    minutes < 60
+      ? `${minutes}:${twoDigits(secondsLeft % 60)}`
+      : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+  return { secondsLeft, expired: secondsLeft === 0, text };
+}

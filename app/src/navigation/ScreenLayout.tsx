@@ -1,0 +1,22 @@
+import { Suspense, type ReactNode } from 'react';
+import { Screen, SkeletonList } from '@/components/common';
+import { ErrorBoundary } from '@/components/common/ErrorBoundary';
+
+interface LayoutProps {
+  options: { title?: string };
+  children: ReactNode;
+}
+
+/** Wraps every screen: a skeleton while its code loads, and a way back if it crashes. */
+export function screenLayout({ options: { title = '' }, children }: LayoutProps) {
+  const loading = (
+    <Screen title={title}>
+      <SkeletonList />
+    </Screen>
+  );
+  return (
+    <ErrorBoundary title={title}>
+      <Suspense fallback={loading}>{children}</Suspense>
+    </ErrorBoundary>
+  );
+}

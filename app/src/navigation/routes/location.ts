@@ -1,0 +1,5 @@
+import type { RouteEntry } from '../types';
+
+export type LocationParams = Record<never, never>;
+
+export const locationRoutes: RouteEntry<LocationParams>[] = [];

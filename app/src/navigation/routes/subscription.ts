@@ -1,0 +1,5 @@
+import type { RouteEntry } from '../types';
+
+export type SubscriptionParams = Record<never, never>;
+
+export const subscriptionRoutes: RouteEntry<SubscriptionParams>[] = [];

@@ -1,0 +1,26 @@
+import type { ComponentType } from 'react';
+import type { IconName } from '@/components/common';
+
+export type ParentStage = 'signedOut' | 'noFamily' | 'family';
+export type ChildStage = 'unpaired' | 'paired';
+
+/** One screen. `Params` maps each screen's name to its params, which must all be strings. */
+export interface RouteEntry<Params = Record<string, unknown>, Stage = ParentStage> {
+  name: keyof Params & string;
+  /** Unique and not empty, such as `approvals/:instanceId`. Other params go in the query. */
+  path: string;
+  /** For the browser's tab, the tab bar, and the header while the screen loads. */
+  title: string;
+  component: ComponentType;
+  /** Where the screen exists. The default is the stage that has the tabs. */
+  stages?: Stage[];
+  tab?: {
+    /** A filled icon that also has an outline form. */
+    icon: FilledIcon;
+    order: number;
+    /** A hook that gives the number on the tab's badge. */
+    useBadge?: () => number;
+  };
+}
+
+type FilledIcon<Name = IconName> = Name extends `${infer Filled}-outline` ? Filled : never;

@@ -1,0 +1,41 @@
+import { AccessibilityInfo, Platform } from 'react-native';
+import { create } from 'zustand';
+import type { Action } from '@/components/common/types';
+import { haptic } from '@/utils/haptics';
+
+export interface Toast {
+  message: string;
+  tone?: 'brand' | 'info' | 'danger';
+  action?: Action;
+}
+
+interface ToastState {
+  current: (Toast & { id: number }) | null;
+  /** The height of what the focused screen pins to its bottom edge. */
+  clearance: number;
+  celebration: number | null;
+}
+
+export const useToastStore = create<ToastState>(() => ({
+  current: null,
+  clearance: 0,
+  celebration: null,
+}));
+
+let lastId = 0;
+
+/** Shows a short message in place of the last one. */
+export function toast(options: Toast): void {
+  if (options.tone === 'danger') haptic('error');
+  // iOS has no live regions.
+  if (Platform.OS === 'ios') AccessibilityInfo.announceForAccessibility(options.message);
+  useToastStore.setState({ current: { ...options, id: ++lastId } });
+}
+
+export const dismissToast = (): void => useToastStore.setState({ current: null });
+
+/** A short burst of confetti that takes no touches. */
+export function celebrate(): void {
+  haptic('success');
+  useToastStore.setState({ celebration: ++lastId });
+}

@@ -1,0 +1,78 @@
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { format } from 'date-fns/format';
+import { parseISO } from 'date-fns/parseISO';
+import { getCalendars } from 'expo-localization';
+
+/** An ISO timestamp or epoch milliseconds. */
+type Instant = string | number;
+
+const MINUTE = 60_000;
+const NEARBY_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+export const WEEKDAYS = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+].map((name, index) => ({ value: index + 1, name, short: name.slice(0, 3) }));
+
+export const WEEKDAY_PRESETS = [
+  { label: 'Every day', days: [1, 2, 3, 4, 5, 6, 7] },
+  { label: 'Weekdays', days: [1, 2, 3, 4, 5] },
+  { label: 'Weekends', days: [6, 7] },
+];
+
+/** The device's own calendar day and time of day, as plain strings. */
+export const toPlainDate = (date: Date): string => format(date, 'yyyy-MM-dd');
+export const toPlainTime = (date: Date): string => format(date, 'HH:mm');
+
+/** "Mon 4 Jan" for `YYYY-MM-DD`, or any other date-fns pattern. */
+export const formatDate = (date: string, pattern = 'EEE d MMM'): string =>
+  format(parseISO(date), pattern);
+
+/** "Today", "Yesterday", "Tomorrow" or "Mon 4 Jan", with the year when it is not this one. */
+export function formatDay(date: string, today = toPlainDate(new Date())): string {
+  const nearby = NEARBY_DAYS[differenceInCalendarDays(parseISO(date), parseISO(today))];
+  const thisYear = date.slice(0, 4) === today.slice(0, 4);
+  return nearby ?? formatDate(date, thisYear ? undefined : 'EEE d MMM yyyy');
+}
+
+/** "4 – 10 Jan" or "28 Dec – 3 Jan". */
+export function formatDateRange(from: string, to: string): string {
+  const oneMonth = from.slice(0, 7) === to.slice(0, 7);
+  return `${formatDate(from, oneMonth ? 'd' : 'd MMM')} – ${formatDate(to, 'd MMM')}`;
+}
+
+/** `HH:mm` as the device shows times: "17:30" or "5:30 PM". */
+export function formatTime(time: string, use24 = getCalendars()[0].uses24hourClock): string {
+  if (use24) return time;
+  const hour = Number(time.slice(0, 2));
+  return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
+}
+
+/** An instant's time of day on the device's clock. */
+export const formatClock = (at: Instant): string => formatTime(toPlainTime(new Date(at)));
+
+/** "Today, 17:30" on the device's clock. */
+export const formatMoment = (at: Instant, now = Date.now()): string =>
+  `${formatDay(toPlainDate(new Date(at)), toPlainDate(new Date(now)))}, ${formatClock(at)}`;
+
+/** "just now", "5 min ago", "3 h ago", and the day once 24 hours have passed. */
+export function timeAgo(at: Instant, now = Date.now()): string {
+  const minutes = Math.floor((now - new Date(at).getTime()) / MINUTE);
+  if (minutes < 1) return 'just now';
+  if (minutes < 60) return `${minutes} min ago`;
+  if (minutes < 24 * 60) return `${Math.floor(minutes / 60)} h ago`;
+  return formatDay(toPlainDate(new Date(at)), toPlainDate(new Date(now)));
+}
+
+/** "Every day", "Weekdays", "Weekends" or "Mon, Wed". */
+export function formatWeekdays(days: readonly number[]): string {
+  const chosen = WEEKDAYS.filter((day) => days.includes(day.value));
+  const key = chosen.map((day) => day.value).join();
+  const preset = WEEKDAY_PRESETS.find((each) => each.days.join() === key);
+  return preset?.label ?? chosen.map((day) => day.short).join(', ');
+}
