@@ -26,3 +26,7 @@ jest.mock('expo-font', () => ({
   loadAsync: async () => {},
   FontDisplay: { SWAP: 'swap' },
 }));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path: string) => `choretracker://${path.replace(/^\//, '')}`,
+}));

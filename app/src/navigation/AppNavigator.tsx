@@ -2,18 +2,20 @@ import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import Constants from 'expo-constants';
 import { useMemo, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { StatusBannerContext } from '@/components/common/screenContext';
 import { THEMES } from '@/constants/tokens';
 import { useColors } from '@/hooks/useColors';
 import { linkingFor } from './linking';
+import { openTabFor } from './openTab';
 import { navigationRef } from './params';
 import { screenLayout } from './ScreenLayout';
 import { Tabs } from './Tabs';
 import type { RouteEntry } from './types';
 
 // Off by default on the web, where hidden tabs would then stay in the keyboard's reach.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator();
 
@@ -78,6 +80,7 @@ export function AppNavigator<Stage extends string>({
         linking={linking}
         documentTitle={documentTitle}
         onReady={onReady}
+        onUnhandledAction={(action) => openTabFor(action, tabs)}
       >
         <Stack.Navigator screenLayout={screenLayout} screenOptions={{ headerShown: false }}>
           <Stack.Group navigationKey={stage}>

@@ -1,7 +1,15 @@
-import { CommonActions } from '@react-navigation/native';
-import { navigationRef, type RootParams } from './params';
+import { CommonActions, type NavigationAction } from '@react-navigation/native';
+import { navigationRef } from './params';
 
-/** Shows a tab from anywhere, closing the screens that are stacked above the tabs. */
-export function openTab<Name extends keyof RootParams>(screen: Name, params?: RootParams[Name]) {
-  navigationRef.dispatch(CommonActions.navigate('Tabs', { screen, params }, { pop: true }));
+/**
+ * Takes the actions that no navigator would. A stack screen cannot reach a tab by its name, so
+ * this closes the screens above the tabs and shows it, and `navigate` works from anywhere.
+ */
+export function openTabFor(action: NavigationAction, tabs: { name: string }[]): void {
+  const { name, params } = (action.payload ?? {}) as { name?: string; params?: object };
+  if (tabs.some((tab) => tab.name === name)) {
+    navigationRef.dispatch(CommonActions.navigate('Tabs', { screen: name, params }, { pop: true }));
+  } else if (__DEV__) {
+    console.error(`No navigator handled ${action.type} ${name ?? ''}`);
+  }
 }

@@ -1,3 +1,4 @@
+import { Keyboard } from 'react-native';
 import { create } from 'zustand';
 import type { IconName } from '@/components/common/types';
 
@@ -38,6 +39,7 @@ export const useSheetStore = create<SheetState>(() => ({ question: null, layers:
 function ask(content: Confirmation | Choice<unknown>): Promise<number | null> {
   // A double tap asks twice, and only one of its callers may hear "yes".
   useSheetStore.getState().question?.answer(null);
+  Keyboard.dismiss();
   return new Promise((resolve) => {
     const answer = (index: number | null) => {
       useSheetStore.setState({ question: null });

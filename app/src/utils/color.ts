@@ -43,7 +43,8 @@ export function readableOn(ground: string, color: string): string {
 
 /** A tone's five shades for any #RRGGBB, such as a child's colour. */
 export function shadesOf(color: string, theme: Theme): Shades {
-  const tint = mix(theme.card, color, 0.16);
+  let tint = mix(theme.card, color, 0.16);
+  while (contrast(tint, theme.muted) < READABLE) tint = mix(tint, theme.card, 0.25);
   const hardest = [tint, theme.well].reduce((a, b) =>
     contrast(a, theme.ink) < contrast(b, theme.ink) ? a : b,
   );

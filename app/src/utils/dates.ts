@@ -1,4 +1,4 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { daysBetween, MINUTE_MS } from '@chores/core';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { getCalendars } from 'expo-localization';
@@ -6,7 +6,6 @@ import { getCalendars } from 'expo-localization';
 /** An ISO timestamp or epoch milliseconds. */
 type Instant = string | number;
 
-const MINUTE = 60_000;
 const NEARBY_DAYS: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
 export const WEEKDAYS = [
@@ -35,7 +34,7 @@ export const formatDate = (date: string, pattern = 'EEE d MMM'): string =>
 
 /** "Today", "Yesterday", "Tomorrow" or "Mon 4 Jan", with the year when it is not this one. */
 export function formatDay(date: string, today = toPlainDate(new Date())): string {
-  const nearby = NEARBY_DAYS[differenceInCalendarDays(parseISO(date), parseISO(today))];
+  const nearby = NEARBY_DAYS[daysBetween(today, date)];
   const thisYear = date.slice(0, 4) === today.slice(0, 4);
   return nearby ?? formatDate(date, thisYear ? undefined : 'EEE d MMM yyyy');
 }
@@ -62,7 +61,7 @@ export const formatMoment = (at: Instant, now = Date.now()): string =>
 
 /** "just now", "5 min ago", "3 h ago", and the day once 24 hours have passed. */
 export function timeAgo(at: Instant, now = Date.now()): string {
-  const minutes = Math.floor((now - new Date(at).getTime()) / MINUTE);
+  const minutes = Math.floor((now - new Date(at).getTime()) / MINUTE_MS);
   if (minutes < 1) return 'just now';
   if (minutes < 60) return `${minutes} min ago`;
   if (minutes < 24 * 60) return `${Math.floor(minutes / 60)} h ago`;

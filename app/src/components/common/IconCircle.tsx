@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import type { Tone } from '@/constants/tokens';
 import { useShades } from '@/hooks/useColors';
+import { mix } from '@/utils/color';
 import { Icon } from './Icon';
 import type { IconName } from './types';
 
@@ -23,17 +24,14 @@ export function IconCircle({
   label,
 }: IconCircleProps) {
   const shades = useShades(tone, color);
+  // Decoration may be bright. An icon that carries meaning keeps the contrast of text.
+  const ink = label ? shades.text : mix(shades.bright, shades.text, 0.25);
   return (
     <View
       className="items-center justify-center rounded-full"
       style={{ width: size, height: size, backgroundColor: solid ? shades.fill : shades.tint }}
     >
-      <Icon
-        name={icon}
-        size={Math.round(size / 2)}
-        color={solid ? shades.on : shades.text}
-        label={label}
-      />
+      <Icon name={icon} size={Math.round(size / 2)} color={solid ? shades.on : ink} label={label} />
     </View>
   );
 }

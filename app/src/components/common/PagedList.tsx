@@ -56,7 +56,7 @@ export function PagedList<T>({
       )}
       ListHeaderComponent={header ? <View className="gap-4 pb-3">{header}</View> : null}
       ListFooterComponent={waiting || failure || (hasItems ? null : empty)}
-      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom }}
+      contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom }}
       // Otherwise a new first item would arrive out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"

@@ -1,4 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
+import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { useContext, useEffect, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -52,6 +52,7 @@ export function Screen({
   ...props
 }: ScreenProps) {
   const navigation = useContext(NavigationContext);
+  const route = useContext(NavigationRouteContext);
   const statusBanner = useContext(StatusBannerContext);
   const tabBarHeight = useContext(TabBarHeightContext);
   const insets = useSafeAreaInsets();
@@ -65,7 +66,7 @@ export function Screen({
   useToastClearance((footer ? footerHeight : edge) + fabRoom);
 
   const header = { subtitle: props.subtitle, actions: props.actions };
-  const isFirst = navigation?.getState().index === 0;
+  const isFirst = navigation?.getState().routes[0]?.key === route?.key;
   const goBack = navigation && !isFirst ? () => navigation.goBack() : undefined;
   const back = onBack === null ? undefined : (onBack ?? goBack);
 
@@ -79,12 +80,15 @@ export function Screen({
             <StackHeader title={title} onBack={back} {...header} />
           ))}
         {!props.hideStatus && <View className="px-5">{statusBanner}</View>}
-        {props.top ? <View className="gap-3 px-5 pb-2 pt-1">{props.top}</View> : null}
+        {props.top ? <View className="gap-3 px-5 py-2">{props.top}</View> : null}
         <View className="flex-1">
           <BottomClearanceContext value={clearance}>
             {scroll ? (
               <Scroller refreshControl={refreshControl} contentContainerStyle={{ flexGrow: 1 }}>
-                <View className="grow gap-4 px-5 pt-2" style={{ paddingBottom: clearance }}>
+                <View
+                  className={`grow gap-4 px-5 ${tabBarHeight ? 'pt-2' : 'pt-4'}`}
+                  style={{ paddingBottom: clearance }}
+                >
                   {props.children}
                 </View>
               </Scroller>

@@ -20,7 +20,12 @@ export function LargeHeader({
     <View className="min-h-[64px] flex-row items-center gap-2.5 py-2 pl-5 pr-3">
       {leading}
       <View className="flex-1">
-        <Text variant={leading ? 'heading' : 'title'} tone="brand" level={1} numberOfLines={1}>
+        <Text
+          variant={leading ? 'heading' : 'title'}
+          tone="brand"
+          level={1}
+          numberOfLines={leading ? 2 : 1}
+        >
           {title}
         </Text>
         {subtitle ? (
@@ -45,7 +50,7 @@ export function StackHeader({
   const [actionsWidth, setActionsWidth] = useState(0);
   const side = 'grow basis-0 flex-row items-center';
   return (
-    <View className="min-h-[56px] flex-row items-center gap-1 px-2">
+    <View className="min-h-[56px] flex-row items-center gap-1 border-b border-line px-2">
       <View className={`${side} min-w-11`}>
         {onBack && <IconButton icon="arrow-back" label="Back" onPress={onBack} />}
       </View>

@@ -20,11 +20,9 @@ interface StatTileProps {
 export function StatTile({ label, value, icon, tone, hint, ...props }: StatTileProps) {
   return (
     <Card className="flex-1 gap-1.5" {...props}>
-      <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-        <IconCircle icon={icon} tone={tone} size={32} />
-        <Text variant="number">{typeof value === 'number' ? formatNumber(value) : value}</Text>
-      </View>
+      <IconCircle icon={icon} tone={tone} size={34} />
       <View>
+        <Text variant="number">{typeof value === 'number' ? formatNumber(value) : value}</Text>
         <Text variant="label" tone="neutral">
           {label}
         </Text>
