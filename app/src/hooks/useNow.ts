@@ -1,11 +1,22 @@
+import { MINUTE_MS } from '@chores/core';
 import { useEffect, useState } from 'react';
+import { currentTime } from '../api';
 
-/** The time in epoch milliseconds, renewed at an interval, for labels such as "5 min ago". */
-export function useNow(everyMs = 30_000): number {
-  const [now, setNow] = useState(Date.now);
+const STEP_MS = { second: 1000, minute: MINUTE_MS };
+const LOOK_EVERY_MS = { second: 250, minute: 1000 };
+
+/** The corrected time, renewed as each second or minute begins. */
+export function useNow(granularity: keyof typeof STEP_MS = 'minute'): string {
+  const [now, setNow] = useState(currentTime);
+
   useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), everyMs);
+    const stepOf = (at: string) => Math.floor(Date.parse(at) / STEP_MS[granularity]);
+    const timer = setInterval(() => {
+      const next = currentTime();
+      if (stepOf(next) !== stepOf(now)) setNow(next);
+    }, LOOK_EVERY_MS[granularity]);
     return () => clearInterval(timer);
-  }, [everyMs]);
+  }, [granularity, now]);
+
   return now;
 }

@@ -1,0 +1,90 @@
+import {
+  type Endpoint,
+  type EndpointName,
+  endpoints,
+  errorBody,
+  parseInput,
+  Refusal,
+} from '@chores/core';
+import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
+import { NoConnection } from './errors';
+import type { AnswerOf, AnyInput, InputOf, ParsedOf } from './types';
+
+export const TIMEOUT_MS = 15_000;
+
+export const createHttp = (): AxiosInstance => axios.create({ timeout: TIMEOUT_MS });
+
+/** Validates an input as the server will, and refuses it in the same words. */
+export function parseRequest<Name extends EndpointName>(name: Name, input: unknown) {
+  const endpoint: Endpoint = endpoints[name];
+  const { id, body, query } = (input ?? {}) as AnyInput;
+  return {
+    ...(endpoint.path.includes(':id') && { id }),
+    ...(endpoint.body && { body: parseInput(endpoint.body, body ?? {}) }),
+    ...(endpoint.query && { query: parseInput(endpoint.query, query ?? {}) }),
+  } as ParsedOf<Name>;
+}
+
+export interface ApiSettings {
+  http: AxiosInstance;
+  address(): string;
+  token?: string;
+  /** Called as a request starts. What it returns gets the `Date` header of our server's answer. */
+  timeRequest?(): (date: string) => void;
+}
+
+export type Api = ReturnType<typeof createApi>;
+
+export function createApi({ http, address, token, timeRequest }: ApiSettings) {
+  async function exchange(name: EndpointName, input: unknown, headers: Record<string, string>) {
+    const { method, path } = endpoints[name];
+    const { id = '', body, query } = parseRequest(name, input) as AnyInput;
+    const timed = timeRequest?.();
+    const response = await http
+      .request<unknown>({
+        method,
+        baseURL: address(),
+        url: path.replace(':id', encodeURIComponent(id)),
+        params: query,
+        data: body ?? (method === 'POST' ? {} : undefined),
+        headers: { ...headers, ...(token && { Authorization: `Bearer ${token}` }) },
+        validateStatus: null,
+      })
+      .catch(() => Promise.reject(new NoConnection()));
+    return { response, noteTime: () => timed?.(String(response.headers.date)) };
+  }
+
+  /** Only our server's own error body is a refusal. A proxy's 403 says nothing about an edit. */
+  function answerOf<Name extends EndpointName>(name: Name, { status, data }: AxiosResponse) {
+    if (status === 200) {
+      const answer = endpoints[name].response.safeParse(data);
+      if (answer.success) return answer.data as AnswerOf<Name>;
+    }
+    const refusal = errorBody.safeParse(data);
+    if (status >= 400 && refusal.success) throw new Refusal(status, refusal.data.error);
+    throw new NoConnection(
+      'The server did not answer as expected. Check your network, or try again in a moment.',
+    );
+  }
+
+  return {
+    async call<Name extends EndpointName>(name: Name, input: InputOf<Name>, key?: string) {
+      const headers: Record<string, string> = key ? { 'Idempotency-Key': key } : {};
+      const { response, noteTime } = await exchange(name, input, headers);
+      const answer = answerOf(name, response);
+      noteTime();
+      return answer;
+    },
+
+    /** Null when the snapshot with that ETag is still current. */
+    async snapshot(keys: string[], etag: string | null) {
+      const query = keys.length > 0 ? { keys: keys.join(',') } : {};
+      const headers: Record<string, string> = etag && !query.keys ? { 'If-None-Match': etag } : {};
+      const { response, noteTime } = await exchange('getSnapshot', { query }, headers);
+      const snapshot = response.status === 304 ? null : answerOf('getSnapshot', response);
+      noteTime();
+      const tag: unknown = response.headers.etag;
+      return snapshot && { snapshot, etag: typeof tag === 'string' ? tag : null };
+    },
+  };
+}

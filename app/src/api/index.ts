@@ -1,0 +1,40 @@
+import type { EndpointName } from '@chores/core';
+import { activeClient } from '../offline/activeClient';
+import type { EditName } from './modules';
+import type { InputArgs, InputOf } from './types';
+
+export { fieldErrorsOf, hasCode, messageOf, NoConnection } from './errors';
+export type { QueuedEdit, RefusedEdit } from '../offline/outbox';
+export type { EditName } from './modules';
+export type { AnswerOf, InputOf } from './types';
+
+/**
+ * Saves a change on this device, shows it, and sends it when it can. Rejects, with nothing queued,
+ * when a rule refuses it or it cannot be stored. Resolves to the change's id, which is also the id
+ * of a record that it creates and the `decisionId` of an approval or excuse.
+ */
+export const edit = <Name extends EditName>(name: Name, ...[input]: InputArgs<Name>) =>
+  activeClient().edit(name, input as InputOf<Name>);
+
+/** One request, now. It needs a connection. */
+export const call = <Name extends EndpointName>(name: Name, ...[input]: InputArgs<Name>) =>
+  activeClient().call(name, input as InputOf<Name>);
+
+/** Fetches the snapshot and the queries on screen. Resolves to whether the snapshot came. */
+export async function refresh(): Promise<boolean> {
+  const client = activeClient();
+  const [fetched] = await Promise.all([client.refresh(), client.queries.invalidateQueries()]);
+  return fetched;
+}
+
+export const dismissRefused = (key: string) => activeClient().dismiss(key);
+
+export const resendRefused = (key: string, input?: InputOf<EditName>) =>
+  activeClient().resend(key, input);
+
+/** The view at this instant, for event handlers. Components use `useFamily`. */
+export const currentFamily = () => activeClient().family.getState().view;
+
+export const currentTime = () => activeClient().now();
+
+export const newId = () => activeClient().newId();

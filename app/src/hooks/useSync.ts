@@ -1,0 +1,41 @@
+import { useState } from 'react';
+import { useStore } from 'zustand';
+import { refresh } from '../api';
+import { activeClient } from '../offline/activeClient';
+import type { FamilyState } from '../offline/familyState';
+
+const useSyncState = <Selected>(selector: (state: FamilyState) => Selected) =>
+  useStore(activeClient().family, selector);
+
+/** Whether the server still lacks an edit to any of these records. */
+export const usePending = (...ids: (string | null | undefined)[]): boolean =>
+  useSyncState(({ pendingIds }) => ids.some((id) => id != null && pendingIds.has(id)));
+
+export const useQueuedEdits = () => useSyncState(({ queued }) => queued);
+
+export const useUnsentCount = () => useSyncState(({ queued }) => queued.length);
+
+export const useRefusedEdits = () => useSyncState(({ refused }) => refused);
+
+/** The oldest refused edit about a record. */
+export const useRefusal = (id: string | null | undefined) =>
+  useSyncState(({ refused }) => refused.find(({ subjects }) => id && subjects.includes(id)));
+
+export const useConnection = () => useSyncState(({ connection }) => connection);
+
+/** The props of a pull-to-refresh control. */
+export function useRefresh() {
+  const [refreshing, setRefreshing] = useState(false);
+  const onRefresh = () => {
+    setRefreshing(true);
+    void refresh().finally(() => setRefreshing(false));
+  };
+  return { refreshing, onRefresh };
+}
+
+/** For the `loading` stage: why there is nothing to show yet, and a way to try again. */
+export function useFirstLoad() {
+  const error = useSyncState(({ loadError }) => loadError);
+  const { refreshing, onRefresh } = useRefresh();
+  return { error, retrying: refreshing, retry: onRefresh };
+}

@@ -1,0 +1,153 @@
+import { codeExpired, type EndpointName, notSignedIn, parseInput, Refusal, refused } from '@chores/core';
+import { z } from 'zod';
+import { createApi } from '../api/client';
+import type { EditName } from '../api/modules';
+import { serverAddress } from '../api/serverAddress';
+import type { AnswerOf, InputOf } from '../api/types';
+import { createClock } from './clock';
+import type { Device } from './device';
+import type { ReceivedPush } from './live';
+import { createSession } from './session';
+import { bestEffort, setting } from './storage/rows';
+import { notBeforeToday } from './view/passTime';
+
+const STORAGE_ERROR = 'The storage of this device could not be opened. Free up some space, or leave private browsing.';
+
+type Login = { email: string; password: string };
+
+export type DataClient = ReturnType<typeof createDataClient>;
+
+/** Everything that an app does with data, free of React and of any platform. */
+export function createDataClient(device: Device) {
+  const clock = createClock(device);
+  const pushListeners = new Set<(push: ReceivedPush) => void>();
+  const sessions = createSession(device, clock, (push) => {
+    for (const listener of pushListeners) listener(push);
+  });
+  const { session, family, queries } = sessions;
+  const storedAddress = setting(device.storage, 'device/server', serverAddress);
+  const address = () => session.getState().serverAddress;
+  const anonymous = createApi({ http: device.http, address, timeRequest: clock.timeRequest });
+
+  function engine() {
+    const running = sessions.engine();
+    if (!running) throw notSignedIn();
+    return running;
+  }
+
+  async function start(): Promise<void> {
+    try {
+      const [stored] = await Promise.all([storedAddress.load(), clock.load()]);
+      if (stored) session.setState({ serverAddress: stored });
+      await sessions.resume();
+    } catch {
+      sessions.stop();
+      family.setState({ loadError: STORAGE_ERROR });
+    }
+  }
+
+  async function refresh(): Promise<boolean> {
+    if (!sessions.engine() && session.getState().stage === 'loading') await start();
+    return (await sessions.engine()?.refresh()) ?? false;
+  }
+
+  const call = <Name extends EndpointName>(name: Name, input: InputOf<Name>, key?: string) =>
+    (sessions.engine()?.api ?? anonymous).call(name, input, key) as Promise<AnswerOf<Name>>;
+
+  async function logIn(name: 'register' | 'signIn', login: Login): Promise<void> {
+    const body = { ...login, deviceName: device.name };
+    const { token, accountId } = await anonymous.call(name, { body });
+    await sessions.open({ token, ownerId: accountId, email: login.email.trim() });
+  }
+
+  /** If the answer was lost, a second try is refused, and the snapshot shows that the first worked. */
+  async function enterFamily(request: Promise<unknown>): Promise<void> {
+    const before = family.getState().view?.family.id;
+    const entered = () => family.getState().view?.family.id !== before;
+    try {
+      await request;
+    } catch (error) {
+      if (!(error instanceof Refusal) || !(await refresh()) || !entered()) throw error;
+      return;
+    }
+    if (!(await refresh()) && session.getState().stage === 'noFamily') {
+      session.setState({ stage: 'loading' });
+    }
+    engine().wake();
+  }
+
+  return {
+    app: device.app,
+    session,
+    family,
+    queries,
+    start,
+    stop: sessions.stop,
+    wake: () => sessions.engine()?.wake(),
+    refresh,
+    call,
+    newId: device.newId,
+    selectChild: sessions.selectChild,
+
+    now(): string {
+      const { view } = family.getState();
+      return view ? notBeforeToday(view, clock.now()) : clock.now();
+    },
+
+    edit: async <Name extends EditName>(name: Name, input: InputOf<Name>) =>
+      engine().edit(name, input),
+
+    dismiss: async (key: string) => engine().dismiss(key),
+
+    /** Queues a refused edit again, as a new one, and dismisses the old in the same step. */
+    async resend(key: string, input?: InputOf<EditName>): Promise<string> {
+      const old = family.getState().refused.find((one) => one.key === key);
+      if (!old?.name) throw refused('not_resendable', 'This can no longer be sent again.');
+      return engine().edit(old.name, input ?? old.input, key);
+    },
+
+    onPush(listener: (push: ReceivedPush) => void): () => void {
+      pushListeners.add(listener);
+      return () => void pushListeners.delete(listener);
+    },
+
+    register: (login: Login) => logIn('register', login),
+    signIn: (login: Login) => logIn('signIn', login),
+    /** For any other route that answers with a token. */
+    signInWith: sessions.open,
+
+    createFamily: (body: InputOf<'createFamily'>['body']) =>
+      enterFamily(call('createFamily', { body })),
+
+    joinFamily: (body: { code: string; displayName: string }) =>
+      enterFamily(call('redeemPairingCode', { body })),
+
+    async pair(code: string): Promise<void> {
+      const body = { code, deviceName: device.name };
+      const answer = await anonymous.call('redeemPairingCode', { body });
+      if (!('token' in answer)) throw codeExpired();
+      await sessions.open({ token: answer.token, ownerId: answer.childId, email: null });
+    },
+
+    /** Works offline. Unsent edits stay on the device until the same account signs in again. */
+    async signOut(): Promise<void> {
+      const api = sessions.engine()?.api;
+      const ended = sessions.end(null);
+      if (api && device.app === 'parent') bestEffort(api.call('signOut', {}));
+      await ended;
+    },
+
+    /** After the account was deleted: signs out and removes its outbox too. */
+    eraseAccount: (notice: string | null) => sessions.end(notice, { erase: true }),
+
+    setNotice: (notice: string | null) => session.setState({ notice }),
+
+    async setServerAddress(text: string): Promise<void> {
+      const parsed = parseInput(z.object({ serverAddress }), { serverAddress: text });
+      // A token must never be sent to any server but the one that issued it.
+      if (sessions.engine()) throw refused('signed_in', 'Sign out before changing the server.');
+      await storedAddress.save(parsed.serverAddress);
+      session.setState(parsed);
+    },
+  };
+}

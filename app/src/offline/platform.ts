@@ -1,0 +1,25 @@
+import NetInfo from '@react-native-community/netinfo';
+import { AppState, Platform } from 'react-native';
+
+export const canChooseServer: boolean = true;
+export const defaultAddress: string = process.env.EXPO_PUBLIC_SERVER_URL || 'http://localhost:3000';
+export const deviceName: string = Platform.OS === 'ios' ? 'iPhone or iPad' : 'Android device';
+
+/** Calls `listener` on return to the foreground and whenever the network comes, goes or changes. */
+export function watchDevice(listener: () => void): () => void {
+  // Only our own server's answers count as being online, so NetInfo has nothing to probe.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  let network: string | undefined;
+  const stopNetwork = NetInfo.addEventListener(({ type, isConnected }) => {
+    const before = network;
+    network = `${type} ${isConnected}`;
+    if (before !== undefined && before !== network) listener();
+  });
+  const foreground = AppState.addEventListener('change', (state) => {
+    if (state === 'active') listener();
+  });
+  return () => {
+    stopNetwork();
+    foreground.remove();
+  };
+}

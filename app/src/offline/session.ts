@@ -1,0 +1,138 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Clock } from './clock';
+import type { Device } from './device';
+import { createEngine, type Engine } from './engine';
+import { type FamilyState, NO_FAMILY_STATE } from './familyState';
+import type { ReceivedPush } from './live';
+import { createQueryClient, persistQueries, queriesPrefix } from './queries';
+import { bestEffort, decode, encode, removeAll, setting } from './storage/rows';
+
+/** In the child app, `signedOut` is unpaired and `family` is paired. */
+export type Stage = 'loading' | 'signedOut' | 'noFamily' | 'family';
+
+export interface SessionState {
+  /** At `family` there is always a view. */
+  stage: Stage;
+  /** Of the account that is signed in or, after a 401, was. */
+  email: string | null;
+  /** Why the person was signed out or has no family, when they did not ask for it. */
+  notice: string | null;
+  serverAddress: string;
+  selectedChildId: string | null;
+}
+
+const credentials = z.object({
+  token: z.string(),
+  ownerId: z.string(),
+  email: z.string().nullable(),
+});
+export type Credentials = z.infer<typeof credentials>;
+
+const SIGNED_OUT = {
+  parent: 'You were signed out. Sign in again, and any changes that are waiting will be sent.',
+  child: 'This device is no longer paired. Ask a parent for a new code.',
+};
+const REMOVED = 'You are no longer in that family: you were removed, or it was deleted.';
+
+/** Starts and stops an engine as people sign in and out, and says which stage the app is at. */
+export function createSession(device: Device, clock: Clock, onPush: (push: ReceivedPush) => void) {
+  const { storage, vault } = device;
+  const queries = createQueryClient();
+  const family: StoreApi<FamilyState> = createStore(() => NO_FAMILY_STATE);
+  const session = createStore<SessionState>(() => ({
+    stage: 'loading',
+    email: null,
+    notice: null,
+    serverAddress: device.defaultAddress,
+    selectedChildId: null,
+  }));
+  let active: (Credentials & { engine: Engine; stopQueries(): void }) | null = null;
+
+  const selection = (ownerId: string) => setting(storage, `${ownerId}/child`, z.string());
+
+  family.subscribe(({ view, connection }, old) => {
+    if (view && !old.view) session.setState({ stage: 'family', notice: null });
+    // Another tab has cleared the cache, and the server will say why.
+    if (!view && active && session.getState().stage === 'family') {
+      session.setState({ stage: 'loading' });
+      void active.engine.refresh();
+    }
+    const reconnected = old.connection === 'offline' && connection !== 'offline';
+    const changed = view?.version !== old.view?.version || view?.today !== old.view?.today;
+    if (view && old.view && (changed || reconnected)) void queries.invalidateQueries();
+  });
+
+  function stop(): void {
+    active?.engine.stop();
+    active?.stopQueries();
+    active = null;
+  }
+
+  async function begin(given: Credentials): Promise<Engine> {
+    stop();
+    const { ownerId, token, email } = given;
+    const engine = createEngine({
+      device,
+      clock,
+      token,
+      ownerId,
+      address: session.getState().serverAddress,
+      store: family,
+      onPush,
+      onSignedOut: () => bestEffort(end(SIGNED_OUT[device.app])),
+      onNoFamily(hadFamily) {
+        session.setState({ stage: 'noFamily', ...(hadFamily && { notice: REMOVED }) });
+        queries.clear();
+        bestEffort(removeAll(storage, queriesPrefix(ownerId)));
+      },
+    });
+    active = { ...given, engine, stopQueries: persistQueries(queries, storage, ownerId) };
+    session.setState({ email, notice: null, selectedChildId: await selection(ownerId).load() });
+    await engine.start();
+    return engine;
+  }
+
+  /** Drops the token and the cache. The outbox waits for the same account, unless it is erased. */
+  async function end(notice: string | null, { erase = false } = {}): Promise<void> {
+    const ended = active;
+    stop();
+    session.setState({ stage: 'signedOut', notice, ...((erase || !notice) && { email: null }) });
+    family.setState(NO_FAMILY_STATE);
+    if (!ended) return;
+    // Another tab may have signed in again since.
+    if (decode(credentials, await vault.read())?.token === ended.token) await vault.write(null);
+    await ended.engine.clearCache();
+    await removeAll(storage, erase ? `${ended.ownerId}/` : queriesPrefix(ended.ownerId));
+  }
+
+  return {
+    session,
+    family,
+    queries,
+    engine: () => active?.engine ?? null,
+    end,
+    stop,
+
+    async resume(): Promise<void> {
+      const stored = decode(credentials, await vault.read());
+      if (stored) void (await begin(stored)).refresh();
+      else session.setState({ stage: 'signedOut' });
+    },
+
+    /** Resolves once the next stage is known, so that a form can show its spinner until then. */
+    async open(given: Credentials): Promise<void> {
+      await vault.write(encode(given));
+      const engine = await begin(given);
+      await engine.refresh();
+      if (active?.engine === engine && session.getState().stage === 'signedOut') {
+        session.setState({ stage: 'loading' });
+      }
+    },
+
+    selectChild(selectedChildId: string): void {
+      session.setState({ selectedChildId });
+      if (active) bestEffort(selection(active.ownerId).save(selectedChildId));
+    },
+  };
+}

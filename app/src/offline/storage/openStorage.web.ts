@@ -1,0 +1,54 @@
+import { type DBSchema, type IDBPDatabase, openDB } from 'idb';
+import { type AppName, type DeviceStorage, KEY_END, type Rows } from './types';
+
+interface Entry {
+  key: string;
+  value: string;
+}
+
+interface Schema extends DBSchema {
+  entries: { key: string; value: Entry };
+}
+
+const under = (prefix: string) => IDBKeyRange.bound(prefix, prefix + KEY_END);
+const rowsOf = (entries: Entry[]): Rows => new Map(entries.map(({ key, value }) => [key, value]));
+
+export function openStorage(app: AppName): DeviceStorage {
+  const name = `chores-${app}`;
+  let tabs: BroadcastChannel | undefined;
+  let opened: IDBPDatabase<Schema> | undefined;
+  const database = async () =>
+    (opened ??= await openDB<Schema>(name, 1, {
+      upgrade: (db) => void db.createObjectStore('entries', { keyPath: 'key' }),
+      terminated: () => (opened = undefined),
+    }));
+
+  return {
+    read: async (prefix) => rowsOf(await (await database()).getAll('entries', under(prefix))),
+
+    async update(prefix, decide) {
+      const tx = (await database()).transaction('entries', 'readwrite', { durability: 'strict' });
+      const write = async () => {
+        const writes = Object.entries(decide(rowsOf(await tx.store.getAll(under(prefix)))));
+        await Promise.all(
+          writes.map(([key, value]) =>
+            value === null ? tx.store.delete(key) : tx.store.put({ key, value }),
+          ),
+        );
+        return writes.length;
+      };
+      const [written] = await Promise.all([write(), tx.done]);
+      if (written > 0) tabs?.postMessage(null);
+    },
+
+    watch(listener) {
+      const channel = new BroadcastChannel(name);
+      channel.onmessage = listener;
+      tabs = channel;
+      return () => {
+        if (tabs === channel) tabs = undefined;
+        channel.close();
+      };
+    },
+  };
+}
