@@ -13,7 +13,7 @@ export class NotSaved extends Error {
   }
 }
 
-export const hasCode = (error: unknown, code: string): error is Refusal =>
+export const hasCode = (error: unknown, code: string): boolean =>
   error instanceof Refusal && error.details.code === code;
 
 /** Whether the same request may succeed later. */

@@ -2,7 +2,15 @@ import type { EndpointName, Page } from '@chores/core';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo, useRef, useState } from 'react';
 import { isTemporary, messageOf } from '../api/errors';
-import type { AnswerOf, AnyInput, InputArgs, InputOf, ItemOf, PagedName, ReadName } from '../api/types';
+import type {
+  AnswerOf,
+  AnyInput,
+  InputArgs,
+  InputOf,
+  ItemOf,
+  PagedName,
+  ReadName,
+} from '../api/types';
 import { activeClient } from '../offline/activeClient';
 import { queryKeyOf } from '../offline/queries';
 

@@ -1,4 +1,11 @@
-import { codeExpired, type EndpointName, notSignedIn, parseInput, Refusal, refused } from '@chores/core';
+import {
+  codeExpired,
+  type EndpointName,
+  notSignedIn,
+  parseInput,
+  Refusal,
+  refused,
+} from '@chores/core';
 import { z } from 'zod';
 import { createApi } from '../api/client';
 import type { EditName } from '../api/modules';
@@ -11,7 +18,8 @@ import { createSession } from './session';
 import { bestEffort, setting } from './storage/rows';
 import { notBeforeToday } from './view/passTime';
 
-const STORAGE_ERROR = 'The storage of this device could not be opened. Free up some space, or leave private browsing.';
+const STORAGE_ERROR =
+  'The storage of this device could not be opened. Free up some space, or leave private browsing.';
 
 type Login = { email: string; password: string };
 

@@ -1,4 +1,4 @@
-import { changeId, MINUTE_MS, noFamily, Refusal } from '@chores/core';
+import { changeId, MINUTE_MS, noFamily } from '@chores/core';
 import type { StoreApi } from 'zustand/vanilla';
 import { type Api, createApi } from '../api/client';
 import { hasCode, messageOf, NoConnection } from '../api/errors';
@@ -59,8 +59,8 @@ export function createEngine(parts: EngineParts) {
     reachable = value;
     show();
     // The fetch is what retries, so it has to learn of a failure that another call has met.
-    fetcher.nudge();
-    if (value) for (const lane of lanes) void lane.run();
+    if (value) void fetcher.run();
+    else fetcher.nudge();
   }
 
   /** Learns from every request whether the server is there and still knows this token. */
@@ -71,8 +71,8 @@ export function createEngine(parts: EngineParts) {
       return answer;
     } catch (error) {
       if (error instanceof NoConnection) setReachable(false);
+      if (hasCode(error, 'no_family')) setReachable(true);
       if (!stopped && hasCode(error, 'not_signed_in')) parts.onSignedOut();
-      else if (error instanceof Refusal && error.status !== 400) setReachable(true);
       throw error;
     }
   }
@@ -109,6 +109,8 @@ export function createEngine(parts: EngineParts) {
       while (!(await fetchSnapshot(api, journal, device.newId)));
       if (stopped) return;
       familyConfirmed = true;
+      // The server is back, so the edits need not sit out their own back-off.
+      if (store.getState().loadError) for (const lane of lanes) void lane.run();
       store.setState({ loadError: null });
       show();
       live.keepOpen();

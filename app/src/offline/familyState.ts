@@ -48,7 +48,9 @@ export function createPresenter(journal: Journal) {
     return {
       ...old,
       ...lists,
-      view: snapshot ? shareRecords(old.view, replay(snapshot, ours.filter(isReplayed), now)) : null,
+      view: snapshot
+        ? shareRecords(old.view, replay(snapshot, ours.filter(isReplayed), now))
+        : null,
       pendingIds: new Set(unsent.flatMap(({ subjects }) => subjects)),
       connection: reachable ? (paused ? 'paused' : 'online') : 'offline',
     };

@@ -33,7 +33,11 @@ export function createJournal(storage: DeviceStorage, ownerId: string, onChange:
   const EDIT = `${SMALL}edit/`;
 
   const inTurn = takingTurns();
-  let state: { cache: Cache | null; stamp: Stamp | null; rows: OutboxRow[] } = { cache: null, stamp: null, rows: [] };
+  let state: { cache: Cache | null; stamp: Stamp | null; rows: OutboxRow[] } = {
+    cache: null,
+    stamp: null,
+    rows: [],
+  };
   let stampText: string | undefined;
   let parsed = new Map<string, OutboxRow>();
 

@@ -70,7 +70,10 @@ export function readRow(key: string, text: string): OutboxRow {
   const label = decode(labelled, text)?.label ?? 'A change';
   return noticeOf(
     { key, label, order: 0, familyId: '', subjects: [], at: new Date(0).toISOString() },
-    { code: 'unreadable', message: 'This could not be read back from this device, so it may not have been sent.' },
+    {
+      code: 'unreadable',
+      message: 'This could not be read back from this device, so it may not have been sent.',
+    },
   );
 }
 

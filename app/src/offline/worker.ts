@@ -36,7 +36,7 @@ export function createWorker(job: () => Promise<void>, timers: Timers) {
   return {
     run,
     /** Runs, unless a failure has set the time of the next run. */
-    nudge: () => void running.then(() => cancelRetry ?? run()),
+    nudge: () => void running.then(() => cancelRetry !== null || run()),
     stop() {
       stopped = true;
       cancelRetry?.();

@@ -1,5 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { type ReactNode, useEffect, useState } from 'react';
+import { startPushes } from '../gateways/push';
 import { setActiveClient } from '../offline/activeClient';
 import { createDataClient } from '../offline/dataClient';
 import { watchDevice } from '../offline/platform';
@@ -13,7 +14,9 @@ export function DataProvider({ app, children }: { app: AppName; children: ReactN
   useEffect(() => {
     void client.start();
     const stopWatching = watchDevice(client.wake);
+    const stopPushes = startPushes(client);
     return () => {
+      stopPushes();
       stopWatching();
       client.stop();
     };

@@ -30,7 +30,12 @@ function nameOf(view: Snapshot, id: string): string {
 /** The parts that every decision about one instance shares. */
 function decision<Input extends { id: string }>(
   verb: string,
-  decide: (instance: TaskInstance, input: Input, moment: ActorMoment, view: Snapshot) => TaskInstance,
+  decide: (
+    instance: TaskInstance,
+    input: Input,
+    moment: ActorMoment,
+    view: Snapshot,
+  ) => TaskInstance,
 ) {
   return {
     replay(draft: Snapshot, input: Input, moment: ActorMoment) {
@@ -93,6 +98,10 @@ export const instanceEdits = defineEdits({
       body: { items: body.items.map((item) => withAttempt(view, item.id, item)) },
     }),
     lostParts: ({ lost }, view) =>
-      lost.map(({ id, error }) => ({ label: `Approve ${nameOf(view, id)}`, subjects: [id], error })),
+      lost.map(({ id, error }) => ({
+        label: `Approve ${nameOf(view, id)}`,
+        subjects: [id],
+        error,
+      })),
   },
 });

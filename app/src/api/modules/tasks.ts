@@ -1,4 +1,12 @@
-import { editedTask, found, LIMITS, newTask, quoted, type Snapshot, type TaskSetting } from '@chores/core';
+import {
+  editedTask,
+  found,
+  LIMITS,
+  newTask,
+  quoted,
+  type Snapshot,
+  type TaskSetting,
+} from '@chores/core';
 import { replan } from '../../offline/view/instances';
 import { plain, put, removeWhere } from '../../offline/view/records';
 import { defineEdits } from '../edits';

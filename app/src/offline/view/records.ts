@@ -1,8 +1,9 @@
 import { found } from '@chores/core';
-import { current, isDraft } from 'immer';
+import { current, type Draft, isDraft } from 'immer';
 
 /** A draft's present value. Read lists through this: searching a draft wraps every item in it. */
-export const plain = <Value>(value: Value): Value => (isDraft(value) ? current(value) : value);
+export const plain = <Value>(value: Value): Value =>
+  isDraft(value) ? current(value as Draft<Value>) : value;
 
 /** A record to read, or the server's 404. `what` completes "That … is no longer there". */
 export const recordIn = <Item extends { id: string }>(list: Item[], id: string, what: string) =>

@@ -1,0 +1,82 @@
+import { reminderFor, type Snapshot } from '@chores/core';
+import { NoConnection } from '../api/errors';
+import { activeClient } from '../offline/activeClient';
+import type { DataClient } from '../offline/dataClient';
+import { bestEffort } from '../offline/storage/rows';
+import { comingReminders } from '../offline/view/reminders';
+import { notifications } from './pushNotifications';
+import type { Delivery, PushGateway } from './pushTypes';
+
+const MOST_REMEMBERED = 500;
+
+const handlers = new Set<(push: Delivery) => void>();
+
+/** The local gateway: pushes come over the live connection, so they reach a running app only. */
+export const pushGateway: PushGateway = {
+  async registerDevice() {
+    const pushToken = await notifications.deviceToken();
+    if (pushToken) await activeClient().call('registerPushToken', { body: { pushToken } });
+    return pushToken;
+  },
+
+  onReceive(handler) {
+    handlers.add(handler);
+    return () => void handlers.delete(handler);
+  },
+};
+
+/** The ids of the notifications that are still worth reading. */
+function currentIds(view: Snapshot | null): string[] {
+  if (view?.me.role !== 'child') return view?.alerts.map(({ id }) => id) ?? [];
+  const reminded = view.instances.filter((one) => one.status === 'open' && one.reminderTime);
+  return reminded.map((instance) => reminderFor(instance).id);
+}
+
+/** Shows pushes, and keeps the device's token and the child's reminders up to date. */
+export function startPushes(client: DataClient): () => void {
+  let seen: string[] = [];
+  let registeredAs: string | null = null;
+
+  /** The server does not know of a tick that is still queued. */
+  const isTicked = ({ kind, refId }: Delivery) =>
+    kind === 'reminder' &&
+    client.family
+      .getState()
+      .view?.instances.some((one) => one.id === refId && one.status !== 'open');
+
+  function deliver(push: Delivery, post: boolean): void {
+    if (!push.alarm && (seen.includes(push.id) || isTicked(push))) return;
+    seen = [...seen.slice(1 - MOST_REMEMBERED), push.id];
+    for (const handler of handlers) handler(push);
+    if (post) bestEffort(notifications.show(push));
+  }
+
+  function remind(view: Snapshot | null): void {
+    const now = client.now();
+    const reminders = (view ? comingReminders(view, now) : [])
+      .filter(({ push }) => !seen.includes(push.id))
+      .map(({ push, at }) => ({ push, inMs: Date.parse(at) - Date.parse(now) }));
+    bestEffort(notifications.schedule(reminders));
+  }
+
+  const stops = [
+    client.onPush((push) => deliver(push, true)),
+    notifications.start((push) => deliver(push, push.kind === 'reminder')),
+    client.family.subscribe(({ view, connection }, old) => {
+      if (!view) registeredAs = null;
+      else if (connection !== 'offline' && registeredAs !== view.me.id) {
+        registeredAs = view.me.id;
+        pushGateway.registerDevice().catch((error: unknown) => {
+          if (error instanceof NoConnection) registeredAs = null;
+        });
+      }
+      if (view === old.view) return;
+      if (client.app === 'child') remind(view);
+      const current = new Set(currentIds(view));
+      for (const id of currentIds(old.view)) {
+        if (!current.has(id)) bestEffort(notifications.dismiss(id));
+      }
+    }),
+  ];
+  return () => stops.forEach((stop) => stop());
+}

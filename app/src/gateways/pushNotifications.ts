@@ -1,0 +1,134 @@
+import { push as pushSchema } from '@chores/core';
+import * as System from 'expo-notifications';
+import { AppState, Platform } from 'react-native';
+import { z } from 'zod';
+import { takingTurns } from '../offline/inTurn';
+import { bestEffort } from '../offline/storage/rows';
+import type { Delivery, NotificationPermission, Notifications } from './pushTypes';
+
+export const ALARM_SOUND = 'sos_alarm.wav';
+
+// Android cannot change a channel once it is made, so a change needs a new id.
+const CHANNELS = { updates: 'updates-v1', reminders: 'reminders-v1', alarm: 'sos-alarm-v1' };
+
+async function makeChannels(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  const { HIGH, MAX } = System.AndroidImportance;
+  await System.setNotificationChannelAsync(CHANNELS.updates, { name: 'Updates', importance: HIGH });
+  await System.setNotificationChannelAsync(CHANNELS.reminders, {
+    name: 'Reminders',
+    importance: HIGH,
+  });
+  await System.setNotificationChannelAsync(CHANNELS.alarm, {
+    name: 'SOS alarm',
+    importance: MAX,
+    sound: ALARM_SOUND,
+    audioAttributes: { usage: System.AndroidAudioUsage.ALARM },
+    vibrationPattern: [0, 800, 400, 800, 400, 800],
+    bypassDnd: true,
+  });
+}
+
+const delivery = pushSchema.extend({ alarm: z.boolean().default(false) });
+const pushIn = ({ request }: System.Notification) => delivery.safeParse(request.content.data).data;
+
+/** What `show` posts is not news to the app when the system reports it back. */
+const isOurOwn = ({ request }: System.Notification) => request.content.data?.posted === true;
+
+const contentOf = (push: Delivery, posted: boolean): System.NotificationContentInput => ({
+  title: push.title,
+  body: push.body,
+  data: { ...push, posted },
+  sound: push.alarm ? ALARM_SOUND : true,
+  ...(push.alarm && {
+    interruptionLevel: 'timeSensitive',
+    priority: System.AndroidNotificationPriority.MAX,
+  }),
+});
+
+function permissionFrom(status: System.NotificationPermissionsStatus): NotificationPermission {
+  if (status.granted) return 'granted';
+  return status.canAskAgain ? 'undecided' : 'denied';
+}
+
+const inTurn = takingTurns();
+/** Reminders that the system shows by itself, so that the server's push does not show them again. */
+let scheduled = new Map<string, number>();
+
+export const notifications: Notifications = {
+  start(onArrive) {
+    bestEffort(inTurn(makeChannels));
+    System.setNotificationHandler({
+      async handleNotification(notification) {
+        const alarm = pushIn(notification)?.alarm ?? false;
+        // An open app shows its own toast, and loops the alarm's sound itself.
+        return {
+          shouldShowBanner: alarm,
+          shouldShowList: true,
+          shouldPlaySound: false,
+          shouldSetBadge: false,
+        };
+      },
+    });
+    const received = System.addNotificationReceivedListener((notification) => {
+      const push = pushIn(notification);
+      if (push && !isOurOwn(notification)) onArrive(push);
+    });
+    return () => received.remove();
+  },
+
+  permission: async () => permissionFrom(await System.getPermissionsAsync()),
+  requestPermission: async () => permissionFrom(await System.requestPermissionsAsync()),
+
+  // An Android build with no push configuration throws.
+  deviceToken: () =>
+    System.getDevicePushTokenAsync().then(
+      ({ data }) => (typeof data === 'string' ? data : null),
+      () => null,
+    ),
+
+  show: (push) =>
+    inTurn(async () => {
+      if (scheduled.has(push.id) || (AppState.currentState === 'active' && !push.alarm)) return;
+      const quiet = push.kind === 'reminder' ? CHANNELS.reminders : CHANNELS.updates;
+      await System.scheduleNotificationAsync({
+        identifier: push.id,
+        content: contentOf(push, true),
+        trigger:
+          Platform.OS === 'android' ? { channelId: push.alarm ? CHANNELS.alarm : quiet } : null,
+      });
+    }),
+
+  dismiss: (pushId) => inTurn(() => System.dismissNotificationAsync(pushId)),
+
+  schedule: (reminders) =>
+    inTurn(async () => {
+      const now = Date.now();
+      scheduled = new Map([...scheduled].filter(([, at]) => at <= now));
+      await System.cancelAllScheduledNotificationsAsync();
+      for (const { push, inMs } of reminders) {
+        await System.scheduleNotificationAsync({
+          identifier: push.id,
+          content: contentOf({ ...push, alarm: false }, false),
+          trigger: {
+            type: System.SchedulableTriggerInputTypes.DATE,
+            date: now + inMs,
+            channelId: CHANNELS.reminders,
+          },
+        });
+        scheduled.set(push.id, now + inMs);
+      }
+    }),
+
+  onOpen(handler) {
+    const open = (response: System.NotificationResponse | null) => {
+      const push = response && pushIn(response.notification);
+      if (!push) return;
+      System.clearLastNotificationResponse();
+      handler(push);
+    };
+    const opened = System.addNotificationResponseReceivedListener(open);
+    open(System.getLastNotificationResponse());
+    return () => opened.remove();
+  },
+};

@@ -1,0 +1,29 @@
+import {
+  instantAt,
+  plusDays,
+  type Push,
+  reminderAt,
+  reminderFor,
+  type Snapshot,
+} from '@chores/core';
+import { passTime } from './passTime';
+
+/** iOS keeps 64 scheduled notifications. */
+const MOST_REMINDERS = 60;
+const DAYS_AHEAD = 14;
+
+/** The reminders still to come if nothing more is ticked, the soonest first. */
+export function comingReminders(view: Snapshot, now: string): { push: Push; at: string }[] {
+  const { offsets, family } = view;
+  const reminders: { push: Push; at: string }[] = [];
+  let day = view;
+  for (let ahead = 0; ahead <= DAYS_AHEAD && reminders.length < MOST_REMINDERS; ahead++) {
+    day = passTime(day, instantAt(offsets, plusDays(view.today, ahead)));
+    for (const instance of day.instances) {
+      const at = instance.date === day.today && reminderAt(instance, offsets);
+      const locked = at && family.subStatus === 'trial' && at >= family.trialEndsAt;
+      if (at && at > now && !locked) reminders.push({ push: reminderFor(instance), at });
+    }
+  }
+  return reminders.sort((a, b) => a.at.localeCompare(b.at)).slice(0, MOST_REMINDERS);
+}

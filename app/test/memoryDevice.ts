@@ -1,0 +1,34 @@
+import type { DeviceStorage, Vault } from '../src/offline/storage/types';
+
+/** Storage that outlives a client, as a device's does. Each `open()` is one tab's handle on it. */
+export function memoryDisk() {
+  const rows = new Map<string, string>();
+  const tabs = new Map<DeviceStorage, () => void>();
+  const under = (prefix: string) => new Map([...rows].filter(([key]) => key.startsWith(prefix)));
+  let secret: string | null = null;
+
+  const vault: Vault = { read: async () => secret, write: async (text) => void (secret = text) };
+
+  function open(): DeviceStorage {
+    const storage: DeviceStorage = {
+      read: async (prefix) => under(prefix),
+      async update(prefix, decide) {
+        const writes = Object.entries(decide(under(prefix)));
+        if (disk.full && writes.some(([, value]) => value !== null)) throw new Error('Disk full');
+        for (const [key, value] of writes) {
+          if (value === null) rows.delete(key);
+          else rows.set(key, value);
+        }
+        if (writes.length > 0) for (const [tab, tell] of tabs) if (tab !== storage) tell();
+      },
+      watch(listener) {
+        tabs.set(storage, listener);
+        return () => void tabs.delete(storage);
+      },
+    };
+    return storage;
+  }
+
+  const disk = { rows, vault, open, full: false };
+  return disk;
+}
