@@ -2,12 +2,9 @@ import { useNow } from './useNow';
 
 const twoDigits = (value: number) => String(value).padStart(2, '0');
 
-/**
- * The time left until an instant, as "14:59" or "23 h 59 min".
- * `clockOffsetMs` is how far the server's clock is ahead of this device's.
- */
-export function useCountdown(expiresAt: string | number, clockOffsetMs = 0) {
-  const now = useNow(1000) + clockOffsetMs;
+/** The time left until an instant by the server's clock, as "14:59" or "23 h 59 min". */
+export function useCountdown(expiresAt: string | number) {
+  const now = Date.parse(useNow('second'));
   const secondsLeft = Math.max(0, Math.ceil((new Date(expiresAt).getTime() - now) / 1000));
   const minutes = Math.floor(secondsLeft / 60);
   const text =
