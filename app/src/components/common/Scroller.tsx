@@ -2,6 +2,7 @@ import { createContext, useCallback, useRef } from 'react';
 import { Platform, ScrollView, View, type ScrollViewProps } from 'react-native';
 
 const MARGIN = 16;
+const isWeb = Platform.OS === 'web';
 
 /** Scrolls a view into sight, and keeps it there while the keyboard opens. Null lets it go. */
 export const RevealContext = createContext<(view: View | null) => void>(() => undefined);
@@ -20,7 +21,8 @@ export function Scroller({ grow = true, ...props }: ScrollViewProps & { grow?: b
         const roomAbove = top - MARGIN - frameTop;
         const hiddenBelow = top + height + MARGIN - frameTop - frameHeight;
         const distance = Math.min(roomAbove, Math.max(0, hiddenBelow));
-        if (distance !== 0) scroll.current?.scrollTo({ y: Math.max(0, offset.current + distance) });
+        if (distance !== 0)
+          scroll.current?.scrollTo({ y: Math.max(0, offset.current + distance), animated: !isWeb });
       }),
     );
   }, []);
@@ -35,7 +37,7 @@ export function Scroller({ grow = true, ...props }: ScrollViewProps & { grow?: b
         <ScrollView
           ref={scroll}
           // Lets a keyboard scroll a page that holds only text.
-          tabIndex={Platform.OS === 'web' ? 0 : undefined}
+          tabIndex={isWeb ? 0 : undefined}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={Platform.OS === 'ios' ? 'interactive' : 'none'}
           scrollEventThrottle={32}

@@ -26,8 +26,7 @@ export function attendToFirst({ store }: Form, messages: FieldMessages): void {
   const [message] = Object.values(messages);
   if (field) {
     haptic('error');
-    // After the messages are drawn, since they move the fields.
-    requestAnimationFrame(field.attend);
+    field.attend();
   } else if (message) {
     toast({ message, tone: 'danger' });
   }

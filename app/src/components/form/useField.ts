@@ -25,7 +25,8 @@ export function useField<T>() {
   useEffect(() => {
     const attend = () => {
       inputRef.current?.focus();
-      reveal(frameRef.current);
+      // After the messages are drawn, since they move the fields.
+      requestAnimationFrame(() => reveal(frameRef.current));
     };
     const shown = { store, name, attend };
     shownFields.add(shown);
