@@ -29,18 +29,15 @@ export interface ApiSettings {
   http: AxiosInstance;
   address(): string;
   token?: string;
-  /** Called as a request starts. What it returns gets the `Date` header of our server's answer. */
-  timeRequest?(): (date: string) => void;
 }
 
 export type Api = ReturnType<typeof createApi>;
 
-export function createApi({ http, address, token, timeRequest }: ApiSettings) {
-  async function exchange(name: EndpointName, input: unknown, headers: Record<string, string>) {
+export function createApi({ http, address, token }: ApiSettings) {
+  function exchange(name: EndpointName, input: unknown, headers: Record<string, string>) {
     const { method, path } = endpoints[name];
     const { id = '', body, query } = parseRequest(name, input) as AnyInput;
-    const timed = timeRequest?.();
-    const response = await http
+    return http
       .request<unknown>({
         method,
         baseURL: address(),
@@ -51,7 +48,6 @@ export function createApi({ http, address, token, timeRequest }: ApiSettings) {
         validateStatus: null,
       })
       .catch(() => Promise.reject(new NoConnection()));
-    return { response, noteTime: () => timed?.(String(response.headers.date)) };
   }
 
   /** Only our server's own error body is a refusal. A proxy's 403 says nothing about an edit. */
@@ -70,21 +66,19 @@ export function createApi({ http, address, token, timeRequest }: ApiSettings) {
   return {
     async call<Name extends EndpointName>(name: Name, input: InputOf<Name>, key?: string) {
       const headers: Record<string, string> = key ? { 'Idempotency-Key': key } : {};
-      const { response, noteTime } = await exchange(name, input, headers);
-      const answer = answerOf(name, response);
-      noteTime();
-      return answer;
+      return answerOf(name, await exchange(name, input, headers));
     },
 
-    /** Null when the snapshot with that ETag is still current. */
+    /** `snapshot` is null when the one with that ETag is still current. */
     async snapshot(keys: string[], etag: string | null) {
       const query = keys.length > 0 ? { keys: keys.join(',') } : {};
       const headers: Record<string, string> = etag && !query.keys ? { 'If-None-Match': etag } : {};
-      const { response, noteTime } = await exchange('getSnapshot', { query }, headers);
-      const snapshot = response.status === 304 ? null : answerOf('getSnapshot', response);
-      noteTime();
-      const tag: unknown = response.headers.etag;
-      return snapshot && { snapshot, etag: typeof tag === 'string' ? tag : null };
+      const response = await exchange('getSnapshot', { query }, headers);
+      return {
+        snapshot: response.status === 304 ? null : answerOf('getSnapshot', response),
+        etag: (response.headers.etag ?? null) as string | null,
+        date: String(response.headers.date),
+      };
     },
   };
 }

@@ -2,6 +2,7 @@ import { reminderFor, type Snapshot } from '@chores/core';
 import { NoConnection } from '../api/errors';
 import { activeClient } from '../offline/activeClient';
 import type { DataClient } from '../offline/dataClient';
+import type { FamilyState } from '../offline/familyState';
 import { bestEffort } from '../offline/storage/rows';
 import { comingReminders } from '../offline/view/reminders';
 import { notifications } from './pushNotifications';
@@ -59,24 +60,27 @@ export function startPushes(client: DataClient): () => void {
     bestEffort(notifications.schedule(reminders));
   }
 
+  function follow({ view, connection }: FamilyState, before: Snapshot | null): void {
+    if (!view) registeredAs = null;
+    else if (connection !== 'offline' && registeredAs !== view.me.id) {
+      registeredAs = view.me.id;
+      pushGateway.registerDevice().catch((error: unknown) => {
+        if (error instanceof NoConnection) registeredAs = null;
+      });
+    }
+    if (view === before) return;
+    if (client.app === 'child') remind(view);
+    const current = new Set(currentIds(view));
+    for (const id of currentIds(before)) {
+      if (!current.has(id)) bestEffort(notifications.dismiss(id));
+    }
+  }
+
+  follow(client.family.getState(), null);
   const stops = [
     client.onPush((push) => deliver(push, true)),
     notifications.start((push) => deliver(push, push.kind === 'reminder')),
-    client.family.subscribe(({ view, connection }, old) => {
-      if (!view) registeredAs = null;
-      else if (connection !== 'offline' && registeredAs !== view.me.id) {
-        registeredAs = view.me.id;
-        pushGateway.registerDevice().catch((error: unknown) => {
-          if (error instanceof NoConnection) registeredAs = null;
-        });
-      }
-      if (view === old.view) return;
-      if (client.app === 'child') remind(view);
-      const current = new Set(currentIds(view));
-      for (const id of currentIds(old.view)) {
-        if (!current.has(id)) bestEffort(notifications.dismiss(id));
-      }
-    }),
+    client.family.subscribe((state, old) => follow(state, old.view)),
   ];
   return () => stops.forEach((stop) => stop());
 }

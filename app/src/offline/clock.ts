@@ -1,4 +1,4 @@
-import { MINUTE_MS } from '@chores/core';
+import { MINUTE_MS, type Snapshot, wallClock } from '@chores/core';
 import { z } from 'zod';
 import { TIMEOUT_MS } from '../api/client';
 import type { Device } from './device';
@@ -18,13 +18,16 @@ export function createClock(device: Pick<Device, 'now' | 'storage'>) {
       correction = (await stored.load()) ?? 0;
     },
 
+    /** Call as a request for the snapshot starts, and give the result its `Date` header. */
     timeRequest() {
       const sentAt = device.now();
-      return (date: string) => {
+      return (date: string, { offsets, today }: Snapshot) => {
         const took = device.now() - sentAt;
         const gap = Date.parse(date) - device.now();
         // The app slept, or its clock was set, while the request was under way.
         if (Number.isNaN(gap) || took < 0 || took > TIMEOUT_MS) return;
+        // A header that disagrees with the family's day is some proxy's time, not our server's.
+        if (wallClock(offsets, new Date(date).toISOString()).day !== today) return;
         const wanted = Math.abs(gap) > MINUTE_MS ? gap : 0;
         if (Math.abs(wanted - correction) <= TIMEOUT_MS) return;
         correction = wanted;

@@ -35,7 +35,7 @@ export function createDataClient(device: Device) {
   const { session, family, queries } = sessions;
   const storedAddress = setting(device.storage, 'device/server', serverAddress);
   const address = () => session.getState().serverAddress;
-  const anonymous = createApi({ http: device.http, address, timeRequest: clock.timeRequest });
+  const anonymous = createApi({ http: device.http, address });
 
   function engine() {
     const running = sessions.engine();

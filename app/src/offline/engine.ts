@@ -77,13 +77,15 @@ export function createEngine(parts: EngineParts) {
     }
   }
 
-  const { timeRequest } = clock;
-  const direct = createApi({ http: device.http, address: () => address, token, timeRequest });
+  const direct = createApi({ http: device.http, address: () => address, token });
   const api: Api = {
     call: (name, input, key) => watched(direct.call(name, input, key)),
-    snapshot: async (keys, etag) => {
+    async snapshot(keys, etag) {
+      const correctClock = clock.timeRequest();
       const answer = await watched(direct.snapshot(keys, etag));
-      return stopped ? null : answer;
+      const current = answer.snapshot ?? journal.state().cache?.snapshot;
+      if (current) correctClock(answer.date, current);
+      return stopped ? { ...answer, snapshot: null } : answer;
     },
   };
 

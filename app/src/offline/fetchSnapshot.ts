@@ -35,10 +35,10 @@ export async function fetchSnapshot(api: Api, journal: Journal, newId: () => str
     .map(({ key }) => key);
   const accepted = rows.filter(({ state }) => state === 'sent').map(({ key }) => key);
 
-  const answer = await api.snapshot(asked, before?.etag ?? null);
-  if (!answer) return true;
+  const { snapshot: fetched, etag } = await api.snapshot(asked, before?.etag ?? null);
+  if (!fetched) return true;
 
-  const { appliedKeys, version } = answer.snapshot;
+  const { appliedKeys, version } = fetched;
   let stored = false;
   await journal.change((current, stamp) => {
     // An edit that left after the question was put may or may not be in this snapshot.
@@ -47,8 +47,8 @@ export async function fetchSnapshot(api: Api, journal: Journal, newId: () => str
     const overtaken = stamp && stamp.id !== stampBefore?.id && stamp.version > version;
     if (unsure || overtaken) return {};
     stored = true;
-    const snapshot = { ...answer.snapshot, appliedKeys: [] };
-    const cache = { snapshot, etag: answer.etag, stamp: { id: newId(), version } };
+    const snapshot = { ...fetched, appliedKeys: [] };
+    const cache = { snapshot, etag, stamp: { id: newId(), version } };
     return settle(current, cache, new Set([...appliedKeys, ...accepted]));
   });
   return stored;

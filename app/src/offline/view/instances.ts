@@ -44,15 +44,15 @@ export function replan(draft: Snapshot, tasks: readonly Task[], moment: Moment):
   for (const one of plain(draft.instances)) byTask.get(one.taskId)?.push(one);
   const daysOff = plain(draft.daysOff);
 
+  // A child's device has no other child's work, so it cannot tell who was given a one-time turn.
+  const { id, role } = draft.me;
   const changes = tasks.flatMap((task) => {
+    if (role === 'child' && task.takeTurns && task.type === 'once') return [];
     const { nextChildId, changes } = planTask(task, byTask.get(task.id) ?? [], daysOff, moment);
     if (nextChildId !== task.nextChildId) put(draft.tasks, { ...task, nextChildId });
-    return changes;
+    return changes.filter(({ after }) => role !== 'child' || !after || after.childId === id);
   });
-  // A child's device knows of no other child.
-  const { id, role } = draft.me;
-  const visible = changes.filter(({ after }) => role !== 'child' || !after || after.childId === id);
-  applyInstanceChanges(draft, visible, moment);
+  applyInstanceChanges(draft, changes, moment);
 }
 
 /** Applies ticks and decisions, then replans the tasks that they may have put out of line. */

@@ -13,6 +13,7 @@ import {
 } from '@chores/core';
 import { produce } from 'immer';
 import { applyInstanceChanges, replan } from './instances';
+import { updateProgress } from './points';
 import { plain } from './records';
 
 /** A device whose clock is behind the family's day acts at the start of that day. */
@@ -37,6 +38,8 @@ function openDay(view: Snapshot, today: string): Snapshot {
     draft.today = today;
     applyInstanceChanges(draft, closeDay(view.instances, moment), moment);
     if (view.family.subStatus !== 'expired') replan(draft, view.tasks, moment);
+    // Work that was approved early joins the streak when its date comes.
+    for (const { id } of view.children) updateProgress(draft, id, moment);
   });
 }
 

@@ -1,0 +1,139 @@
+import {
+  changeId,
+  DAY_MS,
+  earliestChangeableDay,
+  plusMs,
+  Refusal,
+  type Snapshot,
+} from '@chores/core';
+import { expect, test } from 'vitest';
+import { createFamily } from '../../server/test/support';
+import { serverForFile } from '../../server/test/support/vitest';
+import { caregiverDevice, childDevice, down, isWrite, type TestDevice, working } from './devices';
+import { dice, randomEdit } from './randomEdits';
+
+const server = await serverForFile();
+const SEEDS = Array.from({ length: Number(process.env.SYNC_SEEDS ?? 3) }, (_, index) => index + 1);
+
+const sorted = (records: object[], ...fields: string[]) => {
+  const keyOf = (record: object) => fields.map((field) => record[field]).join();
+  return records.toSorted((a, b) => keyOf(a).localeCompare(keyOf(b)));
+};
+
+/** What the server and a replay must agree on. The server alone trims old days and writes alerts. */
+function essentials({ today, family, children, tasks, instances, daysOff, badges }: Snapshot) {
+  const recent = ({ date }) => date >= earliestChangeableDay(today);
+  return {
+    today,
+    family,
+    children: sorted(children, 'id'),
+    tasks: sorted(tasks, 'id'),
+    instances: sorted(instances.filter(recent), 'id'),
+    daysOff: sorted(daysOff.filter(recent), 'childId', 'date'),
+    badges: sorted(badges, 'childId', 'type'),
+  };
+}
+
+async function household(options?) {
+  const family = await createFamily(server, options);
+  const children = [await family.addChild('Mia'), await family.addChild('Leo')];
+  await family.addTask(children);
+  const sam = await caregiverDevice(server, family.owner);
+  return { family, sam, mia: await childDevice(server, family, children[0].id) };
+}
+
+/** The change's id, or null if its rule refused it at the tap. */
+async function tryEdit(device: TestDevice, roll: ReturnType<typeof dice>) {
+  const view = { ...device.view(), ...essentials(device.view()) };
+  const [name, input] = randomEdit(view, roll);
+  return device.edit(name, input).catch((error) => {
+    if (error instanceof Refusal) return null;
+    throw error;
+  });
+}
+
+test.each(SEEDS)('history %i: the replay predicts what the server then does', async (seed) => {
+  const roll = dice(seed);
+  const { sam, mia } = await household({ trial: seed % 3 === 0 });
+
+  for (let step = 0; step < 70; step++) {
+    const device = roll.chance(30) ? mia : sam;
+    await device.sync();
+    device.network = down;
+    if (device === sam && roll.chance(15)) {
+      server.clock.set(plusMs(server.clock.now(), (1 + roll.below(8)) * (DAY_MS / 4)));
+      sam.client.wake();
+    } else {
+      for (let count = roll.below(3); count >= 0; count--) await tryEdit(device, roll);
+    }
+    const labels = device.state().queued.map(({ label }) => label);
+    const predicted = essentials(device.view());
+    await device.sync();
+    expect(device.state().refused).toEqual([]);
+    expect(essentials(device.view()), `step ${step}: ${labels}`).toEqual(predicted);
+  }
+});
+
+test.each(SEEDS)(
+  'history %i: on bad networks every edit is applied once or shown as refused',
+  async (seed) => {
+    const roll = dice(seed);
+    const luck = dice(-seed);
+    const { family, sam, mia } = await household();
+    const alexsAccount = await family.addCaregiver();
+    const alex = await caregiverDevice(server, alexsAccount);
+    const devices = [sam, alex, mia];
+    const made: { device: TestDevice; id: string }[] = [];
+
+    const flaky = async (request, send) => {
+      if (luck.chance(15)) return down(request, send);
+      if (isWrite(request) && luck.chance(20)) await Promise.all([send(), send()]);
+      return luck.chance(25) ? send().then(down) : send();
+    };
+
+    for (let step = 0; step < 120; step++) {
+      const device = roll.pick(devices);
+      device.network = roll.pick([flaky, flaky, working, down]);
+      if (roll.chance(8)) await device.restart();
+      if (step % 25 === 24) server.clock.set(plusMs(server.clock.now(), DAY_MS));
+      if (step === 60) await server.restart();
+      const id = await tryEdit(device, roll);
+      if (id) made.push({ device, id });
+      await device.client.refresh();
+    }
+    for (const device of [...devices, ...devices]) await device.sync();
+
+    const truth = await family.snapshot();
+    expect(sam.view()).toEqual(truth);
+    expect(alex.view()).toEqual(await alexsAccount.call('getSnapshot'));
+    expect(essentials(alex.view())).toEqual(essentials(sam.view()));
+    expect(mia.view().children).toEqual(truth.children.filter(({ id }) => id === mia.view().me.id));
+
+    const accepted = await server.sql('select id from answers where status = 200');
+    const applied = new Set(accepted.map(({ id }) => id));
+    const refusals = new Map(
+      devices.flatMap((device) =>
+        device.state().refused.map((edit) => [changeId(device.view().me.id, edit.key), edit]),
+      ),
+    );
+    expect(made.length).toBeGreaterThan(40);
+    for (const { id } of made) expect(applied.has(id), id).toBe(!refusals.has(id));
+
+    // An edit that was applied twice would leave an entry or points that nothing accounts for.
+    for (const child of truth.children) {
+      const entries = await server.sql(
+        'select id, delta, reason from point_entries where child_id = $1',
+        [child.id],
+      );
+      const adjustments = entries.filter(({ reason }) => reason === 'adjust');
+      expect(adjustments.filter(({ id }) => !made.some((edit) => edit.id === id))).toEqual([]);
+      const earned = truth.instances.filter(
+        (one) => one.childId === child.id && one.status === 'approved',
+      );
+      const sum = (numbers: number[]) => numbers.reduce((total, number) => total + number, 0);
+      expect(child.points).toBe(
+        sum([...earned.map(({ points }) => points), ...adjustments.map(({ delta }) => delta)]),
+      );
+    }
+  },
+);
