@@ -31,13 +31,18 @@ export function openStorage(app: AppName): DeviceStorage {
       const write = async () => {
         const writes = Object.entries(decide(rowsOf(await tx.store.getAll(under(prefix)))));
         await Promise.all(
-          writes.map(([key, value]) =>
+          writes.map(async ([key, value]) =>
             value === null ? tx.store.delete(key) : tx.store.put({ key, value }),
           ),
         );
         return writes.length;
       };
-      const [written] = await Promise.all([write(), tx.done]);
+      // A request that fails aborts the transaction, but one that cannot even be made does not.
+      const abort = (error: unknown) => {
+        if (!tx.error) tx.abort();
+        throw error;
+      };
+      const [written] = await Promise.all([write().catch(abort), tx.done]);
       if (written > 0) tabs?.postMessage(null);
     },
 
