@@ -36,7 +36,7 @@ function essentials({ today, family, children, tasks, instances, daysOff, badges
 
 async function household(options?) {
   const family = await createFamily(server, options);
-  const children = [await family.addChild('Mia'), await family.addChild('Leo')];
+  const children = [await family.addChild('Mia'), await family.addChild('Leo', { birthYear: 2020 })];
   await family.addTask(children);
   const sam = await caregiverDevice(server, family.owner);
   return { family, sam, mia: await childDevice(server, family, children[0].id) };
@@ -44,7 +44,16 @@ async function household(options?) {
 
 /** The change's id, or null if its rule refused it at the tap. */
 async function tryEdit(device: TestDevice, roll: ReturnType<typeof dice>) {
-  const view = { ...device.view(), ...essentials(device.view()) };
+  // Ids are random, so a seed repeats only if the choices are ordered by something else.
+  const { children, tasks, instances } = device.view();
+  const born = (id: string) => children.find((child) => child.id === id).birthYear;
+  const work = instances.map((one) => ({ ...one, born: born(one.childId) }));
+  const view = {
+    ...device.view(),
+    children: sorted(children, 'birthYear'),
+    tasks: sorted(tasks, 'title'),
+    instances: sorted(work, 'date', 'title', 'born'),
+  };
   const [name, input] = randomEdit(view, roll);
   return device.edit(name, input).catch((error) => {
     if (error instanceof Refusal) return null;
@@ -122,7 +131,7 @@ test.each(SEEDS)(
     // An edit that was applied twice would leave an entry or points that nothing accounts for.
     for (const child of truth.children) {
       const entries = await server.sql(
-        'select id, delta, reason from point_entries where child_id = $1',
+        'select id, delta, reason from point_entries where "childId" = $1',
         [child.id],
       );
       const adjustments = entries.filter(({ reason }) => reason === 'adjust');

@@ -1,4 +1,5 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { ruleFor } from '../../app/src/api/modules';
 import { createFamily } from '../../server/test/support';
 import { serverForFile } from '../../server/test/support/vitest';
 import { caregiverDevice, down, eventually, isWrite, openDevice } from './devices';
@@ -178,6 +179,17 @@ test('edits wait while the subscription has expired, and go on renewal', async (
   await eventually(() => expect(sam.state().connection).toBe('paused'));
   await family.owner.call('verifySubscription', { body: { receipt: 'local:active' } });
   await eventually(async () => expect(await balance()).toBe(1));
+});
+
+test('an urgent edit goes past one that is stuck', async () => {
+  ruleFor('adjustPoints').urgent = true;
+  onTestFinished(() => void delete ruleFor('adjustPoints').urgent);
+  const { sam, id, bonus, balance } = await waitingWork();
+  sam.network = (request, send) => (request.url.endsWith('/approve') ? new Promise(() => {}) : send());
+  await sam.edit('approveInstance', { id });
+  await bonus();
+  await eventually(() => expect(sam.state().queued).toMatchObject([{ name: 'approveInstance' }]));
+  expect([sam.points(), await balance()]).toEqual([11, 1]);
 });
 
 test('a full disk is reported, and the edit is not shown', async () => {

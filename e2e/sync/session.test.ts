@@ -45,6 +45,15 @@ test("unsent edits wait for their own account, and never go out as another's", a
   expect([await childNames(ours), await childNames(theirs)]).toEqual([['Leo'], []]);
 });
 
+test('signing out offline signs the other tabs out too', async () => {
+  const device = await caregiverDevice(server, (await createFamily(server)).owner);
+  const tab = await openDevice(server, { disk: device.disk });
+  await tab.sync();
+  device.network = tab.network = down;
+  await device.client.signOut();
+  await eventually(() => expect(tab.session().stage).toBe('signedOut'));
+});
+
 test('a removed caregiver is told, and their edits never reach their next family', async () => {
   const family = await createFamily(server);
   const alex = await family.addCaregiver();
@@ -54,7 +63,8 @@ test('a removed caregiver is told, and their edits never reach their next family
   ];
   away.network = down;
   await away.edit('createChild', newChild);
-  await family.owner.call('removeCaregiver', { id: alex.id });
+  await server.sql('update caregivers set "accountId" = null where id = $1', [alex.id]);
+  watching.client.wake();
   await eventually(() => expect(watching.view()).toBeNull());
   expect(watching.session()).toMatchObject({
     stage: 'noFamily',

@@ -53,15 +53,21 @@ export function createSession(device: Device, clock: Clock, onPush: (push: Recei
 
   family.subscribe(({ view, connection }, old) => {
     if (view && !old.view) session.setState({ stage: 'family', notice: null });
-    // Another tab has cleared the cache, and the server will say why.
-    if (!view && active && session.getState().stage === 'family') {
-      session.setState({ stage: 'loading' });
-      void active.engine.refresh();
-    }
+    if (!view && session.getState().stage === 'family') bestEffort(followOtherTab());
     const reconnected = old.connection === 'offline' && connection !== 'offline';
     const changed = view?.version !== old.view?.version || view?.today !== old.view?.today;
     if (view && old.view && (changed || reconnected)) void queries.invalidateQueries();
   });
+
+  const isTokenStored = async (token?: string) =>
+    decode(credentials, await vault.read())?.token === token;
+
+  /** Another tab has cleared the cache: it signed out, or the server will say why. */
+  async function followOtherTab(): Promise<void> {
+    session.setState({ stage: 'loading' });
+    if (await isTokenStored(active?.token)) await active?.engine.refresh();
+    else await end(null);
+  }
 
   function stop(): void {
     active?.engine.stop();
@@ -101,7 +107,7 @@ export function createSession(device: Device, clock: Clock, onPush: (push: Recei
     family.setState(NO_FAMILY_STATE);
     if (!ended) return;
     // Another tab may have signed in again since.
-    if (decode(credentials, await vault.read())?.token === ended.token) await vault.write(null);
+    if (await isTokenStored(ended.token)) await vault.write(null);
     await ended.engine.clearCache();
     await removeAll(storage, erase ? `${ended.ownerId}/` : queriesPrefix(ended.ownerId));
   }
