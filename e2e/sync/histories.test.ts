@@ -20,6 +20,10 @@ const sorted = (records: object[], ...fields: string[]) => {
   return records.toSorted((a, b) => keyOf(a).localeCompare(keyOf(b)));
 };
 
+/** The server names the trial's end at random, and nothing can be undone until it is renewed. */
+const withoutExpiryId = (one) =>
+  one.excusedFor === 'expired' ? { ...one, decisionId: null } : one;
+
 /** What the server and a replay must agree on. The server alone trims old days and writes alerts. */
 function essentials({ today, family, children, tasks, instances, daysOff, badges }: Snapshot) {
   const recent = ({ date }) => date >= earliestChangeableDay(today);
@@ -28,7 +32,7 @@ function essentials({ today, family, children, tasks, instances, daysOff, badges
     family,
     children: sorted(children, 'id'),
     tasks: sorted(tasks, 'id'),
-    instances: sorted(instances.filter(recent), 'id'),
+    instances: sorted(instances.filter(recent).map(withoutExpiryId), 'id'),
     daysOff: sorted(daysOff.filter(recent), 'childId', 'date'),
     badges: sorted(badges, 'childId', 'type'),
   };
@@ -36,7 +40,10 @@ function essentials({ today, family, children, tasks, instances, daysOff, badges
 
 async function household(options?) {
   const family = await createFamily(server, options);
-  const children = [await family.addChild('Mia'), await family.addChild('Leo', { birthYear: 2020 })];
+  const children = [
+    await family.addChild('Mia'),
+    await family.addChild('Leo', { birthYear: 2020 }),
+  ];
   await family.addTask(children);
   const sam = await caregiverDevice(server, family.owner);
   return { family, sam, mia: await childDevice(server, family, children[0].id) };
@@ -45,9 +52,12 @@ async function household(options?) {
 /** The change's id, or null if its rule refused it at the tap. */
 async function tryEdit(device: TestDevice, roll: ReturnType<typeof dice>) {
   // Ids are random, so a seed repeats only if the choices are ordered by something else.
-  const { children, tasks, instances } = device.view();
+  const { today, children, tasks, instances } = device.view();
   const born = (id: string) => children.find((child) => child.id === id).birthYear;
-  const work = instances.map((one) => ({ ...one, born: born(one.childId) }));
+  // Older days are in the streak's seed, which only the server can work out again.
+  const work = instances
+    .filter(({ date }) => date >= earliestChangeableDay(today))
+    .map((one) => ({ ...one, born: born(one.childId) }));
   const view = {
     ...device.view(),
     children: sorted(children, 'birthYear'),

@@ -185,7 +185,8 @@ test('an urgent edit goes past one that is stuck', async () => {
   ruleFor('adjustPoints').urgent = true;
   onTestFinished(() => void delete ruleFor('adjustPoints').urgent);
   const { sam, id, bonus, balance } = await waitingWork();
-  sam.network = (request, send) => (request.url.endsWith('/approve') ? new Promise(() => {}) : send());
+  sam.network = (request, send) =>
+    request.url.endsWith('/approve') ? new Promise(() => {}) : send();
   await sam.edit('approveInstance', { id });
   await bonus();
   await eventually(() => expect(sam.state().queued).toMatchObject([{ name: 'approveInstance' }]));
