@@ -63,4 +63,14 @@ export function changeStatuses(draft: Snapshot, changes: InstanceChange[], momen
   );
   const tasks = plain(draft.tasks).filter(({ id }) => taskIds.has(id));
   replan(draft, tasks, moment);
+
+  // A deleted task is not in the view, and work of its that is reopened goes as its other work did.
+  const orphans = changes.flatMap(({ after }) =>
+    after?.status === 'open' &&
+    after.date >= moment.today &&
+    !tasks.some(({ id }) => id === after.taskId)
+      ? [{ before: after, after: null }]
+      : [],
+  );
+  applyInstanceChanges(draft, orphans, moment);
 }

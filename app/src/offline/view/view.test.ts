@@ -49,6 +49,13 @@ describe('replaying edits', () => {
     expect(view.badges.map(({ type }) => type)).toEqual(['first_task', 'streak_3', 'streak_7']);
   });
 
+  test('work of a deleted task goes when it is sent back', () => {
+    const deleted = after(family, 'deleteTask', { id: IDS.makeBed });
+    const rejected = after(deleted, 'rejectInstance', { id: miasBed.id, body: { reason: 'No' } });
+    expect(instanceOf(deleted, IDS.makeBed, IDS.mia).status).toBe('done_pending');
+    expect(instanceOf(rejected, IDS.makeBed, IDS.mia)).toBeUndefined();
+  });
+
   test("yesterday's offline tick stays yesterday's", () => {
     const tick = edit('tickInstance', { id: leosBed('2026-03-02'), body: { doneAt: NOW } });
     const view = createReplayer()(seenBy(family, IDS.leo), [tick], '2026-03-03T07:00:00.000Z');
