@@ -1,8 +1,4 @@
-import type {
-  LinkingOptions,
-  NavigatorScreenParams,
-  ParamListBase,
-} from '@react-navigation/native';
+import type { LinkingOptions } from '@react-navigation/native';
 import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import type { RootParams } from './params';
