@@ -26,3 +26,9 @@ export const subscriptionExpired = () =>
     code: 'subscription_expired',
     message: 'The subscription has ended. Everything is kept, but read-only until it is renewed.',
   });
+
+/** The receipt of a test purchase, which charges nothing. */
+export const localReceipt = (status: ReceiptStatus): string => `local:${status}`;
+
+export const localReceiptStatus = (receipt: string): ReceiptStatus | undefined =>
+  (['active', 'grace', 'expired'] as const).find((status) => localReceipt(status) === receipt);

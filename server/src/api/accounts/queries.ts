@@ -1,0 +1,57 @@
+import { eq, sql } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { prepared } from '../../db/prepared';
+import { accounts, caregivers, children, families, sessions } from '../../db/schema';
+
+const { placeholder } = sql;
+
+/** False when the e-mail address is taken. */
+export async function insertAccount(db: Db, account: typeof accounts.$inferInsert) {
+  const { rowCount } = await db.insert(accounts).values(account).onConflictDoNothing();
+  return rowCount === 1;
+}
+
+export async function findAccount(db: Db, email: string) {
+  const [account] = await db.select().from(accounts).where(eq(accounts.email, email));
+  return account;
+}
+
+export const findSession = prepared('find session', (db) =>
+  db
+    .select({
+      sessionId: sessions.id,
+      accountId: sessions.accountId,
+      childId: sessions.childId,
+      lastSeenAt: sessions.lastSeenAt,
+      caregiver: { id: caregivers.id, role: caregivers.role },
+      family: families,
+    })
+    .from(sessions)
+    .leftJoin(caregivers, eq(caregivers.accountId, sessions.accountId))
+    .leftJoin(children, eq(children.id, sessions.childId))
+    .leftJoin(
+      families,
+      eq(families.id, sql`coalesce(${caregivers.familyId}, ${children.familyId})`),
+    )
+    .where(eq(sessions.tokenHash, placeholder('tokenHash'))),
+);
+
+export const touchSession = prepared('touch session', (db) =>
+  db
+    .update(sessions)
+    .set({ lastSeenAt: sql`${placeholder('now')}` })
+    .where(eq(sessions.id, placeholder('sessionId'))),
+);
+
+export const insertSession = (db: Db, session: typeof sessions.$inferInsert) =>
+  db.insert(sessions).values(session);
+
+export const deleteSession = (db: Db, id: string) => db.delete(sessions).where(eq(sessions.id, id));
+
+export async function setPushToken(
+  db: Db,
+  sessionId: string,
+  pushToken: string | null,
+): Promise<void> {
+  await db.update(sessions).set({ pushToken }).where(eq(sessions.id, sessionId));
+}

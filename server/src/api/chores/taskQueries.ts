@@ -1,0 +1,99 @@
+import type { Task } from '@chores/core';
+import {
+  and,
+  count,
+  desc,
+  eq,
+  exists,
+  gte,
+  inArray,
+  isNull,
+  lt,
+  ne,
+  not,
+  or,
+  type Placeholder,
+  sql,
+} from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { prepared } from '../../db/prepared';
+import { beforeCursor, PAGE_FETCH, toPage } from '../../db/records';
+import { type FamilyRow, instances, tasks } from '../../db/schema';
+import type { Change } from '../../write/change';
+
+const { placeholder } = sql;
+
+export type StoredTask = Task & { archived: boolean };
+
+type Value = string | Placeholder;
+
+const kept = (familyId: Value) => and(eq(tasks.familyId, familyId), not(tasks.archived));
+
+/** Recurring, or one-time and not yet past. */
+export const isCurrentTask = (familyId: Value, today: Value) =>
+  and(kept(familyId), or(isNull(tasks.dueDate), gte(tasks.dueDate, today)));
+
+export const isPastTask = (familyId: Value, today: Value) =>
+  and(kept(familyId), lt(tasks.dueDate, today));
+
+const isCurrent = isCurrentTask(placeholder('familyId'), placeholder('today'));
+
+const byIds = prepared('tasks by id', (db) =>
+  db
+    .select()
+    .from(tasks)
+    .where(
+      and(
+        eq(tasks.id, sql`any(${placeholder('ids')})`),
+        eq(tasks.familyId, placeholder('familyId')),
+      ),
+    ),
+);
+const current = prepared('current tasks', (db) => db.select().from(tasks).where(isCurrent));
+
+const countActive = prepared('count active tasks', (db) => {
+  const unfinished = db
+    .select({ id: instances.id })
+    .from(instances)
+    .where(
+      and(
+        eq(instances.taskId, tasks.id),
+        sql`${instances.oneTime}`,
+        inArray(instances.status, ['open', 'done_pending']),
+      ),
+    );
+  return db
+    .select({ count: count() })
+    .from(tasks)
+    .where(
+      and(
+        isCurrent,
+        ne(tasks.id, placeholder('exceptId')),
+        or(isNull(tasks.dueDate), not(tasks.active), exists(unfinished)),
+      ),
+    );
+});
+
+export const findTasks = ({ db, family }: Change, ids: string[]): Promise<StoredTask[]> =>
+  byIds(db, { familyId: family.id, ids });
+
+export const currentTasks = ({ db, family, today }: Change): Promise<StoredTask[]> =>
+  current(db, { familyId: family.id, today });
+
+export async function countActiveTasks(
+  { db, family, today }: Change,
+  exceptId: string,
+): Promise<number> {
+  const [row] = await countActive(db, { familyId: family.id, today, exceptId });
+  return row?.count ?? 0;
+}
+
+export const pastTasks = async (db: Db, family: FamilyRow, cursor: string | undefined) =>
+  toPage(
+    await db
+      .select()
+      .from(tasks)
+      .where(and(isPastTask(family.id, family.today), beforeCursor(tasks.seq, cursor)))
+      .orderBy(desc(tasks.seq))
+      .limit(PAGE_FETCH),
+  );

@@ -1,0 +1,56 @@
+import {
+  editedTask,
+  found,
+  newTask,
+  quoted,
+  type Task,
+  task as taskRecord,
+  type TaskInput,
+  type TaskPatch,
+  type TaskSetting,
+} from '@chores/core';
+import { tasks } from '../../db/schema';
+import type { Change, Write } from '../../write/change';
+import { recordActivity } from '../family/activity';
+import { planTasks } from './planning';
+import { countActiveTasks, findTasks, type StoredTask } from './taskQueries';
+
+const setting = async (write: Write, exceptId: string): Promise<TaskSetting> => ({
+  familyId: write.family.id,
+  childIds: write.children.map(({ id }) => id),
+  activeTasks: await countActiveTasks(write, exceptId),
+});
+
+async function loadTask(write: Write, id: string): Promise<Task> {
+  const [task] = await findTasks(write, [id]);
+  return taskRecord.parse(found(task?.archived ? null : task, 'task'));
+}
+
+/** Stores a changed task and brings its instances in line. */
+export async function saveTask(change: Change, task: StoredTask): Promise<Task> {
+  change.batch.upsert(tasks, task);
+  const [planned = task] = await planTasks(change, [task]);
+  return planned;
+}
+
+export async function createTask(write: Write, input: TaskInput): Promise<Task> {
+  const task = { ...newTask(input, await setting(write, write.id), write), archived: false };
+  write.batch.insert(tasks, task);
+  recordActivity(write, 'task', `added the task ${quoted(task.title)}`, task.childIds);
+  const [planned = task] = await planTasks(write, [task]);
+  return planned;
+}
+
+export async function updateTask(write: Write, id: string, patch: TaskPatch): Promise<Task> {
+  const before = await loadTask(write, id);
+  const task = editedTask(before, patch, await setting(write, id), write);
+  const verb = task.active === before.active ? 'edited' : task.active ? 'resumed' : 'paused';
+  recordActivity(write, 'task', `${verb} the task ${quoted(task.title)}`, task.childIds);
+  return saveTask(write, { ...task, archived: false });
+}
+
+export async function deleteTask(write: Write, id: string): Promise<void> {
+  const task = await loadTask(write, id);
+  recordActivity(write, 'task', `deleted the task ${quoted(task.title)}`, task.childIds);
+  await saveTask(write, { ...task, active: false, archived: true });
+}

@@ -1,0 +1,3 @@
+import type { Router } from '../../middleware/router';
+
+export function locationRoutes(_router: Router): void {}

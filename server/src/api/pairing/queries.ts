@@ -1,0 +1,38 @@
+import { and, eq, gt, isNull } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { pairingCodes } from '../../db/schema';
+
+/** False when some family holds the same code. */
+export async function insertCode(db: Db, row: typeof pairingCodes.$inferInsert): Promise<boolean> {
+  const { rowCount } = await db.insert(pairingCodes).values(row).onConflictDoNothing();
+  return rowCount === 1;
+}
+
+export async function findCode(db: Db, code: string, now: string) {
+  const [row] = await db
+    .select()
+    .from(pairingCodes)
+    .where(and(eq(pairingCodes.code, code), gt(pairingCodes.expiresAt, now)));
+  return row;
+}
+
+/** False when somebody else took it first. */
+export async function takeCode(db: Db, id: string): Promise<boolean> {
+  const { rowCount } = await db.delete(pairingCodes).where(eq(pairingCodes.id, id));
+  return rowCount === 1;
+}
+
+export const deleteChildCodes = (db: Db, familyId: string, childId: string) =>
+  db
+    .delete(pairingCodes)
+    .where(and(eq(pairingCodes.familyId, familyId), eq(pairingCodes.childId, childId)));
+
+export const openInvitations = (familyId: string, now: string) =>
+  and(
+    eq(pairingCodes.familyId, familyId),
+    isNull(pairingCodes.childId),
+    gt(pairingCodes.expiresAt, now),
+  );
+
+export const countInvitations = (db: Db, familyId: string, now: string) =>
+  db.$count(pairingCodes, openInvitations(familyId, now));

@@ -1,0 +1,30 @@
+import { bestStatus, excuseDaysOff, excuseOnExpiry, reopenOnRenewal } from '@chores/core';
+import type { Change } from '../../write/change';
+import { settle } from '../../write/settle';
+import { saveInstances } from '../chores/instances';
+import { planToday } from '../chores/planning';
+import { currentInstances, daysOffFrom } from '../chores/queries';
+
+async function reopen(change: Change): Promise<void> {
+  const work = () => currentInstances(change, change.today);
+  saveInstances(change, reopenOnRenewal(await work(), change));
+  await settle(change);
+  saveInstances(
+    change,
+    excuseDaysOff(await work(), await daysOffFrom(change, change.today), change),
+  );
+  await planToday(change);
+}
+
+/** Call after the trial ends, a receipt changes, or a caregiver who may hold one leaves. */
+export async function refreshSubscription(change: Change): Promise<void> {
+  const { subStatus: before, trialEndsAt } = change.family;
+  const receipts = change.caregivers.map(({ receiptStatus }) => receiptStatus);
+  const subStatus = bestStatus(trialEndsAt, receipts, change.now);
+  if (subStatus === before) return;
+  change.updateFamily({ subStatus });
+  if (before === 'expired') await reopen(change);
+  if (subStatus === 'expired') {
+    saveInstances(change, excuseOnExpiry(await currentInstances(change, change.today), change));
+  }
+}

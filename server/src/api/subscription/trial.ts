@@ -1,0 +1,26 @@
+import { DAY_MS, LIMITS, plusMs } from '@chores/core';
+import type { Duty } from '../../write/duty';
+import { raiseAlert } from '../alerts/raise';
+import { refreshSubscription } from './status';
+
+export const warnOfTrialEnd: Duty = {
+  dueAt: ({ subStatus, trialWarned, trialEndsAt }) =>
+    subStatus === 'trial' && !trialWarned
+      ? plusMs(trialEndsAt, -LIMITS.trialWarningDays * DAY_MS)
+      : null,
+
+  run(change) {
+    change.updateFamily({ trialWarned: true });
+    raiseAlert(change, {
+      type: 'trial_ending',
+      refId: change.family.id,
+      title: 'The free trial ends soon',
+      body: 'Without a subscription, location and SOS will stop and everything becomes read-only.',
+    });
+  },
+};
+
+export const endTrial: Duty = {
+  dueAt: ({ subStatus, trialEndsAt }) => (subStatus === 'trial' ? trialEndsAt : null),
+  run: refreshSubscription,
+};

@@ -1,0 +1,79 @@
+import { LIMITS } from '@chores/core';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import Fastify, { type FastifyInstance } from 'fastify';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import { version } from '../../package.json';
+import { ROUTES } from './api/routes';
+import type { Config } from './config';
+import { Hub } from './live/hub';
+import { readJsonBodies } from './middleware/body';
+import { loggable, noSuchRoute, sendError } from './middleware/errors';
+import { Router } from './middleware/router';
+import type { Services } from './services';
+import { StartupError } from './startupError';
+
+const LIVE_MESSAGE_BYTES = 1024;
+
+export function createApp({ logLevel, trustProxy }: Config): FastifyInstance {
+  try {
+    return Fastify({
+      logger: { level: logLevel, serializers: { err: loggable } },
+      // A care app's secret travels in the URL, so requests are never logged.
+      disableRequestLogging: true,
+      bodyLimit: LIMITS.requestBytes,
+      requestTimeout: 30_000,
+      trustProxy,
+      frameworkErrors: sendError,
+    });
+  } catch (cause) {
+    throw new StartupError('TRUST_PROXY must list addresses or ranges, such as 127.0.0.1.', {
+      cause,
+    });
+  }
+}
+
+export async function serveApi(app: FastifyInstance, services: Services): Promise<void> {
+  readJsonBodies(app);
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler(() => Promise.reject(noSuchRoute()));
+  // Route schemas are here for OpenAPI. The router validates, once it knows who is asking.
+  app.setValidatorCompiler(() => () => true);
+  app.setSerializerCompiler(() => (answer) => JSON.stringify(answer));
+
+  await app.register(swagger, {
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Parent Chore Tracker', version },
+      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
+  app.get(
+    '/health',
+    { schema: { summary: 'Answers 200 while the server and its database work' } },
+    async () => {
+      await services.database.pool.query('select 1');
+      return { ok: true };
+    },
+  );
+
+  // In a scope of its own, so that the plugin's hooks stay off every other route.
+  await app.register(async (scope) => {
+    const hub = new Hub(services);
+    await scope.register(websocket, { options: { maxPayload: LIVE_MESSAGE_BYTES } });
+    scope.get(
+      '/live',
+      {
+        websocket: true,
+        schema: { summary: 'WebSocket. Send { token }, then receive changes and pushes' },
+      },
+      (socket) => hub.accept(socket),
+    );
+    scope.addHook('onClose', () => hub.close());
+  });
+
+  const router = new Router(app, services);
+  for (const addRoutes of ROUTES) addRoutes(router);
+}

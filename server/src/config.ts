@@ -1,0 +1,60 @@
+import { resolve } from 'node:path';
+import envPaths from 'env-paths';
+import { z } from 'zod';
+import { StartupError } from './startupError';
+
+const PORT_ERROR = 'must be a number from 0 to 65535';
+
+const settings = z.object({
+  PORT: z.coerce
+    .number(PORT_ERROR)
+    .int(PORT_ERROR)
+    .min(0, PORT_ERROR)
+    .max(65535, PORT_ERROR)
+    .default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  DATA_DIR: z.string().default(envPaths('parent-chore-tracker', { suffix: '' }).data),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
+    .optional(),
+  BILLING: z.enum(['local', 'none'], 'must be local or none').optional(),
+  SMTP_URL: z
+    .string()
+    .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')
+    .optional(),
+  MAIL_FROM: z.string().optional(),
+  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http or https address' }).optional(),
+  TRUST_PROXY: z.string().optional(),
+  LOG_LEVEL: z
+    .enum(
+      ['silent', 'error', 'warn', 'info', 'debug'],
+      'must be silent, error, warn, info or debug',
+    )
+    .default('warn'),
+});
+
+export type Config = ReturnType<typeof readConfig>;
+
+/** An empty variable counts as unset. */
+export function readConfig(env: Record<string, string | undefined>) {
+  const given = Object.entries(env).map(([name, value]) => [name, value?.trim() || undefined]);
+  const { data, error } = settings.safeParse(Object.fromEntries(given));
+  if (error) {
+    const problems = error.issues.map(({ path, message }) => `${path.join('.')} ${message}.`);
+    throw new StartupError(problems.join(' '));
+  }
+  return {
+    port: data.PORT,
+    host: data.HOST,
+    dataDir: resolve(data.DATA_DIR),
+    databaseUrl: data.DATABASE_URL,
+    billing: data.BILLING ?? (data.DATABASE_URL ? 'none' : 'local'),
+    smtpUrl: data.SMTP_URL,
+    mailFrom: data.MAIL_FROM,
+    publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
+    /** The addresses or ranges of proxies whose forwarded headers count, separated by commas. */
+    trustProxy: data.TRUST_PROXY,
+    logLevel: data.LOG_LEVEL,
+  };
+}

@@ -1,0 +1,99 @@
+import type { Attempt, Category, ExcuseCause, InstanceStatus, Task } from '@chores/core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  index,
+  json,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { count, day, instant, sequence } from './columns';
+import { childRef, familyRef } from './family';
+
+export const FOR_EVER = '9999-12-31';
+
+export const tasks = pgTable(
+  'tasks',
+  {
+    id: uuid().primaryKey(),
+    seq: sequence(),
+    familyId: familyRef(),
+    title: text().notNull(),
+    category: text().$type<Category>().notNull(),
+    points: count(),
+    type: text().$type<Task['type']>().notNull(),
+    childIds: uuid().array().notNull(),
+    dueDate: day(),
+    weekdays: smallint().array().notNull(),
+    dueTime: text(),
+    reminderTime: text(),
+    needsApproval: boolean().notNull(),
+    takeTurns: boolean().notNull(),
+    nextChildId: uuid(),
+    active: boolean().notNull(),
+    archived: boolean().notNull(),
+    createdBy: uuid().notNull(),
+    createdAt: instant().notNull(),
+    editedBy: uuid(),
+    editedAt: instant(),
+  },
+  (table) => [
+    index().on(table.familyId, table.seq),
+    index()
+      .on(table.familyId, table.dueDate)
+      .where(sql`not ${table.archived}`),
+  ],
+);
+
+export const instances = pgTable(
+  'instances',
+  {
+    id: uuid().primaryKey(),
+    familyId: uuid().notNull(),
+    taskId: uuid().notNull(),
+    childId: childRef(),
+    date: day().notNull(),
+    status: text().$type<InstanceStatus>().notNull(),
+    title: text().notNull(),
+    category: text().$type<Category>().notNull(),
+    points: count(),
+    dueTime: text(),
+    reminderTime: text(),
+    needsApproval: boolean().notNull(),
+    oneTime: boolean().notNull(),
+    openUntil: day().notNull(),
+    doneAt: instant(),
+    approvedBy: uuid(),
+    rejectReason: text(),
+    excusedFor: text().$type<ExcuseCause>(),
+    excusedBy: uuid(),
+    decisionId: uuid(),
+    attempts: json().$type<Attempt[]>().notNull(),
+    /**
+     * The last day on which it was due or decided, and `FOR_EVER` while it waits. One range of
+     * this finds all current work, however old the family is.
+     */
+    currentUntil: day().notNull(),
+    /** Null once the reminder is sent, or needed no longer. */
+    remindAt: instant(),
+  },
+  (table) => [
+    index().on(table.familyId, table.currentUntil),
+    index().on(table.childId, table.date),
+    index()
+      .on(table.taskId)
+      .where(sql`${table.oneTime}`),
+    index()
+      .on(table.remindAt)
+      .where(sql`${table.remindAt} is not null`),
+  ],
+);
+
+export const daysOff = pgTable(
+  'days_off',
+  { childId: childRef(), date: day().notNull() },
+  (table) => [primaryKey({ columns: [table.childId, table.date] })],
+);

@@ -1,0 +1,164 @@
+import type {
+  Activity,
+  Caregiver,
+  NotificationSettings,
+  ReceiptStatus,
+  SubStatus,
+} from '@chores/core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  index,
+  jsonb,
+  pgTable,
+  primaryKey,
+  smallint,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { count, day, instant, sequence } from './columns';
+
+export const accounts = pgTable('accounts', {
+  id: uuid().primaryKey(),
+  email: text().notNull().unique(),
+  passwordHash: text().notNull(),
+  createdAt: instant().notNull(),
+});
+
+export const families = pgTable(
+  'families',
+  {
+    id: uuid().primaryKey(),
+    name: text().notNull(),
+    ownerId: uuid().notNull(),
+    timeZone: text().notNull(),
+    firstDay: day().notNull(),
+    createdAt: instant().notNull(),
+    trialEndsAt: instant().notNull(),
+    subStatus: text().$type<SubStatus>().notNull(),
+    version: count(),
+    today: day().notNull(),
+    /** Days up to this one were cut short by a change of zone. */
+    cutShortUntil: day(),
+    nextReportOn: day().notNull(),
+    trialWarned: boolean().notNull(),
+    /** Until then the family is up to date, and a read takes no lock. */
+    nextWorkAt: instant().notNull(),
+  },
+  (table) => [index().on(table.nextWorkAt)],
+);
+export type FamilyRow = typeof families.$inferSelect;
+
+/** Deleting a family or a child deletes every row that belongs to it. */
+export const familyRef = () =>
+  uuid()
+    .notNull()
+    .references(() => families.id, { onDelete: 'cascade' });
+export const optionalChildRef = () => uuid().references(() => children.id, { onDelete: 'cascade' });
+export const childRef = () => optionalChildRef().notNull();
+
+export const caregivers = pgTable(
+  'caregivers',
+  {
+    id: uuid().primaryKey(),
+    seq: sequence(),
+    familyId: familyRef(),
+    /** Null once they have left. The row stays, so that history keeps their name. */
+    accountId: uuid()
+      .unique()
+      .references(() => accounts.id, { onDelete: 'set null' }),
+    displayName: text().notNull(),
+    role: text().$type<Caregiver['role']>().notNull(),
+    joinedAt: instant().notNull(),
+    notifications: jsonb().$type<NotificationSettings>().notNull(),
+    receiptStatus: text().$type<ReceiptStatus>(),
+  },
+  (table) => [index().on(table.familyId)],
+);
+export type CaregiverRow = Omit<typeof caregivers.$inferSelect, 'seq'>;
+
+export const children = pgTable(
+  'children',
+  {
+    id: uuid().primaryKey(),
+    seq: sequence(),
+    familyId: familyRef(),
+    name: text().notNull(),
+    birthYear: count(),
+    color: text().notNull(),
+    /** The session of the child's device. */
+    pairedDeviceId: uuid(),
+    points: count(),
+    streakDays: count(),
+    lastFullDay: day(),
+    approvedCount: count(),
+    createdAt: instant().notNull(),
+  },
+  (table) => [index().on(table.familyId), check('balance_not_negative', sql`${table.points} >= 0`)],
+);
+
+/** One signed-in device, of an account or of a child. */
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey(),
+    tokenHash: text().notNull().unique(),
+    accountId: uuid().references(() => accounts.id, { onDelete: 'cascade' }),
+    childId: optionalChildRef().unique(),
+    deviceName: text(),
+    pushToken: text(),
+    createdAt: instant().notNull(),
+    lastSeenAt: instant().notNull(),
+  },
+  (table) => [index().on(table.accountId)],
+);
+
+/** A code is deleted when it is used. One without a child invites a caregiver. */
+export const pairingCodes = pgTable(
+  'pairing_codes',
+  {
+    id: uuid().primaryKey(),
+    code: text().notNull().unique(),
+    familyId: familyRef(),
+    childId: optionalChildRef(),
+    createdBy: uuid().notNull(),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.familyId)],
+);
+
+export const activities = pgTable(
+  'activities',
+  {
+    familyId: familyRef(),
+    seq: sequence(),
+    id: uuid().notNull(),
+    at: instant().notNull(),
+    actorId: uuid(),
+    childIds: uuid().array().notNull(),
+    kind: text().$type<Activity['kind']>().notNull(),
+    summary: text().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.familyId, table.seq] })],
+);
+
+/** The first answer to each idempotency key, under the `changeId` of its sender and key. */
+export const answers = pgTable(
+  'answers',
+  {
+    id: uuid().primaryKey(),
+    familyId: familyRef(),
+    requestHash: text().notNull(),
+    status: smallint().notNull(),
+    body: text().notNull(),
+  },
+  (table) => [index().on(table.familyId)],
+);
+
+/** Recent guesses at passwords and codes, counted here so that all server processes agree. */
+export const guesses = pgTable('guesses', {
+  key: text().primaryKey(),
+  count: count(),
+  resetAt: instant().notNull(),
+});

@@ -1,0 +1,7 @@
+export * from './alerts';
+export * from './chores';
+export * from './family';
+export * from './lessons';
+export * from './location';
+export * from './points';
+export * from './rewards';

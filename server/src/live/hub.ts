@@ -1,0 +1,102 @@
+import { LIVE_NOT_A_MEMBER, liveHello, type LiveMessage, Refusal } from '@chores/core';
+import type { WebSocket } from 'ws';
+import { asMember, authenticate } from '../middleware/session';
+import type { Services } from '../services';
+import type { FamilyEvent } from './bus';
+
+const HELLO_TIMEOUT_MS = 10_000;
+const PING_MS = 30_000;
+const TRY_AGAIN = 1013;
+
+interface Device {
+  socket: WebSocket;
+  token: string;
+  memberId: string;
+  familyId: string;
+  answeredPing: boolean;
+}
+
+const send = ({ socket }: Device, message: LiveMessage) => socket.send(JSON.stringify(message));
+
+const hangUp = (socket: WebSocket) => (error: unknown) =>
+  socket.close(error instanceof Refusal ? LIVE_NOT_A_MEMBER : TRY_AGAIN);
+
+function tokenIn(message: string): string | undefined {
+  try {
+    return liveHello.parse(JSON.parse(message)).token;
+  } catch {
+    return undefined;
+  }
+}
+
+/** This process's live connections, by family. */
+export class Hub {
+  private readonly families = new Map<string, Set<Device>>();
+  private readonly pinger = setInterval(() => this.ping(), PING_MS).unref();
+
+  constructor(private readonly services: Services) {
+    services.bus.on('event', (event) => this.deliver(event));
+    services.bus.on('gap', () => this.devices().forEach((device) => this.refresh(device)));
+  }
+
+  accept(socket: WebSocket): void {
+    const timeout = setTimeout(() => socket.terminate(), HELLO_TIMEOUT_MS);
+    socket.once('close', () => clearTimeout(timeout));
+    socket.once('message', (message: Buffer) => {
+      clearTimeout(timeout);
+      this.join(socket, tokenIn(message.toString()) ?? '').catch(hangUp(socket));
+    });
+  }
+
+  close(): void {
+    clearInterval(this.pinger);
+  }
+
+  private async join(socket: WebSocket, token: string): Promise<void> {
+    const { actor, family } = asMember(await authenticate(this.services, token));
+    if (socket.readyState !== socket.OPEN) return;
+    const device = { socket, token, memberId: actor.id, familyId: family.id, answeredPing: true };
+    const devices = this.families.get(family.id) ?? new Set();
+    this.families.set(family.id, devices.add(device));
+    socket.on('pong', () => (device.answeredPing = true));
+    socket.once('close', () => {
+      devices.delete(device);
+      if (devices.size === 0) this.families.delete(family.id);
+    });
+    // Read again now that it is listening, so that no change or removal falls in between.
+    this.refresh(device);
+  }
+
+  /** Tells a device the current version, or hangs up if it has lost access. */
+  private refresh(device: Device): void {
+    authenticate(this.services, device.token)
+      .then((session) => {
+        const { actor, family } = asMember(session);
+        if (actor.id !== device.memberId) device.socket.close(LIVE_NOT_A_MEMBER);
+        else send(device, { type: 'changed', version: family.version });
+      })
+      .catch(hangUp(device.socket));
+  }
+
+  private deliver(event: FamilyEvent): void {
+    for (const device of this.families.get(event.familyId) ?? []) {
+      if (event.type === 'revoked') this.refresh(device);
+      else if (event.type === 'changed') send(device, { type: 'changed', version: event.version });
+      else if (event.recipientIds.includes(device.memberId)) {
+        send(device, { type: 'push', ...event.push, alarm: event.alarm });
+      }
+    }
+  }
+
+  private devices(): Device[] {
+    return [...this.families.values()].flatMap((devices) => [...devices]);
+  }
+
+  private ping(): void {
+    for (const device of this.devices()) {
+      if (device.answeredPing) device.socket.ping();
+      else device.socket.terminate();
+      device.answeredPing = false;
+    }
+  }
+}

@@ -1,0 +1,40 @@
+import { invalid, LIMITS, Refusal } from '@chores/core';
+import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isTemporary, rootCause } from '../db/errors';
+
+/** What a log may say of an error: never a query's parameters or a row's values. */
+export function loggable(error: unknown) {
+  const cause = rootCause(error);
+  const { name, message, stack = '' } = cause instanceof Error ? cause : new Error(String(cause));
+  return { type: name, message, stack };
+}
+
+const failure = (status: number, code: string, message: string) =>
+  new Refusal(status, { code, message });
+
+export const noSuchRoute = () => failure(404, 'not_found', 'There is no such route.');
+
+function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
+  if (error instanceof Refusal) return error;
+  const { statusCode = 500 } = error;
+  if (statusCode === 413) {
+    return failure(413, 'too_large', `A request can be at most ${LIMITS.requestBytes / 1024} KB.`);
+  }
+  if (error.code?.startsWith('FST_ERR_CTP')) {
+    return invalid({ body: 'The body must be valid JSON, sent as application/json.' });
+  }
+  if (statusCode < 500) return failure(statusCode, 'bad_request', 'That request cannot be read.');
+
+  request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  return isTemporary(error)
+    ? failure(503, 'unavailable', 'The server is busy or restarting. Please try again.')
+    : failure(500, 'server_error', 'Something went wrong on the server. Please try again.');
+}
+
+export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, details } = asRefusal(error, request);
+  void reply
+    .code(status)
+    .type('application/json')
+    .send(JSON.stringify({ error: details }));
+}

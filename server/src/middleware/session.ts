@@ -1,0 +1,53 @@
+import { type Actor, forbidden, MINUTE_MS, noFamily, notSignedIn, plusMs } from '@chores/core';
+import type { FastifyRequest } from 'fastify';
+import { findSession, touchSession } from '../api/accounts/queries';
+import type { FamilyRow } from '../db/schema';
+import { digest } from '../secrets';
+import type { Services } from '../services';
+import { updatedFamily } from '../write/changeFamily';
+
+const SEEN_PRECISION_MS = 5 * MINUTE_MS;
+
+/** A signed-in device. An account that is in no family has neither `actor` nor `family`. */
+export interface Session {
+  sessionId: string;
+  accountId: string | null;
+  actor: Actor | null;
+  family: FamilyRow | null;
+}
+
+export type AccountSession = Session & { accountId: string };
+export type Member = Session & { actor: Actor; family: FamilyRow };
+
+export const bearerToken = ({ headers }: FastifyRequest): string | undefined =>
+  /^Bearer +(\S+)$/i.exec(headers.authorization ?? '')?.[1];
+
+export async function authenticate(
+  { database, clock }: Services,
+  token: string | undefined,
+): Promise<Session> {
+  const [row] = token ? await findSession(database.db, { tokenHash: digest(token) }) : [];
+  if (!row) throw notSignedIn();
+  const { sessionId, accountId, childId, caregiver, family, lastSeenAt } = row;
+  const now = clock.now();
+  if (plusMs(lastSeenAt, SEEN_PRECISION_MS) < now)
+    await touchSession(database.db, { sessionId, now });
+  const actor = childId ? { id: childId, role: 'child' as const } : caregiver;
+  return { sessionId, accountId, actor, family };
+}
+
+export function asAccount(session: Session): AccountSession {
+  const { accountId } = session;
+  if (!accountId) throw forbidden('Only a caregiver can do this.');
+  return { ...session, accountId };
+}
+
+export function asMember(session: Session): Member {
+  const { actor, family } = session;
+  if (!actor || !family) throw noFamily();
+  return { ...session, actor, family };
+}
+
+/** The family, with any duty done that has come due. Until one has, this takes no lock. */
+export const upToDate = async (services: Services, family: FamilyRow): Promise<FamilyRow> =>
+  family.nextWorkAt > services.clock.now() ? family : updatedFamily(services, family.id);

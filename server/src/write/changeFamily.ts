@@ -1,0 +1,55 @@
+import { noFamily } from '@chores/core';
+import type { Services } from '../services';
+import { catchUp } from './catchUp';
+import { Change } from './change';
+import { loadMembers, lockFamily, type StoredAnswer } from './queries';
+import { settle } from './settle';
+
+export interface Sender {
+  sessionId: string;
+  changeId: string;
+  /** Runs under the lock, before anything else. It throws to stop the change. */
+  admit(change: Change, found: { signedIn: boolean; answer: StoredAnswer | null }): void;
+}
+
+/**
+ * The only way in which a family changes: locked, brought up to date and changed in one
+ * transaction, with its devices told after the commit.
+ */
+export async function changeFamily<Result>(
+  services: Services,
+  familyId: string,
+  apply: (change: Change) => Promise<Result> | Result,
+  sender?: Sender,
+): Promise<Result> {
+  const { change, result } = await services.database.transaction(async (db) => {
+    const [family] = await lockFamily(db, { familyId });
+    const { sessionId = null, changeId = null } = sender ?? {};
+    const [members] = await loadMembers(db, { familyId, sessionId, changeId });
+    if (!family || !members) throw noFamily();
+
+    const change = new Change(
+      db,
+      services.clock.now(),
+      family,
+      members.children,
+      members.caregivers,
+    );
+    sender?.admit(change, members);
+    await catchUp(change);
+    const result = await apply(change);
+    // A new zone or subscription status moves the family's next duty.
+    await catchUp(change);
+    await settle(change);
+    return { change, result };
+  });
+
+  if (change.revokesAccess) services.bus.publish({ type: 'revoked', familyId });
+  services.bus.publish({ type: 'changed', familyId, version: change.family.version });
+  if (change.hasPushes) services.wakePushes();
+  return result;
+}
+
+/** Brings a family up to date and returns its row. */
+export const updatedFamily = (services: Services, familyId: string) =>
+  changeFamily(services, familyId, (change) => change.family);

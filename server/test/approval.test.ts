@@ -1,0 +1,54 @@
+import { expect, test } from 'vitest';
+import { createFamily } from './support';
+import { serverForFile } from './support/vitest';
+
+const server = await serverForFile();
+const MONDAY = '2027-01-04';
+
+async function waiting(fields = {}) {
+  const family = await createFamily(server);
+  const mia = await family.addChild();
+  const task = await family.addTask(mia, fields);
+  const id = task.on(MONDAY);
+  await mia.call('tickInstance', { id, body: { note: 'All tidy' } });
+  return { family, owner: family.owner, mia, task, id };
+}
+
+test('an approval pays once, in both apps, and clears its alert', async () => {
+  const { family, owner, mia, id } = await waiting();
+  expect((await family.snapshot()).alerts).toMatchObject([
+    { type: 'approval', refId: id, body: 'All tidy', read: false },
+  ]);
+
+  const approved = await owner.call('approveInstance', { id, body: { note: 'Lovely' } });
+
+  expect(approved).toMatchObject({ status: 'approved', approvedBy: owner.id });
+  const seenByMia = await mia.call('getSnapshot');
+  expect(seenByMia.children).toMatchObject([{ points: 10, streakDays: 1, lastFullDay: MONDAY }]);
+  expect(seenByMia.badges).toMatchObject([{ type: 'first_task' }]);
+  expect((await family.snapshot()).alerts).toEqual([]);
+  await server.sweep();
+  expect(server.pushes.at(-1)).toMatchObject({
+    kind: 'decision',
+    body: 'Lovely',
+    recipientIds: [mia.id],
+  });
+});
+
+test('twenty simultaneous approvals give one 200, nineteen 409s and one ledger entry', async () => {
+  const { family, owner, mia, id } = await waiting();
+  const alex = await family.addCaregiver();
+
+  const answers = await Promise.all(
+    Array.from({ length: 20 }, (_, n) => (n % 2 ? owner : alex).send('approveInstance', { id })),
+  );
+
+  expect(answers.map(({ status }) => status).sort()).toEqual([200, ...Array(19).fill(409)]);
+  expect(answers.find(({ error }) => error)?.error).toMatchObject({
+    code: 'already_approved',
+    message: expect.stringMatching(/^Already approved by (Sam|Alex) today at 10:00\.$/),
+  });
+  expect((await owner.call('listPoints', { id: mia.id })).items).toMatchObject([
+    { delta: 10, balance: 10 },
+  ]);
+});

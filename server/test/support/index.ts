@@ -1,0 +1,3 @@
+export * from './family';
+export * from './live';
+export * from './server';
