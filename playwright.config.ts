@@ -14,6 +14,7 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     locale: 'en-US',
+    timezoneId: 'Europe/Berlin',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     serviceWorkers: 'block',

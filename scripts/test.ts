@@ -38,7 +38,11 @@ const PARTS = {
     const rest = args.filter((arg) => arg !== '--quick');
     await vitest(['faults'], rest, rest.length < args.length ? { KILLS: '3' } : {});
   },
-  package: (args) => vitest(['package'], args),
+  async package(args) {
+    await buildServer();
+    await buildWebApps();
+    await vitest(['package'], args);
+  },
 } satisfies Record<string, (args: string[]) => Promise<unknown>>;
 
 type Part = keyof typeof PARTS;

@@ -42,6 +42,7 @@ async function singlePageApp(scope: FastifyInstance, { app }: { app: AppName }) 
   scope.addHook('onSend', async (request, reply) => {
     const forever = HASHED.test(request.url) && reply.statusCode < 400;
     reply.header('cache-control', forever ? 'public, max-age=31536000, immutable' : 'no-cache');
+    reply.header('vary', 'accept-encoding');
     // By default a worker controls only /app/, and not /app itself.
     reply.header('service-worker-allowed', APP_PATHS[app]);
   });

@@ -1,0 +1,37 @@
+import type { Command } from './command';
+import { COMMANDS } from './commands';
+
+export const PROGRAM = 'parent-chore-tracker';
+
+export const usageOf = (name: string, { args }: Command) =>
+  [name, ...args.map((arg) => `<${arg}>`)].join(' ');
+
+const SETTINGS = {
+  PORT: 'The port to listen on (3000)',
+  HOST: 'The address to listen on (127.0.0.1; 0.0.0.0 for your home network)',
+  DATA_DIR: "The embedded database's folder (in your user's data folder)",
+  DATABASE_URL: 'A postgres:// address, to use PostgreSQL instead',
+  PUBLIC_URL: 'The address at which phones reach this server',
+  TRUST_PROXY: "Your HTTPS proxy's addresses, separated by commas",
+  BILLING: 'local or none (local; none with DATABASE_URL)',
+  SMTP_URL: 'An smtp:// or smtps:// address, to send password reset codes',
+  MAIL_FROM: 'The sender of those messages',
+  LOG_LEVEL: 'silent, error, warn, info or debug (warn)',
+};
+
+const table = (rows: string[][]) =>
+  rows.map(([term = '', meaning]) => `  ${term.padEnd(20)}${meaning}`).join('\n');
+
+export const help = () => `Usage: ${PROGRAM} [command]
+
+Commands:
+${table(Object.entries(COMMANDS).map(([name, one]) => [usageOf(name, one), one.summary]))}
+
+Options:
+${table([
+  ['-h, --help', 'Show this help'],
+  ['-v, --version', 'Show the version'],
+])}
+
+Settings, as environment variables:
+${table(Object.entries(SETTINGS))}`;
