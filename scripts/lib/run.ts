@@ -1,5 +1,6 @@
 import { execa, ExecaError, type Options } from 'execa';
 import { ROOT } from '../../server/src/paths';
+import { StartupError } from '../../server/src/startupError';
 
 /** Runs a program from the repository's root. Its output is shown only if it fails. */
 export const run = (program: string, args: string[], options: Options = {}) =>
@@ -33,7 +34,8 @@ export async function script(main: () => Promise<unknown>): Promise<void> {
   try {
     await main();
   } catch (error) {
-    if (!(error instanceof StepFailed)) throw error;
+    if (error instanceof StartupError) console.error(error.message);
+    else if (!(error instanceof StepFailed)) throw error;
     process.exitCode = 1;
   }
 }
