@@ -27,6 +27,7 @@ const id = (await family.addTask(mia)).on('2027-01-04');
 await mia.call('tickInstance', { id, body: { note: "It's\ndone \\ a\u2028b" } });
 await family.owner.call('approveInstance', { id, body: {} }, { 'idempotency-key': 'approval' });
 await source.sql(`insert into guesses select n::text, 1, now() from generate_series(1, 2500) n`);
+await source.sweep();
 const saved = newFile();
 await writeBackup(source.services.database, saved);
 
