@@ -1,9 +1,8 @@
 import { LIMITS } from '@chores/core';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
-import Fastify, { type FastifyInstance } from 'fastify';
+import Fastify, { type FastifyInstance, LogController } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import { version } from '../../package.json';
 import { ROUTES } from './api/routes';
 import type { Config } from './config';
 import { Hub } from './live/hub';
@@ -12,6 +11,7 @@ import { loggable, noSuchRoute, sendError } from './middleware/errors';
 import { Router } from './middleware/router';
 import type { Services } from './services';
 import { StartupError } from './startupError';
+import { version } from './version';
 
 const LIVE_MESSAGE_BYTES = 1024;
 
@@ -20,7 +20,7 @@ export function createApp({ logLevel, trustProxy }: Config): FastifyInstance {
     return Fastify({
       logger: { level: logLevel, serializers: { err: loggable } },
       // A care app's secret travels in the URL, so requests are never logged.
-      disableRequestLogging: true,
+      logController: new LogController({ disableRequestLogging: true }),
       bodyLimit: LIMITS.requestBytes,
       requestTimeout: 30_000,
       trustProxy,
