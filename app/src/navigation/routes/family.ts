@@ -1,5 +1,9 @@
 import type { RouteEntry } from '../types';
 
-export type FamilyParams = Record<never, never>;
+export type FamilyParams = {
+  ChildEditor: { childId?: string } | undefined;
+  PairChild: { childId: string };
+  Settings: undefined;
+};
 
 export const familyRoutes: RouteEntry<FamilyParams>[] = [];
