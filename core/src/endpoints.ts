@@ -1,13 +1,7 @@
 import { accountEndpoints } from './accounts/endpoints';
-import { alertEndpoints } from './alerts/endpoints';
-import { caregiverEndpoints } from './caregivers/endpoints';
 import { choreEndpoints } from './chores/endpoints';
 import { familyEndpoints } from './family/endpoints';
-import { lessonEndpoints } from './lessons/endpoints';
-import { locationEndpoints } from './location/endpoints';
 import { pointEndpoints } from './points/endpoints';
-import { reportEndpoints } from './report/endpoints';
-import { rewardEndpoints } from './rewards/endpoints';
 import { subscriptionEndpoints } from './subscription/endpoints';
 import { syncEndpoints } from './sync/endpoints';
 
@@ -16,14 +10,8 @@ export const endpoints = {
   ...accountEndpoints,
   ...syncEndpoints,
   ...familyEndpoints,
-  ...caregiverEndpoints,
   ...choreEndpoints,
   ...pointEndpoints,
-  ...alertEndpoints,
-  ...reportEndpoints,
-  ...rewardEndpoints,
-  ...lessonEndpoints,
-  ...locationEndpoints,
   ...subscriptionEndpoints,
 };
 

@@ -24,13 +24,6 @@ const SPEED_UP = 25;
 
 /** The app's real data client, on a disk that outlives it and a network that a test controls. */
 export async function openDevice(server: TestServer, { app = 'parent', disk = memoryDisk() } = {}) {
-  // Node dates an answer by the real clock, which outside tests is also the server's.
-  async function send(request: InternalAxiosRequestConfig) {
-    const response = await overHttp(request);
-    response.headers.date = new Date(server.clock.now()).toUTCString();
-    return response;
-  }
-
   const makeClient = () =>
     createDataClient({
       app,
@@ -39,7 +32,7 @@ export async function openDevice(server: TestServer, { app = 'parent', disk = me
       vault: disk.vault,
       http: axios.create({
         proxy: false,
-        adapter: (request) => device.network(request, () => send(request)),
+        adapter: (request) => device.network(request, () => overHttp(request)),
       }),
       connect: connectWith(WebSocket),
       now: () => Date.parse(server.clock.now()) + device.clockErrorMs,

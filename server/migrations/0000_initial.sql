@@ -152,7 +152,6 @@ CREATE TABLE "families" (
 	"version" integer NOT NULL,
 	"today" date NOT NULL,
 	"cutShortUntil" date,
-	"nextReportOn" date NOT NULL,
 	"trialWarned" boolean NOT NULL,
 	"nextWorkAt" timestamp(3) with time zone NOT NULL
 );

@@ -19,7 +19,7 @@ export function createApp({ logLevel, trustProxy }: Config): FastifyInstance {
   try {
     return Fastify({
       logger: { level: logLevel, serializers: { err: loggable } },
-      // A care app's secret travels in the URL, so requests are never logged.
+      // Requests are never logged, so nothing that a URL carries can reach a log.
       logController: new LogController({ disableRequestLogging: true }),
       bodyLimit: LIMITS.requestBytes,
       requestTimeout: 30_000,

@@ -19,12 +19,6 @@ const settings = z.object({
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
   BILLING: z.enum(['local', 'none'], 'must be local or none').optional(),
-  SMTP_URL: z
-    .string()
-    .regex(/^smtps?:\/\//, 'must start with smtp:// or smtps://')
-    .optional(),
-  MAIL_FROM: z.string().optional(),
-  PUBLIC_URL: z.url({ protocol: /^https?$/, error: 'must be an http or https address' }).optional(),
   TRUST_PROXY: z.string().optional(),
   LOG_LEVEL: z
     .enum(
@@ -50,9 +44,6 @@ export function readConfig(env: Record<string, string | undefined>) {
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
     billing: data.BILLING ?? (data.DATABASE_URL ? 'none' : 'local'),
-    smtpUrl: data.SMTP_URL,
-    mailFrom: data.MAIL_FROM,
-    publicUrl: data.PUBLIC_URL?.replace(/\/+$/, ''),
     /** The addresses or ranges of proxies whose forwarded headers count, separated by commas. */
     trustProxy: data.TRUST_PROXY,
     logLevel: data.LOG_LEVEL,

@@ -1,3 +1,2 @@
-export * from './endpoints';
 export * from './rules';
 export * from './schemas';

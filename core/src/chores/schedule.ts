@@ -101,14 +101,19 @@ export interface TaskPlan {
  * Brings a task's instances from today on in line with the task. Creating, editing, pausing and
  * deleting a task and opening a day all come down to this, and running it twice changes nothing.
  *
- * `instances` must hold those of the task from today on and, for a one-time task, all of them.
+ * It must be given the instances of the task from today on and, for a one-time task, all of them.
  */
 export function planTask(
   task: Task,
-  instances: readonly TaskInstance[],
+  unordered: readonly TaskInstance[],
   daysOff: readonly DayOff[],
   { today }: Pick<Moment, 'today'>,
 ): TaskPlan {
+  // The server and the apps hold instances in different orders, and must pick the same turn.
+  const order = turnOrder(task);
+  const instances = [...unordered].sort(
+    (a, b) => order.indexOf(a.childId) - order.indexOf(b.childId) || a.date.localeCompare(b.date),
+  );
   const date = task.dueDate ?? today;
   const due = task.active && date >= today && fallsOn(task, date);
   const paidFor = (childId: string) =>

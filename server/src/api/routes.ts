@@ -1,15 +1,9 @@
 import { accountRoutes } from './accounts/routes';
-import { alertRoutes } from './alerts/routes';
-import { caregiverRoutes } from './caregivers/routes';
 import { childRoutes } from './children/routes';
 import { choreRoutes } from './chores/routes';
 import { familyRoutes } from './family/routes';
-import { lessonRoutes } from './lessons/routes';
-import { locationRoutes } from './location/routes';
 import { pairingRoutes } from './pairing/routes';
 import { pointRoutes } from './points/routes';
-import { reportRoutes } from './report/routes';
-import { rewardRoutes } from './rewards/routes';
 import { snapshotRoutes } from './snapshot/routes';
 import { subscriptionRoutes } from './subscription/routes';
 
@@ -19,13 +13,7 @@ export const ROUTES = [
   familyRoutes,
   childRoutes,
   pairingRoutes,
-  caregiverRoutes,
   choreRoutes,
   pointRoutes,
-  alertRoutes,
-  reportRoutes,
-  rewardRoutes,
-  lessonRoutes,
-  locationRoutes,
   subscriptionRoutes,
 ];

@@ -10,8 +10,7 @@ const networkAddresses = () =>
     .filter(({ family, internal }) => family === 'IPv4' && !internal)
     .map(({ address }) => address);
 
-function reach({ host, publicUrl }: Config, url: string): string[] {
-  if (publicUrl) return [`Phones reach it at ${publicUrl}`];
+function reach({ host }: Config, url: string): string[] {
   if (EVERY_ADDRESS.includes(host)) {
     const { port } = new URL(url);
     return networkAddresses().map((address) => `On your network: http://${address}:${port}`);

@@ -11,11 +11,8 @@ const SETTINGS = {
   HOST: 'The address to listen on (127.0.0.1; 0.0.0.0 for your home network)',
   DATA_DIR: "The embedded database's folder (in your user's data folder)",
   DATABASE_URL: 'A postgres:// address, to use PostgreSQL instead',
-  PUBLIC_URL: 'The address at which phones reach this server',
   TRUST_PROXY: "Your HTTPS proxy's addresses, separated by commas",
   BILLING: 'local or none (local; none with DATABASE_URL)',
-  SMTP_URL: 'An smtp:// or smtps:// address, to send password reset codes',
-  MAIL_FROM: 'The sender of those messages',
   LOG_LEVEL: 'silent, error, warn, info or debug (warn)',
 };
 

@@ -99,6 +99,8 @@ export class Router {
       handler: (request, reply) => {
         reply.headers({
           'content-type': 'application/json; charset=utf-8',
+          // The apps correct a wrong device clock by this.
+          date: new Date(this.services.clock.now()).toUTCString(),
           'cache-control': 'no-store',
           'x-content-type-options': 'nosniff',
         });

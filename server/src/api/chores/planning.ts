@@ -1,7 +1,6 @@
 import { type DayOff, planTask, type Task, type TaskInstance } from '@chores/core';
 import { tasks } from '../../db/schema';
 import type { Change } from '../../write/change';
-import { settle } from '../../write/settle';
 import { saveInstances } from './instances';
 import { daysOffFrom, instancesToPlan } from './queries';
 import { type StoredTask, currentTasks, findTasks } from './taskQueries';
@@ -23,7 +22,8 @@ function plan(
 /** Brings the instances of some stored tasks in line with them. Returns them with their turns. */
 export async function planTasks(change: Change, stored: StoredTask[]): Promise<Task[]> {
   if (stored.length === 0) return [];
-  await settle(change);
+  // Not settled yet: a day that is only half planned could pass for a full one and earn a badge.
+  await change.batch.flush(change.db);
   const instances = await instancesToPlan(
     change,
     stored.map(({ id }) => id),

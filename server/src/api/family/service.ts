@@ -18,7 +18,6 @@ import {
   quoted,
   todayAt,
   wallClock,
-  weekStartOf,
 } from '@chores/core';
 import { isDuplicate } from '../../db/errors';
 import type { CaregiverRow, FamilyRow } from '../../db/schema';
@@ -70,7 +69,6 @@ export async function createFamily(
     version: 1,
     today,
     cutShortUntil: null,
-    nextReportOn: plusDays(weekStartOf(today), 7),
     trialWarned: false,
   };
   const family = { ...fields, nextWorkAt: nextDuty(fields).at };

@@ -106,7 +106,7 @@ async function join(
     type: 'caregiver_joined',
     refId: caregiver.id,
     title: `${displayName} joined the family`,
-    body: 'They can now set and approve tasks, and see the map.',
+    body: 'They can now set and approve tasks.',
   });
   return caregiver;
 }

@@ -1,6 +1,5 @@
 import { bestStatus, excuseDaysOff, excuseOnExpiry, reopenOnRenewal } from '@chores/core';
 import type { Change } from '../../write/change';
-import { settle } from '../../write/settle';
 import { saveInstances } from '../chores/instances';
 import { planToday } from '../chores/planning';
 import { currentInstances, daysOffFrom } from '../chores/queries';
@@ -8,7 +7,7 @@ import { currentInstances, daysOffFrom } from '../chores/queries';
 async function reopen(change: Change): Promise<void> {
   const work = () => currentInstances(change, change.today);
   saveInstances(change, reopenOnRenewal(await work(), change));
-  await settle(change);
+  await change.batch.flush(change.db);
   saveInstances(
     change,
     excuseDaysOff(await work(), await daysOffFrom(change, change.today), change),

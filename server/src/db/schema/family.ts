@@ -41,7 +41,6 @@ export const families = pgTable(
     today: day().notNull(),
     /** Days up to this one were cut short by a change of zone. */
     cutShortUntil: day(),
-    nextReportOn: day().notNull(),
     trialWarned: boolean().notNull(),
     /** Until then the family is up to date, and a read takes no lock. */
     nextWorkAt: instant().notNull(),

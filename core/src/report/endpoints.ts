@@ -1,3 +1,0 @@
-import { defineEndpoints } from '../common/endpoint';
-
-export const reportEndpoints = defineEndpoints({});

@@ -1,3 +1,0 @@
-import type { Router } from '../../middleware/router';
-
-export function locationRoutes(_router: Router): void {}

@@ -1,3 +1,0 @@
-import type { Router } from '../../middleware/router';
-
-export function rewardRoutes(_router: Router): void {}
