@@ -1,5 +1,46 @@
+import { CreateAccountScreen } from '@/screens/auth/CreateAccountScreen';
+import { CreateFamilyScreen } from '@/screens/auth/CreateFamilyScreen';
+import { ServerAddressScreen } from '@/screens/auth/ServerAddressScreen';
+import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
+import { canChooseServer } from '@/stores/session';
 import type { RouteEntry } from '../types';
 
-export type AuthParams = Record<never, never>;
+export type AuthParams = {
+  Welcome: undefined;
+  CreateAccount: undefined;
+  ServerAddress: undefined;
+  CreateFamily: undefined;
+};
 
-export const authRoutes: RouteEntry<AuthParams>[] = [];
+const serverRoute: RouteEntry<AuthParams> = {
+  name: 'ServerAddress',
+  path: 'server',
+  title: 'Server address',
+  component: ServerAddressScreen,
+  stages: ['signedOut'],
+};
+
+export const authRoutes: RouteEntry<AuthParams>[] = [
+  {
+    name: 'Welcome',
+    path: 'welcome',
+    title: 'Sign in',
+    component: WelcomeScreen,
+    stages: ['signedOut'],
+  },
+  {
+    name: 'CreateAccount',
+    path: 'create-account',
+    title: 'Create account',
+    component: CreateAccountScreen,
+    stages: ['signedOut'],
+  },
+  {
+    name: 'CreateFamily',
+    path: 'create-family',
+    title: 'Create family',
+    component: CreateFamilyScreen,
+    stages: ['noFamily'],
+  },
+  ...(canChooseServer ? [serverRoute] : []),
+];

@@ -1,3 +1,6 @@
+import { ChildEditorScreen } from '@/screens/parent/ChildEditorScreen';
+import { PairChildScreen } from '@/screens/parent/PairChildScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import type { RouteEntry } from '../types';
 
 export type FamilyParams = {
@@ -6,4 +9,13 @@ export type FamilyParams = {
   Settings: undefined;
 };
 
-export const familyRoutes: RouteEntry<FamilyParams>[] = [];
+export const familyRoutes: RouteEntry<FamilyParams>[] = [
+  { name: 'ChildEditor', path: 'children/edit', title: 'Child', component: ChildEditorScreen },
+  {
+    name: 'PairChild',
+    path: 'children/:childId/pair',
+    title: 'Pair child',
+    component: PairChildScreen,
+  },
+  { name: 'Settings', path: 'settings', title: 'Settings', component: SettingsScreen },
+];

@@ -1,0 +1,117 @@
+import type { Child } from '@chores/core';
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import {
+  Avatar,
+  Banner,
+  Button,
+  Card,
+  CodeDisplay,
+  Pill,
+  Screen,
+  Spinner,
+  Text,
+} from '@/components/common';
+import { useFamily } from '@/hooks/data';
+import { useCountdown } from '@/hooks/useCountdown';
+import { useParams } from '@/navigation/params';
+import { ChildGone } from './ChildGone';
+import { PairChildSteps } from './PairChildSteps';
+import { useChildCode, type ChildCode } from './useChildCode';
+
+function LiveCode({ code, expiresAt, replaces }: ChildCode) {
+  const { expired, text } = useCountdown(expiresAt);
+  return (
+    <>
+      <View aria-live="polite">
+        {expired ? (
+          <Pill label="Expired" tone="danger" icon="close-circle" />
+        ) : (
+          <Pill label="Waiting" tone="points" icon="time" />
+        )}
+      </View>
+      <CodeDisplay code={code} expired={expired} />
+      <Text variant="caption" center>
+        {expired ? 'Tap New code to try again.' : `Expires in ${text}`}
+      </Text>
+      {replaces ? (
+        <Text variant="caption" center>
+          Using a new code signs out the old device.
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+function CodeStatus({ name, pairing }: { name: string; pairing: ReturnType<typeof useChildCode> }) {
+  if (pairing.paired) {
+    return (
+      <>
+        <View aria-live="polite">
+          <Pill label="Paired" icon="checkmark-circle" />
+        </View>
+        <Text center>
+          {name} can now tick off chores. To move to another device, make a new code.
+        </Text>
+      </>
+    );
+  }
+  if (pairing.issued) return <LiveCode {...pairing.issued} />;
+  if (pairing.offline) {
+    return (
+      <Text center>
+        Pairing needs a connection. {name} is saved, and the code will appear when you’re back
+        online.
+      </Text>
+    );
+  }
+  return pairing.error ? null : <Spinner label="Getting a code" />;
+}
+
+function Pairing({ child }: { child: Child }) {
+  const navigation = useNavigation();
+  const pairing = useChildCode(child);
+  const { paired, unsent, busy, error, request } = pairing;
+
+  return (
+    <Screen
+      title="Pair child"
+      footer={
+        <View className="flex-row gap-3">
+          <Button
+            label="New code"
+            variant="secondary"
+            className="flex-1"
+            loading={busy}
+            disabled={unsent}
+            onPress={request}
+          />
+          <Button
+            label={paired ? 'Done' : 'Skip'}
+            variant={paired ? 'primary' : 'secondary'}
+            className="flex-1"
+            onPress={() => navigation.goBack()}
+          />
+        </View>
+      }
+    >
+      <Card>
+        <View className="items-center gap-3 py-2">
+          <Avatar name={child.name} color={child.color} size={64} />
+          <Text variant="heading" center>
+            {child.name}
+          </Text>
+          <CodeStatus name={child.name} pairing={pairing} />
+        </View>
+      </Card>
+      {error ? <Banner tone="danger" text={error} /> : null}
+      {!paired && <PairChildSteps name={child.name} />}
+    </Screen>
+  );
+}
+
+export function PairChildScreen() {
+  const { childId } = useParams<'PairChild'>();
+  const child = useFamily((family) => family.children.find(({ id }) => id === childId));
+  return child ? <Pairing key={childId} child={child} /> : <ChildGone title="Pair child" />;
+}

@@ -1,0 +1,22 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderScreen } from '@test/renderScreen';
+import { IDS } from '@test/sampleFamily';
+import { testClient } from '@test/testClient';
+import { edit } from '@/api';
+import { setActiveClient } from '@/offline/activeClient';
+import { SettingsScreen } from './SettingsScreen';
+
+const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+test('signing out with an unsent edit asks first', async () => {
+  const { client } = await testClient({ offline: true });
+  setActiveClient(client);
+  await edit('updateChild', { id: IDS.mia, body: { name: 'Mila' } });
+  await renderScreen(SettingsScreen);
+  expect(screen.getByText('Mila')).toBeTruthy();
+
+  await press('Sign out');
+  expect(screen.getByText('Sign out with 1 unsent change?')).toBeTruthy();
+  await press('Stay signed in');
+  expect(client.session.getState().stage).toBe('family');
+});

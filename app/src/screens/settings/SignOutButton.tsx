@@ -1,0 +1,36 @@
+import { messageOf } from '@/api';
+import { Button, confirm, toast } from '@/components/common';
+import { useUnsentCount } from '@/hooks/data';
+import { session } from '@/stores/session';
+import { plural } from '@/utils/text';
+
+const confirmUnsent = (count: number) =>
+  confirm({
+    title: `Sign out with ${plural(count, 'unsent change')}?`,
+    message:
+      'Unsent changes stay on this device. Your family won’t see them until you sign in here again.',
+    confirmLabel: 'Sign out anyway',
+    cancelLabel: 'Stay signed in',
+    danger: true,
+  });
+
+export function SignOutButton({ variant }: { variant: 'secondary' | 'ghost' }) {
+  const unsent = useUnsentCount();
+
+  async function signOut() {
+    if (unsent > 0 && !(await confirmUnsent(unsent))) return;
+    await session
+      .signOut()
+      .catch((error: unknown) => toast({ message: messageOf(error), tone: 'danger' }));
+  }
+
+  return (
+    <Button
+      label="Sign out"
+      icon="log-out-outline"
+      variant={variant}
+      tone="danger"
+      onPress={signOut}
+    />
+  );
+}
