@@ -72,7 +72,7 @@ test('wrong credentials and no connection each get a message', async ({ family, 
   await field(page, 'E-mail').fill(family.owner.email);
   await field(page, 'Password').fill('not the password');
   await button(page, 'Sign in').click();
-  await expect(page.getByText(/e-mail.*password/i).last()).toBeVisible();
+  await expect(page.getByText('That e-mail address or password is wrong.')).toBeVisible();
   await check(page, 'welcome');
 
   cutApi(page);

@@ -12,15 +12,15 @@ export type AuthParams = {
   CreateFamily: undefined;
 };
 
-const serverRoute: RouteEntry<AuthParams> = {
+const serverRoute = {
   name: 'ServerAddress',
   path: 'server',
   title: 'Server address',
   component: ServerAddressScreen,
   stages: ['signedOut'],
-};
+} satisfies RouteEntry<AuthParams>;
 
-export const authRoutes: RouteEntry<AuthParams>[] = [
+export const authRoutes: RouteEntry[] = [
   {
     name: 'Welcome',
     path: 'welcome',
@@ -43,4 +43,4 @@ export const authRoutes: RouteEntry<AuthParams>[] = [
     stages: ['noFamily'],
   },
   ...(canChooseServer ? [serverRoute] : []),
-];
+] satisfies RouteEntry<AuthParams>[];

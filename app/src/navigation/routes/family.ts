@@ -9,7 +9,7 @@ export type FamilyParams = {
   Settings: undefined;
 };
 
-export const familyRoutes: RouteEntry<FamilyParams>[] = [
+export const familyRoutes: RouteEntry[] = [
   { name: 'ChildEditor', path: 'children/edit', title: 'Child', component: ChildEditorScreen },
   {
     name: 'PairChild',
@@ -18,4 +18,4 @@ export const familyRoutes: RouteEntry<FamilyParams>[] = [
     component: PairChildScreen,
   },
   { name: 'Settings', path: 'settings', title: 'Settings', component: SettingsScreen },
-];
+] satisfies RouteEntry<FamilyParams>[];

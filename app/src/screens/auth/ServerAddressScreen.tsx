@@ -10,7 +10,7 @@ export function ServerAddressScreen() {
   const current = useSession((state) => state.serverAddress);
   const form = useSchemaForm({
     schema,
-    defaultValues: { serverAddress: current ?? '' },
+    defaultValues: { serverAddress: current },
     onSubmit: async (input) => {
       await session.setServerAddress(input.serverAddress);
       leave();

@@ -31,7 +31,7 @@ export function WelcomeScreen() {
         />
         {canChooseServer && (
           <Button
-            label={server ? `Server: ${server}` : 'Set the server address'}
+            label={`Server: ${server}`}
             icon="server-outline"
             variant="ghost"
             size="small"

@@ -3,8 +3,7 @@ import { copyText } from '@/components/common/CodeDisplay';
 import { useSession } from '@/stores/session';
 
 export function PairChildSteps({ name }: { name: string }) {
-  // On the web the server is the page's own origin.
-  const server = useSession((state) => state.serverAddress) || globalThis.location?.origin;
+  const server = useSession((state) => state.serverAddress);
   const address = `${server}/child`;
 
   return (
