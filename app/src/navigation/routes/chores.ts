@@ -1,5 +1,5 @@
 import type { RouteEntry } from '../types';
 
-export type ChoresParams = Record<never, never>;
+export type ChoresParams = { Home: undefined; Approve: { instanceId: string } };
 
 export const choresRoutes: RouteEntry<ChoresParams>[] = [];
