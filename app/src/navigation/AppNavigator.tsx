@@ -34,7 +34,7 @@ export interface NavigatorProps<Stage> {
 }
 
 interface AppNavigatorProps<Stage> extends NavigatorProps<Stage> {
-  routes: RouteEntry<Record<string, unknown>, Stage>[];
+  routes: RouteEntry<never, Stage>[];
   /** The stage that has the tabs. */
   mainStage: Stage;
 }

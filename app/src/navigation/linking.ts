@@ -4,7 +4,7 @@ import { Platform } from 'react-native';
 import type { RootParams } from './params';
 import type { RouteEntry } from './types';
 
-type Entry = RouteEntry<Record<string, unknown>, string>;
+type Entry = RouteEntry<never, string>;
 
 const paths = (routes: Entry[]) => Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 

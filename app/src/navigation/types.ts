@@ -5,7 +5,7 @@ export type ParentStage = 'signedOut' | 'noFamily' | 'family';
 export type ChildStage = 'unpaired' | 'paired';
 
 /** One screen. `Params` maps each screen's name to its params, which must all be strings. */
-export interface RouteEntry<Params = Record<string, unknown>, Stage = ParentStage> {
+export interface RouteEntry<Params = never, Stage = ParentStage> {
   name: keyof Params & string;
   /** Unique and not empty, such as `approvals/:instanceId`. Other params go in the query. */
   path: string;
