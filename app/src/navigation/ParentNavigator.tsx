@@ -6,11 +6,13 @@ import { locationRoutes } from './routes/location';
 import { reportRoutes } from './routes/report';
 import { rewardsRoutes } from './routes/rewards';
 import { subscriptionRoutes } from './routes/subscription';
+import { tasksRoutes } from './routes/tasks';
 import type { ParentStage, RouteEntry } from './types';
 
 const ROUTES: RouteEntry[] = [
   ...authRoutes,
   ...choresRoutes,
+  ...tasksRoutes,
   ...familyRoutes,
   ...reportRoutes,
   ...rewardsRoutes,

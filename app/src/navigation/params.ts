@@ -14,10 +14,12 @@ import type { LocationParams } from './routes/location';
 import type { ReportParams } from './routes/report';
 import type { RewardsParams } from './routes/rewards';
 import type { SubscriptionParams } from './routes/subscription';
+import type { TasksParams } from './routes/tasks';
 
 /** Both apps share one type, so the names of the child app's screens begin with "Child". */
 type ScreenParams = AuthParams &
   ChoresParams &
+  TasksParams &
   FamilyParams &
   LocationParams &
   ReportParams &
