@@ -1,0 +1,109 @@
+import { LIMITS } from '@chores/core';
+import { Avatar, CATEGORY_LOOKS, ListCard } from '@/components/common';
+import { useFormValues, type SchemaForm } from '@/components/form';
+import { useFamily } from '@/hooks/data';
+import { canTakeTurns, type TaskValues } from './taskValues';
+
+interface FieldsProps {
+  form: SchemaForm<TaskValues>;
+}
+
+const TYPES = [
+  { value: 'recurring', label: 'Recurring' },
+  { value: 'once', label: 'One-time' },
+];
+
+export function WhatFields({ form }: FieldsProps) {
+  return (
+    <>
+      <form.AppField name="title">
+        {(field) => <field.TextField label="Title" placeholder="Feed the cat" />}
+      </form.AppField>
+      <form.AppField name="category">
+        {(field) => <field.ChoiceField label="Category" options={Object.values(CATEGORY_LOOKS)} />}
+      </form.AppField>
+      <form.AppField name="points">
+        {(field) => (
+          <field.NumberField
+            label="Points"
+            min={1}
+            max={LIMITS.taskPoints}
+            quickPicks={[5, 10, 20, 50]}
+          />
+        )}
+      </form.AppField>
+    </>
+  );
+}
+
+export function WhoField({ form }: FieldsProps) {
+  const children = useFamily((family) => family.children);
+  const options = children.map(({ id, name, color }) => ({
+    value: id,
+    label: name,
+    color,
+    leading: <Avatar name={name} color={color} size={28} />,
+  }));
+  return (
+    <form.AppField name="childIds">
+      {(field) => <field.MultiChoiceField label="Children" options={options} />}
+    </form.AppField>
+  );
+}
+
+export function WhenFields({ form }: FieldsProps) {
+  const today = useFamily((family) => family.today);
+  const { type, remind } = useFormValues(form);
+  return (
+    <>
+      <form.AppField name="type">
+        {(field) => <field.ChoiceField label="Type" options={TYPES} segmented />}
+      </form.AppField>
+      {type === 'once' ? (
+        <form.AppField key="dueDate" name="dueDate">
+          {(field) => <field.DateField label="Due date" min={today} />}
+        </form.AppField>
+      ) : (
+        <form.AppField key="weekdays" name="weekdays">
+          {(field) => <field.WeekdaysField label="Repeats on" />}
+        </form.AppField>
+      )}
+      <form.AppField name="dueTime">
+        {(field) => <field.TimeField label="Due time" hint="Optional" clearable />}
+      </form.AppField>
+      <ListCard>
+        <form.AppField name="remind">
+          {(field) => <field.SwitchField label="Reminder" hint="Sent if it is not done yet" />}
+        </form.AppField>
+      </ListCard>
+      {remind && (
+        <form.AppField name="reminderTime">
+          {(field) => <field.TimeField label="Reminder time" />}
+        </form.AppField>
+      )}
+    </>
+  );
+}
+
+export function RuleFields({ form, canPause }: FieldsProps & { canPause: boolean }) {
+  const values = useFormValues(form);
+  return (
+    <ListCard>
+      <form.AppField name="needsApproval">
+        {(field) => (
+          <field.SwitchField label="Needs approval" hint="Points wait until an adult approves" />
+        )}
+      </form.AppField>
+      {canTakeTurns(values) && (
+        <form.AppField name="takeTurns">
+          {(field) => <field.SwitchField label="Take turns" hint="One child each time" />}
+        </form.AppField>
+      )}
+      {canPause && (
+        <form.AppField name="active">
+          {(field) => <field.SwitchField label="Active" hint="Turn off to pause this task" />}
+        </form.AppField>
+      )}
+    </ListCard>
+  );
+}
