@@ -1,5 +1,5 @@
 import { LIMITS } from '@chores/core';
-import { Avatar, CATEGORY_LOOKS, ListCard } from '@/components/common';
+import { Avatar, CATEGORY_LOOKS } from '@/components/common';
 import { useFormValues, type SchemaForm } from '@/components/form';
 import { useFamily } from '@/hooks/data';
 import { canTakeTurns, type TaskValues } from './taskValues';
@@ -71,11 +71,11 @@ export function WhenFields({ form }: FieldsProps) {
       <form.AppField name="dueTime">
         {(field) => <field.TimeField label="Due time" hint="Optional" clearable />}
       </form.AppField>
-      <ListCard>
-        <form.AppField name="remind">
-          {(field) => <field.SwitchField label="Reminder" hint="Sent if it is not done yet" />}
-        </form.AppField>
-      </ListCard>
+
+      <form.AppField name="remind">
+        {(field) => <field.SwitchField label="Reminder" hint="Sent if it is not done yet" />}
+      </form.AppField>
+
       {remind && (
         <form.AppField name="reminderTime">
           {(field) => <field.TimeField label="Reminder time" />}
@@ -88,7 +88,7 @@ export function WhenFields({ form }: FieldsProps) {
 export function RuleFields({ form, canPause }: FieldsProps & { canPause: boolean }) {
   const values = useFormValues(form);
   return (
-    <ListCard>
+    <>
       <form.AppField name="needsApproval">
         {(field) => (
           <field.SwitchField label="Needs approval" hint="Points wait until an adult approves" />
@@ -104,6 +104,6 @@ export function RuleFields({ form, canPause }: FieldsProps & { canPause: boolean
           {(field) => <field.SwitchField label="Active" hint="Turn off to pause this task" />}
         </form.AppField>
       )}
-    </ListCard>
+    </>
   );
 }

@@ -26,7 +26,8 @@ export function useTaskForm(opened: Task | undefined) {
     onSubmit: async (input) => {
       await save(opened, input);
       // The list shows one child, who should be one that has this task.
-      if (!child || !input.childIds.includes(child.id)) selectChild(input.childIds[0]);
+      const [first] = input.childIds;
+      if (first && !input.childIds.some((id) => id === child?.id)) selectChild(first);
       toast({ message: `${quoted(input.title)} ${opened ? 'saved' : 'added'}` });
       leave();
     },
