@@ -1,17 +1,24 @@
+import { FamilyGate } from '@/components/sync/FamilyGate';
+import { SyncBanner } from '@/components/sync/SyncBanner';
 import { ParentNavigator } from '@/navigation/ParentNavigator';
 import { DataProvider } from '@/providers/DataProvider';
 import { UiProvider } from '@/providers/UiProvider';
 import { useSession } from '@/stores/session';
 
-function Root() {
+function ParentScreens() {
   const stage = useSession((session) => session.stage);
-  return <UiProvider>{stage !== 'loading' && <ParentNavigator stage={stage} />}</UiProvider>;
+  if (stage === 'loading') return null;
+  return <ParentNavigator stage={stage} statusBanner={<SyncBanner />} />;
 }
 
 export default function ParentApp() {
   return (
     <DataProvider app="parent">
-      <Root />
+      <UiProvider>
+        <FamilyGate>
+          <ParentScreens />
+        </FamilyGate>
+      </UiProvider>
     </DataProvider>
   );
 }

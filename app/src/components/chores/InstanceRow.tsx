@@ -2,7 +2,7 @@ import type { InstanceStatus, TaskInstance } from '@chores/core';
 import { View } from 'react-native';
 import { CategoryIcon, ListRow, Pill, PointsPill, Text } from '@/components/common';
 import type { PillProps } from '@/components/common/Pill';
-import { usePending } from '@/hooks/data';
+import { PendingMark } from '@/components/sync/PendingMark';
 import { formatTime } from '@/utils/dates';
 
 const STATUSES: Record<InstanceStatus, PillProps> = {
@@ -22,7 +22,6 @@ interface InstanceRowProps {
 /** One child's task on one day, for use inside a ListCard. */
 export function InstanceRow({ instance, onPress }: InstanceRowProps) {
   const { id, taskId, status, dueTime, rejectReason } = instance;
-  const pending = usePending(id, taskId);
   return (
     <ListRow
       testID="instance-row"
@@ -32,7 +31,7 @@ export function InstanceRow({ instance, onPress }: InstanceRowProps) {
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Pill {...(status === 'open' && rejectReason ? SENT_BACK : STATUSES[status])} />
           {dueTime ? <Text variant="caption">Due {formatTime(dueTime)}</Text> : null}
-          {pending && <Text variant="caption">Pending</Text>}
+          <PendingMark id={[id, taskId]} />
         </View>
       }
       trailing={<PointsPill points={instance.points} />}

@@ -1,0 +1,69 @@
+import { quoted, rejectInput, type TaskInstance } from '@chores/core';
+import { edit } from '@/api';
+import { Chip, ChipRow, Sheet, toast } from '@/components/common';
+import { useSchemaForm } from '@/components/form';
+
+const COMMON_REASONS = ['Not finished yet', 'Needs another try', 'Please show me first'];
+
+interface RejectSheetProps {
+  instance: TaskInstance;
+  attempt: number;
+  childName: string;
+  visible: boolean;
+  onClose: () => void;
+  onRejected: () => void;
+}
+
+/** Asks why work goes back. The form outlives the sheet, so closing it keeps what was typed. */
+export function RejectSheet({
+  instance,
+  attempt,
+  childName,
+  onRejected,
+  ...sheet
+}: RejectSheetProps) {
+  const form = useSchemaForm({
+    schema: rejectInput,
+    defaultValues: { reason: '' },
+    toInput: (values) => ({ ...values, attempt }),
+    onSubmit: async (body) => {
+      await edit('rejectInstance', { id: instance.id, body });
+      toast({ message: `Sent ${quoted(instance.title)} back to ${childName}`, tone: 'info' });
+      onRejected();
+    },
+  });
+
+  return (
+    <Sheet
+      {...sheet}
+      title={`Send back to ${childName}`}
+      footer={
+        <form.AppForm>
+          <form.SubmitButton label="Send back" />
+        </form.AppForm>
+      }
+    >
+      <form.AppField name="reason">
+        {(field) => (
+          <>
+            <field.TextField
+              label="Reason"
+              hint={`${childName} sees this and can try again.`}
+              multiline
+            />
+            <ChipRow label="Quick answers" role="group">
+              {COMMON_REASONS.map((reason) => (
+                <Chip
+                  key={reason}
+                  role="button"
+                  label={reason}
+                  onPress={() => field.handleChange(reason)}
+                />
+              ))}
+            </ChipRow>
+          </>
+        )}
+      </form.AppField>
+    </Sheet>
+  );
+}
