@@ -1,10 +1,28 @@
+import { toast } from '@/components/common';
+import { FamilyGate } from '@/components/sync/FamilyGate';
+import { SyncBanner } from '@/components/sync/SyncBanner';
+import { usePushReceived } from '@/hooks/usePushes';
 import { ChildNavigator } from '@/navigation/ChildNavigator';
+import { DataProvider } from '@/providers/DataProvider';
 import { UiProvider } from '@/providers/UiProvider';
+import { useSession } from '@/stores/session';
+
+function ChildScreens() {
+  const paired = useSession(({ stage }) => stage === 'family');
+  usePushReceived(({ title, body }) =>
+    toast({ message: [title, body].filter(Boolean).join('\n'), tone: 'info' }),
+  );
+  return <ChildNavigator stage={paired ? 'paired' : 'unpaired'} statusBanner={<SyncBanner />} />;
+}
 
 export default function ChildApp() {
   return (
-    <UiProvider>
-      <ChildNavigator stage="unpaired" />
-    </UiProvider>
+    <DataProvider app="child">
+      <UiProvider>
+        <FamilyGate>
+          <ChildScreens />
+        </FamilyGate>
+      </UiProvider>
+    </DataProvider>
   );
 }

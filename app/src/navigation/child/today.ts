@@ -1,5 +1,16 @@
+import { EnterCodeScreen } from '@/screens/child/EnterCodeScreen';
+import { TodayScreen } from '@/screens/child/TodayScreen';
 import type { ChildStage, RouteEntry } from '../types';
 
-export type ChildTodayParams = Record<never, never>;
+export type ChildTodayParams = { ChildEnterCode: undefined; ChildToday: undefined };
 
-export const childTodayRoutes: RouteEntry<ChildTodayParams, ChildStage>[] = [];
+export const childTodayRoutes: RouteEntry<ChildTodayParams, ChildStage>[] = [
+  {
+    name: 'ChildEnterCode',
+    path: 'code',
+    title: 'Enter code',
+    component: EnterCodeScreen,
+    stages: ['unpaired'],
+  },
+  { name: 'ChildToday', path: 'today', title: 'Today', component: TodayScreen },
+];

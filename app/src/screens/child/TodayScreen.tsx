@@ -1,0 +1,58 @@
+import type { TaskInstance } from '@chores/core';
+import { useState } from 'react';
+import { refresh } from '@/api';
+import { childDay } from '@/components/child/childDay';
+import { ChildTaskRow } from '@/components/child/ChildTaskRow';
+import { DaySummary } from '@/components/child/DaySummary';
+import { TickSheet } from '@/components/child/TickSheet';
+import { Banner, EmptyState, ListCard, Screen, Section } from '@/components/common';
+import { useFamily } from '@/hooks/data';
+import { useNotificationPermission } from '@/hooks/usePushes';
+
+function ReminderOffer() {
+  const { permission, request } = useNotificationPermission();
+  if (permission !== 'undecided') return null;
+  return (
+    <Banner
+      icon="notifications"
+      text="Get a reminder when a task is due."
+      action={{ label: 'Turn on', onPress: () => void request() }}
+    />
+  );
+}
+
+export function TodayScreen() {
+  const { child, today, progress, sentBack, todays, earlier, upcoming } = useFamily(childDay);
+  const [ticking, setTicking] = useState<TaskInstance | null>(null);
+
+  const list = (title: string, instances: TaskInstance[]) =>
+    instances.length > 0 && (
+      <Section title={title}>
+        <ListCard>
+          {instances.map((instance) => (
+            <ChildTaskRow key={instance.id} instance={instance} today={today} onTick={setTicking} />
+          ))}
+        </ListCard>
+      </Section>
+    );
+
+  return (
+    <Screen title="Today" onRefresh={refresh}>
+      {child && <DaySummary child={child} {...progress} />}
+      {list('Try again', sentBack)}
+      {list('Your tasks', todays)}
+      {todays.length + sentBack.length === 0 && (
+        <EmptyState
+          compact
+          icon="sunny"
+          title="Nothing to do today"
+          text="New tasks from your parents show up here."
+        />
+      )}
+      {list('From earlier', earlier)}
+      {list('Coming up', upcoming)}
+      <ReminderOffer />
+      {ticking && <TickSheet instance={ticking} onClose={() => setTicking(null)} />}
+    </Screen>
+  );
+}
