@@ -13,7 +13,7 @@ async function check(page, name) {
 async function addMia(page) {
   await button(page, 'Add child').click();
   await field(page, 'Name').fill('Mia');
-  await page.getByLabel('Birth year', { exact: true }).fill('2018');
+  await field(page, 'Birth year').fill('2018');
   await check(page, 'add-child');
   await button(page, 'Save').click();
 }
