@@ -17,7 +17,7 @@ function Figure({ icon, tone, value, label, testID }: FigureProps) {
   return (
     <View className="flex-row items-center gap-2.5">
       <IconCircle icon={icon} tone={tone} />
-      <View className="flex-1 flex-row flex-wrap items-baseline gap-x-1.5">
+      <View className="flex-1">
         <Text variant="number" testID={testID}>
           {formatNumber(value)}
         </Text>
