@@ -1,3 +1,6 @@
+import { PushListener } from '@/components/alerts/PushListener';
+import { BadgeCelebration } from '@/components/badges/BadgeCelebration';
+import { SosAlarm } from '@/components/sos/SosAlarm';
 import { FamilyGate } from '@/components/sync/FamilyGate';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { ParentNavigator } from '@/navigation/ParentNavigator';
@@ -8,7 +11,17 @@ import { useSession } from '@/stores/session';
 function ParentScreens() {
   const stage = useSession((session) => session.stage);
   if (stage === 'loading') return null;
-  return <ParentNavigator stage={stage} statusBanner={<SyncBanner />} />;
+  return (
+    <ParentNavigator stage={stage} statusBanner={<SyncBanner />}>
+      {stage === 'family' && (
+        <>
+          <PushListener />
+          <BadgeCelebration />
+          <SosAlarm />
+        </>
+      )}
+    </ParentNavigator>
+  );
 }
 
 export default function ParentApp() {

@@ -1,7 +1,14 @@
 import { accountEndpoints } from './accounts/endpoints';
+import { alertEndpoints } from './alerts/endpoints';
+import { caregiverEndpoints } from './caregivers/endpoints';
 import { choreEndpoints } from './chores/endpoints';
 import { familyEndpoints } from './family/endpoints';
+import { lessonEndpoints } from './lessons/endpoints';
+import { locationEndpoints } from './location/endpoints';
 import { pointEndpoints } from './points/endpoints';
+import { reportEndpoints } from './report/endpoints';
+import { rewardEndpoints } from './rewards/endpoints';
+import { sosEndpoints } from './sos/endpoints';
 import { subscriptionEndpoints } from './subscription/endpoints';
 import { syncEndpoints } from './sync/endpoints';
 
@@ -12,6 +19,13 @@ export const endpoints = {
   ...familyEndpoints,
   ...choreEndpoints,
   ...pointEndpoints,
+  ...caregiverEndpoints,
+  ...alertEndpoints,
+  ...reportEndpoints,
+  ...rewardEndpoints,
+  ...lessonEndpoints,
+  ...locationEndpoints,
+  ...sosEndpoints,
   ...subscriptionEndpoints,
 };
 

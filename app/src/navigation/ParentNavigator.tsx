@@ -1,4 +1,6 @@
 import { AppNavigator, type NavigatorProps } from './AppNavigator';
+import { accountRoutes } from './routes/account';
+import { alertsRoutes } from './routes/alerts';
 import { authRoutes } from './routes/auth';
 import { choresRoutes } from './routes/chores';
 import { familyRoutes } from './routes/family';
@@ -14,6 +16,8 @@ const ROUTES: RouteEntry[] = [
   ...choresRoutes,
   ...tasksRoutes,
   ...familyRoutes,
+  ...accountRoutes,
+  ...alertsRoutes,
   ...reportRoutes,
   ...rewardsRoutes,
   ...locationRoutes,

@@ -7,6 +7,8 @@ import {
 import type { ChildRewardsParams } from './child/rewards';
 import type { ChildSosParams } from './child/sos';
 import type { ChildTodayParams } from './child/today';
+import type { AccountParams } from './routes/account';
+import type { AlertsParams } from './routes/alerts';
 import type { AuthParams } from './routes/auth';
 import type { ChoresParams } from './routes/chores';
 import type { FamilyParams } from './routes/family';
@@ -21,6 +23,8 @@ type ScreenParams = AuthParams &
   ChoresParams &
   TasksParams &
   FamilyParams &
+  AccountParams &
+  AlertsParams &
   LocationParams &
   ReportParams &
   RewardsParams &

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant } from '../common/fields';
+import { id } from '../common/fields';
 
 export const zone = z.object({
   id,
@@ -13,15 +13,3 @@ export const zone = z.object({
   inside: z.boolean().nullable().describe('Null until the first good point.'),
 });
 export type Zone = z.infer<typeof zone>;
-
-export const sosEvent = z.object({
-  id,
-  childId: id,
-  lat: z.number().nullable(),
-  lng: z.number().nullable(),
-  positionAt: instant.nullable().describe('When the position was taken.'),
-  at: instant,
-  ackBy: id.nullable(),
-  ackAt: instant.nullable(),
-});
-export type SosEvent = z.infer<typeof sosEvent>;

@@ -5,9 +5,10 @@ import { day, id } from '../common/fields';
 import { derivedId } from '../common/ids';
 import { caregiver, child, family } from '../family/schemas';
 import { lesson } from '../lessons/schemas';
-import { sosEvent, zone } from '../location/schemas';
+import { zone } from '../location/schemas';
 import { badge } from '../points/schemas';
 import { piggyBank, proposal, redemption, reward } from '../rewards/schemas';
+import { sosEvent } from '../sos/schemas';
 import { offset } from '../time/wallClock';
 
 export const me = z.object({

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { turnDay } from '../api/chores/turnDay';
+import { announceReport } from '../api/report/announce';
 import { endTrial, warnOfTrialEnd } from '../api/subscription/trial';
 import type { FamilyRow } from '../db/schema';
 import type { Change } from './change';
 import type { Duty } from './duty';
 import { settle } from './settle';
 
-const DUTIES: Duty[] = [turnDay, warnOfTrialEnd, endTrial];
+const DUTIES: Duty[] = [turnDay, announceReport, warnOfTrialEnd, endTrial];
 
 export function nextDuty(family: Omit<FamilyRow, 'nextWorkAt'>): { duty: Duty; at: string } {
   return DUTIES.flatMap((duty) => {

@@ -9,6 +9,7 @@ import { lessonEdits } from './lessons';
 import { locationEdits } from './location';
 import { pointEdits } from './points';
 import { rewardEdits } from './rewards';
+import { sosEdits } from './sos';
 import { taskEdits } from './tasks';
 
 const rules = {
@@ -22,6 +23,7 @@ const rules = {
   ...locationEdits,
   ...pointEdits,
   ...rewardEdits,
+  ...sosEdits,
   ...taskEdits,
 };
 

@@ -12,5 +12,11 @@ export const childTodayRoutes: RouteEntry<ChildTodayParams, ChildStage>[] = [
     component: EnterCodeScreen,
     stages: ['unpaired'],
   },
-  { name: 'ChildToday', path: 'today', title: 'Today', component: TodayScreen },
+  {
+    name: 'ChildToday',
+    path: 'today',
+    title: 'Today',
+    component: TodayScreen,
+    tab: { icon: 'sunny', order: 1 },
+  },
 ];

@@ -3,7 +3,14 @@ import Approve from '@/screens/parent/Approve';
 import Home from '@/screens/tabs/Home';
 import type { RouteEntry } from '../types';
 
-export type ChoresParams = { Home: undefined; Approve: { instanceId: string } };
+export type ChoresParams = {
+  Home: undefined;
+  Approvals: undefined;
+  Approve: { instanceId: string };
+  ChildsDay: { childId: string; date?: string };
+  Points: { childId: string };
+  Badges: { childId: string };
+};
 
 export const choresRoutes: RouteEntry<ChoresParams>[] = [
   {

@@ -1,5 +1,5 @@
 import type { RouteEntry } from '../types';
 
-export type LocationParams = Record<never, never>;
+export type LocationParams = { Map: { childId?: string; sosId?: string } | undefined };
 
 export const locationRoutes: RouteEntry<LocationParams>[] = [];

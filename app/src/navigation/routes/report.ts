@@ -1,5 +1,5 @@
 import type { RouteEntry } from '../types';
 
-export type ReportParams = Record<never, never>;
+export type ReportParams = { Report: { week?: string } | undefined };
 
 export const reportRoutes: RouteEntry<ReportParams>[] = [];

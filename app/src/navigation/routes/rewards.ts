@@ -1,5 +1,9 @@
 import type { RouteEntry } from '../types';
 
-export type RewardsParams = Record<never, never>;
+export type RewardsParams = {
+  Rewards: undefined;
+  PiggyBank: { childId: string };
+  LessonPlan: { childId: string };
+};
 
 export const rewardsRoutes: RouteEntry<RewardsParams>[] = [];

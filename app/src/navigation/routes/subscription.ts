@@ -1,5 +1,5 @@
 import type { RouteEntry } from '../types';
 
-export type SubscriptionParams = Record<never, never>;
+export type SubscriptionParams = { Subscription: undefined };
 
 export const subscriptionRoutes: RouteEntry<SubscriptionParams>[] = [];

@@ -2,7 +2,11 @@ import { TaskEditorScreen } from '@/screens/parent/TaskEditorScreen';
 import { TasksScreen } from '@/screens/tabs/TasksScreen';
 import type { RouteEntry } from '../types';
 
-export type TasksParams = { Tasks: undefined; TaskEditor: { taskId?: string } | undefined };
+export type TasksParams = {
+  Tasks: undefined;
+  TaskEditor: { taskId?: string } | undefined;
+  TaskIdeas: { childId?: string } | undefined;
+};
 
 export const tasksRoutes: RouteEntry<TasksParams>[] = [
   {

@@ -6,6 +6,7 @@ import { ChildTaskRow } from '@/components/child/ChildTaskRow';
 import { DaySummary } from '@/components/child/DaySummary';
 import { TickSheet } from '@/components/child/TickSheet';
 import { Banner, EmptyState, ListCard, Screen, Section } from '@/components/common';
+import { TodaysLessons } from '@/components/lessons/TodaysLessons';
 import { useFamily } from '@/hooks/data';
 import { useNotificationPermission } from '@/hooks/usePushes';
 
@@ -50,6 +51,7 @@ export function TodayScreen() {
         />
       )}
       {list('From earlier', earlier)}
+      <TodaysLessons />
       {list('Coming up', upcoming)}
       <ReminderOffer />
       {ticking && <TickSheet instance={ticking} onClose={() => setTicking(null)} />}

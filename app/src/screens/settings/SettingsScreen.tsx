@@ -1,4 +1,8 @@
+import { AccountRow } from '@/components/account/AccountRow';
+import { NotificationsRow } from '@/components/alerts/NotificationsRow';
 import { IconCircle, ListCard, ListRow, Screen, Text } from '@/components/common';
+import { AlarmSection } from '@/components/sos/AlarmSection';
+import { SubscriptionRow } from '@/components/subscription/SubscriptionRow';
 import { useFamily } from '@/hooks/data';
 import { CaregiversSection } from './CaregiversSection';
 import { ChildrenSection } from './ChildrenSection';
@@ -19,6 +23,12 @@ export function SettingsScreen() {
       </ListCard>
       <ChildrenSection />
       <CaregiversSection />
+      <ListCard>
+        <NotificationsRow />
+        <SubscriptionRow />
+        <AccountRow />
+      </ListCard>
+      <AlarmSection />
       <Text variant="caption" center className="pt-2">
         Signed in as {email}
       </Text>

@@ -1,6 +1,8 @@
 import type { Child } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { refresh } from '@/api';
+import { AlertsButton } from '@/components/alerts/AlertsButton';
+import { PermissionBanner } from '@/components/alerts/PermissionBanner';
 import { Banner, EmptyState, IconButton, Logo, Screen } from '@/components/common';
 import { ChildSwitcher } from '@/components/family/ChildSwitcher';
 import { HeroCard } from '@/components/home/HeroCard';
@@ -9,6 +11,7 @@ import { TodaysTasks } from '@/components/home/TodaysTasks';
 import { TrialPill } from '@/components/home/TrialPill';
 import { useTodaysWork } from '@/components/home/useTodaysWork';
 import { WaitingApprovals } from '@/components/home/WaitingApprovals';
+import { PinnedSos } from '@/components/sos/PinnedSos';
 import { useFamily, useSelectedChild } from '@/hooks/data';
 
 function FamilyDay({ child }: { child: Child }) {
@@ -42,15 +45,25 @@ export default function Home() {
       subtitle={familyName}
       leading={<Logo />}
       actions={
-        <IconButton
-          icon="settings-outline"
-          label="Settings"
-          onPress={() => navigation.navigate('Settings')}
-        />
+        <>
+          <AlertsButton />
+          <IconButton
+            icon="stats-chart-outline"
+            label="Weekly report"
+            onPress={() => navigation.navigate('Report')}
+          />
+          <IconButton
+            icon="settings-outline"
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
       }
       onRefresh={refresh}
     >
+      <PinnedSos />
       <TrialPill />
+      <PermissionBanner />
       {child ? (
         <FamilyDay child={child} />
       ) : (

@@ -70,6 +70,7 @@ export async function createFamily(
     today,
     cutShortUntil: null,
     trialWarned: false,
+    reportAnnouncedOn: null,
   };
   const family = { ...fields, nextWorkAt: nextDuty(fields).at };
   try {

@@ -42,6 +42,8 @@ export const families = pgTable(
     /** Days up to this one were cut short by a change of zone. */
     cutShortUntil: day(),
     trialWarned: boolean().notNull(),
+    /** The last Monday on which the report of the week before was dealt with. */
+    reportAnnouncedOn: day(),
     /** Until then the family is up to date, and a read takes no lock. */
     nextWorkAt: instant().notNull(),
   },

@@ -1,3 +1,4 @@
+export * from './accounts';
 export * from './alerts';
 export * from './chores';
 export * from './family';
@@ -5,3 +6,4 @@ export * from './lessons';
 export * from './location';
 export * from './points';
 export * from './rewards';
+export * from './sos';

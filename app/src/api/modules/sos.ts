@@ -1,0 +1,3 @@
+import { defineEdits } from '../edits';
+
+export const sosEdits = defineEdits({});

@@ -1,0 +1,3 @@
+export function AlertsButton() {
+  return null;
+}

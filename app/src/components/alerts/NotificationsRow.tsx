@@ -1,0 +1,3 @@
+export function NotificationsRow() {
+  return null;
+}

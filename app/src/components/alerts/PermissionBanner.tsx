@@ -1,0 +1,3 @@
+export function PermissionBanner() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function BadgeCelebration() {
+  return null;
+}

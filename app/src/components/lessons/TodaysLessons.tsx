@@ -1,0 +1,3 @@
+export function TodaysLessons() {
+  return null;
+}

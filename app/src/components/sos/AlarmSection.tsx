@@ -1,0 +1,3 @@
+export function AlarmSection() {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SosAlarm() {
+  return null;
+}

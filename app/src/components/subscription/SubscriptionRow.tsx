@@ -1,0 +1,3 @@
+export function SubscriptionRow() {
+  return null;
+}

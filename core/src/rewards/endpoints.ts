@@ -1,0 +1,3 @@
+import { defineEndpoints } from '../common/endpoint';
+
+export const rewardEndpoints = defineEndpoints({});
