@@ -20,6 +20,15 @@ const settings = z.object({
     .optional(),
   BILLING: z.enum(['local', 'none'], 'must be local or none').optional(),
   TRUST_PROXY: z.string().optional(),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, error: 'must start with https:// or http://', abort: true })
+    .transform((text) => new URL(text))
+    .refine(({ href, origin }) => href === `${origin}/`, 'must have no path, query or password')
+    .optional(),
+  SMTP_URL: z
+    .url({ protocol: /^smtps?$/, error: 'must start with smtp:// or smtps://' })
+    .optional(),
+  MAIL_FROM: z.string().includes('@', 'must be an e-mail address').optional(),
   LOG_LEVEL: z
     .enum(
       ['silent', 'error', 'warn', 'info', 'debug'],
@@ -38,6 +47,8 @@ export function readConfig(env: Record<string, string | undefined>) {
     const problems = error.issues.map(({ path, message }) => `${path.join('.')} ${message}.`);
     throw new StartupError(problems.join(' '));
   }
+  const { SMTP_URL: smtpUrl, MAIL_FROM: from } = data;
+  if (smtpUrl && !from) throw new StartupError('MAIL_FROM must be set along with SMTP_URL.');
   return {
     port: data.PORT,
     host: data.HOST,
@@ -46,6 +57,9 @@ export function readConfig(env: Record<string, string | undefined>) {
     billing: data.BILLING ?? (data.DATABASE_URL ? 'none' : 'local'),
     /** The addresses or ranges of proxies whose forwarded headers count, separated by commas. */
     trustProxy: data.TRUST_PROXY,
+    /** The origin at which phones reach the server, with no trailing slash. */
+    publicUrl: data.PUBLIC_URL?.origin,
+    mail: smtpUrl && from ? { smtpUrl, from } : undefined,
     logLevel: data.LOG_LEVEL,
   };
 }

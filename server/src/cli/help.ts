@@ -12,6 +12,9 @@ const SETTINGS = {
   DATA_DIR: "The embedded database's folder (in your user's data folder)",
   DATABASE_URL: 'A postgres:// address, to use PostgreSQL instead',
   TRUST_PROXY: "Your HTTPS proxy's addresses, separated by commas",
+  PUBLIC_URL: 'The address at which phones reach the server, for links',
+  SMTP_URL: 'An smtp:// or smtps:// address, to mail password reset codes',
+  MAIL_FROM: 'The sender of that mail; needed with SMTP_URL',
   BILLING: 'local or none (local; none with DATABASE_URL)',
   LOG_LEVEL: 'silent, error, warn, info or debug (warn)',
 };
