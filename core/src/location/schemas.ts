@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id } from '../common/fields';
+import { id, instant } from '../common/fields';
 
 export const zone = z.object({
   id,
@@ -13,3 +13,11 @@ export const zone = z.object({
   inside: z.boolean().nullable().describe('Null until the first good point.'),
 });
 export type Zone = z.infer<typeof zone>;
+
+export const locationPoint = z.object({
+  lat: z.number(),
+  lng: z.number(),
+  accuracyM: z.number().nullable().describe('Null when the care app gave none.'),
+  at: instant,
+});
+export type LocationPoint = z.infer<typeof locationPoint>;

@@ -1,5 +1,13 @@
-import { boolean, doublePrecision, index, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { count, sequence } from './columns';
+import {
+  boolean,
+  doublePrecision,
+  index,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { count, instant, sequence } from './columns';
 import { childRef } from './family';
 
 export const zones = pgTable(
@@ -17,4 +25,26 @@ export const zones = pgTable(
     inside: boolean(),
   },
   (table) => [index().on(table.childId)],
+);
+
+/** What lets a care app post one child's position. */
+export const careLinks = pgTable('care_links', {
+  childId: childRef().primaryKey(),
+  secretHash: text().notNull().unique(),
+  createdAt: instant().notNull(),
+  firstPointAt: instant(),
+  /** Raised by whatever changes the child's zones, so that a point judged before is judged again. */
+  revision: count(),
+});
+
+export const locationPoints = pgTable(
+  'location_points',
+  {
+    childId: childRef(),
+    at: instant().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    accuracyM: doublePrecision(),
+  },
+  (table) => [primaryKey({ columns: [table.childId, table.at] })],
 );
