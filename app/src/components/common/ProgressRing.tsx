@@ -5,8 +5,12 @@ import { useShades } from '@/hooks/useColors';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { progressRole, shareOf, type ProgressProps } from './progress';
 
+export const RING_OPACITY = { track: 0.16, pending: 0.42 };
+
 interface ProgressRingProps extends ProgressProps {
   size?: number;
+  /** A further amount that does not count yet, drawn paler after the value. */
+  pending?: number;
   /** Shown in the middle. */
   children?: ReactNode;
 }
@@ -27,9 +31,10 @@ function useGlide(target: number): number {
 }
 
 /** A ring that fills clockwise from the top. */
-export function ProgressRing({ size = 88, children, ...props }: ProgressRingProps) {
+export function ProgressRing({ size = 88, pending = 0, children, ...props }: ProgressRingProps) {
   const { bright } = useShades(props.tone ?? 'brand', props.color);
   const share = useGlide(shareOf(props.value, props.max));
+  const reach = useGlide(shareOf(props.value + pending, props.max));
   const strokeWidth = size / 9;
   const radius = (size - strokeWidth) / 2;
   const length = 2 * Math.PI * radius;
@@ -41,6 +46,11 @@ export function ProgressRing({ size = 88, children, ...props }: ProgressRingProp
     stroke: bright,
     strokeWidth,
   };
+  const arc = (part: number) => ({
+    ...circle,
+    strokeLinecap: 'round' as const,
+    strokeDasharray: [length * part, length],
+  });
   return (
     <View
       {...progressRole(props)}
@@ -49,10 +59,9 @@ export function ProgressRing({ size = 88, children, ...props }: ProgressRingProp
     >
       <View className="absolute" style={{ transform: [{ rotate: '-90deg' }] }}>
         <Svg width={size} height={size}>
-          <Circle {...circle} strokeOpacity={0.22} />
-          {share > 0 && (
-            <Circle {...circle} strokeLinecap="round" strokeDasharray={[length * share, length]} />
-          )}
+          <Circle {...circle} strokeOpacity={RING_OPACITY.track} />
+          {reach > share && <Circle {...arc(reach)} strokeOpacity={RING_OPACITY.pending} />}
+          {share > 0 && <Circle {...arc(share)} />}
         </Svg>
       </View>
       {children}
