@@ -105,6 +105,10 @@ export function createDataClient(device: Device) {
     edit: async <Name extends EditName>(name: Name, input: InputOf<Name>) =>
       engine().edit(name, input),
 
+    /** A small value that this device keeps for whoever is signed in. */
+    setting: <Schema extends z.ZodType>(name: string, schema: Schema) =>
+      engine().setting(name, schema),
+
     dismiss: async (key: string) => engine().dismiss(key),
 
     /** Queues a refused edit again, as a new one, and dismisses the old in the same step. */

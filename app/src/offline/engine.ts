@@ -1,4 +1,5 @@
 import { changeId, MINUTE_MS, noFamily } from '@chores/core';
+import type { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import { type Api, createApi } from '../api/client';
 import { hasCode, messageOf, NoConnection } from '../api/errors';
@@ -12,7 +13,7 @@ import { createJournal } from './journal';
 import { createLive, type ReceivedPush } from './live';
 import { makeEdit } from './makeEdit';
 import { createSender } from './sender';
-import { bestEffort } from './storage/rows';
+import { bestEffort, setting } from './storage/rows';
 import { isOutOfDate } from './view/passTime';
 import { createWorker } from './worker';
 
@@ -183,6 +184,9 @@ export function createEngine(parts: EngineParts) {
       if (journal.state().cache) live.reopen();
       for (const worker of [fetcher, ...lanes]) void worker.run();
     },
+
+    setting: <Schema extends z.ZodType>(name: string, schema: Schema) =>
+      setting(device.storage, `${parts.ownerId}/setting/${name}`, schema),
 
     clearCache: () => journal.change(() => ({ cache: null })),
 
