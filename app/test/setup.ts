@@ -30,3 +30,27 @@ jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path: string) => `choretracker://${path.replace(/^\//, '')}`,
 }));
+jest.mock('expo-notifications', () => {
+  const listener = () => jest.fn(() => ({ remove() {} }));
+  const granted = () => jest.fn(async () => ({ granted: true, canAskAgain: true }));
+  return {
+    ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+    ...jest.requireActual('expo-notifications/build/Notifications.types'),
+    setNotificationChannelAsync: jest.fn(),
+    setNotificationHandler: jest.fn(),
+    addNotificationReceivedListener: listener(),
+    addNotificationResponseReceivedListener: listener(),
+    getLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse: jest.fn(),
+    getPermissionsAsync: granted(),
+    requestPermissionsAsync: granted(),
+    getDevicePushTokenAsync: jest.fn(async () => ({ data: null })),
+    scheduleNotificationAsync: jest.fn(),
+    cancelAllScheduledNotificationsAsync: jest.fn(),
+    dismissNotificationAsync: jest.fn(),
+  };
+});
+jest.mock('expo-audio', () => ({
+  setAudioModeAsync: jest.fn(async () => {}),
+  createAudioPlayer: jest.fn(() => ({ play: jest.fn(), pause: jest.fn(), release: jest.fn() })),
+}));

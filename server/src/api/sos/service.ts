@@ -1,0 +1,88 @@
+import { randomUUID } from 'node:crypto';
+import {
+  acknowledged,
+  ALARM_DURATION_MS,
+  ALARM_REPEAT_MS,
+  found,
+  isUnanswered,
+  MINUTE_MS,
+  newSos,
+  plusMs,
+  type SosEvent,
+  type SosReport,
+  wallClock,
+} from '@chores/core';
+import { pushes, sosEvents } from '../../db/schema';
+import type { Change, Write } from '../../write/change';
+import { pushRow, pushToChild, raiseAlert } from '../alerts/raise';
+import { recordActivity } from '../family/activity';
+import { findSos, stopAlarm } from './queries';
+
+/**
+ * The first push is retried until it gets through. A repeat lapses when the next is due, so a
+ * server that was down carries on with the alarm and sends no burst.
+ */
+const alarmDeliveries = (now: string) =>
+  Array.from({ length: ALARM_DURATION_MS / ALARM_REPEAT_MS }, (_, index) => {
+    const sendAt = plusMs(now, index * ALARM_REPEAT_MS);
+    return { alarm: true, sendAt, ...(index > 0 && { expiresAt: plusMs(sendAt, ALARM_REPEAT_MS) }) };
+  });
+
+function alertBody({ now, today, offsets }: Change, sos: SosEvent): string {
+  if (plusMs(sos.at, MINUTE_MS) > now) return 'The SOS button was pressed.';
+  const { date, time } = wallClock(offsets, sos.at);
+  return `The SOS button was pressed at ${time}${date === today ? '' : ` on ${date}`}. It arrived late.`;
+}
+
+/** Stores an SOS and starts its alarm. An `id` that the child has used before raises nothing new. */
+export async function raiseSos(
+  change: Change,
+  { id = randomUUID(), childId, at, position }: Omit<SosReport, 'id'> & { id?: string },
+): Promise<SosEvent> {
+  const child = change.child(childId);
+  await change.batch.flush(change.db);
+  const earlier = await findSos(change, id);
+  if (earlier?.childId === childId) return earlier;
+
+  const sos = newSos({ id, childId, at, position }, change.now);
+  change.batch.insert(sosEvents, { ...sos, familyId: change.family.id });
+  raiseAlert(
+    change,
+    {
+      type: 'sos',
+      refId: id,
+      childId,
+      title: `SOS from ${child.name}`,
+      body: alertBody(change, sos),
+      undecided: true,
+    },
+    alarmDeliveries(change.now),
+  );
+  return sos;
+}
+
+function tellOfAnswer(write: Write, { id: refId, childId }: SosEvent): void {
+  const title = `${write.nameOf(write.actor.id)} is responding`;
+  const push = { kind: 'sos_acknowledged', title, childId, refId } as const;
+  pushToChild(write, { ...push, body: 'Your SOS has been seen.' });
+
+  const body = `The SOS from ${write.nameOf(childId)} has been acknowledged.`;
+  const toOthers = { ...push, id: randomUUID(), body };
+  write.batch.insert(pushes, {
+    ...pushRow(write.family.id, 'caregivers', toOthers, write.now),
+    actorId: write.actor.id,
+  });
+  write.hasPushes = true;
+}
+
+export async function acknowledgeSos(write: Write, id: string): Promise<SosEvent> {
+  const before = found(await findSos(write, id), 'SOS');
+  if (!isUnanswered(before)) return before;
+
+  const sos = acknowledged(before, write.actor.id, write.now);
+  write.batch.upsert(sosEvents, { ...sos, familyId: write.family.id });
+  await stopAlarm(write, id);
+  tellOfAnswer(write, sos);
+  recordActivity(write, 'sos', 'acknowledged an SOS', [sos.childId]);
+  return sos;
+}
