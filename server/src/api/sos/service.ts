@@ -25,13 +25,17 @@ import { findSos, stopAlarm } from './queries';
 const alarmDeliveries = (now: string) =>
   Array.from({ length: ALARM_DURATION_MS / ALARM_REPEAT_MS }, (_, index) => {
     const sendAt = plusMs(now, index * ALARM_REPEAT_MS);
-    return { alarm: true, sendAt, ...(index > 0 && { expiresAt: plusMs(sendAt, ALARM_REPEAT_MS) }) };
+    return {
+      alarm: true,
+      sendAt,
+      ...(index > 0 && { expiresAt: plusMs(sendAt, ALARM_REPEAT_MS) }),
+    };
   });
 
 function alertBody({ now, today, offsets }: Change, sos: SosEvent): string {
   if (plusMs(sos.at, MINUTE_MS) > now) return 'The SOS button was pressed.';
-  const { date, time } = wallClock(offsets, sos.at);
-  return `The SOS button was pressed at ${time}${date === today ? '' : ` on ${date}`}. It arrived late.`;
+  const { day, time } = wallClock(offsets, sos.at);
+  return `The SOS button was pressed at ${time}${day === today ? '' : ` on ${day}`}. It arrived late.`;
 }
 
 /** Stores an SOS and starts its alarm. An `id` that the child has used before raises nothing new. */

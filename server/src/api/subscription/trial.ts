@@ -15,7 +15,7 @@ export const warnOfTrialEnd: Duty = {
       type: 'trial_ending',
       refId: change.family.id,
       title: 'The free trial ends soon',
-      body: 'Without a subscription, everything becomes read-only.',
+      body: 'Without a subscription, location and SOS will stop, and everything else becomes read-only.',
     });
   },
 };
