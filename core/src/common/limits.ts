@@ -5,6 +5,9 @@ export const LIMITS = {
   activeTasks: 500,
   rewards: 500,
   zonesPerChild: 10,
+  lessonsPerChild: 100,
+  openProposalsPerChild: 10,
+  openRedemptionsPerChild: 50,
   batchItems: 100,
   requestBytes: 64 * 1024,
   idempotencyKeyLength: 200,
@@ -28,6 +31,8 @@ export const LIMITS = {
   taskPoints: 500,
   adjustment: 10_000,
   rewardCost: 10_000,
+  rewardStock: 9999,
+  goalTarget: 100_000,
   zoneRadiusMin: 50,
   zoneRadiusMax: 1000,
 
