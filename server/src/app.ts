@@ -45,7 +45,12 @@ export async function serveApi(app: FastifyInstance, services: Services): Promis
     openapi: {
       openapi: '3.1.0',
       info: { title: 'Parent Chore Tracker', version },
-      components: { securitySchemes: { token: { type: 'http', scheme: 'bearer' } } },
+      components: {
+        securitySchemes: {
+          token: { type: 'http', scheme: 'bearer' },
+          careSecret: { type: 'http', scheme: 'basic' },
+        },
+      },
     },
     transform: jsonSchemaTransform,
   });

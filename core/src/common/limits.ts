@@ -35,6 +35,13 @@ export const LIMITS = {
   goalTarget: 100_000,
   zoneRadiusMin: 50,
   zoneRadiusMax: 1000,
+  /** The worst accuracy, in metres, of a point that moves a zone, and of one in a route. */
+  zoneAccuracy: 100,
+  routeAccuracy: 200,
+  simplifiedRoutePoints: 1500,
+  pointAheadMinutes: 10,
+  positionFreshMinutes: 30,
+  locationDays: 30,
 
   /** How far back a day can be changed, a tick can arrive and an approval can be undone. */
   daysBack: 7,

@@ -41,9 +41,10 @@ export type AccountCall = Call & { session: AccountSession };
 /** A route whose answer is empty may return nothing. */
 type Result<E extends Endpoint> = Answer<E> extends Record<string, never> ? void : Answer<E>;
 
-type Handler<Context, Name extends EndpointName> = (
+type Handler<Context, Name extends EndpointName, Rest extends unknown[] = []> = (
   context: Context,
   input: Parsed<Endpoints[Name]>,
+  ...rest: Rest
 ) => Promise<Result<Endpoints[Name]>> | Result<Endpoints[Name]>;
 
 export function inputOf<Name extends EndpointName>(name: Name, request: FastifyRequest) {
@@ -139,7 +140,7 @@ export class Router {
   }
 
   /** For a member who changes their family. */
-  write<Name extends EndpointName>(name: Name, handle: Handler<Write, Name>): void {
+  write<Name extends EndpointName>(name: Name, handle: Handler<Write, Name, [Call]>): void {
     this.raw(name, async (call, endpoint) => {
       const { request, reply } = call;
       const member = asMember(await authenticate(call, bearerToken(request)));
@@ -153,7 +154,7 @@ export class Router {
       const { status, body } = await familyWrite(
         call,
         { endpoint, member, key, requestHash },
-        (write) => handle(write, input),
+        (write) => handle(write, input, call),
       );
       reply.code(status);
       return body;
