@@ -1,1 +1,4 @@
+export * from './piggyBank';
+export * from './requests';
 export * from './schemas';
+export * from './store';

@@ -1,5 +1,7 @@
 import { z } from 'zod';
-import { id, instant } from '../common/fields';
+import { id, instant, line, wholeNumber } from '../common/fields';
+import { LIMITS } from '../common/limits';
+import { patchOf } from '../common/patch';
 
 export const reward = z.object({
   id,
@@ -7,31 +9,64 @@ export const reward = z.object({
   name: z.string(),
   cost: z.int(),
   stock: z.int().nullable().describe('Null is unlimited.'),
-  active: z.boolean(),
+  active: z.boolean().describe('False once deleted.'),
 });
 export type Reward = z.infer<typeof reward>;
 
-export const redemption = z.object({
+const rewardFields = {
+  name: line('The name', LIMITS.rewardName),
+  cost: wholeNumber('The cost', 1, LIMITS.rewardCost),
+  stock: wholeNumber('The stock', 0, LIMITS.rewardStock).nullable(),
+};
+export const rewardInput = z.object({
+  id: id.optional(),
+  ...rewardFields,
+  stock: rewardFields.stock.default(null),
+  proposalId: id.optional().describe('The proposal that this reward accepts.'),
+});
+export const rewardPatch = patchOf(rewardFields);
+export type RewardInput = z.infer<typeof rewardInput>;
+export type RewardPatch = z.infer<typeof rewardPatch>;
+
+/** What a child asks for, and a caregiver decides once. */
+const request = {
   id,
-  rewardId: id.nullable().describe('Null for a piggy bank goal that was bought.'),
   childId: id,
-  name: z.string(),
-  cost: z.int(),
-  status: z.enum(['requested', 'handed_over', 'declined']),
   at: instant,
   decidedBy: id.nullable(),
+  decidedAt: instant.nullable(),
+};
+
+export const redemption = z.object({
+  ...request,
+  rewardId: id.nullable().describe('Null for a piggy bank goal that was bought.'),
+  name: z.string(),
+  cost: z.int(),
+  tookStock: z.boolean().describe('Whether it took an item that declining puts back.'),
+  status: z.enum(['requested', 'handed_over', 'declined']),
 });
 export type Redemption = z.infer<typeof redemption>;
 
+export const redemptionInput = z.object({
+  id: id.optional(),
+  rewardId: id,
+  childId: id.optional().describe('Needed from a caregiver.'),
+  maxCost: rewardFields.cost.optional().describe('The cost as it was shown. More is refused.'),
+});
+export type RedemptionInput = z.infer<typeof redemptionInput>;
+
 export const proposal = z.object({
-  id,
-  childId: id,
+  ...request,
   text: z.string(),
   status: z.enum(['new', 'accepted', 'declined']),
-  at: instant,
-  decidedBy: id.nullable(),
 });
 export type Proposal = z.infer<typeof proposal>;
+
+export const proposalInput = z.object({
+  id: id.optional(),
+  text: line('The idea', LIMITS.proposalText),
+});
+export type ProposalInput = z.infer<typeof proposalInput>;
 
 export const piggyBank = z.object({
   childId: id,
@@ -40,3 +75,21 @@ export const piggyBank = z.object({
   saved: z.int(),
 });
 export type PiggyBank = z.infer<typeof piggyBank>;
+
+export const goal = z.object({
+  goalName: line('The goal', LIMITS.goalName),
+  target: wholeNumber('The target', 1, LIMITS.goalTarget),
+});
+export type Goal = z.infer<typeof goal>;
+
+export const goalPatch = patchOf(goal.shape);
+export type GoalPatch = z.infer<typeof goalPatch>;
+
+export const depositInput = z.object({ points: wholeNumber('Points', 1, LIMITS.goalTarget) });
+export type DepositInput = z.infer<typeof depositInput>;
+
+export const purchaseInput = z.object({
+  id: id.optional(),
+  was: goal.optional().describe('The goal as it was shown. Another one is refused.'),
+});
+export type PurchaseInput = z.infer<typeof purchaseInput>;

@@ -25,6 +25,7 @@ const childRequest = () => ({
   childId: childRef(),
   at: instant().notNull(),
   decidedBy: uuid(),
+  decidedAt: instant(),
 });
 
 export const redemptions = pgTable(
@@ -34,6 +35,7 @@ export const redemptions = pgTable(
     rewardId: uuid(),
     name: text().notNull(),
     cost: count(),
+    tookStock: boolean().notNull().default(false),
     status: text().$type<Redemption['status']>().notNull(),
   },
   (table) => [
@@ -61,9 +63,10 @@ export const proposals = pgTable(
   ],
 );
 
-export const piggyBanks = pgTable('piggy_banks', {
-  childId: childRef().primaryKey(),
-  goalName: text(),
-  target: integer(),
-  saved: count(),
-});
+export const piggyBanks = pgTable(
+  'piggy_banks',
+  { childId: childRef().primaryKey(), goalName: text(), target: integer(), saved: count() },
+  (table) => [
+    check('saved_within_target', sql`${table.saved} between 0 and coalesce(${table.target}, 0)`),
+  ],
+);
