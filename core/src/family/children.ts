@@ -1,7 +1,7 @@
 import { LIMITS } from '../common/limits';
 import type { Moment } from '../common/moment';
 import { applyPatch } from '../common/patch';
-import { assertRoom, invalid } from '../common/refusal';
+import { assertRoom, type ErrorDetails, invalid } from '../common/refusal';
 import type { Child, ChildInput, ChildPatch } from './schemas';
 
 export const ageOf = ({ birthYear }: Pick<Child, 'birthYear'>, today: string): number =>
@@ -34,3 +34,9 @@ export function newChild(
 
 export const editedChild = (child: Child, patch: ChildPatch, moment: Moment): Child =>
   born(applyPatch(child, patch), moment);
+
+/** Takes the place of a stored answer that held a deleted child's data. */
+export const ANSWER_ERASED: ErrorDetails = {
+  code: 'answer_erased',
+  message: 'This was already dealt with, and the child that it was about has since been deleted.',
+};

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { defineEndpoints } from '../common/endpoint';
+import { done } from '../common/fields';
 import {
   caregiver,
   child,
@@ -12,6 +13,7 @@ import {
   pairingCode,
   pairingCodeInput,
   redeemInput,
+  timeZoneChoice,
 } from './schemas';
 
 export const familyEndpoints = defineEndpoints({
@@ -31,6 +33,24 @@ export const familyEndpoints = defineEndpoints({
     body: familyPatch,
     response: family,
   },
+  deleteFamily: {
+    method: 'DELETE',
+    // The id keeps a late repeat from deleting the sender's next family.
+    path: '/families/:id',
+    summary: 'Delete the family and all of its data',
+    access: 'owner',
+    whenExpired: true,
+    // Nothing of the family may stay, not even this answer.
+    secret: true,
+    response: done,
+  },
+  listTimeZones: {
+    method: 'GET',
+    path: '/time-zones',
+    summary: 'The time zones to choose from, west to east',
+    access: 'account',
+    response: z.object({ items: z.array(timeZoneChoice) }),
+  },
   createChild: {
     method: 'POST',
     path: '/children',
@@ -45,6 +65,22 @@ export const familyEndpoints = defineEndpoints({
     summary: 'Change a child',
     access: 'caregiver',
     body: childPatch,
+    response: child,
+  },
+  deleteChild: {
+    method: 'DELETE',
+    path: '/children/:id',
+    summary: 'Delete a child and all of their records',
+    access: 'owner',
+    whenExpired: true,
+    response: done,
+  },
+  unpairChild: {
+    method: 'POST',
+    path: '/children/:id/unpair',
+    summary: 'Sign out the device of a child, and cancel any code for a new one',
+    access: 'caregiver',
+    whenExpired: true,
     response: child,
   },
   createPairingCode: {

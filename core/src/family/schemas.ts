@@ -15,6 +15,14 @@ export const timeZone = z
   .trim()
   .regex(/^[A-Za-z][\w+/-]{0,63}$/, TIME_ZONE_ERROR);
 
+export const timeZoneChoice = z.object({
+  name: z.string(),
+  country: z.string(),
+  minutes: z.number().describe('Ahead of UTC, now.'),
+  keywords: z.string().describe('Its cities and other names, for searching.'),
+});
+export type TimeZoneChoice = z.infer<typeof timeZoneChoice>;
+
 export const family = z.object({
   id,
   name: z.string(),
@@ -95,10 +103,11 @@ export const pairingCodeInput = z
   });
 export type PairingCodeInput = z.infer<typeof pairingCodeInput>;
 
-export const pairingCode = z.object({ code: z.string(), expiresAt: instant });
+export const pairingCode = z.object({ id, code: z.string(), expiresAt: instant });
 
 export const redeemInput = z.object({ code, displayName: displayName.optional(), deviceName });
 export type RedeemInput = z.infer<typeof redeemInput>;
+export const joinInput = z.object({ code, displayName });
 export const pairedChild = z.object({ token: z.string(), childId: id });
 
 export const activityKind = z.enum([

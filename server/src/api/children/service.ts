@@ -1,4 +1,5 @@
 import { type Child, type ChildInput, type ChildPatch, editedChild, newChild } from '@chores/core';
+import { dequal } from 'dequal/lite';
 import { children } from '../../db/schema';
 import type { Change, Write } from '../../write/change';
 import { recordActivity } from '../family/activity';
@@ -17,6 +18,7 @@ export function createChild(write: Write, input: ChildInput): Child {
 
 export function updateChild(write: Write, id: string, patch: ChildPatch): Child {
   const child = write.child(id);
-  recordActivity(write, 'child', 'edited the profile', [id]);
-  return saveChild(write, child, editedChild(child, patch, write));
+  const edited = editedChild(child, patch, write);
+  if (!dequal(edited, child)) recordActivity(write, 'child', 'edited the profile', [id]);
+  return saveChild(write, child, edited);
 }

@@ -1,5 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { Activity } from '@chores/core';
+import type { Activity, ActivityQuery } from '@chores/core';
+import { and, arrayContains, desc, eq } from 'drizzle-orm';
+import type { Db } from '../../db/database';
+import { beforeCursor, PAGE_FETCH, toPage } from '../../db/records';
 import { activities } from '../../db/schema';
 import type { Change } from '../../write/change';
 
@@ -20,3 +23,24 @@ export function recordActivity(
     summary,
   });
 }
+
+export const activityPage = async (
+  db: Db,
+  familyId: string,
+  { caregiverId, childId, cursor }: ActivityQuery,
+) =>
+  toPage(
+    await db
+      .select()
+      .from(activities)
+      .where(
+        and(
+          eq(activities.familyId, familyId),
+          caregiverId ? eq(activities.actorId, caregiverId) : undefined,
+          childId ? arrayContains(activities.childIds, [childId]) : undefined,
+          beforeCursor(activities.seq, cursor),
+        ),
+      )
+      .orderBy(desc(activities.seq))
+      .limit(PAGE_FETCH),
+  );

@@ -19,18 +19,24 @@ export async function familyOfAccount(db: Db, accountId: string): Promise<Family
   return row?.family;
 }
 
-/** Deletes a family that has one caregiver and no children. False if it has more. */
-export async function deleteFamilyIfEmpty(db: Db, familyId: string): Promise<boolean> {
+export const deleteFamilyRow = (db: Db, familyId: string) =>
+  db.delete(families).where(eq(families.id, familyId));
+
+/** Locks a family other than the one being changed, and says who is in it. */
+export async function lockMembers(db: Db, familyId: string) {
   await db
     .select({ id: families.id })
     .from(families)
     .where(eq(families.id, familyId))
     .for('update');
-  const adults = await db.$count(
-    caregivers,
-    and(eq(caregivers.familyId, familyId), isNotNull(caregivers.accountId)),
-  );
-  if (adults > 1 || (await db.$count(children, eq(children.familyId, familyId))) > 0) return false;
-  await db.delete(families).where(eq(families.id, familyId));
-  return true;
+  return {
+    caregivers: await db
+      .select({ accountId: caregivers.accountId })
+      .from(caregivers)
+      .where(and(eq(caregivers.familyId, familyId), isNotNull(caregivers.accountId))),
+    children: await db
+      .select({ id: children.id })
+      .from(children)
+      .where(eq(children.familyId, familyId)),
+  };
 }

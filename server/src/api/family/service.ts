@@ -24,10 +24,11 @@ import type { CaregiverRow, FamilyRow } from '../../db/schema';
 import type { AccountCall } from '../../middleware/router';
 import { offsetsOf, realTimeZone } from '../../timeZones';
 import { nextDuty } from '../../write/catchUp';
-import type { Write } from '../../write/change';
+import type { Change, Write } from '../../write/change';
+import { settle } from '../../write/settle';
 import { moveReminders } from '../chores/instances';
 import { recordActivity } from './activity';
-import { familyOfAccount, insertFamily } from './queries';
+import { deleteFamilyRow, familyOfAccount, insertFamily } from './queries';
 
 export const alreadyInFamily = () =>
   conflict('already_in_family', 'You already belong to a family. Leave it first.');
@@ -105,4 +106,12 @@ export async function updateFamily(write: Write, patch: FamilyPatch): Promise<Fa
     recordActivity(write, 'family', `renamed the family to ${quoted(name)}`);
   }
   return write.family;
+}
+
+/** Deletes every row of the family. Its caregivers keep their accounts. Nothing may follow it. */
+export async function deleteFamily(change: Change): Promise<void> {
+  // Anything still collected would otherwise be written after the family has gone.
+  await settle(change);
+  await deleteFamilyRow(change.db, change.family.id);
+  change.revokesAccess = true;
 }

@@ -1,6 +1,7 @@
-import { and, eq, gt, isNull } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { pairingCodes } from '../../db/schema';
+import type { Change } from '../../write/change';
 
 /** False when some family holds the same code. */
 export async function insertCode(db: Db, row: typeof pairingCodes.$inferInsert): Promise<boolean> {
@@ -27,7 +28,12 @@ export const deleteChildCodes = (db: Db, familyId: string, childId: string) =>
     .delete(pairingCodes)
     .where(and(eq(pairingCodes.familyId, familyId), eq(pairingCodes.childId, childId)));
 
-export const openInvitations = (familyId: string, now: string) =>
+export const deleteCodesMadeBy = ({ db, family }: Change, caregiverId: string) =>
+  db
+    .delete(pairingCodes)
+    .where(and(eq(pairingCodes.familyId, family.id), eq(pairingCodes.createdBy, caregiverId)));
+
+const openInvitations = (familyId: string, now: string) =>
   and(
     eq(pairingCodes.familyId, familyId),
     isNull(pairingCodes.childId),
@@ -36,3 +42,18 @@ export const openInvitations = (familyId: string, now: string) =>
 
 export const countInvitations = (db: Db, familyId: string, now: string) =>
   db.$count(pairingCodes, openInvitations(familyId, now));
+
+export const findInvitations = (db: Db, familyId: string, now: string) =>
+  db
+    .select()
+    .from(pairingCodes)
+    .where(openInvitations(familyId, now))
+    .orderBy(desc(pairingCodes.expiresAt), pairingCodes.id);
+
+/** False when it has been used, cancelled or has expired. */
+export async function deleteInvitation({ db, family, now }: Change, id: string): Promise<boolean> {
+  const { rowCount } = await db
+    .delete(pairingCodes)
+    .where(and(openInvitations(family.id, now), eq(pairingCodes.id, id)));
+  return rowCount === 1;
+}

@@ -1,45 +1,44 @@
 import { randomUUID } from 'node:crypto';
 import {
   assertRoom,
+  type Child,
   CODE_ALPHABETS,
   codeExpired,
   invalid,
   LIMITS,
   MINUTE_MS,
+  notFound,
   type PairingCodeInput,
   plusMs,
   type RedeemInput,
   refused,
 } from '@chores/core';
-import { isDuplicate } from '../../db/errors';
 import type { Call } from '../../middleware/router';
-import {
-  type AccountSession,
-  asAccount,
-  authenticate,
-  bearerToken,
-} from '../../middleware/session';
+import { asAccount, authenticate, bearerToken } from '../../middleware/session';
 import { throttled } from '../../middleware/throttle';
 import { newCode } from '../../secrets';
 import type { Change, Write } from '../../write/change';
 import { changeFamily } from '../../write/changeFamily';
 import { deleteSession } from '../accounts/queries';
 import { startSession } from '../accounts/service';
-import { raiseAlert } from '../alerts/raise';
+import { assertRoomForCaregiver, join } from '../caregivers/joining';
 import { saveChild } from '../children/service';
 import { recordActivity } from '../family/activity';
-import { deleteFamilyIfEmpty, insertCaregiver } from '../family/queries';
-import { alreadyInFamily, newCaregiver } from '../family/service';
-import { countInvitations, deleteChildCodes, findCode, insertCode, takeCode } from './queries';
-
-const assertRoomForCaregiver = ({ caregivers }: Change) =>
-  assertRoom(caregivers.length, LIMITS.caregiversPerFamily, 'caregivers in a family');
+import {
+  countInvitations,
+  deleteChildCodes,
+  deleteInvitation,
+  findCode,
+  insertCode,
+  takeCode,
+} from './queries';
 
 export async function createCode(write: Write, input: PairingCodeInput) {
   const { db, family, now } = write;
   const childId = input.kind === 'child' ? write.child(input.childId ?? '').id : null;
   if (childId) {
     await deleteChildCodes(db, family.id, childId);
+    recordActivity(write, 'child', 'made a pairing code', [childId]);
   } else {
     assertRoomForCaregiver(write);
     assertRoom(
@@ -47,6 +46,7 @@ export async function createCode(write: Write, input: PairingCodeInput) {
       LIMITS.caregiversPerFamily,
       'open invitations',
     );
+    recordActivity(write, 'family', 'invited a caregiver');
   }
   const minutes = childId ? LIMITS.childCodeMinutes : LIMITS.caregiverCodeMinutes;
   const row = {
@@ -63,11 +63,24 @@ export async function createCode(write: Write, input: PairingCodeInput) {
 }
 
 /** Signs out the child's device, if there is one. */
-export async function unpair(change: Change, childId: string): Promise<void> {
+async function unpair(change: Change, childId: string): Promise<void> {
   const child = change.child(childId);
   if (child.pairedDeviceId) await deleteSession(change.db, child.pairedDeviceId);
   saveChild(change, child, { pairedDeviceId: null });
   change.revokesAccess = true;
+}
+
+export async function unpairChild(write: Write, childId: string): Promise<Child> {
+  const child = write.child(childId);
+  if (child.pairedDeviceId) recordActivity(write, 'child', 'unpaired a device', [childId]);
+  await deleteChildCodes(write.db, write.family.id, childId);
+  await unpair(write, childId);
+  return child;
+}
+
+export async function cancelInvitation(write: Write, id: string): Promise<void> {
+  if (!(await deleteInvitation(write, id))) throw notFound('invitation');
+  recordActivity(write, 'family', 'cancelled an invitation');
 }
 
 async function pairChild(change: Change, childId: string, deviceName: string | undefined) {
@@ -77,38 +90,6 @@ async function pairChild(change: Change, childId: string, deviceName: string | u
   change.actor = { id: childId, role: 'child' };
   recordActivity(change, 'child', 'paired a device', [childId]);
   return { token, childId };
-}
-
-async function join(
-  change: Change,
-  { accountId, family: current }: AccountSession,
-  displayName: string,
-) {
-  const { db, family, now } = change;
-  assertRoomForCaregiver(change);
-  if (current && (current.id === family.id || !(await deleteFamilyIfEmpty(db, current.id)))) {
-    throw alreadyInFamily();
-  }
-  const caregiver = newCaregiver({
-    familyId: family.id,
-    accountId,
-    displayName,
-    role: 'caregiver',
-    joinedAt: now,
-  });
-  await insertCaregiver(db, caregiver).catch((error: unknown) => {
-    throw isDuplicate(error) ? alreadyInFamily() : error;
-  });
-  change.everyCaregiver.push(caregiver);
-  change.actor = caregiver;
-  recordActivity(change, 'family', 'joined the family');
-  raiseAlert(change, {
-    type: 'caregiver_joined',
-    refId: caregiver.id,
-    title: `${displayName} joined the family`,
-    body: 'They can now set and approve tasks.',
-  });
-  return caregiver;
 }
 
 export function redeemCode(call: Call, { code, displayName, deviceName }: RedeemInput) {

@@ -141,7 +141,10 @@ export const activities = pgTable(
     kind: text().$type<Activity['kind']>().notNull(),
     summary: text().notNull(),
   },
-  (table) => [primaryKey({ columns: [table.familyId, table.seq] })],
+  (table) => [
+    primaryKey({ columns: [table.familyId, table.seq] }),
+    index().on(table.actorId, table.seq),
+  ],
 );
 
 /** The first answer to each idempotency key, under the `changeId` of its sender and key. */

@@ -1,0 +1,42 @@
+import type { Actor } from '../common/moment';
+import { applyPatch } from '../common/patch';
+import { forbidden, refused } from '../common/refusal';
+import { comparable } from '../common/text';
+import type { Caregiver } from '../family/schemas';
+import type { CaregiverPatch } from './schemas';
+
+export function renamedCaregiver(
+  caregiver: Caregiver,
+  patch: CaregiverPatch,
+  actor: Actor,
+): Caregiver {
+  if (caregiver.id !== actor.id) throw forbidden('You can only change your own name.');
+  return applyPatch(caregiver, patch);
+}
+
+/** The owner removes anybody else, and anybody else may leave. */
+export function assertRemovable(caregiver: Actor, actor: Actor): void {
+  if (caregiver.id !== actor.id && actor.role !== 'owner') {
+    throw forbidden('Only the owner of the family can remove a caregiver.');
+  }
+  if (caregiver.role === 'owner') {
+    throw refused(
+      'owner_cannot_leave',
+      'Make another caregiver the owner before you leave, or delete the family.',
+    );
+  }
+}
+
+/** Somebody alone in a family with no children loses nothing by joining another directly. */
+export const isEmptyFamily = (members: { caregivers: unknown[]; children: unknown[] }): boolean =>
+  members.caregivers.length === 1 && members.children.length === 0;
+
+/** Hard to type back, and no part of what somebody means by a name. */
+const DECORATION = /[^\p{L}\p{N}]/gu;
+
+/** Whether a name was typed to confirm a deletion. Case, spaces, accents and emoji are forgiven. */
+export function confirmsName(typed: string, name: string): boolean {
+  const bare = (text: string) =>
+    comparable(text).replace(DECORATION, '') || text.replace(/[\s\p{Variation_Selector}]/gu, '');
+  return bare(typed) === bare(name);
+}
