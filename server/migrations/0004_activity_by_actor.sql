@@ -1,0 +1,1 @@
+CREATE INDEX "activities_actorId_seq_index" ON "activities" USING btree ("actorId","seq");
