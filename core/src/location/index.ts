@@ -1,1 +1,3 @@
+export * from './points';
 export * from './schemas';
+export * from './zones';

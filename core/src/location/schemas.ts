@@ -1,5 +1,21 @@
 import { z } from 'zod';
-import { id, instant } from '../common/fields';
+import { day, id, instant, line, wholeNumber } from '../common/fields';
+import { LIMITS } from '../common/limits';
+import { patchOf } from '../common/patch';
+
+const degrees = (label: string, most: number) => {
+  const error = `${label} must be a number from -${most} to ${most}.`;
+  return z.number(error).min(-most, error).max(most, error);
+};
+
+export const place = z.object({ lat: degrees('A latitude', 90), lng: degrees('A longitude', 180) });
+export type Place = z.infer<typeof place>;
+
+export const locationPoint = place.extend({
+  accuracyM: z.number().nullable().describe('Null when the care app gave none.'),
+  at: instant,
+});
+export type LocationPoint = z.infer<typeof locationPoint>;
 
 export const zone = z.object({
   id,
@@ -14,10 +30,36 @@ export const zone = z.object({
 });
 export type Zone = z.infer<typeof zone>;
 
-export const locationPoint = z.object({
-  lat: z.number(),
-  lng: z.number(),
-  accuracyM: z.number().nullable().describe('Null when the care app gave none.'),
-  at: instant,
+export const zoneFields = z.object({
+  name: line('The name', LIMITS.zoneName),
+  ...place.shape,
+  radiusM: wholeNumber('The radius in metres', LIMITS.zoneRadiusMin, LIMITS.zoneRadiusMax),
+  notifyEnter: z.boolean('notifyEnter must be true or false.'),
+  notifyExit: z.boolean('notifyExit must be true or false.'),
 });
-export type LocationPoint = z.infer<typeof locationPoint>;
+export const zoneInput = zoneFields.extend({ id: id.optional(), childId: id });
+export const zonePatch = patchOf(zoneFields.shape);
+export type ZoneInput = z.infer<typeof zoneInput>;
+export type ZonePatch = z.infer<typeof zonePatch>;
+
+export const routeQuery = z.object({
+  date: day.optional().describe('In the family’s time zone. Today by default.'),
+  detail: z
+    .enum(['full', 'simplified'], 'The detail must be full or simplified.')
+    .default('full')
+    .describe(`Simplified keeps the shape in at most ${LIMITS.simplifiedRoutePoints} points.`),
+});
+export type RouteQuery = z.infer<typeof routeQuery>;
+
+export const newCareLink = z.object({
+  secret: z.string().describe('Traccar Client’s device id, and OwnTracks’ password.'),
+  traccarUrl: z.string().describe('A link that sets up Traccar Client.'),
+  ownTracksUrl: z.string().describe('A link that sets up OwnTracks.'),
+});
+export type NewCareLink = z.infer<typeof newCareLink>;
+
+export const careLinkStatus = z.object({
+  state: z.enum(['none', 'waiting', 'connected']).describe('Connected from its first point on.'),
+  serverUrl: z.string().describe('The address that set-up links give to a care app.'),
+});
+export type CareLinkStatus = z.infer<typeof careLinkStatus>;

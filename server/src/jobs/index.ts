@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@chores/core';
 import { Coalesced } from '../coalesced';
 import type { Services } from '../services';
+import { forgetOldPoints } from './forgetOldPoints';
 import { sendPushes } from './sendPushes';
 import { sendReminders } from './sendReminders';
 import { sweepDays } from './sweepDays';
@@ -21,7 +22,7 @@ export function createJobs(services: Services) {
     );
   const pushes = job(sendPushes, PUSH_GATHER_MS);
   const frequent = [job(sweepDays), job(sendReminders), pushes];
-  const tidying = job(tidy);
+  const occasional = [job(forgetOldPoints), job(tidy)];
   const timers: NodeJS.Timeout[] = [];
 
   return {
@@ -29,7 +30,7 @@ export function createJobs(services: Services) {
     start() {
       timers.push(
         setInterval(() => frequent.forEach((one) => void one.wake()), SWEEP_MS),
-        setInterval(() => void tidying.wake(), TIDY_MS),
+        setInterval(() => occasional.forEach((one) => void one.wake()), TIDY_MS),
       );
     },
     /** Does everything that is due, and waits for it. */
@@ -39,7 +40,7 @@ export function createJobs(services: Services) {
     async stop() {
       timers.forEach(clearInterval);
       stopping.abort();
-      await Promise.all([...frequent, tidying].map((one) => one.stop()));
+      await Promise.all([...frequent, ...occasional].map((one) => one.stop()));
     },
   };
 }

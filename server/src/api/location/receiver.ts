@@ -1,0 +1,91 @@
+import {
+  derivedId,
+  earlierOf,
+  isTooFarAhead,
+  type LocationPoint,
+  Refusal,
+  zoneMoves,
+} from '@chores/core';
+import DataLoader from 'dataloader';
+import { digest } from '../../secrets';
+import type { Services } from '../../services';
+import { changeFamily, updatedFamily } from '../../write/changeFamily';
+import { raiseSos } from '../sos/service';
+import type { CareReport } from './formats';
+import {
+  findLinks,
+  holdPoints,
+  type JudgedPoint,
+  type Link,
+  markConnected,
+  storeJudgedPoints,
+} from './linkQueries';
+import { lastGoodPoint, lastPosition } from './queries';
+import { recordPoint } from './zones';
+
+const unknownSecret = () =>
+  new Refusal(401, {
+    code: 'unknown_secret',
+    message: 'This care app is not linked to a child. Set it up again from the parent app.',
+  });
+
+/** Posts that arrive in one turn of the event loop share their statements and their commit. */
+const TOGETHER = { cache: false, maxBatchSize: 200, batchScheduleFn: setImmediate };
+
+/** Takes what care apps post. A point that changes no zone needs two statements and no family lock. */
+export class Receiver {
+  constructor(private readonly services: Services) {}
+
+  private readonly links = new DataLoader(async (hashes: readonly string[]) => {
+    const links = await findLinks(this.services.database.db, { hashes: [...new Set(hashes)] });
+    const byHash = new Map(links.map((link) => [link.secretHash, link]));
+    return hashes.map((hash) => byHash.get(hash));
+  }, TOGETHER);
+
+  private readonly storing = new DataLoader(async (points: readonly JudgedPoint[]) => {
+    const { db } = this.services.database;
+    const stored = await storeJudgedPoints(db, { points: JSON.stringify(points) });
+    const places = new Set(stored.map(({ place }) => place));
+    return points.map((_, index) => places.has(index + 1));
+  }, TOGETHER);
+
+  async receive({ secret, point: sent, sosAt }: CareReport): Promise<void> {
+    const { services } = this;
+    const link = secret ? await this.links.load(digest(secret)) : undefined;
+    if (!link) throw unknownSecret();
+
+    const now = services.clock.now();
+    const family = link.nextWorkAt > now ? link : await updatedFamily(services, link.familyId);
+    const point = sent && !isTooFarAhead(sent, now) ? sent : null;
+    if (family.subStatus === 'expired' || (!point && !sosAt)) return;
+
+    const done = point && !sosAt && (await this.storeOrdinary(link, point));
+    if (!done) await this.applyLocked(link, point, sosAt);
+    if (point && !link.connected) await markConnected(services.database.db, link.secretHash, now);
+  }
+
+  /** False when the point changes a zone, or a zone changed while it was being judged. */
+  private async storeOrdinary(link: Link, point: LocationPoint): Promise<boolean> {
+    if (zoneMoves(link.zones, point).length > 0) {
+      const last = await lastGoodPoint(this.services.database.db, link.childId);
+      if (!last || point.at > last.at) return false;
+    }
+    return this.storing.load({ ...point, secretHash: link.secretHash, revision: link.revision });
+  }
+
+  private applyLocked(link: Link, point: LocationPoint | null, sosAt: string | null) {
+    const { childId } = link;
+    return changeFamily(this.services, link.familyId, async (change) => {
+      if ((await holdPoints(change.db, childId)) !== link.secretHash) throw unknownSecret();
+      if (change.family.subStatus === 'expired') return;
+      if (point) await recordPoint(change, childId, point);
+      if (!sosAt) return;
+      await raiseSos(change, {
+        id: derivedId('care sos', childId, sosAt),
+        childId,
+        at: earlierOf(sosAt, change.now),
+        position: point ?? (await lastPosition(change.db, childId)),
+      });
+    });
+  }
+}
