@@ -109,6 +109,10 @@ export function createDataClient(device: Device) {
     setting: <Schema extends z.ZodType>(name: string, schema: Schema) =>
       engine().setting(name, schema),
 
+    /** The same for a value that must outlast signing in or out. */
+    deviceSetting: <Schema extends z.ZodType>(name: string, schema: Schema) =>
+      setting(device.storage, `device/${name}`, schema),
+
     dismiss: async (key: string) => engine().dismiss(key),
 
     /** Queues a refused edit again, as a new one, and dismisses the old in the same step. */

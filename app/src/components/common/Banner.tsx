@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/constants/tokens';
 import { useShades } from '@/hooks/useColors';
@@ -19,10 +20,20 @@ interface BannerProps {
   icon?: IconName;
   action?: Action;
   className?: string;
+  /** Under the text, such as several actions. */
+  children?: ReactNode;
 }
 
 /** A tinted notice. `points` is the tone for a warning, and `danger` is announced at once. */
-export function Banner({ text, title, tone = 'info', icon, action, className = '' }: BannerProps) {
+export function Banner({
+  text,
+  title,
+  tone = 'info',
+  icon,
+  action,
+  className = '',
+  children,
+}: BannerProps) {
   const { tint } = useShades(tone);
   return (
     <View
@@ -40,6 +51,7 @@ export function Banner({ text, title, tone = 'info', icon, action, className = '
         <Text variant="label" weight={title ? 'regular' : 'bold'} tone={tone}>
           {text}
         </Text>
+        {children}
       </View>
       {action && (
         <Touchable
