@@ -1,0 +1,57 @@
+import { type Child, goal } from '@chores/core';
+import { useState } from 'react';
+import { edit } from '@/api';
+import { Editor } from '@/components/editor/Editor';
+import { usePatch } from '@/components/editor/usePatch';
+import { useFormDirty, useFormValues, useLeaveGuard, useSchemaForm } from '@/components/form';
+import { usePiggyBank } from '@/components/rewards/Wallet';
+import { useFamily } from '@/hooks/data';
+import { useParams } from '@/navigation/params';
+import { plural } from '@/utils/text';
+import { ChildGone } from './ChildGone';
+
+const COMMON_TARGETS = [100, 250, 500, 1000];
+
+export function GoalEditorScreen() {
+  const { childId } = useParams<'GoalEditor'>();
+  const child = useFamily(({ children }) => children.find(({ id }) => id === childId));
+  return child ? <GoalForm child={child} /> : <ChildGone title="Savings goal" />;
+}
+
+function GoalForm({ child }: { child: Child }) {
+  const bank = usePiggyBank(child.id);
+  const [{ goalName, target }] = useState(bank);
+  const patch = usePatch();
+  const form = useSchemaForm({
+    schema: goal,
+    defaultValues: { goalName: goalName ?? '', target },
+    onSubmit: async (edited) => {
+      await patch({ goalName, target }, edited, (body) => edit('setGoal', { id: child.id, body }));
+      leave();
+    },
+  });
+  const leave = useLeaveGuard(useFormDirty(form));
+  const surplus = bank.saved - (useFormValues(form).target || Infinity);
+  const hint =
+    surplus > 0
+      ? `${child.name} has saved more than this, and gets ${plural(surplus, 'point')} back.`
+      : undefined;
+
+  return (
+    <Editor title="Savings goal" subtitle={child.name} form={form}>
+      <form.AppField name="goalName">
+        {(field) => <field.TextField label="Saving for" placeholder="A new bike" />}
+      </form.AppField>
+      <form.AppField name="target">
+        {(field) => (
+          <field.NumberField
+            label="Target in points"
+            icon="star"
+            hint={hint}
+            quickPicks={COMMON_TARGETS}
+          />
+        )}
+      </form.AppField>
+    </Editor>
+  );
+}

@@ -1,0 +1,69 @@
+import { type Lesson, lessonInput, lessonsOn, memberName, quoted } from '@chores/core';
+import { useState } from 'react';
+import { edit } from '@/api';
+import { confirmed } from '@/components/editor/confirmed';
+import { Deleted, Editor } from '@/components/editor/Editor';
+import { useOpened } from '@/components/editor/useOpened';
+import { usePatch } from '@/components/editor/usePatch';
+import { useFormDirty, useLeaveGuard, useSchemaForm } from '@/components/form';
+import { nextSlot } from '@/components/lessons/nextSlot';
+import { useFamily } from '@/hooks/data';
+import { useParams } from '@/navigation/params';
+import { WEEKDAYS } from '@/utils/dates';
+
+const DAYS = WEEKDAYS.map(({ value, short }) => ({ value, label: short }));
+
+const deleteLesson = ({ id, subject }: Lesson) =>
+  confirmed(
+    { title: `Delete ${quoted(subject)}?`, confirmLabel: 'Delete', danger: true },
+    () => edit('deleteLesson', { id }),
+    `${quoted(subject)} deleted`,
+  );
+
+export function LessonEditorScreen() {
+  const { childId, lessonId, weekday: day = '1' } = useParams<'LessonEditor'>();
+  const weekday = Number(day);
+  const lesson = useOpened(useFamily(({ lessons }) => lessons.find(({ id }) => id === lessonId)));
+  const slot = useFamily(({ lessons }) => nextSlot(lessonsOn(lessons, childId, weekday)));
+  if (lessonId && !lesson) return <Deleted what="lesson" />;
+  return <LessonForm opened={lesson} blank={{ childId, weekday, subject: '', ...slot }} />;
+}
+
+function LessonForm({ opened, blank }: { opened?: Lesson; blank: Omit<Lesson, 'id'> }) {
+  const [defaultValues] = useState(opened ?? blank);
+  const childName = useFamily((family) => memberName(family, defaultValues.childId));
+  const patch = usePatch();
+  const form = useSchemaForm({
+    schema: lessonInput,
+    defaultValues,
+    onSubmit: async (input) => {
+      await (opened
+        ? patch(opened, input, (body) => edit('updateLesson', { id: opened.id, body }))
+        : edit('createLesson', { body: input }));
+      leave();
+    },
+  });
+  const leave = useLeaveGuard(useFormDirty(form));
+  const remove = opened && {
+    label: 'Delete lesson',
+    onPress: () => void deleteLesson(opened).then((deleted) => deleted && leave()),
+  };
+
+  return (
+    <Editor
+      title={opened ? 'Edit lesson' : 'New lesson'}
+      subtitle={childName}
+      form={form}
+      remove={remove}
+    >
+      <form.AppField name="subject">
+        {(field) => <field.TextField label="Subject" placeholder="Maths" />}
+      </form.AppField>
+      <form.AppField name="weekday">
+        {(field) => <field.ChoiceField label="Day" options={DAYS} />}
+      </form.AppField>
+      <form.AppField name="start">{(field) => <field.TimeField label="Start" />}</form.AppField>
+      <form.AppField name="end">{(field) => <field.TimeField label="End" />}</form.AppField>
+    </Editor>
+  );
+}

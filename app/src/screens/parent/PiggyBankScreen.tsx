@@ -1,0 +1,86 @@
+import { BADGES, type Child, goalOf, isGoalReached } from '@chores/core';
+import { useNavigation } from '@react-navigation/native';
+import { refresh } from '@/api';
+import { Button, EmptyState, IconCircle, ListCard, ListRow, Screen } from '@/components/common';
+import { buyGoal, clearGoal } from '@/components/rewards/actions';
+import { Deposit } from '@/components/rewards/Deposit';
+import { usePiggyBank, Wallet } from '@/components/rewards/Wallet';
+import { useFamily } from '@/hooks/data';
+import { useParams } from '@/navigation/params';
+import { ChildGone } from './ChildGone';
+
+export function PiggyBankScreen() {
+  const { childId } = useParams<'PiggyBank'>();
+  const child = useFamily(({ children }) => children.find(({ id }) => id === childId));
+  if (!child) return <ChildGone title="Piggy bank" />;
+  return (
+    <Screen title="Piggy bank" subtitle={child.name} onRefresh={refresh}>
+      <Goal child={child} />
+      <FirstGoalBadge childId={child.id} />
+    </Screen>
+  );
+}
+
+function Goal({ child }: { child: Child }) {
+  const navigation = useNavigation();
+  const bank = usePiggyBank(child.id);
+  const goal = goalOf(bank);
+  const openEditor = () => navigation.navigate('GoalEditor', { childId: child.id });
+  if (!goal) {
+    return (
+      <EmptyState
+        icon="wallet"
+        title="No savings goal yet"
+        text={`Choose something big with ${child.name}, who can then put points aside for it.`}
+        action={{ label: 'Set a goal', onPress: openEditor }}
+      />
+    );
+  }
+  return (
+    <>
+      <Wallet child={child} caption="Points to spend">
+        {isGoalReached(bank) ? (
+          <Button
+            label="Mark as bought"
+            icon="bag-check"
+            size="small"
+            onPress={() => void buyGoal(child, goal)}
+          />
+        ) : (
+          <Deposit child={child} bank={bank} />
+        )}
+      </Wallet>
+      <ListCard>
+        <ListRow
+          title="Change goal"
+          leading={<IconCircle icon="pencil" tone="info" />}
+          onPress={openEditor}
+        />
+        <ListRow
+          title="Clear goal"
+          titleTone="danger"
+          subtitle="Saved points can be spent again."
+          leading={<IconCircle icon="trash" tone="danger" />}
+          chevron={false}
+          onPress={() => void clearGoal(child, goal, bank.saved)}
+        />
+      </ListCard>
+    </>
+  );
+}
+
+function FirstGoalBadge({ childId }: { childId: string }) {
+  const earned = useFamily(({ badges }) =>
+    badges.some((badge) => badge.childId === childId && badge.type === 'first_goal'),
+  );
+  const { name, howToEarn } = BADGES.first_goal;
+  return (
+    <ListCard>
+      <ListRow
+        title={`${name} badge`}
+        subtitle={earned ? 'Earned' : `${howToEarn} to earn it.`}
+        leading={<IconCircle icon="ribbon" tone={earned ? 'points' : 'neutral'} solid={earned} />}
+      />
+    </ListCard>
+  );
+}

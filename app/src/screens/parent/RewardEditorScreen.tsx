@@ -1,0 +1,87 @@
+import {
+  isUndecided,
+  memberName,
+  type Proposal,
+  quoted,
+  type Reward,
+  rewardInput,
+} from '@chores/core';
+import { edit } from '@/api';
+import { Banner, toast } from '@/components/common';
+import { Deleted, Editor } from '@/components/editor/Editor';
+import { useOpened } from '@/components/editor/useOpened';
+import { usePatch } from '@/components/editor/usePatch';
+import { useFormDirty, useLeaveGuard, useSchemaForm } from '@/components/form';
+import { deleteReward } from '@/components/rewards/actions';
+import { useFamily } from '@/hooks/data';
+import { useParams } from '@/navigation/params';
+
+const COMMON_COSTS = [10, 25, 50, 100];
+
+export function RewardEditorScreen() {
+  const { rewardId, proposalId } = useParams<'RewardEditor'>() ?? {};
+  const reward = useOpened(useFamily(({ rewards }) => rewards.find(({ id }) => id === rewardId)));
+  const idea = useFamily(({ proposals }) => proposals.find(({ id }) => id === proposalId));
+  if (rewardId && !reward) return <Deleted what="reward" />;
+  return <RewardForm key={idea?.id} opened={reward} idea={idea} />;
+}
+
+function IdeaNote({ idea }: { idea: Proposal }) {
+  const [child, decider] = useFamily((family) =>
+    [idea.childId, idea.decidedBy].map((id) => memberName(family, id)),
+  );
+  const text = isUndecided(idea)
+    ? 'Saving accepts it and puts it in the store.'
+    : `${decider} has ${idea.status} it already. Saving only adds a reward.`;
+  return <Banner icon="bulb" title={`${child}’s idea: ${quoted(idea.text)}`} text={text} />;
+}
+
+function RewardForm({ opened, idea }: { opened?: Reward; idea?: Proposal }) {
+  const patch = usePatch();
+  const form = useSchemaForm({
+    schema: rewardInput,
+    defaultValues: {
+      name: opened?.name ?? idea?.text ?? '',
+      cost: opened?.cost ?? null,
+      stock: opened?.stock ?? null,
+    },
+    onSubmit: async ({ name, cost, stock }) => {
+      const fields = { name, cost, stock };
+      const proposalId = idea && isUndecided(idea) ? idea.id : undefined;
+      await (opened
+        ? patch(opened, fields, (body) => edit('updateReward', { id: opened.id, body }))
+        : edit('createReward', { body: { ...fields, proposalId } }));
+      toast({ message: `${quoted(name)} ${opened ? 'saved' : 'is in the store'}` });
+      leave();
+    },
+  });
+  const leave = useLeaveGuard(useFormDirty(form));
+  const remove = opened && {
+    label: 'Delete reward',
+    onPress: () => void deleteReward(opened).then((deleted) => deleted && leave()),
+  };
+
+  return (
+    <Editor title={opened ? 'Edit reward' : 'New reward'} form={form} remove={remove}>
+      {idea && <IdeaNote idea={idea} />}
+      <form.AppField name="name">
+        {(field) => <field.TextField label="Name" placeholder="Film night" />}
+      </form.AppField>
+      <form.AppField name="cost">
+        {(field) => (
+          <field.NumberField label="Cost in points" icon="star" quickPicks={COMMON_COSTS} />
+        )}
+      </form.AppField>
+      <form.AppField name="stock">
+        {(field) => (
+          <field.NumberField
+            label="Stock"
+            icon="cube"
+            placeholder="Unlimited"
+            hint="How many are left. Leave it empty for no limit."
+          />
+        )}
+      </form.AppField>
+    </Editor>
+  );
+}
