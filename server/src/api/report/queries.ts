@@ -1,0 +1,54 @@
+import * as core from '@chores/core';
+import { sql } from 'drizzle-orm';
+import { statement } from '../../db/prepared';
+import { jsonArray, jsonObject, selectRecords } from '../../db/records';
+import { badges, childDays, children, daysOff, instances, pointEntries } from '../../db/schema';
+
+const dateOf = (name: string) => sql`${sql.placeholder(name)}::date`;
+const childId = sql`${sql.placeholder('childId')}::uuid`;
+const familyId = sql`${sql.placeholder('familyId')}::uuid`;
+const weekStart = dateOf('weekStart');
+const historyStart = dateOf('historyStart');
+const changeableFrom = dateOf('changeableFrom');
+
+const ofChild = sql`"childId" = ${childId}`;
+const inWeek = sql`${ofChild} and date between ${weekStart} and ${weekStart} + 6`;
+const tally = sql.join(
+  core.TALLY_FIELDS.map((field) => childDays[field]),
+  sql`, `,
+);
+
+/**
+ * One statement, so its parts agree with each other. Each part is a short range of an index, so
+ * it costs the same however old the family is. There is no row for another family's child.
+ */
+export const findReportSource = statement<
+  Omit<core.ReportSource, 'childId' | 'weekStart' | 'today'>
+>(
+  'report source',
+  sql`select
+    ${jsonObject(sql`(select "streakDays", closing from ${childDays}
+      where ${ofChild} and date < ${historyStart} order by date desc limit 1)`)} as before,
+    (select coalesce(json_object_agg(date, array[${tally}]), '{}') from ${childDays}
+      where ${ofChild} and date between ${historyStart} and ${weekStart} + 6) as history,
+    ${jsonArray(
+      selectRecords(instances, core.reportWork, sql`where ${inWeek}`),
+      // `is true` keeps the planner off the child's index, which reaches back for years.
+      selectRecords(
+        instances,
+        core.reportWork,
+        sql`where "familyId" = ${familyId} and "currentUntil" >= ${changeableFrom}
+          and (${ofChild} and date < least(${weekStart}, ${changeableFrom})) is true`,
+      ),
+    )} as work,
+    ${jsonArray(
+      selectRecords(
+        pointEntries,
+        core.reportEntry,
+        sql`where ${inWeek} and reason not in ('task', 'undo') order by date, seq`,
+      ),
+    )} as entries,
+    array_to_json(array(select date from ${daysOff} where ${inWeek} order by date)) as "daysOff",
+    ${jsonArray(selectRecords(badges, core.badge, sql`where ${ofChild} order by "earnedAt"`))} as badges
+  from ${children} where id = ${childId} and "familyId" = ${familyId}`,
+);
