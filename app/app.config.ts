@@ -9,6 +9,7 @@ const VARIANTS = {
     id: 'app.choretracker.parent',
     baseUrl: '/app',
     color: '#58CC02',
+    sounds: ['./src/assets/sounds/sos_alarm.wav'],
   },
   child: {
     name: 'My Chores',
@@ -17,6 +18,7 @@ const VARIANTS = {
     id: 'app.choretracker.child',
     baseUrl: '/child',
     color: '#1CB0F6',
+    sounds: [],
   },
 };
 
@@ -81,7 +83,7 @@ const config: ExpoConfig = {
     'expo-localization',
     '@react-native-community/datetimepicker',
     ['expo-secure-store', { faceIDPermission: false }],
-    ['expo-notifications', { icon: image('notification'), color: app.color }],
+    ['expo-notifications', { icon: image('notification'), color: app.color, sounds: app.sounds }],
     ['react-native-maps', { androidGoogleMapsApiKey: mapsKey }],
     [
       'expo-splash-screen',

@@ -1,7 +1,7 @@
 import { LIMITS } from '../common/limits';
 import { Refusal } from '../common/refusal';
-import { DAY_MS } from '../time/dates';
-import type { ReceiptStatus, SubStatus } from './schemas';
+import { DAY_MS, plusMs } from '../time/dates';
+import { type ReceiptStatus, receiptStatus, type SubStatus } from './schemas';
 
 /** The best of the trial and each caregiver's latest receipt. */
 export function bestStatus(
@@ -21,6 +21,13 @@ export const trialDaysLeft = (trialEndsAt: string, now: string): number =>
     Math.max(0, Math.ceil((Date.parse(trialEndsAt) - Date.parse(now)) / DAY_MS)),
   );
 
+/** From then on, caregivers are warned of what the end of the trial will stop. */
+export const trialWarningAt = (trialEndsAt: string): string =>
+  plusMs(trialEndsAt, -LIMITS.trialWarningDays * DAY_MS);
+
+export const TRIAL_WARNING =
+  'Without a subscription, location and SOS will stop, and everything else becomes read-only.';
+
 export const subscriptionExpired = () =>
   new Refusal(402, {
     code: 'subscription_expired',
@@ -31,4 +38,4 @@ export const subscriptionExpired = () =>
 export const localReceipt = (status: ReceiptStatus): string => `local:${status}`;
 
 export const localReceiptStatus = (receipt: string): ReceiptStatus | undefined =>
-  (['active', 'grace', 'expired'] as const).find((status) => localReceipt(status) === receipt);
+  receiptStatus.options.find((status) => localReceipt(status) === receipt);

@@ -4,4 +4,5 @@ export const subStatus = z.enum(['trial', 'active', 'grace', 'expired']);
 export type SubStatus = z.infer<typeof subStatus>;
 
 /** What a caregiver's latest receipt says. */
-export type ReceiptStatus = Exclude<SubStatus, 'trial'>;
+export const receiptStatus = subStatus.exclude(['trial']);
+export type ReceiptStatus = z.infer<typeof receiptStatus>;

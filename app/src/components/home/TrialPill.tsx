@@ -1,10 +1,15 @@
-import { plural, trialDaysLeft } from '@chores/core';
-import { Pill } from '@/components/common';
-import { useFamily, useNow } from '@/hooks/data';
+import { useNavigation } from '@react-navigation/native';
+import { Banner, Pill } from '@/components/common';
+import { usePlan } from '@/components/subscription/usePlan';
 
+/** The way from Home to the subscription, until there is nothing to do about it. */
 export function TrialPill() {
-  const { subStatus, trialEndsAt } = useFamily(({ family }) => family);
-  const days = trialDaysLeft(trialEndsAt, useNow('minute'));
-  if (subStatus !== 'trial' || days === 0) return null;
-  return <Pill tone="points" icon="sparkles" label={`Free trial: ${plural(days, 'day')} left`} />;
+  const navigation = useNavigation();
+  const { status, endsSoon, title, text, icon, tone } = usePlan();
+  const open = () => navigation.navigate('Subscription');
+  if (status === 'active') return null;
+  if (endsSoon) {
+    return <Banner {...{ title, text, tone }} action={{ label: 'See plan', onPress: open }} />;
+  }
+  return <Pill label={title} icon={icon} tone={tone} onPress={open} className="-my-2 self-start" />;
 }

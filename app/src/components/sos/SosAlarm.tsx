@@ -1,3 +1,81 @@
+import { alertId } from '@chores/core';
+import { useEffect, useRef, useState } from 'react';
+import { refresh } from '@/api';
+import { Button } from '@/components/common';
+import { notifications } from '@/gateways/pushNotifications';
+import { useLocked } from '@/hooks/useLocked';
+import { usePushReceived } from '@/hooks/usePushes';
+import { navigationRef, type RootParams } from '@/navigation/params';
+import { bestEffort } from '@/offline/storage/rows';
+import { acknowledge, showOnMap } from './actions';
+import { AlarmScreen } from './AlarmScreen';
+import { SosFacts } from './SosFacts';
+import { useSiren } from './useSiren';
+import { type SosCall, useSosCalls } from './useSosCalls';
+
+/** The SOSes that the screen has made way for: by its own buttons, or a tap on a notification. */
+function useSeen() {
+  const [seen, setSeen] = useState<string[]>([]);
+  const see = (id: string) => setSeen((ids) => (ids.includes(id) ? ids : [...ids, id]));
+  useEffect(
+    () =>
+      navigationRef.addListener('state', () => {
+        const { sosId } = (navigationRef.getCurrentRoute()?.params as RootParams['Map']) ?? {};
+        if (sosId) see(sosId);
+      }),
+    [],
+  );
+  return { seen, see };
+}
+
+/** A notification goes on sounding until it is taken away. */
+function useAnsweredNotificationsDismissed(calls: SosCall[]): void {
+  const before = useRef<string[]>([]);
+  useEffect(() => {
+    const ids = calls.flatMap(({ unansweredIds }) => unansweredIds);
+    for (const id of before.current) {
+      if (!ids.includes(id)) bestEffort(notifications.dismiss(alertId('sos', id)));
+    }
+    before.current = ids;
+  }, [calls]);
+}
+
+/**
+ * Follows the family's unanswered SOSes rather than pushes, so it also takes over on opening, and
+ * ends when anybody acknowledges. Looking at the map leaves the sound on.
+ */
 export function SosAlarm() {
-  return null;
+  const calls = useSosCalls().filter(({ answer }) => answer === null);
+  const locked = useLocked();
+  const { seen, see } = useSeen();
+  const trouble = useSiren(calls.map(({ sos }) => sos.id).join() || null);
+  useAnsweredNotificationsDismissed(calls);
+  usePushReceived(({ alarm }) => void (alarm && refresh()));
+
+  const call = calls.find(({ sos }) => !seen.includes(sos.id));
+  if (!call) return null;
+  const leaveFor = (action: (call: SosCall) => void) => () => {
+    see(call.sos.id);
+    action(call);
+  };
+
+  return (
+    <AlarmScreen
+      title={`SOS from ${call.childName}`}
+      trouble={trouble}
+      onClose={leaveFor(showOnMap)}
+    >
+      <SosFacts sos={call.sos} />
+      <Button label="Acknowledge" variant="danger" onPress={leaveFor(acknowledge)} />
+      {!locked && (
+        <Button
+          label="Show on map"
+          icon="map"
+          variant="secondary"
+          tone="neutral"
+          onPress={leaveFor(showOnMap)}
+        />
+      )}
+    </AlarmScreen>
+  );
 }

@@ -1,5 +1,14 @@
+import { SosScreen } from '@/screens/child/SosScreen';
 import type { ChildStage, RouteEntry } from '../types';
 
-export type ChildSosParams = Record<never, never>;
+export type ChildSosParams = { ChildSos: undefined };
 
-export const childSosRoutes: RouteEntry<ChildSosParams, ChildStage>[] = [];
+export const childSosRoutes: RouteEntry<ChildSosParams, ChildStage>[] = [
+  {
+    name: 'ChildSos',
+    path: 'sos',
+    title: 'SOS',
+    component: SosScreen,
+    tab: { icon: 'alert-circle', order: 3 },
+  },
+];

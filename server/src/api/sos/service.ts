@@ -16,6 +16,7 @@ import { pushes, sosEvents } from '../../db/schema';
 import type { Change, Write } from '../../write/change';
 import { pushRow, pushToChild, raiseAlert } from '../alerts/raise';
 import { recordActivity } from '../family/activity';
+import { lastPosition } from '../location/queries';
 import { findSos, stopAlarm } from './queries';
 
 /**
@@ -38,7 +39,10 @@ function alertBody({ now, today, offsets }: Change, sos: SosEvent): string {
   return `The SOS button was pressed at ${time}${day === today ? '' : ` on ${day}`}. It arrived late.`;
 }
 
-/** Stores an SOS and starts its alarm. An `id` that the child has used before raises nothing new. */
+/**
+ * Stores an SOS and starts its alarm. Without a position it takes the last known one. An `id` that
+ * the child has used before raises nothing new.
+ */
 export async function raiseSos(
   change: Change,
   { id = randomUUID(), childId, at, position }: Omit<SosReport, 'id'> & { id?: string },
@@ -48,7 +52,8 @@ export async function raiseSos(
   const earlier = await findSos(change, id);
   if (earlier?.childId === childId) return earlier;
 
-  const sos = newSos({ id, childId, at, position }, change.now);
+  const known = position ?? (await lastPosition(change.db, childId));
+  const sos = newSos({ id, childId, at, position: known }, change.now);
   change.batch.insert(sosEvents, { ...sos, familyId: change.family.id });
   raiseAlert(
     change,

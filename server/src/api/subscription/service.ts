@@ -5,6 +5,12 @@ import type { Write } from '../../write/change';
 import { recordActivity } from '../family/activity';
 import { refreshSubscription } from './status';
 
+const SUMMARIES = {
+  active: 'subscribed',
+  grace: 'has a subscription payment to renew',
+  expired: 'ended their subscription',
+};
+
 export async function verifyReceipt(
   write: Write,
   { billing }: Config,
@@ -22,11 +28,7 @@ export async function verifyReceipt(
   );
   if (caregiver.receiptStatus !== receiptStatus) {
     write.batch.upsert(caregivers, Object.assign(caregiver, { receiptStatus }));
-    recordActivity(
-      write,
-      'subscription',
-      receiptStatus === 'expired' ? 'ended their subscription' : 'subscribed',
-    );
+    recordActivity(write, 'subscription', SUMMARIES[receiptStatus]);
     await refreshSubscription(write);
   }
   return write.family;

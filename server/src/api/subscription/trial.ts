@@ -1,13 +1,11 @@
-import { DAY_MS, LIMITS, plusMs } from '@chores/core';
+import { TRIAL_WARNING, trialWarningAt } from '@chores/core';
 import type { Duty } from '../../write/duty';
 import { raiseAlert } from '../alerts/raise';
 import { refreshSubscription } from './status';
 
 export const warnOfTrialEnd: Duty = {
   dueAt: ({ subStatus, trialWarned, trialEndsAt }) =>
-    subStatus === 'trial' && !trialWarned
-      ? plusMs(trialEndsAt, -LIMITS.trialWarningDays * DAY_MS)
-      : null,
+    subStatus === 'trial' && !trialWarned ? trialWarningAt(trialEndsAt) : null,
 
   run(change) {
     change.updateFamily({ trialWarned: true });
@@ -15,7 +13,7 @@ export const warnOfTrialEnd: Duty = {
       type: 'trial_ending',
       refId: change.family.id,
       title: 'The free trial ends soon',
-      body: 'Without a subscription, location and SOS will stop, and everything else becomes read-only.',
+      body: TRIAL_WARNING,
     });
   },
 };
