@@ -1,0 +1,19 @@
+import { offsetAt, wallClock } from '@chores/core';
+import { formatDay, formatTime } from '@/utils/dates';
+import { useFamily } from './useFamily';
+
+/** "Today, 17:30" on the family's clock, wherever the device is. */
+export function useFamilyMoment(at: string): string {
+  const { day, time, today } = useFamily((family) => ({
+    ...wallClock(family.offsets, at),
+    today: family.today,
+  }));
+  return `${formatDay(day, today)}, ${formatTime(time)}`;
+}
+
+/** "Berlin time" when the device's clock differs from the family's at an instant, or else null. */
+export const useZoneLabel = (at: string): string | null =>
+  useFamily(({ offsets, family }) => {
+    if (offsetAt(offsets, at) === -new Date(at).getTimezoneOffset()) return null;
+    return `${family.timeZone.replace(/.*\//, '').replaceAll('_', ' ')} time`;
+  });
