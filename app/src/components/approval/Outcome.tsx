@@ -1,29 +1,54 @@
-import { type Attempt, memberName, whenInWords } from '@chores/core';
-import { Banner } from '@/components/common';
-import { useConnection, useFamily, usePending } from '@/hooks/data';
+import { type Attempt, quoted } from '@chores/core';
+import { byWhom } from '@/components/chores/byWhom';
+import { Banner, IconCircle, ListCard, ListRow, Section } from '@/components/common';
+import { useFamily } from '@/hooks/data';
+import { useFamilyMoment } from '@/hooks/useFamilyTime';
 
-/** Who decided an attempt and when, or that the decision has yet to reach the server. */
-export function Outcome({ instanceId, attempt }: { instanceId: string; attempt: Attempt }) {
-  const { outcome, decidedBy, decidedAt, comment } = attempt;
-  const { mine, who, when } = useFamily((family) => ({
-    mine: decidedBy === family.me.id,
-    who: decidedBy && memberName(family, decidedBy),
-    when: decidedAt && whenInWords(family.offsets, decidedAt, family.today),
-  }));
-  const pending = usePending(instanceId);
-  const offline = useConnection() === 'offline';
-  if (outcome === 'waiting') return null;
+const VERBS = { waiting: 'Ticked', approved: 'Approved', rejected: 'Sent back', undone: 'Undone' };
 
-  const verb = { approved: 'approved', rejected: 'sent back', undone: 'undone' }[outcome];
-  const by = mine ? ' by you' : who ? ` by ${who}` : '';
-  const title = `${mine ? verb.replace(/^./, (first) => first.toUpperCase()) : `Already ${verb}`}${by}`;
-  const decided = [`Decided ${when}.`, comment].filter(Boolean).join('\n');
+function useVerdict({ outcome, decidedBy, decidedAt, doneAt }: Attempt) {
+  const who = useFamily((family) => (decidedBy ? byWhom(family, decidedBy) : 'automatically'));
+  return { verb: VERBS[outcome], who, when: useFamilyMoment(decidedAt ?? doneAt) };
+}
+
+/** Who decided the attempt on show, and when. */
+export function Outcome({ attempt }: { attempt: Attempt }) {
+  const { outcome, decidedBy, comment } = attempt;
+  const { verb, who, when } = useVerdict(attempt);
+  const byAnother = useFamily(({ me }) => decidedBy !== null && decidedBy !== me.id);
   return (
     <Banner
-      tone={mine && outcome === 'approved' ? 'brand' : 'info'}
+      tone={outcome === 'approved' && !byAnother ? 'brand' : 'info'}
       icon={outcome === 'approved' ? 'checkmark-circle' : 'arrow-undo'}
-      title={title}
-      text={mine && pending && offline ? 'Offline – will send when connected' : decided}
+      title={`${byAnother ? `Already ${verb.toLowerCase()}` : verb} ${who}`}
+      text={comment ? `${when}\n${quoted(comment)}` : when}
     />
+  );
+}
+
+function EarlierAttempt({ attempt, childName }: { attempt: Attempt; childName: string }) {
+  const { note, comment } = attempt;
+  const { verb, who, when } = useVerdict(attempt);
+  const lines = [when, note && `${childName}: ${quoted(note)}`, comment && `Reply: ${quoted(comment)}`];
+  return (
+    <ListRow
+      title={`${verb} ${who}`}
+      subtitle={lines.filter(Boolean).join('\n')}
+      leading={<IconCircle icon="arrow-undo" tone="routine" />}
+    />
+  );
+}
+
+/** What was handed in before and how it was answered, the latest first. */
+export function EarlierAttempts({ attempts, childName }: { attempts: Attempt[]; childName: string }) {
+  if (attempts.length === 0) return null;
+  return (
+    <Section title="Earlier attempts">
+      <ListCard>
+        {[...attempts].reverse().map((attempt) => (
+          <EarlierAttempt key={attempt.number} attempt={attempt} childName={childName} />
+        ))}
+      </ListCard>
+    </Section>
   );
 }

@@ -1,9 +1,10 @@
 import { quoted, rejectInput, type TaskInstance } from '@chores/core';
 import { edit } from '@/api';
-import { Chip, ChipRow, Sheet, toast } from '@/components/common';
+import { Sheet, toast } from '@/components/common';
 import { useSchemaForm } from '@/components/form';
+import { QuickPhrases } from './QuickPhrases';
 
-const COMMON_REASONS = ['Not finished yet', 'Needs another try', 'Please show me first'];
+const COMMON_REASONS = ['Not finished yet', 'Needs another try', 'Please show me first', 'A bit was missed'];
 
 interface RejectSheetProps {
   instance: TaskInstance;
@@ -51,16 +52,7 @@ export function RejectSheet({
               hint={`${childName} sees this and can try again.`}
               multiline
             />
-            <ChipRow label="Quick answers" role="group">
-              {COMMON_REASONS.map((reason) => (
-                <Chip
-                  key={reason}
-                  role="button"
-                  label={reason}
-                  onPress={() => field.handleChange(reason)}
-                />
-              ))}
-            </ChipRow>
+            <QuickPhrases label="Quick answers" phrases={COMMON_REASONS} text={field.state.value} onChange={field.handleChange} />
           </>
         )}
       </form.AppField>

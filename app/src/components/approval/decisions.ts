@@ -1,9 +1,9 @@
-import { plural, quoted, type TaskInstance } from '@chores/core';
-import { edit, hasCode, messageOf } from '@/api';
+import { LIMITS, memberName, plural, quoted, type TaskInstance } from '@chores/core';
+import { currentFamily, edit, hasCode, messageOf } from '@/api';
 import { celebrate, toast } from '@/components/common';
 
 /** Resolves to whether the decision was taken. Somebody else being first is news, not a fault. */
-async function decide(action: () => Promise<void>): Promise<boolean> {
+export async function decide(action: () => Promise<void>): Promise<boolean> {
   try {
     await action();
     return true;
@@ -14,37 +14,75 @@ async function decide(action: () => Promise<void>): Promise<boolean> {
   }
 }
 
+export const offerUndo = (message: string, undo: () => Promise<unknown>): void =>
+  toast({ message, action: { label: 'Undo', onPress: () => void undo() } });
+
+export function childNameOf({ childId }: TaskInstance): string {
+  const family = currentFamily();
+  return family ? memberName(family, childId) : '';
+}
+
+const pointsFor = (instance: TaskInstance) =>
+  `${plural(instance.points, 'point')} for ${childNameOf(instance)}`;
+
+const queueUndo = ({ id, decisionId }: Pick<TaskInstance, 'id' | 'decisionId'>) =>
+  edit('undoInstance', { id, body: { decisionId: decisionId ?? undefined } });
+
 export const undoDecision = ({ id, title }: TaskInstance, decisionId: string | null) =>
   decide(async () => {
-    await edit('undoInstance', { id, body: { decisionId: decisionId ?? undefined } });
+    await queueUndo({ id, decisionId });
     toast({ message: `Undone: ${quoted(title)}`, tone: 'info' });
   });
 
-function offerUndo(message: string, instance: TaskInstance, decisionId: string) {
-  const onPress = () => void undoDecision(instance, decisionId);
-  toast({ message, action: { label: 'Undo', onPress } });
-}
-
-const pointsFor = ({ points }: TaskInstance, childName: string) =>
-  `${plural(points, 'point')} for ${childName}`;
-
 /** Approves the attempt that `instance` shows, never a later one. */
-export const approveWork = (instance: TaskInstance, childName: string) =>
+export const approveWork = (instance: TaskInstance, praise?: string | null) =>
   decide(async () => {
-    const body = { attempt: instance.attempts.length };
+    const body = { attempt: instance.attempts.length, note: praise || undefined };
     const decisionId = await edit('approveInstance', { id: instance.id, body });
     celebrate();
-    offerUndo(`Approved: ${pointsFor(instance, childName)}`, instance, decisionId);
+    offerUndo(`Approved: ${pointsFor(instance)}`, () => undoDecision(instance, decisionId));
   });
 
-export const markDone = (instance: TaskInstance, childName: string) =>
+export const markDone = (instance: TaskInstance) =>
   decide(async () => {
     const decisionId = await edit('tickInstance', { id: instance.id, body: {} });
-    offerUndo(`Marked done: ${pointsFor(instance, childName)}`, instance, decisionId);
+    offerUndo(`Marked done: ${pointsFor(instance)}`, () => undoDecision(instance, decisionId));
   });
 
 export const excuseWork = (instance: TaskInstance) =>
   decide(async () => {
     const decisionId = await edit('excuseInstance', { id: instance.id });
-    offerUndo(`Excused: ${quoted(instance.title)}`, instance, decisionId);
+    offerUndo(`Excused: ${quoted(instance.title)}`, () => undoDecision(instance, decisionId));
+  });
+
+export const pointsIn = (work: readonly TaskInstance[]): number =>
+  work.reduce((sum, { points }) => sum + points, 0);
+
+/** Undoes what these batches approved, leaving alone whatever somebody else decided first. */
+async function undoBatches(decisionIds: string[]): Promise<void> {
+  const approved = (currentFamily()?.instances ?? []).filter(
+    ({ decisionId }) => decisionId !== null && decisionIds.includes(decisionId),
+  );
+  const failures: unknown[] = [];
+  for (const instance of approved) {
+    await queueUndo(instance).catch((error: unknown) => failures.push(error));
+  }
+  const undone = `Undone: ${plural(approved.length - failures.length, 'approval')}`;
+  if (failures.length === 0) return toast({ message: undone, tone: 'info' });
+  const message = `${undone}, but not ${failures.length}. ${messageOf(failures[0])}`;
+  toast({ message, tone: 'danger' });
+}
+
+/** Approves exactly the attempts that `work` shows, in as many batches as that takes. */
+export const approveAll = (work: readonly TaskInstance[]) =>
+  decide(async () => {
+    const items = work.map(({ id, attempts }) => ({ id, attempt: attempts.length }));
+    const decisionIds: string[] = [];
+    for (let start = 0; start < items.length; start += LIMITS.batchItems) {
+      const body = { items: items.slice(start, start + LIMITS.batchItems) };
+      decisionIds.push(await edit('approveInstances', { body }));
+    }
+    celebrate();
+    const message = `Approved ${plural(work.length, 'task')}: ${plural(pointsIn(work), 'point')}`;
+    offerUndo(message, () => undoBatches(decisionIds));
   });

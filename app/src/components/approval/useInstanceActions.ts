@@ -1,8 +1,8 @@
-import { canUndo, isNotDone, memberName, plural, type TaskInstance } from '@chores/core';
+import { canUndo, isNotDone, plural, type TaskInstance } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
-import { currentFamily, currentTime } from '@/api';
+import { currentTime } from '@/api';
 import { choose, confirm } from '@/components/common';
-import { excuseWork, markDone, undoDecision } from './decisions';
+import { childNameOf, excuseWork, markDone, undoDecision } from './decisions';
 
 async function settle(instance: TaskInstance, childName: string) {
   const choice = await choose({
@@ -22,7 +22,7 @@ async function settle(instance: TaskInstance, childName: string) {
       },
     ],
   });
-  if (choice === 'done') await markDone(instance, childName);
+  if (choice === 'done') await markDone(instance);
   if (choice === 'excuse') await excuseWork(instance);
 }
 
@@ -42,9 +42,7 @@ async function askToUndo(instance: TaskInstance, childName: string) {
 export function useInstanceActions(): (instance: TaskInstance) => void {
   const navigation = useNavigation();
   return (instance) => {
-    const family = currentFamily();
-    if (!family) return;
-    const childName = memberName(family, instance.childId);
+    const childName = childNameOf(instance);
     if (isNotDone(instance)) void settle(instance, childName);
     else if (canUndo(instance, currentTime())) void askToUndo(instance, childName);
     else navigation.navigate('Approve', { instanceId: instance.id });

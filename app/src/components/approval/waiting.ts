@@ -1,4 +1,5 @@
-import type { Snapshot } from '@chores/core';
+import type { Child, Snapshot, TaskInstance } from '@chores/core';
+import { inDueOrder } from '@/components/chores/work';
 import { useFamily } from '@/hooks/data';
 
 const waitingIn = ({ instances }: Snapshot) =>
@@ -6,13 +7,27 @@ const waitingIn = ({ instances }: Snapshot) =>
 
 export const useWaitingCount = () => useFamily((family) => waitingIn(family).length);
 
-/** The whole family's work that waits for a caregiver, longest wait first. */
-export const useWaiting = () =>
-  useFamily((family) =>
-    waitingIn(family)
-      .sort((a, b) => `${a.doneAt} ${a.id}`.localeCompare(`${b.doneAt} ${b.id}`))
-      .flatMap((instance) => {
-        const child = family.children.find(({ id }) => id === instance.childId);
-        return child ? [{ instance, name: child.name, color: child.color }] : [];
-      }),
-  );
+export interface ChildsQueue {
+  child: Pick<Child, 'id' | 'name' | 'color'>;
+  work: TaskInstance[];
+}
+
+/** The family's one queue: child by child, and each child's work from the oldest day on. */
+export function queueOf(family: Snapshot): ChildsQueue[] {
+  const waiting = waitingIn(family).sort(inDueOrder);
+  return family.children
+    .map(({ id, name, color }) => ({
+      child: { id, name, color },
+      work: waiting.filter(({ childId }) => childId === id),
+    }))
+    .filter(({ work }) => work.length > 0);
+}
+
+/** What else is waiting, in the order of the queue from an instance on, and round to the start. */
+export function queueAfter(family: Snapshot, current: TaskInstance): string[] {
+  const others = family.instances.filter(({ id }) => id !== current.id);
+  const instances = [...others, { ...current, status: 'done_pending' as const }];
+  const ids = queueOf({ ...family, instances }).flatMap(({ work }) => work.map(({ id }) => id));
+  const place = ids.indexOf(current.id);
+  return [...ids.slice(place + 1), ...ids.slice(0, place)];
+}

@@ -1,17 +1,12 @@
-import type { InstanceStatus, TaskInstance } from '@chores/core';
+import { memberName, type TaskInstance } from '@chores/core';
+import { memo } from 'react';
 import { View } from 'react-native';
+import { StatusPill } from '@/components/chores/StatusPill';
+import { isSentBack } from '@/components/chores/work';
 import { Banner, CategoryIcon, ListRow, Pill, PointsPill, Text } from '@/components/common';
-import type { PillProps } from '@/components/common/Pill';
 import { PendingMark } from '@/components/sync/PendingMark';
+import { useFamily } from '@/hooks/data';
 import { formatDay, formatTime } from '@/utils/dates';
-import { isSentBack } from './childDay';
-
-const STATES: Record<Exclude<InstanceStatus, 'open'>, PillProps> = {
-  done_pending: { label: 'Waiting', tone: 'info', icon: 'hourglass' },
-  approved: { label: 'Approved', tone: 'brand', icon: 'checkmark-circle' },
-  missed: { label: 'Missed', tone: 'danger' },
-  excused: { label: 'Excused', tone: 'neutral' },
-};
 
 interface ChildTaskRowProps {
   instance: TaskInstance;
@@ -19,24 +14,25 @@ interface ChildTaskRowProps {
   onTick: (instance: TaskInstance) => void;
 }
 
+/** A caregiver's words about the latest attempt: praise, or why it came back. */
 function Feedback({ instance }: { instance: TaskInstance }) {
-  const words = instance.attempts.at(-1)?.comment;
-  if (isSentBack(instance) && instance.rejectReason) {
-    return (
-      <Banner
-        className="mx-3 mb-3"
-        tone="points"
-        icon="arrow-undo"
-        title="Sent back"
-        text={instance.rejectReason}
-      />
-    );
-  }
-  if (instance.status !== 'approved' || !words) return null;
-  return <Banner className="mx-3 mb-3" tone="brand" icon="heart" text={words} />;
+  const { comment, decidedBy = null } = instance.attempts.at(-1) ?? {};
+  const author = useFamily((family) => memberName(family, decidedBy));
+  const sentBack = isSentBack(instance);
+  if (!comment || !(sentBack || instance.status === 'approved')) return null;
+  return (
+    <Banner
+      className="mx-3 mb-3"
+      tone={sentBack ? 'points' : 'brand'}
+      icon={sentBack ? 'arrow-undo' : 'heart'}
+      title={sentBack ? `Sent back by ${author}` : `${author} says`}
+      text={comment}
+    />
+  );
 }
 
-export function ChildTaskRow({ instance, today, onTick }: ChildTaskRowProps) {
+export const ChildTaskRow = memo(function ChildTaskRow(props: ChildTaskRowProps) {
+  const { instance, today, onTick } = props;
   const { id, title, status, date, dueTime } = instance;
   const when = [date !== today && formatDay(date, today), dueTime && `by ${formatTime(dueTime)}`]
     .filter(Boolean)
@@ -49,7 +45,7 @@ export function ChildTaskRow({ instance, today, onTick }: ChildTaskRowProps) {
         subtitle={
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
             <PointsPill points={instance.points} />
-            {status !== 'open' && <Pill {...STATES[status]} />}
+            {status !== 'open' && <StatusPill instance={instance} />}
             <PendingMark id={id} />
             {when ? <Text variant="caption">{when}</Text> : null}
           </View>
@@ -68,4 +64,4 @@ export function ChildTaskRow({ instance, today, onTick }: ChildTaskRowProps) {
       <Feedback instance={instance} />
     </View>
   );
-}
+});

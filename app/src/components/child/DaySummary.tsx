@@ -1,43 +1,30 @@
 import type { Child } from '@chores/core';
 import { View } from 'react-native';
-import { Card, ProgressRing, StatTile, Text } from '@/components/common';
-import { formatNumber, plural } from '@/utils/text';
+import { DayLegend, DayRing } from '@/components/chores/DayRing';
+import type { DayProgress } from '@/components/chores/work';
+import { Card, StatTile, Text } from '@/components/common';
+import { plural } from '@/utils/text';
 
-interface DaySummaryProps {
-  child: Child;
-  done: number;
-  due: number;
-}
-
-function encouragement(done: number, due: number): string {
+function encouragement({ due, open }: DayProgress): string {
   if (due === 0) return 'Enjoy your free day.';
-  return done === due ? 'All done for today!' : `${plural(due - done, 'task')} to go.`;
+  return open === 0 ? 'All done for today!' : `${plural(open, 'task')} to go.`;
 }
 
-export function DaySummary({ child, done, due }: DaySummaryProps) {
+export function DaySummary({ child, progress }: { child: Child; progress: DayProgress }) {
   return (
     <>
       <Card color={child.color}>
-        <View className="flex-row items-center gap-4">
+        <View className="flex-row items-center gap-3">
           <View className="flex-1 gap-1">
             <Text variant="number">{`Hi, ${child.name}!`}</Text>
-            <Text>{encouragement(done, due)}</Text>
+            <Text>{encouragement(progress)}</Text>
+            <DayLegend progress={progress} color={child.color} />
           </View>
-          {due > 0 && (
-            <ProgressRing value={done} max={due} label="Done today" color={child.color}>
-              <Text variant="strong">{`${done}/${due}`}</Text>
-            </ProgressRing>
-          )}
+          {progress.due > 0 && <DayRing progress={progress} color={child.color} size={104} />}
         </View>
       </Card>
       <View className="flex-row gap-3">
-        <StatTile
-          testID="balance"
-          label="Points"
-          value={formatNumber(child.points)}
-          icon="star"
-          tone="points"
-        />
+        <StatTile testID="balance" label="Points" value={child.points} icon="star" tone="points" />
         <StatTile
           testID="streak"
           label="Streak"

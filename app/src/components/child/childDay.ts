@@ -1,30 +1,23 @@
-import { isClaimed, type Snapshot, type TaskInstance } from '@chores/core';
-
-const AFTER_ANY_TIME = '24:00';
-
-const dueKey = ({ date, dueTime, title }: TaskInstance) =>
-  `${date} ${dueTime ?? AFTER_ANY_TIME} ${title}`;
-
-export const isSentBack = ({ status, rejectReason }: TaskInstance) =>
-  status === 'open' && rejectReason !== null;
+import { type Snapshot, type TaskInstance, wallClock } from '@chores/core';
+import { inDueOrder, isSentBack, progressOf, workOn } from '@/components/chores/work';
 
 /** What a child sees of the family's view, each list in the order that it is due. */
-export function childDay({ me, today, children, instances }: Snapshot) {
-  const mine = instances
-    .filter(({ childId }) => childId === me.id)
-    .sort((a, b) => dueKey(a).localeCompare(dueKey(b)));
-  const sentBack = mine.filter(isSentBack);
+export function childDay(family: Snapshot) {
+  const { me, today, offsets, children, instances } = family;
+  const mine = instances.filter(({ childId }) => childId === me.id).sort(inDueOrder);
   const rest = mine.filter((instance) => !isSentBack(instance));
-  const due = mine.filter((instance) =>
-    instance.date === today ? instance.status !== 'excused' : isSentBack(instance),
-  );
+  // Older work stays for the day of its approval, or the child would never see its praise.
+  const isNews = ({ status, attempts }: TaskInstance) => {
+    const decidedAt = status === 'approved' && attempts.at(-1)?.decidedAt;
+    return decidedAt ? wallClock(offsets, decidedAt).day === today : status === 'done_pending';
+  };
   return {
     child: children.find(({ id }) => id === me.id),
     today,
-    progress: { done: due.filter(isClaimed).length, due: due.length },
-    sentBack,
+    progress: progressOf(workOn(family, me.id, today)),
+    sentBack: mine.filter(isSentBack),
     todays: rest.filter(({ date }) => date === today),
-    earlier: rest.filter(({ date, status }) => date < today && status === 'done_pending'),
+    earlier: rest.filter((instance) => instance.date < today && isNews(instance)),
     upcoming: rest.filter(
       ({ date, oneTime, status }) => date > today && oneTime && status !== 'excused',
     ),

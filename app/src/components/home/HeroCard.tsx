@@ -1,9 +1,23 @@
-import type { Child, TaskInstance } from '@chores/core';
+import { type Child, isDayOff } from '@chores/core';
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Card, IconCircle, type IconName, ProgressRing, Text } from '@/components/common';
+import { DayLegend, DayRing } from '@/components/chores/DayRing';
+import { progressOf, workOn } from '@/components/chores/work';
+import {
+  Card,
+  Divider,
+  Icon,
+  IconCircle,
+  type IconName,
+  Pill,
+  Text,
+  Touchable,
+  useShades,
+} from '@/components/common';
 import type { Tone } from '@/constants/tokens';
-import { useShades } from '@/hooks/useColors';
+import { useFamily } from '@/hooks/data';
 import { formatNumber } from '@/utils/text';
+import { ChildShortcuts } from './ChildShortcuts';
 
 interface FigureProps {
   icon: IconName;
@@ -11,54 +25,61 @@ interface FigureProps {
   value: number;
   label: string;
   testID: string;
+  onPress: () => void;
 }
 
-function Figure({ icon, tone, value, label, testID }: FigureProps) {
+function Figure({ icon, tone, value, label, testID, onPress }: FigureProps) {
   return (
-    <View className="flex-row items-center gap-2.5">
-      <IconCircle icon={icon} tone={tone} />
+    <Touchable
+      aria-label={`${formatNumber(value)} ${label}`}
+      className="flex-row items-center gap-2"
+      onPress={onPress}
+    >
+      <IconCircle icon={icon} tone={tone} size={34} />
       <View className="flex-1">
-        <Text variant="number" testID={testID}>
+        <Text variant={value < 10_000 ? 'number' : 'strong'} weight="heavy" testID={testID}>
           {formatNumber(value)}
         </Text>
         <Text variant="caption">{label}</Text>
       </View>
-    </View>
+      <Icon name="chevron-forward" size={18} tone="muted" />
+    </Touchable>
   );
 }
 
-/** A child's day at a glance. Excused work counts neither for nor against the ring. */
-export function HeroCard({ child, today }: { child: Child; today: TaskInstance[] }) {
-  const shades = useShades('brand', child.color);
-  const due = today.filter(({ status }) => status !== 'excused').length;
-  const done = today.filter(({ status }) => status === 'approved').length;
+/** A child at a glance, and the way to everything else about them. */
+export function HeroCard({ child }: { child: Child }) {
+  const navigation = useNavigation();
+  const { id: childId, color } = child;
+  const shades = useShades('brand', color);
+  const progress = useFamily((family) => progressOf(workOn(family, childId, family.today)));
+  const dayOff = useFamily(({ daysOff, today }) => isDayOff(daysOff, childId, today));
   return (
     <Card padded={false} testID="hero">
-      <View className="px-4 py-3" style={{ backgroundColor: shades.tint }}>
-        <Text variant="heading" color={shades.text}>
-          {child.name}’s day
-        </Text>
-      </View>
-      <View className="flex-row items-center gap-5 p-4">
-        <ProgressRing
-          value={done}
-          max={Math.max(due, 1)}
-          size={104}
-          color={child.color}
-          label={`${done} of ${due} tasks approved today`}
-        >
-          <Text variant="number">{due > 0 ? `${done}/${due}` : 'Free'}</Text>
-          <Text variant="tiny" tone="muted">
-            today
+      <Touchable
+        className="min-h-[52px] flex-row items-center gap-2 px-4 py-2.5"
+        style={{ backgroundColor: shades.tint }}
+        onPress={() => navigation.navigate('ChildsDay', { childId })}
+      >
+        <View className="flex-1">
+          <Text variant="heading" color={shades.text}>
+            {child.name}’s day
           </Text>
-        </ProgressRing>
-        <View className="flex-1 gap-3">
+          <DayLegend progress={progress} color={color} />
+        </View>
+        {dayOff && <Pill label="Day off" icon="sunny" color={color} solid />}
+        <Icon name="chevron-forward" size={18} color={shades.text} />
+      </Touchable>
+      <View className="flex-row items-center gap-4 px-4 py-3">
+        <DayRing progress={progress} color={color} size={104} />
+        <View className="flex-1 gap-1.5">
           <Figure
             icon="star"
             tone="points"
             value={child.points}
             label={child.points === 1 ? 'point' : 'points'}
             testID="balance"
+            onPress={() => navigation.navigate('Points', { childId })}
           />
           <Figure
             icon="flame"
@@ -66,9 +87,12 @@ export function HeroCard({ child, today }: { child: Child; today: TaskInstance[]
             value={child.streakDays}
             label="day streak"
             testID="streak"
+            onPress={() => navigation.navigate('Badges', { childId })}
           />
         </View>
       </View>
+      <Divider />
+      <ChildShortcuts childId={childId} />
     </Card>
   );
 }

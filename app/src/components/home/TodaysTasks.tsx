@@ -1,29 +1,52 @@
-import type { Child, TaskInstance } from '@chores/core';
+import { type Child, plural, plusDays } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
-import { useInstanceActions } from '@/components/approval/useInstanceActions';
-import { InstanceRow } from '@/components/chores/InstanceRow';
-import { Card, EmptyState, ListCard, Section } from '@/components/common';
+import { progressOf, workOn } from '@/components/chores/work';
+import { WorkList } from '@/components/chores/WorkList';
+import { Banner, Card, EmptyState, Section } from '@/components/common';
+import { useFamily } from '@/hooks/data';
 
-export function TodaysTasks({ child, today }: { child: Child; today: TaskInstance[] }) {
+/** A miss ends a streak, and the day after is when somebody still remembers why it happened. */
+function MissedYesterday({ childId }: { childId: string }) {
   const navigation = useNavigation();
-  const open = useInstanceActions();
+  const date = useFamily(({ today }) => plusDays(today, -1));
+  const missed = useFamily((family) => progressOf(workOn(family, childId, date)).missed);
+  if (missed === 0) return null;
+  return (
+    <Banner
+      tone="neutral"
+      icon="calendar"
+      text={`${plural(missed, 'task')} missed yesterday`}
+      action={{
+        label: 'Take a look',
+        onPress: () => navigation.navigate('ChildsDay', { childId, date }),
+      }}
+    />
+  );
+}
+
+export function TodaysTasks({ child: { id: childId, name } }: { child: Child }) {
+  const navigation = useNavigation();
+  const today = useFamily((family) => family.today);
+  const work = useFamily((family) => workOn(family, childId, today));
   return (
     <Section title="Today’s tasks">
-      {today.length === 0 && (
+      {work.length === 0 && (
         <Card>
           <EmptyState
             compact
             icon="sunny"
-            title={`Nothing for ${child.name} today`}
+            title={`Nothing for ${name} today`}
             action={{ label: 'Add a task', onPress: () => navigation.navigate('TaskEditor') }}
+            secondaryAction={{
+              label: 'Get task ideas',
+              icon: 'bulb',
+              onPress: () => navigation.navigate('TaskIdeas', { childId }),
+            }}
           />
         </Card>
       )}
-      <ListCard>
-        {today.map((instance) => (
-          <InstanceRow key={instance.id} instance={instance} onPress={() => open(instance)} />
-        ))}
-      </ListCard>
+      <WorkList work={work} day={today} />
+      <MissedYesterday childId={childId} />
     </Section>
   );
 }

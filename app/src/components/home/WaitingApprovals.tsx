@@ -1,53 +1,50 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { approveWork } from '@/components/approval/decisions';
-import { useWaiting } from '@/components/approval/waiting';
-import { Avatar, Button, IconCircle, ListCard, ListRow, Pill, Section } from '@/components/common';
-import { useNow } from '@/hooks/data';
-import { timeAgo } from '@/utils/dates';
+import { TapGuard } from '@/components/approval/TapGuard';
+import { queueOf } from '@/components/approval/waiting';
+import { WaitingRow } from '@/components/approval/WaitingRow';
+import { Button, IconCircle, ListCard, ListRow, Section } from '@/components/common';
+import { useFamily, useNow } from '@/hooks/data';
+import { formatDay, timeAgo } from '@/utils/dates';
 
-const FIRST_ROWS = 5;
+const SHOWN = 3;
 
-/** Every child's work that waits for a caregiver. */
+/** The start of the family's queue, and the way to the rest. */
 export function WaitingApprovals() {
   const navigation = useNavigation();
-  const waiting = useWaiting();
   const now = Date.parse(useNow('minute'));
-  const [rows, setRows] = useState(FIRST_ROWS);
+  const today = useFamily((family) => family.today);
+  const waiting = useFamily(queueOf).flatMap(({ child, work }) =>
+    work.map((instance) => ({ child, instance })),
+  );
 
   return (
     <Section title="Waiting for approval" count={waiting.length} countTone="points">
-      <ListCard>
-        {waiting.length === 0 && (
-          <ListRow
-            title="All caught up"
-            subtitle="Ticked tasks arrive here."
-            leading={<IconCircle icon="checkmark-done" tone="brand" />}
-          />
-        )}
-        {waiting.slice(0, rows).map(({ instance, name, color }) => (
-          <ListRow
-            key={instance.id}
-            testID="waiting-row"
-            title={instance.title}
-            subtitle={`${name} · ${timeAgo(instance.doneAt ?? now, now)}`}
-            leading={<Avatar name={name} color={color} />}
-            aria-label={`Review ${instance.title} for ${name}`}
-            onPress={() => navigation.navigate('Approve', { instanceId: instance.id })}
-            action={
-              <Pill
-                label="Approve"
-                solid
-                aria-label={`Approve ${instance.title} for ${name}`}
-                onPress={() => void approveWork(instance, name)}
-              />
-            }
-          />
-        ))}
-      </ListCard>
-      {waiting.length > rows && (
-        <Button label="Show more" variant="ghost" onPress={() => setRows(rows * 3)} />
-      )}
+      <TapGuard showing={waiting.length}>
+        <ListCard>
+          {waiting.length === 0 && (
+            <ListRow
+              title="All caught up"
+              subtitle="Ticked tasks arrive here."
+              leading={<IconCircle icon="checkmark-done" tone="brand" />}
+            />
+          )}
+          {waiting.slice(0, SHOWN).map(({ child: { name, color }, instance }) => {
+            const { id, date, doneAt } = instance;
+            const when = date === today ? timeAgo(doneAt ?? now, now) : formatDay(date, today);
+            const row = { instance, name, color, caption: `${name} · ${when}` };
+            return <WaitingRow key={id} {...row} />;
+          })}
+          {waiting.length > 1 && (
+            <Button
+              label={`See all ${waiting.length}`}
+              variant="ghost"
+              size="small"
+              icon="list"
+              onPress={() => navigation.navigate('Approvals')}
+            />
+          )}
+        </ListCard>
+      </TapGuard>
     </Section>
   );
 }

@@ -1,8 +1,9 @@
+import { BadgesScreen } from '@/screens/child/BadgesScreen';
 import { EnterCodeScreen } from '@/screens/child/EnterCodeScreen';
 import { TodayScreen } from '@/screens/child/TodayScreen';
 import type { ChildStage, RouteEntry } from '../types';
 
-export type ChildTodayParams = { ChildEnterCode: undefined; ChildToday: undefined };
+export type ChildTodayParams = { ChildEnterCode: undefined; ChildToday: undefined; ChildBadges: undefined };
 
 export const childTodayRoutes: RouteEntry<ChildTodayParams, ChildStage>[] = [
   {
@@ -19,4 +20,5 @@ export const childTodayRoutes: RouteEntry<ChildTodayParams, ChildStage>[] = [
     component: TodayScreen,
     tab: { icon: 'sunny', order: 1 },
   },
+  { name: 'ChildBadges', path: 'badges', title: 'Badges', component: BadgesScreen },
 ];

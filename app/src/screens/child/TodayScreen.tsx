@@ -4,8 +4,10 @@ import { refresh } from '@/api';
 import { childDay } from '@/components/child/childDay';
 import { ChildTaskRow } from '@/components/child/ChildTaskRow';
 import { DaySummary } from '@/components/child/DaySummary';
+import { MyBadges, MyNewBadge } from '@/components/child/MyBadges';
 import { TickSheet } from '@/components/child/TickSheet';
 import { Banner, EmptyState, ListCard, Screen, Section } from '@/components/common';
+import { FamilyTimeNote } from '@/components/family/FamilyTimeNote';
 import { TodaysLessons } from '@/components/lessons/TodaysLessons';
 import { useFamily } from '@/hooks/data';
 import { useNotificationPermission } from '@/hooks/usePushes';
@@ -39,7 +41,9 @@ export function TodayScreen() {
 
   return (
     <Screen title="Today" onRefresh={refresh}>
-      {child && <DaySummary child={child} {...progress} />}
+      <FamilyTimeNote />
+      <MyNewBadge />
+      {child && <DaySummary child={child} progress={progress} />}
       {list('Try again', sentBack)}
       {list('Your tasks', todays)}
       {todays.length + sentBack.length === 0 && (
@@ -53,6 +57,7 @@ export function TodayScreen() {
       {list('From earlier', earlier)}
       <TodaysLessons />
       {list('Coming up', upcoming)}
+      {child && <MyBadges child={child} />}
       <ReminderOffer />
       {ticking && <TickSheet instance={ticking} onClose={() => setTicking(null)} />}
     </Screen>

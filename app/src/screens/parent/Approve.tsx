@@ -2,79 +2,104 @@ import type { Child, TaskInstance } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { approveWork } from '@/components/approval/decisions';
-import { Outcome } from '@/components/approval/Outcome';
+import { EarlierAttempts, Outcome } from '@/components/approval/Outcome';
+import { QuickPhrases } from '@/components/approval/QuickPhrases';
 import { RejectSheet } from '@/components/approval/RejectSheet';
+import { TapGuard } from '@/components/approval/TapGuard';
+import { useReview } from '@/components/approval/useReview';
 import { WorkCard } from '@/components/approval/WorkCard';
-import { Banner, Button, EmptyState, Screen } from '@/components/common';
+import { useChild } from '@/components/chores/useChild';
+import { Banner, Button, EmptyState, Pill, Screen } from '@/components/common';
 import { useFamily } from '@/hooks/data';
 import { useParams } from '@/navigation/params';
 
 const TITLE = 'Review task';
-
-function useLeave() {
-  const navigation = useNavigation();
-  return () => (navigation.canGoBack() ? navigation.goBack() : navigation.navigate('Home'));
-}
+const PRAISE = ['Well done!', 'Thank you!', 'So proud of you!', 'Great effort!'];
 
 function NothingToReview() {
-  const leave = useLeave();
+  const navigation = useNavigation();
   return (
     <Screen title={TITLE}>
       <EmptyState
         icon="checkmark-done"
         title="Nothing to review"
         text="This task has not been ticked, or is no longer here."
-        action={{ label: 'Go back', onPress: leave }}
+        action={{ label: 'Go back', onPress: () => navigation.goBack() }}
       />
     </Screen>
   );
 }
 
 function Review({ instance, child }: { instance: TaskInstance; child: Child }) {
-  const leave = useLeave();
-  // The attempt stays the one that was opened, so that a tap never judges an unseen redo.
-  const [number, setNumber] = useState(instance.attempts.length);
+  const { attempt, waiting, form, hasPraise, othersWaiting, goOn, showLatest } =
+    useReview(instance);
   const [rejecting, setRejecting] = useState(false);
-  const attempt = instance.attempts[number - 1];
   if (!attempt) return <NothingToReview />;
 
-  const approve = async () => {
-    if (await approveWork(instance, child.name)) leave();
-  };
-  const footer =
-    attempt.outcome === 'waiting' ? (
-      <View className="flex-row gap-3">
-        <Button
-          label="Reject"
-          variant="secondary"
-          tone="danger"
-          className="flex-1"
-          onPress={() => setRejecting(true)}
-        />
-        <Button label="Approve" className="flex-1" onPress={() => void approve()} />
-      </View>
-    ) : (
-      <Button label="Done" variant="secondary" onPress={leave} />
-    );
+  const decisions = (
+    <View className="flex-row gap-3">
+      <Button
+        label="Reject"
+        variant="secondary"
+        tone="danger"
+        className="flex-1"
+        onPress={() => setRejecting(true)}
+      />
+      <form.AppForm>
+        <form.SubmitButton label="Approve" className="flex-1" />
+      </form.AppForm>
+    </View>
+  );
+  const canSkip = waiting && othersWaiting > 0;
 
   return (
-    <Screen title={TITLE} footer={footer}>
-      <Outcome instanceId={instance.id} attempt={attempt} />
-      {instance.attempts.length > number && (
+    <Screen
+      title={TITLE}
+      subtitle={othersWaiting > 0 ? `${othersWaiting} more waiting` : undefined}
+      actions={canSkip && <Pill label="Skip" tone="neutral" disabled={hasPraise} onPress={goOn} />}
+      footer={
+        waiting ? decisions : <Button label={othersWaiting ? 'Next task' : 'Done'} onPress={goOn} />
+      }
+    >
+      {!waiting && <Outcome attempt={attempt} />}
+      {instance.attempts.length > attempt.number && (
         <Banner
           text="This has been ticked again since."
-          action={{ label: 'Show latest', onPress: () => setNumber(instance.attempts.length) }}
+          action={{ label: 'Show latest', onPress: showLatest }}
         />
       )}
       <WorkCard instance={instance} attempt={attempt} child={child} />
+      {waiting && (
+        <form.AppField name="note">
+          {(field) => (
+            <View className="gap-3">
+              <field.TextField
+                label="Praise (optional)"
+                icon="heart"
+                placeholder={`A few words for ${child.name}`}
+              />
+              <QuickPhrases
+                scroll
+                label="Quick praise"
+                phrases={PRAISE}
+                text={field.state.value}
+                onChange={field.handleChange}
+              />
+            </View>
+          )}
+        </form.AppField>
+      )}
+      <EarlierAttempts
+        attempts={instance.attempts.slice(0, attempt.number - 1)}
+        childName={child.name}
+      />
       <RejectSheet
         instance={instance}
-        attempt={number}
+        attempt={attempt.number}
         childName={child.name}
-        visible={rejecting}
+        visible={rejecting && waiting}
         onClose={() => setRejecting(false)}
-        onRejected={leave}
+        onRejected={goOn}
       />
     </Screen>
   );
@@ -83,7 +108,11 @@ function Review({ instance, child }: { instance: TaskInstance; child: Child }) {
 export default function Approve() {
   const { instanceId } = useParams<'Approve'>();
   const instance = useFamily(({ instances }) => instances.find(({ id }) => id === instanceId));
-  const child = useFamily(({ children }) => children.find(({ id }) => id === instance?.childId));
+  const child = useChild(instance?.childId);
   if (!child || !instance?.attempts.length) return <NothingToReview />;
-  return <Review key={instance.id} instance={instance} child={child} />;
+  return (
+    <TapGuard showing={instance.id} className="flex-1">
+      <Review key={instance.id} instance={instance} child={child} />
+    </TapGuard>
+  );
 }

@@ -5,23 +5,23 @@ import { AlertsButton } from '@/components/alerts/AlertsButton';
 import { PermissionBanner } from '@/components/alerts/PermissionBanner';
 import { Banner, EmptyState, IconButton, Logo, Screen } from '@/components/common';
 import { ChildSwitcher } from '@/components/family/ChildSwitcher';
+import { FamilyTimeNote } from '@/components/family/FamilyTimeNote';
 import { HeroCard } from '@/components/home/HeroCard';
 import { LatestAlerts } from '@/components/home/LatestAlerts';
 import { TodaysTasks } from '@/components/home/TodaysTasks';
 import { TrialPill } from '@/components/home/TrialPill';
-import { useTodaysWork } from '@/components/home/useTodaysWork';
 import { WaitingApprovals } from '@/components/home/WaitingApprovals';
 import { PinnedSos } from '@/components/sos/PinnedSos';
 import { useFamily, useSelectedChild } from '@/hooks/data';
 
 function FamilyDay({ child }: { child: Child }) {
   const navigation = useNavigation();
-  const today = useTodaysWork(child.id);
   const pair = () => navigation.navigate('PairChild', { childId: child.id });
   return (
     <>
       <ChildSwitcher />
-      <HeroCard child={child} today={today} />
+      <FamilyTimeNote />
+      <HeroCard child={child} />
       {child.pairedDeviceId === null && (
         <Banner
           icon="phone-portrait"
@@ -30,7 +30,7 @@ function FamilyDay({ child }: { child: Child }) {
         />
       )}
       <WaitingApprovals />
-      <TodaysTasks child={child} today={today} />
+      <TodaysTasks child={child} />
     </>
   );
 }

@@ -1,0 +1,67 @@
+import { plural, type TaskInstance, wallClock } from '@chores/core';
+import { View } from 'react-native';
+import { Avatar, ListCard, Pill, Text } from '@/components/common';
+import { useFamily } from '@/hooks/data';
+import { formatDay, formatTime } from '@/utils/dates';
+import { approveAll, pointsIn } from './decisions';
+import type { ChildsQueue } from './waiting';
+import { WaitingRow } from './WaitingRow';
+
+export interface QueueDayProps {
+  queue: ChildsQueue;
+  date: string;
+}
+
+/** One item for each child and day. */
+export const daysOf = (queues: ChildsQueue[]): QueueDayProps[] =>
+  queues.flatMap((queue) =>
+    [...new Set(queue.work.map(({ date }) => date))].map((date) => ({ queue, date })),
+  );
+
+function ChildHeading({ child, work }: ChildsQueue) {
+  return (
+    <View className="flex-row items-center gap-3 pt-2">
+      <Avatar name={child.name} color={child.color} />
+      <View className="flex-1">
+        <Text variant="heading">{child.name}</Text>
+        <Text variant="caption">
+          {`${plural(work.length, 'task')} · ${plural(pointsIn(work), 'point')}`}
+        </Text>
+      </View>
+      {work.length > 1 && (
+        <Pill
+          label="Approve all"
+          aria-label={`Approve all for ${child.name}`}
+          onPress={() => void approveAll(work)}
+        />
+      )}
+    </View>
+  );
+}
+
+/** A child's waiting work from one day. Their first day carries their heading. */
+export function QueueDay({ queue, date }: QueueDayProps) {
+  const { today, offsets } = useFamily(({ today, offsets }) => ({ today, offsets }));
+  const captionOf = ({ points, doneAt }: TaskInstance) =>
+    [plural(points, 'point'), doneAt && formatTime(wallClock(offsets, doneAt).time)].join(' · ');
+  return (
+    <View className="gap-2">
+      {queue.work[0]?.date === date && <ChildHeading {...queue} />}
+      <Text variant="label" tone="muted" level={3}>
+        {formatDay(date, today)}
+      </Text>
+      <ListCard>
+        {queue.work
+          .filter((instance) => instance.date === date)
+          .map((instance) => (
+            <WaitingRow
+              key={instance.id}
+              instance={instance}
+              name={queue.child.name}
+              caption={captionOf(instance)}
+            />
+          ))}
+      </ListCard>
+    </View>
+  );
+}

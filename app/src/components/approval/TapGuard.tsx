@@ -1,0 +1,27 @@
+import { type ReactNode, useEffect, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+const DOUBLE_TAP_MS = 350;
+
+interface TapGuardProps {
+  /** Changes when other work takes the place of what was on show. */
+  showing: string | number;
+  className?: string;
+  children: ReactNode;
+}
+
+/** Keeps the second half of a double tap from approving whatever has just moved under the thumb. */
+export function TapGuard({ showing, className, children }: TapGuardProps) {
+  const [seen, setSeen] = useState(showing);
+  useEffect(() => {
+    const timer = setTimeout(() => setSeen(showing), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [showing]);
+  return (
+    <View className={className} style={seen === showing ? undefined : styles.untouchable}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

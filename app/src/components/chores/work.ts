@@ -1,0 +1,36 @@
+import {
+  COUNTED_AS,
+  emptyTally,
+  type Snapshot,
+  type TaskInstance,
+  type WorkCounts,
+} from '@chores/core';
+
+const AFTER_ANY_TIME = '24:00';
+
+const dueKey = ({ date, dueTime, title, id }: TaskInstance) =>
+  `${date} ${dueTime ?? AFTER_ANY_TIME} ${title} ${id}`;
+
+export const inDueOrder = (a: TaskInstance, b: TaskInstance): number =>
+  dueKey(a).localeCompare(dueKey(b));
+
+export const isSentBack = ({ status, rejectReason }: TaskInstance): boolean =>
+  status === 'open' && rejectReason !== null;
+
+/** A child's work on a day, in the order that it is due. Today also has what was sent back today. */
+export const workOn = ({ instances, today }: Snapshot, childId: string, day: string) =>
+  instances
+    .filter((one) => one.childId === childId)
+    .filter(({ date, openUntil }) =>
+      day === today ? date <= today && today <= openUntil : date === day,
+    )
+    .sort(inDueOrder);
+
+/** Excused work is not `due`: it counts neither for nor against a day. */
+export type DayProgress = WorkCounts & { due: number };
+
+export function progressOf(work: readonly TaskInstance[]): DayProgress {
+  const counts = emptyTally();
+  for (const { status } of work) counts[COUNTED_AS[status]] += 1;
+  return { ...counts, due: work.length - counts.excused };
+}

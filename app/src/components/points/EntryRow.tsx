@@ -1,0 +1,68 @@
+import { type PointReason, quoted, wallClock } from '@chores/core';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { byWhom } from '@/components/chores/byWhom';
+import { IconCircle, type IconName, ListRow, Text } from '@/components/common';
+import { PendingMark } from '@/components/sync/PendingMark';
+import type { Tone } from '@/constants/tokens';
+import { useFamily } from '@/hooks/data';
+import { useFamilyMoment } from '@/hooks/useFamilyTime';
+import { formatDate } from '@/utils/dates';
+import { formatNumber, formatSigned } from '@/utils/text';
+import type { HistoryEntry } from './usePointHistory';
+
+interface Look {
+  /** For an entry without a label. */
+  title: string;
+  verb: string;
+  icon: IconName;
+  tone: Tone;
+}
+
+const REASONS: Record<PointReason, Look> = {
+  task: { title: 'Task', verb: 'Approved', icon: 'checkmark', tone: 'brand' },
+  undo: { title: 'Task', verb: 'Approval undone', icon: 'arrow-undo', tone: 'neutral' },
+  redeem: { title: 'Reward', verb: 'Redeemed', icon: 'gift', tone: 'chore' },
+  refund: { title: 'Reward', verb: 'Refunded', icon: 'return-down-back', tone: 'chore' },
+  deposit: { title: 'Piggy bank', verb: 'Put in the piggy bank', icon: 'wallet', tone: 'learning' },
+  withdraw: { title: 'Piggy bank', verb: 'Taken from the piggy bank', icon: 'wallet-outline', tone: 'learning' },
+  adjust: { title: 'Extra points', verb: 'Added', icon: 'add', tone: 'points' },
+};
+const DEDUCTION: Look = { title: 'Points taken away', verb: 'Taken', icon: 'remove', tone: 'danger' };
+
+/** One line of the ledger: what for, who, when, their words, and the balance after it. */
+export const EntryRow = memo(function EntryRow({ entry }: { entry: HistoryEntry }) {
+  const { reason, delta, balance, note, authorId, date, at } = entry;
+  const look = reason === 'adjust' && delta < 0 ? DEDUCTION : REASONS[reason];
+  const automatic = authorId === null || (reason === 'task' && authorId === entry.childId);
+  const who = useFamily((family) => (automatic ? 'automatically' : byWhom(family, authorId)));
+  const forAnotherDay = useFamily(({ offsets }) => wallClock(offsets, at).day !== date);
+  const when = useFamilyMoment(at);
+  return (
+    <ListRow
+      testID="point-entry"
+      title={entry.label ?? look.title}
+      leading={<IconCircle icon={look.icon} tone={look.tone} />}
+      subtitle={
+        <>
+          {note ? <Text variant="caption" tone="ink">{quoted(note)}</Text> : null}
+          <Text variant="caption">
+            {`${look.verb} ${who}${forAnotherDay ? `, for ${formatDate(date)}` : ''}`}
+          </Text>
+          <Text variant="caption">{when}</Text>
+          <PendingMark id={entry.id} />
+        </>
+      }
+      trailing={
+        <View className="items-end">
+          <Text variant="strong" weight="heavy" tone={delta > 0 ? 'brand' : 'ink'}>
+            {formatSigned(delta)}
+          </Text>
+          {balance !== null && (
+            <Text variant="tiny" tone="muted">{`Balance ${formatNumber(balance)}`}</Text>
+          )}
+        </View>
+      }
+    />
+  );
+});

@@ -1,0 +1,13 @@
+import { refresh } from '@/api';
+import { BadgeShelf } from '@/components/badges/BadgeShelf';
+import { Screen } from '@/components/common';
+import { useSelectedChild } from '@/hooks/data';
+
+export function BadgesScreen() {
+  const child = useSelectedChild();
+  return (
+    <Screen title="My badges" onRefresh={refresh}>
+      {child && <BadgeShelf child={child} />}
+    </Screen>
+  );
+}

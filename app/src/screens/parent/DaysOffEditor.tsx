@@ -1,0 +1,103 @@
+import {
+  day,
+  dayRange,
+  earliestChangeableDay,
+  LIMITS,
+  plusDays,
+  taskFields,
+} from '@chores/core';
+import { useState } from 'react';
+import { edit } from '@/api';
+import { Avatar, Banner, Chip, ChipRow, Screen, toast } from '@/components/common';
+import { formatBreak } from '@/components/days/breaks';
+import { useFormDirty, useFormValues, useLeaveGuard, useSchemaForm } from '@/components/form';
+import { useFamily } from '@/hooks/data';
+import { useParams } from '@/navigation/params';
+
+const daysOffForm = dayRange.safeExtend({ childIds: taskFields.shape.childIds });
+
+const LENGTHS = [
+  { label: '1 day', days: 1 },
+  { label: '3 days', days: 3 },
+  { label: '1 week', days: 7 },
+  { label: '2 weeks', days: 14 },
+];
+
+export default function DaysOffEditor() {
+  const { childId, date } = useParams<'DaysOffEditor'>();
+  const today = useFamily((family) => family.today);
+  const children = useFamily((family) => family.children);
+  const [defaultValues] = useState(() => {
+    const first = day.catch(today).parse(date) as string | null;
+    return { childIds: [childId], from: first, to: first };
+  });
+  const form = useSchemaForm({
+    schema: daysOffForm,
+    defaultValues,
+    onSubmit: async ({ childIds, ...body }) => {
+      for (const id of childIds) await edit('giveDaysOff', { id, body });
+      toast({ message: `Days off: ${formatBreak(body)}` });
+      leave();
+    },
+  });
+  const leave = useLeaveGuard(useFormDirty(form));
+  const { childIds, from, to } = useFormValues(form);
+  const reach = { min: earliestChangeableDay(today), max: plusDays(today, LIMITS.daysOffAhead) };
+  const everyone = children.map(({ id }) => id);
+  const start = day.safeParse(from).data;
+
+  return (
+    <Screen
+      title="Days off"
+      footer={
+        <form.AppForm>
+          <form.SubmitButton label="Save days off" />
+        </form.AppForm>
+      }
+    >
+      <form.AppField name="childIds">
+        {(field) => (
+          <field.MultiChoiceField
+            label="Who"
+            options={children.map(({ id, name, color }) => ({
+              value: id,
+              label: name,
+              color,
+              leading: <Avatar name={name} color={color} size={28} />,
+            }))}
+          />
+        )}
+      </form.AppField>
+      {children.length > 1 && (
+        <ChipRow label="Shortcuts" role="group">
+          <Chip
+            role="button"
+            label="Everyone"
+            icon="people"
+            selected={everyone.every((id) => childIds.includes(id))}
+            onPress={() => form.setFieldValue('childIds', everyone)}
+          />
+        </ChipRow>
+      )}
+      <form.AppField name="from">
+        {(field) => <field.DateField label="First day" {...reach} />}
+      </form.AppField>
+      <form.AppField name="to">
+        {(field) => <field.DateField label="Last day" {...reach} />}
+      </form.AppField>
+      {start ? (
+        <ChipRow label="How long">
+          {LENGTHS.map(({ label, days }) => (
+            <Chip
+              key={label}
+              label={label}
+              selected={to === plusDays(start, days - 1)}
+              onPress={() => form.setFieldValue('to', plusDays(start, days - 1))}
+            />
+          ))}
+        </ChipRow>
+      ) : null}
+      <Banner text="Tasks on these days are excused: they pay nothing and never end a streak. Work that is already ticked still counts." />
+    </Screen>
+  );
+}
