@@ -1,4 +1,5 @@
 import {
+  button,
   cutApi,
   expect,
   expectAccessible,
@@ -62,7 +63,7 @@ test('a tick with a note waits, then brings 10 points and praise', async ({
   ]);
 
   await tick(page, 'Feed the cat', 'Fresh water too');
-  await expect(page.getByText('Waiting', { exact: true })).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: '0 of 2 approved, 1 waiting' })).toBeVisible();
   await expect
     .poll(async () => (await family.instance(id)).attempts[0]?.note)
     .toBe('Fresh water too');
@@ -70,10 +71,19 @@ test('a tick with a note waits, then brings 10 points and praise', async ({
 
   await family.owner.call('approveInstance', { id, body: { note: 'Well done!' } });
   await expect(page.getByTestId('balance').getByText('10', { exact: true })).toBeVisible();
-  await expect(page.getByTestId('task').nth(1)).toContainText(/Approved.*Well done!/);
+  await expect(page.getByTestId('task').nth(1)).toContainText(/Approved.*Sam says.*Well done!/);
   await expect(page.getByTestId('toast')).toContainText('Feed the cat');
   await expectAccessible(page);
   await shot(page, 'child-today');
+
+  await expect(page.getByTestId('new-badge')).toContainText('First task');
+  await button(page, 'Yay!').click();
+  await expect(page.getByTestId('new-badge')).toBeHidden();
+  await button(page, 'See my badges').click();
+  await expect(page.getByTestId('badge-first_task')).toContainText('Earned 4 Jan 2027');
+  await expect(page.getByTestId('badge-streak_3')).toContainText('Locked · 0 of 3');
+  await expectAccessible(page);
+  await shot(page, 'child-badges');
 });
 
 test("yesterday's work comes back with the reason, and is done again", async ({
@@ -96,6 +106,8 @@ test("yesterday's work comes back with the reason, and is done again", async ({
 
   await tick(page, 'Tidy up');
   await expect.poll(async () => (await family.instance(id)).status).toBe('done_pending');
+  await family.owner.call('approveInstance', { id, body: { note: 'Spotless' } });
+  await expect(page.getByTestId('task')).toContainText(/Approved.*Yesterday.*Spotless/);
 });
 
 test('a tick made offline outlives a restart, and is sent on reconnecting', async ({

@@ -29,7 +29,11 @@ export function Outcome({ attempt }: { attempt: Attempt }) {
 function EarlierAttempt({ attempt, childName }: { attempt: Attempt; childName: string }) {
   const { note, comment } = attempt;
   const { verb, who, when } = useVerdict(attempt);
-  const lines = [when, note && `${childName}: ${quoted(note)}`, comment && `Reply: ${quoted(comment)}`];
+  const lines = [
+    when,
+    note && `${childName}: ${quoted(note)}`,
+    comment && `Reply: ${quoted(comment)}`,
+  ];
   return (
     <ListRow
       title={`${verb} ${who}`}
@@ -40,7 +44,13 @@ function EarlierAttempt({ attempt, childName }: { attempt: Attempt; childName: s
 }
 
 /** What was handed in before and how it was answered, the latest first. */
-export function EarlierAttempts({ attempts, childName }: { attempts: Attempt[]; childName: string }) {
+export function EarlierAttempts({
+  attempts,
+  childName,
+}: {
+  attempts: Attempt[];
+  childName: string;
+}) {
   if (attempts.length === 0) return null;
   return (
     <Section title="Earlier attempts">

@@ -4,7 +4,12 @@ import { Sheet, toast } from '@/components/common';
 import { useSchemaForm } from '@/components/form';
 import { QuickPhrases } from './QuickPhrases';
 
-const COMMON_REASONS = ['Not finished yet', 'Needs another try', 'Please show me first', 'A bit was missed'];
+const COMMON_REASONS = [
+  'Not finished yet',
+  'Needs another try',
+  'Please show me first',
+  'A bit was missed',
+];
 
 interface RejectSheetProps {
   instance: TaskInstance;
@@ -52,7 +57,12 @@ export function RejectSheet({
               hint={`${childName} sees this and can try again.`}
               multiline
             />
-            <QuickPhrases label="Quick answers" phrases={COMMON_REASONS} text={field.state.value} onChange={field.handleChange} />
+            <QuickPhrases
+              label="Quick answers"
+              phrases={COMMON_REASONS}
+              text={field.state.value}
+              onChange={field.handleChange}
+            />
           </>
         )}
       </form.AppField>

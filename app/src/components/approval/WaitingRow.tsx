@@ -43,7 +43,11 @@ export const WaitingRow = memo(function WaitingRow(props: WaitingRowProps) {
           </>
         }
         leading={
-          color ? <Avatar name={name} color={color} /> : <CategoryIcon category={instance.category} />
+          color ? (
+            <Avatar name={name} color={color} />
+          ) : (
+            <CategoryIcon category={instance.category} />
+          )
         }
         aria-label={`Review ${subject}`}
         onPress={review}

@@ -30,7 +30,9 @@ export function useReview(instance: TaskInstance) {
   function goOn(): void {
     const [instanceId] = others;
     leave(() =>
-      navigation.dispatch(instanceId ? CommonActions.setParams({ instanceId }) : CommonActions.goBack()),
+      navigation.dispatch(
+        instanceId ? CommonActions.setParams({ instanceId }) : CommonActions.goBack(),
+      ),
     );
   }
 

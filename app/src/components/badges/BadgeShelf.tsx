@@ -44,7 +44,9 @@ function BadgeCard({ type, earnedOn, progress }: ShelfBadge) {
         </Text>
       ) : (
         <View className="gap-1 self-stretch">
-          {progress && <ProgressBar {...progress} height={6} label={name} tone={MEDALS[type].tone} />}
+          {progress && (
+            <ProgressBar {...progress} height={6} label={name} tone={MEDALS[type].tone} />
+          )}
           <Text variant="tiny" tone="muted" center>
             {progress ? `Locked · ${progress.value} of ${progress.max}` : 'Locked'}
           </Text>

@@ -37,7 +37,13 @@ export function Medal({ type, size, locked }: MedalProps) {
     <View aria-hidden className="items-center justify-center" style={{ width: size, height: size }}>
       <View className="absolute">
         <Svg width={size} height={size} viewBox="0 0 100 100">
-          <Polygon points={ROSETTE} fill={rim} stroke={rim} strokeWidth={7} strokeLinejoin="round" />
+          <Polygon
+            points={ROSETTE}
+            fill={rim}
+            stroke={rim}
+            strokeWidth={7}
+            strokeLinejoin="round"
+          />
           <Circle cx={50} cy={50} r={32} fill={face} />
         </Svg>
       </View>

@@ -1,4 +1,11 @@
-import { BADGES, type BadgeType, badgeType, type Child, type Snapshot, wallClock } from '@chores/core';
+import {
+  BADGES,
+  type BadgeType,
+  badgeType,
+  type Child,
+  type Snapshot,
+  wallClock,
+} from '@chores/core';
 
 export interface ShelfBadge {
   type: BadgeType;

@@ -75,7 +75,13 @@ async function askWhichDays({ from, to }: DayRange, today: string): Promise<DayR
     });
   }
   const message = from < today ? PAST_DAYS_WARNING : 'Tasks will be due as usual.';
-  const sure = await confirm({ title, message, confirmLabel: 'Cancel days off', cancelLabel: 'Keep them', danger: true });
+  const sure = await confirm({
+    title,
+    message,
+    confirmLabel: 'Cancel days off',
+    cancelLabel: 'Keep them',
+    danger: true,
+  });
   return sure ? { from, to } : null;
 }
 

@@ -22,27 +22,31 @@ const WAYS = {
 };
 export type Way = keyof typeof WAYS;
 
-const adjustmentForm = adjustmentInput.extend({ delta: wholeNumber('Points', 1, LIMITS.adjustment) });
+const adjustmentForm = adjustmentInput.extend({
+  delta: wholeNumber('Points', 1, LIMITS.adjustment),
+});
 const BLANK = { delta: 5 as number | null, note: '' };
 
 interface AdjustSheetProps {
   child: Child;
   way: Way;
+  onSaved: () => void;
   onClose: () => void;
 }
 
-export function AdjustSheet({ child, way, onClose }: AdjustSheetProps) {
+export function AdjustSheet({ child, way, onSaved, onClose }: AdjustSheetProps) {
   const { sign, title, submit, done, phrases } = WAYS[way];
   const form = useSchemaForm({
     schema: adjustmentForm,
     defaultValues: BLANK,
-    onSubmit: async ({ delta, note }) => {
+    onSubmit: async ({ delta, note }): Promise<void> => {
       try {
         await edit('adjustPoints', { id: child.id, body: { delta: sign * delta, note } });
       } catch (error) {
         if (!hasCode(error, 'not_enough_points')) throw error;
         return showFieldErrors(form, { delta: messageOf(error) });
       }
+      onSaved();
       onClose();
       toast({ message: `${done} ${plural(delta, 'point')}` });
     },

@@ -25,10 +25,20 @@ const REASONS: Record<PointReason, Look> = {
   redeem: { title: 'Reward', verb: 'Redeemed', icon: 'gift', tone: 'chore' },
   refund: { title: 'Reward', verb: 'Refunded', icon: 'return-down-back', tone: 'chore' },
   deposit: { title: 'Piggy bank', verb: 'Put in the piggy bank', icon: 'wallet', tone: 'learning' },
-  withdraw: { title: 'Piggy bank', verb: 'Taken from the piggy bank', icon: 'wallet-outline', tone: 'learning' },
+  withdraw: {
+    title: 'Piggy bank',
+    verb: 'Taken from the piggy bank',
+    icon: 'wallet-outline',
+    tone: 'learning',
+  },
   adjust: { title: 'Extra points', verb: 'Added', icon: 'add', tone: 'points' },
 };
-const DEDUCTION: Look = { title: 'Points taken away', verb: 'Taken', icon: 'remove', tone: 'danger' };
+const DEDUCTION: Look = {
+  title: 'Points taken away',
+  verb: 'Taken',
+  icon: 'remove',
+  tone: 'danger',
+};
 
 /** One line of the ledger: what for, who, when, their words, and the balance after it. */
 export const EntryRow = memo(function EntryRow({ entry }: { entry: HistoryEntry }) {
@@ -45,7 +55,11 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: HistoryEntry 
       leading={<IconCircle icon={look.icon} tone={look.tone} />}
       subtitle={
         <>
-          {note ? <Text variant="caption" tone="ink">{quoted(note)}</Text> : null}
+          {note ? (
+            <Text variant="caption" tone="ink">
+              {quoted(note)}
+            </Text>
+          ) : null}
           <Text variant="caption">
             {`${look.verb} ${who}${forAnotherDay ? `, for ${formatDate(date)}` : ''}`}
           </Text>

@@ -12,7 +12,17 @@ const adjustmentsIn = (queued: QueuedEdit[], childId: string, { me, offsets }: S
     const { id = changeId(me.id, edit.key), delta, note } = edit.input.body;
     const made = { authorId: me.id, at: edit.at, date: wallClock(offsets, edit.at).day };
     return [
-      { id, refId: id, childId, delta, note, reason: 'adjust', label: null, balance: null, ...made },
+      {
+        id,
+        refId: id,
+        childId,
+        delta,
+        note,
+        reason: 'adjust',
+        label: null,
+        balance: null,
+        ...made,
+      },
     ];
   });
 

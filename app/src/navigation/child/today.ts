@@ -3,7 +3,11 @@ import { EnterCodeScreen } from '@/screens/child/EnterCodeScreen';
 import { TodayScreen } from '@/screens/child/TodayScreen';
 import type { ChildStage, RouteEntry } from '../types';
 
-export type ChildTodayParams = { ChildEnterCode: undefined; ChildToday: undefined; ChildBadges: undefined };
+export type ChildTodayParams = {
+  ChildEnterCode: undefined;
+  ChildToday: undefined;
+  ChildBadges: undefined;
+};
 
 export const childTodayRoutes: RouteEntry<ChildTodayParams, ChildStage>[] = [
   {

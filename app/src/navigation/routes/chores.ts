@@ -29,7 +29,12 @@ export const choresRoutes: RouteEntry<ChoresParams>[] = [
   { name: 'Approve', path: 'approvals/:instanceId', title: 'Review task', component: Approve },
   { name: 'Approvals', path: 'approvals', title: 'Approvals', component: Approvals },
   { name: 'ChildsDay', path: 'children/:childId/days', title: 'Days', component: ChildsDay },
-  { name: 'DaysOffEditor', path: 'children/:childId/days-off/:date', title: 'Days off', component: DaysOffEditor },
+  {
+    name: 'DaysOffEditor',
+    path: 'children/:childId/days-off/:date',
+    title: 'Days off',
+    component: DaysOffEditor,
+  },
   { name: 'Points', path: 'children/:childId/points', title: 'Points', component: Points },
   { name: 'Badges', path: 'children/:childId/badges', title: 'Badges', component: Badges },
 ];

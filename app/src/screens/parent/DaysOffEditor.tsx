@@ -1,11 +1,4 @@
-import {
-  day,
-  dayRange,
-  earliestChangeableDay,
-  LIMITS,
-  plusDays,
-  taskFields,
-} from '@chores/core';
+import { day, dayRange, earliestChangeableDay, LIMITS, plusDays, taskFields } from '@chores/core';
 import { useState } from 'react';
 import { edit } from '@/api';
 import { Avatar, Banner, Chip, ChipRow, Screen, toast } from '@/components/common';

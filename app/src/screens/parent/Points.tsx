@@ -16,9 +16,13 @@ import { formatSigned } from '@/utils/text';
 import { ChildGone } from './ChildGone';
 
 function ChildsPoints({ child }: { child: Child }) {
-  const { entries, unexplained, loading, loadMore, retry } = usePointHistory(child.id, child.points);
+  const { entries, unexplained, loading, loadMore, retry } = usePointHistory(
+    child.id,
+    child.points,
+  );
   const offline = useConnection() === 'offline';
   const [adjusting, setAdjusting] = useState<Way | null>(null);
+  const [adjustments, setAdjustments] = useState(0);
 
   const header = (
     <>
@@ -49,6 +53,8 @@ function ChildsPoints({ child }: { child: Child }) {
   return (
     <Screen title={`${child.name}’s points`} scroll={false} footer={footer}>
       <PagedList
+        // A fresh list starts at the top, where the new entry is.
+        key={adjustments}
         items={entries}
         keyOf={({ id }) => id}
         renderItem={(entry) => <EntryRow entry={entry} />}
@@ -67,7 +73,14 @@ function ChildsPoints({ child }: { child: Child }) {
           />
         }
       />
-      {adjusting && <AdjustSheet child={child} way={adjusting} onClose={() => setAdjusting(null)} />}
+      {adjusting && (
+        <AdjustSheet
+          child={child}
+          way={adjusting}
+          onSaved={() => setAdjustments(adjustments + 1)}
+          onClose={() => setAdjusting(null)}
+        />
+      )}
     </Screen>
   );
 }
