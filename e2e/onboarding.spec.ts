@@ -31,7 +31,7 @@ test('Acceptance check 1: a new family is asked for its first child and has 7 da
 
   await field(page, 'Family name').fill('The Parkers');
   await field(page, 'Your name').fill('Robin');
-  await expect(field(page, 'Time zone')).toHaveValue('Europe/Berlin');
+  await expect(button(page, 'Time zone: Berlin')).toBeVisible();
   await check(page, 'create-family');
   await button(page, 'Create family').click();
 

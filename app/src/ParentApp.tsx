@@ -1,5 +1,6 @@
 import { PushListener } from '@/components/alerts/PushListener';
 import { BadgeCelebration } from '@/components/badges/BadgeCelebration';
+import { ResumeInvitation } from '@/components/caregivers/ResumeInvitation';
 import { SosAlarm } from '@/components/sos/SosAlarm';
 import { FamilyGate } from '@/components/sync/FamilyGate';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -13,6 +14,7 @@ function ParentScreens() {
   if (stage === 'loading') return null;
   return (
     <ParentNavigator stage={stage} statusBanner={<SyncBanner />}>
+      {stage !== 'signedOut' && <ResumeInvitation />}
       {stage === 'family' && (
         <>
           <PushListener />

@@ -1,4 +1,5 @@
 import type { EndpointName } from '@chores/core';
+import { settlingClashes } from '../components/sync/chooseVersions';
 import { activeClient } from '../offline/activeClient';
 import type { EditName } from './modules';
 import type { InputArgs, InputOf } from './types';
@@ -11,10 +12,13 @@ export type { AnswerOf, InputOf } from './types';
 /**
  * Saves a change on this device, shows it, and sends it when it can. Rejects, with nothing queued,
  * when a rule refuses it or it cannot be stored. Resolves to the change's id, which is also the id
- * of a record that it creates and the `decisionId` of an approval or excuse.
+ * of a record that it creates and the `decisionId` of an approval or excuse. Where somebody else has
+ * changed the same field, the person is first asked which value stays.
  */
-export const edit = <Name extends EditName>(name: Name, ...[input]: InputArgs<Name>) =>
-  activeClient().edit(name, input as InputOf<Name>);
+export const edit = async <Name extends EditName>(name: Name, ...[input]: InputArgs<Name>) =>
+  (await settlingClashes(input as InputOf<EditName>, (settled) =>
+    activeClient().edit(name, settled as InputOf<Name>),
+  )) ?? newId();
 
 /** One request, now. It needs a connection. */
 export const call = <Name extends EndpointName>(name: Name, ...[input]: InputArgs<Name>) =>
@@ -29,8 +33,10 @@ export async function refresh(): Promise<boolean> {
 
 export const dismissRefused = (key: string) => activeClient().dismiss(key);
 
-export const resendRefused = (key: string, input?: InputOf<EditName>) =>
-  activeClient().resend(key, input);
+export async function resendRefused(key: string, input: InputOf<EditName>): Promise<void> {
+  const sent = await settlingClashes(input, (settled) => activeClient().resend(key, settled));
+  if (sent === null) await dismissRefused(key);
+}
 
 /** The view at this instant, for event handlers. Components use `useFamily`. */
 export const currentFamily = () => activeClient().family.getState().view;

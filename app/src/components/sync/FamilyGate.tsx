@@ -1,20 +1,11 @@
 import type { ReactNode } from 'react';
 import { messageOf } from '@/api';
-import {
-  Button,
-  ErrorState,
-  Screen,
-  Skeleton,
-  SkeletonList,
-  Spinner,
-  toast,
-} from '@/components/common';
+import { Button, ErrorState, Screen, Skeleton, SkeletonList, Spinner } from '@/components/common';
 import { useFirstLoad } from '@/hooks/data';
 import { session, useSession } from '@/stores/session';
+import { showError } from './showError';
 
-function signOut() {
-  session.signOut().catch((error: unknown) => toast({ message: messageOf(error), tone: 'danger' }));
-}
+const signOut = () => void session.signOut().catch(showError);
 
 function FirstLoad() {
   const { error, retrying, retry } = useFirstLoad();

@@ -1,31 +1,67 @@
-import { dismissRefused, messageOf } from '@/api';
-import { Banner, toast } from '@/components/common';
-import type { RefusedEdit } from '@/offline/outbox';
+import { ANSWER_ERASED, type Snapshot } from '@chores/core';
+import { View } from 'react-native';
+import { dismissRefused, type RefusedEdit, resendRefused } from '@/api';
+import { type Action, Banner, Text, Touchable } from '@/components/common';
+import { useFamily } from '@/hooks/data';
+import { familyTimeLabel } from '@/utils/timeZones';
+import { bodyOf, chooseVersions, type Clash, versionsOf, withBody } from './chooseVersions';
+import { enteredIn } from './editDetails';
+import { showError } from './showError';
 
-const TYPED_FIELDS = ['title', 'name', 'note', 'reason'];
+const clashOf = ({ input, error: { current } }: RefusedEdit): Clash | undefined =>
+  current && { patch: bodyOf(input), current };
 
-/** The words that went into an edit, unless its label already shows them. */
-function typedIn({ input, label }: RefusedEdit): string[] {
-  const { body = {} } = Object(input) as { body?: Record<string, unknown> };
-  return TYPED_FIELDS.map((field) => body[field]).filter(
-    (text): text is string => typeof text === 'string' && !label.includes(text),
-  );
+/** Somebody else was first, or the record has gone: sending it again would change nothing. */
+const isFinal = ({ name, error: { code } }: RefusedEdit) =>
+  name === null || code.startsWith('already_') || ['not_found', ANSWER_ERASED.code].includes(code);
+
+function explain(edit: RefusedEdit, view: Snapshot): string {
+  const { message, decidedAt } = edit.error;
+  const clash = clashOf(edit);
+  const zone = decidedAt && familyTimeLabel(view, decidedAt);
+  const details = clash
+    ? versionsOf(clash, view).map(
+        ({ detail, mine, theirs }) => `${detail.label}: yours is ${mine}, theirs is ${theirs}`,
+      )
+    : [enteredIn(bodyOf(edit.input), view).join(' · ')];
+  return [zone ? message.replace(/\.$/, ` (${zone}).`) : message, ...details]
+    .filter(Boolean)
+    .join('\n');
 }
 
-/** An edit that the server refused, kept in sight with its words until it is dismissed. */
+async function settle({ key, input }: RefusedEdit, clash: Clash) {
+  const body = await chooseVersions(clash);
+  if (body === null) await dismissRefused(key);
+  else if (body) await resendRefused(key, withBody(input, body));
+}
+
+function actionsFor(edit: RefusedEdit): Action[] {
+  const action = (label: string, run: () => Promise<unknown>) => ({
+    label,
+    onPress: () => void run().catch(showError),
+  });
+  const clash = clashOf(edit);
+  const dismiss = action('Dismiss', () => dismissRefused(edit.key));
+  if (isFinal(edit)) return [dismiss];
+  if (clash) return [action('Choose', () => settle(edit, clash)), dismiss];
+  return [action('Try again', () => resendRefused(edit.key, edit.input ?? {})), dismiss];
+}
+
+/** An edit that the server refused, kept in sight with its words until it is dealt with. */
 export function RefusedBanner({ edit }: { edit: RefusedEdit }) {
-  const typed = typedIn(edit).map((text) => `You wrote: “${text}”`);
-  const dismiss = () => {
-    dismissRefused(edit.key).catch((error: unknown) =>
-      toast({ message: messageOf(error), tone: 'danger' }),
-    );
-  };
+  const text = useFamily((view) => explain(edit, view));
+  const title = edit.error.code === ANSWER_ERASED.code ? edit.label : `Not saved: ${edit.label}`;
   return (
-    <Banner
-      tone="danger"
-      title={`Not saved: ${edit.label}`}
-      text={[edit.error.message, ...typed].join('\n')}
-      action={{ label: 'Dismiss', onPress: dismiss }}
-    />
+    <Banner tone="danger" title={title} text={text}>
+      <View className="-mb-2.5 flex-row flex-wrap gap-x-5">
+        {actionsFor(edit).map(({ label, onPress }) => (
+          <Touchable key={label} onPress={onPress} className="min-h-11 min-w-11 justify-center">
+            <Text variant="label" weight="heavy" tone="danger" className="underline">
+              {label}
+            </Text>
+          </Touchable>
+        ))}
+      </View>
+    </Banner>
   );
 }

@@ -1,9 +1,29 @@
 import { subscriptionExpired } from '@chores/core';
+import { NavigationRouteContext } from '@react-navigation/native';
+import { useContext } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Banner } from '@/components/common';
 import { useConnection, useFamily, useRefusedEdits, useUnsentCount } from '@/hooks/data';
+import { navigationRef } from '@/navigation/params';
 import { useSession } from '@/stores/session';
 import { RefusedBanner } from './RefusedBanner';
+
+function ReadOnlyBanner() {
+  const role = useFamily(({ me }) => me.role);
+  const alreadyThere = useContext(NavigationRouteContext)?.name === 'Subscription';
+  const action = {
+    label: role === 'owner' ? 'Renew' : 'Details',
+    onPress: () => navigationRef.navigate('Subscription'),
+  };
+  return (
+    <Banner
+      tone="points"
+      icon="lock-closed"
+      text={subscriptionExpired().message}
+      action={role === 'child' || alreadyThere ? undefined : action}
+    />
+  );
+}
 
 function FamilyStatus() {
   const connection = useConnection();
@@ -23,7 +43,7 @@ function FamilyStatus() {
           text={unsent > 0 ? 'Offline – will send when connected' : 'Offline – showing saved data'}
         />
       )}
-      {readOnly && <Banner tone="points" icon="lock-closed" text={subscriptionExpired().message} />}
+      {readOnly && <ReadOnlyBanner />}
       {refused.length > 0 && (
         // Many refusals scroll, so that they never push the screen out of sight.
         <ScrollView className="max-h-52" contentContainerClassName="gap-2">

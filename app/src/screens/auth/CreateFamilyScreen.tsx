@@ -1,18 +1,23 @@
 import { familyInput } from '@chores/core';
-import { Banner, Screen } from '@/components/common';
+import { useNavigation } from '@react-navigation/native';
+import { YourNameField } from '@/components/caregivers/YourNameField';
+import { Banner, IconCircle, ListCard, ListRow, Screen } from '@/components/common';
+import { TimeZoneField } from '@/components/family/TimeZoneField';
 import { useSchemaForm } from '@/components/form';
 import { session, useSession } from '@/stores/session';
+import { deviceTimeZone } from '@/utils/timeZones';
 import { SignOutButton } from '../settings/SignOutButton';
 import { Intro } from './Intro';
 
 export function CreateFamilyScreen() {
+  const navigation = useNavigation();
   const notice = useSession((state) => state.notice);
   const form = useSchemaForm({
     schema: familyInput,
     defaultValues: {
       name: '',
       displayName: '',
-      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+      timeZone: deviceTimeZone(),
     },
     onSubmit: (family) => session.createFamily(family),
   });
@@ -27,8 +32,19 @@ export function CreateFamilyScreen() {
         </form.AppForm>
       }
     >
-      <Intro title="Your family" text="Your free trial starts now. Next, add your children." />
+      <Intro
+        title="Your family"
+        text="Start one with a free trial, or join the one that you were invited to."
+      />
       {notice ? <Banner text={notice} /> : null}
+      <ListCard>
+        <ListRow
+          title="Join with a code"
+          subtitle="If somebody has invited you"
+          leading={<IconCircle icon="key" tone="info" />}
+          onPress={() => navigation.navigate('Join')}
+        />
+      </ListCard>
       <form.AppField name="name">
         {(field) => (
           <field.TextField
@@ -39,29 +55,8 @@ export function CreateFamilyScreen() {
           />
         )}
       </form.AppField>
-      <form.AppField name="displayName">
-        {(field) => (
-          <field.TextField
-            label="Your name"
-            icon="person-outline"
-            hint="What the family calls you, such as Mum or Sam."
-            autoCapitalize="words"
-            submits
-          />
-        )}
-      </form.AppField>
-      <form.AppField name="timeZone">
-        {(field) => (
-          <field.TextField
-            label="Time zone"
-            icon="globe-outline"
-            hint="A day’s chores end at midnight here."
-            autoCapitalize="none"
-            autoCorrect={false}
-            submits
-          />
-        )}
-      </form.AppField>
+      <form.AppField name="displayName">{() => <YourNameField />}</form.AppField>
+      <form.AppField name="timeZone">{() => <TimeZoneField />}</form.AppField>
       <SignOutButton variant="ghost" />
     </Screen>
   );

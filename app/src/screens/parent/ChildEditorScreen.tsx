@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { currentFamily, edit } from '@/api';
 import { Avatar, IconCircle, Screen } from '@/components/common';
+import { ChildActions } from '@/components/family/ChildActions';
 import { useFormDirty, useFormValues, useLeaveGuard, useSchemaForm } from '@/components/form';
 import { CHILD_COLORS } from '@/constants/tokens';
 import { useFamily } from '@/hooks/data';
@@ -63,6 +64,7 @@ function ChildForm({ child }: { child?: Child }) {
         {(field) => <field.NumberField label="Birth year" placeholder="Such as 2018" />}
       </form.AppField>
       <form.AppField name="color">{(field) => <field.ColorField label="Colour" />}</form.AppField>
+      {child && <ChildActions child={child} onDeleted={leave} />}
     </Screen>
   );
 }

@@ -1,7 +1,49 @@
+import type { Child } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
-import { Avatar, Button, IconCircle, ListCard, ListRow, Section } from '@/components/common';
+import {
+  Avatar,
+  Button,
+  confirm,
+  IconCircle,
+  ListCard,
+  ListRow,
+  Section,
+} from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
-import { useFamily } from '@/hooks/data';
+import { showError } from '@/components/sync/showError';
+import { useApiCall, useFamily } from '@/hooks/data';
+
+function PairingButton({
+  id,
+  name,
+  pairedDeviceId,
+}: Pick<Child, 'id' | 'name' | 'pairedDeviceId'>) {
+  const navigation = useNavigation();
+  const { run, busy } = useApiCall('unpairChild');
+
+  async function unpair() {
+    const sure = await confirm({
+      title: `Unpair ${name}’s device?`,
+      message: `The child app is signed out, so ${name} cannot tick tasks or send an SOS from it. Tasks and points are kept.`,
+      confirmLabel: 'Unpair',
+      danger: true,
+    });
+    if (sure) await run({ id }).catch(showError);
+  }
+
+  const label = pairedDeviceId ? 'Unpair' : 'Pair';
+  return (
+    <Button
+      label={label}
+      aria-label={`${label} ${name}`}
+      variant="secondary"
+      tone={pairedDeviceId ? 'neutral' : 'brand'}
+      size="small"
+      loading={busy}
+      onPress={pairedDeviceId ? unpair : () => navigation.navigate('PairChild', { childId: id })}
+    />
+  );
+}
 
 export function ChildrenSection() {
   const navigation = useNavigation();
@@ -21,15 +63,7 @@ export function ChildrenSection() {
             trailing={<PendingMark id={id} />}
             aria-label={`Edit ${name}`}
             onPress={() => navigation.navigate('ChildEditor', { childId: id })}
-            action={
-              <Button
-                label="Pair"
-                aria-label={`Pair ${name}`}
-                variant="secondary"
-                size="small"
-                onPress={() => navigation.navigate('PairChild', { childId: id })}
-              />
-            }
+            action={<PairingButton id={id} name={name} pairedDeviceId={pairedDeviceId} />}
           />
         ))}
         <ListRow

@@ -1,5 +1,5 @@
-import { messageOf } from '@/api';
-import { Button, confirm, toast } from '@/components/common';
+import { Button, confirm } from '@/components/common';
+import { showError } from '@/components/sync/showError';
 import { useUnsentCount } from '@/hooks/data';
 import { session } from '@/stores/session';
 import { plural } from '@/utils/text';
@@ -19,9 +19,7 @@ export function SignOutButton({ variant }: { variant: 'secondary' | 'ghost' }) {
 
   async function signOut() {
     if (unsent > 0 && !(await confirmUnsent(unsent))) return;
-    await session
-      .signOut()
-      .catch((error: unknown) => toast({ message: messageOf(error), tone: 'danger' }));
+    await session.signOut().catch(showError);
   }
 
   return (

@@ -1,0 +1,52 @@
+import type { Invitation } from '@chores/core';
+import { View } from 'react-native';
+import { Banner, Button, Card, CodeDisplay, copyText, IconCircle, Text } from '@/components/common';
+import { useFamily } from '@/hooks/data';
+import { useCountdown } from '@/hooks/useCountdown';
+import { useSession } from '@/stores/session';
+import { shareInvitation, webLink } from './invitationLinks';
+
+export function InvitationCard({
+  code,
+  expiresAt,
+}: Pick<Invitation, 'expiresAt'> & { code: string }) {
+  const familyName = useFamily(({ family }) => family.name);
+  const server = useSession((state) => state.serverAddress);
+  const { expired, text } = useCountdown(expiresAt);
+
+  return (
+    <>
+      <Card>
+        <View className="items-center gap-3 py-2">
+          <IconCircle icon="person-add" tone="info" size={64} />
+          <Text variant="heading" center>
+            Invite one person to {familyName}
+          </Text>
+          <CodeDisplay code={code} expired={expired} />
+          <Text variant="caption" center>
+            {expired ? 'Expired' : `Expires in ${text}`}
+          </Text>
+        </View>
+      </Card>
+      {!expired && (
+        <View className="gap-2">
+          <Button
+            label="Share invitation"
+            icon="share-outline"
+            onPress={() => shareInvitation(familyName, server, code)}
+          />
+          <Button
+            label="Copy link"
+            icon="link-outline"
+            variant="secondary"
+            onPress={() => copyText(webLink(server, code), 'Link copied')}
+          />
+        </View>
+      )}
+      <Banner
+        icon="shield-checkmark"
+        text="Whoever uses this can set and approve tasks, and see where your children are. Send it only to them."
+      />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import type { Caregiver } from '@chores/core';
+import { useNavigation } from '@react-navigation/native';
+import { choose, confirm, toast } from '@/components/common';
+import { showError } from '@/components/sync/showError';
+import { useApiCall, useFamily } from '@/hooks/data';
+
+/** What the viewer can do about one caregiver. Returns the function that offers it. */
+export function useCaregiverMenu({ id, displayName: name }: Caregiver) {
+  const navigation = useNavigation();
+  const me = useFamily((family) => ({ id: family.me.id, role: family.me.role }));
+  const handing = useApiCall('handOverOwnership');
+  const removing = useApiCall('removeCaregiver');
+
+  async function handOver() {
+    const sure = await confirm({
+      title: `Make ${name} the owner?`,
+      message: `Only the owner removes caregivers, deletes children and subscribes. You stay a caregiver, and only ${name} can hand it back.`,
+      confirmLabel: 'Make owner',
+    });
+    if (!sure) return;
+    await handing.run({ id });
+    toast({ message: `${name} is now the owner` });
+  }
+
+  async function remove() {
+    const sure = await confirm({
+      title: `Remove ${name}?`,
+      message: `${name} loses access at once, and any codes they made stop working. Their name stays in the history. A subscription that they pay for leaves with them.`,
+      confirmLabel: 'Remove',
+      danger: true,
+    });
+    if (!sure) return;
+    await removing.run({ id });
+    toast({ message: `${name} was removed` });
+  }
+
+  const seeActivity = async () => navigation.navigate('Activity', { caregiverId: id });
+  const rename = async () => navigation.navigate('YourName');
+  const forSelf = [{ value: rename, label: 'Change your name', icon: 'pencil' }] as const;
+  const forOwner = [
+    { value: handOver, label: 'Make owner', icon: 'ribbon' },
+    { value: remove, label: 'Remove from family', icon: 'person-remove', danger: true },
+  ] as const;
+  const more = id === me.id ? forSelf : me.role === 'owner' ? forOwner : [];
+
+  return async () => {
+    const action = await choose({
+      title: name,
+      options: [{ value: seeActivity, label: 'See activity', icon: 'time' }, ...more],
+    });
+    await action?.().catch(showError);
+  };
+}

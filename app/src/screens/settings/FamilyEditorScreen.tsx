@@ -1,0 +1,46 @@
+import { familyInput, patchBetween } from '@chores/core';
+import { useState } from 'react';
+import { edit } from '@/api';
+import { Banner, Screen } from '@/components/common';
+import { TimeZoneField } from '@/components/family/TimeZoneField';
+import { useFormDirty, useFormValues, useLeaveGuard, useSchemaForm } from '@/components/form';
+import { useFamily } from '@/hooks/data';
+
+const schema = familyInput.pick({ name: true, timeZone: true });
+
+export function FamilyEditorScreen() {
+  const isOwner = useFamily(({ me }) => me.role === 'owner');
+  const [opened] = useState(useFamily(({ family: { name, timeZone } }) => ({ name, timeZone })));
+  const form = useSchemaForm({
+    schema,
+    defaultValues: opened,
+    onSubmit: async (edited) => {
+      const body = patchBetween(opened, edited);
+      if (body) await edit('updateFamily', { body });
+      leave();
+    },
+  });
+  const leave = useLeaveGuard(useFormDirty(form));
+  const { timeZone } = useFormValues(form);
+
+  return (
+    <Screen
+      title="Family"
+      footer={
+        <form.AppForm>
+          <form.SubmitButton label="Save" />
+        </form.AppForm>
+      }
+    >
+      <form.AppField name="name">
+        {(field) => (
+          <field.TextField label="Family name" icon="home-outline" autoCapitalize="words" submits />
+        )}
+      </form.AppField>
+      <form.AppField name="timeZone">{() => <TimeZoneField locked={!isOwner} />}</form.AppField>
+      {timeZone !== opened.timeZone && (
+        <Banner text="Due times and reminders keep their time of day. If this cuts today short, open tasks are excused and no streak breaks." />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,61 @@
+import { CommonActions, useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { messageOf } from '@/api';
+import { InvitationCard } from '@/components/caregivers/InvitationCard';
+import { EmptyState, ErrorState, Screen, Skeleton } from '@/components/common';
+import { useApiCall, useApiQuery, useFamily } from '@/hooks/data';
+import { useParams } from '@/navigation/params';
+
+const Loading = () => <Skeleton className="h-72 rounded-2xl" />;
+
+function NewInvitation({ onMade }: { onMade: (id: string) => void }) {
+  const { attempt, error } = useApiCall('createPairingCode');
+  const make = () =>
+    void attempt({ body: { kind: 'caregiver' } }).then((made) => made && onMade(made.id));
+  const makeFirst = useEffectEvent(make);
+  useEffect(() => makeFirst(), []);
+  return error ? <ErrorState title="No code yet" text={error} onRetry={make} /> : <Loading />;
+}
+
+function MadeInvitation({ id, onAgain }: { id: string; onAgain: () => void }) {
+  const navigation = useNavigation();
+  const { data, error, isFetchedAfterMount, refetch } = useApiQuery('listInvitations', {});
+  const caregivers = useFamily((family) => family.caregivers);
+  const [atFirst] = useState(caregivers);
+  const newcomer = caregivers.find((one) => !atFirst.some((other) => other.id === one.id));
+  const open = data?.items.find((one) => one.id === id);
+
+  if (open?.code) return <InvitationCard code={open.code} expiresAt={open.expiresAt} />;
+  if (error) return <ErrorState text={messageOf(error)} onRetry={() => void refetch()} />;
+  if (!isFetchedAfterMount) return <Loading />;
+  return newcomer ? (
+    <EmptyState
+      icon="people"
+      title={`${newcomer.displayName} has joined`}
+      text="You now see the same family, and who did what."
+      action={{ label: 'Done', onPress: () => navigation.goBack() }}
+      secondaryAction={{ label: 'Invite somebody else', onPress: onAgain }}
+    />
+  ) : (
+    <EmptyState
+      icon="time"
+      tone="neutral"
+      title="This invitation is closed"
+      text="It was used or cancelled, or it has expired."
+      action={{ label: 'New code', onPress: onAgain }}
+    />
+  );
+}
+
+export function InviteScreen() {
+  const navigation = useNavigation();
+  const id = useParams<'Invite'>()?.invitationId;
+  // In the address, so that a reload shows the same code rather than making another.
+  const show = (invitationId?: string) =>
+    navigation.dispatch(CommonActions.setParams({ invitationId }));
+  return (
+    <Screen title="Invite caregiver">
+      {id ? <MadeInvitation id={id} onAgain={() => show()} /> : <NewInvitation onMade={show} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,35 @@
+import { caregiverFields, patchBetween } from '@chores/core';
+import { useState } from 'react';
+import { edit } from '@/api';
+import { YourNameField } from '@/components/caregivers/YourNameField';
+import { Screen } from '@/components/common';
+import { useFormDirty, useLeaveGuard, useSchemaForm } from '@/components/form';
+import { useFamily } from '@/hooks/data';
+
+export function YourNameScreen() {
+  const { id, displayName } = useFamily(({ me }) => me);
+  const [opened] = useState({ displayName });
+  const form = useSchemaForm({
+    schema: caregiverFields,
+    defaultValues: opened,
+    onSubmit: async (edited) => {
+      const body = patchBetween(opened, edited);
+      if (body) await edit('updateCaregiver', { id, body });
+      leave();
+    },
+  });
+  const leave = useLeaveGuard(useFormDirty(form));
+
+  return (
+    <Screen
+      title="Change your name"
+      footer={
+        <form.AppForm>
+          <form.SubmitButton label="Save" />
+        </form.AppForm>
+      }
+    >
+      <form.AppField name="displayName">{() => <YourNameField />}</form.AppField>
+    </Screen>
+  );
+}
