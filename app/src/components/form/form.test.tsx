@@ -1,3 +1,4 @@
+import { refused } from '@chores/core';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { renderScreen } from '@test/renderScreen';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -60,7 +61,7 @@ test('an error waits for Save, goes once it is fixed, and the saved form leaves 
 });
 
 test('a refusal shows under its field or in a toast, and the same values can be sent again', async () => {
-  save.mockRejectedValueOnce({ fields: { title: 'That title is taken.' } });
+  save.mockRejectedValueOnce(refused('taken', 'That title is taken.', 'title'));
   save.mockRejectedValueOnce(new Error('The server is busy.'));
   await renderScreen(Editor);
   await type('Title', 'Dishes');

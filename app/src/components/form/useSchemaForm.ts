@@ -1,6 +1,7 @@
 import { revalidateLogic, useStore, type AnyFormApi } from '@tanstack/react-form';
 import { useRef } from 'react';
 import type { ZodType } from 'zod';
+import { fieldErrorsOf } from '@/api/errors';
 import { toast } from '@/stores/toastStore';
 import { attendToFirst, showFieldErrors, type FieldMessages } from './errors';
 import { useAppForm } from './useAppForm';
@@ -15,8 +16,9 @@ interface SchemaFormOptions<Values, Output> {
 }
 
 function showFailure(form: Pick<AnyFormApi, 'store'>, failure: unknown) {
-  const { fields, message } = Object(failure) as { fields?: FieldMessages; message?: string };
-  if (fields && Object.keys(fields).length > 0) showFieldErrors(form, fields);
+  const { message } = Object(failure) as { message?: string };
+  const fields = fieldErrorsOf(failure);
+  if (Object.keys(fields).length > 0) showFieldErrors(form, fields);
   else toast({ message: message || 'That could not be saved. Try again.', tone: 'danger' });
 }
 
