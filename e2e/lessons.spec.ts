@@ -24,6 +24,7 @@ test('an overlapping lesson is refused by name, at once or when the other caregi
   await expect(page.getByLabel('Start', { exact: true })).toHaveValue('08:45');
   await save(page, 'Art', '08:30', '09:00');
   await expect(page.getByText('This overlaps “Maths”, 08:00–08:45.')).toBeVisible();
+  await expect(page.getByTestId('toast').getByText('overlaps')).toHaveCount(0);
   await expectAccessible(page);
   await shot(page, 'lesson-editor');
   await save(page, 'Art', '08:45', '09:30');

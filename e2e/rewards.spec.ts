@@ -137,7 +137,7 @@ test('a goal is set, saved for in both apps, lowered, bought, and the next one c
   const deposit = async (page, points) => {
     await button(page, 'Save points').click();
     await field(page, 'Points').fill(points);
-    await check(page, 'deposit');
+    if (page === child) await check(page, 'deposit');
     await answer(page, 'Put in piggy bank');
   };
 

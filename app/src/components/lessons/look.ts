@@ -8,5 +8,9 @@ export function colorOf({ subject }: Lesson): string | undefined {
   return CHILD_COLORS[sum % CHILD_COLORS.length]?.value;
 }
 
-export const hoursOf = ({ start, end }: Lesson): string =>
-  `${formatTime(start)} – ${formatTime(end)}`;
+/** "8:00 – 8:45 AM": a half of the day that both times share is named once. */
+export function hoursOf({ start, end }: Lesson): string {
+  const [from, to] = [formatTime(start), formatTime(end)];
+  const [clock, half] = from.split(' ');
+  return `${half && to.endsWith(half) ? clock : from} – ${to}`;
+}

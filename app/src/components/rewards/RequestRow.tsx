@@ -1,21 +1,34 @@
-import { type ChildRequest, isUndecided, memberName, wallClock } from '@chores/core';
+import { type ChildRequest, isUndecided, memberName, type Snapshot, wallClock } from '@chores/core';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Avatar, IconCircle, ListRow, Pill, PointsPill, Text } from '@/components/common';
-import type { PillProps } from '@/components/common/Pill';
+import { Avatar, IconCircle, ListRow, PointsPill, Text } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
+import type { Tone } from '@/constants/tokens';
 import { useFamily } from '@/hooks/data';
 import { formatDay } from '@/utils/dates';
 import { isRedemption, titleOf } from './selectors';
 
-const WAITING: PillProps = { label: 'Waiting', tone: 'info', icon: 'time' };
-const STATUSES: Record<ChildRequest['status'], PillProps> = {
-  requested: WAITING,
-  new: WAITING,
-  handed_over: { label: 'Handed over', icon: 'checkmark' },
-  accepted: { label: 'Accepted', icon: 'checkmark' },
-  declined: { label: 'Declined', tone: 'neutral', icon: 'close' },
+const STATUSES: Record<ChildRequest['status'], { label: string; tone: Tone }> = {
+  requested: { label: 'Waiting to be handed over', tone: 'info' },
+  new: { label: 'Waiting for an answer', tone: 'info' },
+  handed_over: { label: 'Handed over', tone: 'brand' },
+  accepted: { label: 'Accepted', tone: 'brand' },
+  declined: { label: 'Declined', tone: 'neutral' },
 };
+
+function outcomeOf(request: ChildRequest, family: Snapshot): string {
+  const wasGoal = isRedemption(request) && request.rewardId === null;
+  const label = wasGoal ? 'Savings goal, bought' : STATUSES[request.status].label;
+  return isUndecided(request) ? label : `${label} by ${memberName(family, request.decidedBy)}`;
+}
+
+function Kind({ request }: { request: ChildRequest }) {
+  return isRedemption(request) ? (
+    <IconCircle icon="gift" tone="chore" />
+  ) : (
+    <IconCircle icon="bulb" tone="routine" />
+  );
+}
 
 interface RequestRowProps {
   request: ChildRequest;
@@ -25,37 +38,33 @@ interface RequestRowProps {
 
 /** A redemption or a proposal: whose it is, when it came, and what became of it. */
 export const RequestRow = memo(function RequestRow({ request, hideStatus }: RequestRowProps) {
-  const { child, details } = useFamily((family) => {
-    const child =
-      family.me.role === 'child'
-        ? undefined
-        : family.children.find(({ id }) => id === request.childId);
-    const day = formatDay(wallClock(family.offsets, request.at).day, family.today);
-    return { child, details: child ? `${child.name} · ${day}` : day };
+  const { owner, day, outcome } = useFamily((family) => {
+    const child = family.children.find(({ id }) => id === request.childId && id !== family.me.id);
+    return {
+      owner: child && { name: child.name, color: child.color },
+      day: formatDay(wallClock(family.offsets, request.at).day, family.today),
+      outcome: outcomeOf(request, family),
+    };
   });
-  const decider = useFamily((family) => memberName(family, request.decidedBy));
-  const status = STATUSES[request.status];
-  const bought = isRedemption(request) && request.rewardId === null;
-  const outcome = bought ? 'Bought' : status.label;
-  const look = isRedemption(request)
-    ? ({ icon: 'gift', tone: 'chore' } as const)
-    : ({ icon: 'bulb', tone: 'routine' } as const);
-
   return (
     <ListRow
       testID="request"
       title={titleOf(request)}
-      leading={child ? <Avatar name={child.name} color={child.color} /> : <IconCircle {...look} />}
+      leading={owner ? <Avatar {...owner} /> : <Kind request={request} />}
       subtitle={
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <Text variant="caption" className={hideStatus ? 'shrink' : 'w-full'}>
-            {details}
-          </Text>
+        <>
           {!hideStatus && (
-            <Pill {...status} label={isUndecided(request) ? outcome : `${outcome} by ${decider}`} />
+            <Text variant="label" tone={STATUSES[request.status].tone}>
+              {outcome}
+            </Text>
           )}
-          <PendingMark id={request.id} />
-        </View>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <Text variant="caption" className="shrink">
+              {owner ? `${owner.name} · ${day}` : day}
+            </Text>
+            <PendingMark id={request.id} />
+          </View>
+        </>
       }
       trailing={isRedemption(request) && <PointsPill points={request.cost} />}
     />

@@ -28,6 +28,7 @@ export function SuggestReward({ onSent }: { onSent: () => void }) {
         icon="bulb"
         size="small"
         variant="secondary"
+        className="mr-2"
         onPress={() => setOpen(true)}
       />
       <Sheet
