@@ -1,4 +1,5 @@
 import { LIMITS } from '@chores/core';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
 import Fastify, { type FastifyInstance, LogController } from 'fastify';
@@ -14,6 +15,14 @@ import { StartupError } from './startupError';
 import { version } from './version';
 
 const LIVE_MESSAGE_BYTES = 1024;
+
+/** The quickest level already shrinks a snapshot to an eighth. Requests are never inflated. */
+const COMPRESSION: FastifyCompressOptions = {
+  encodings: ['gzip'],
+  threshold: 8192,
+  zlibOptions: { level: 1 },
+  globalDecompression: false,
+};
 
 export function createApp({ logLevel, trustProxy }: Config): FastifyInstance {
   try {
@@ -79,6 +88,9 @@ export async function serveApi(app: FastifyInstance, services: Services): Promis
     scope.addHook('onClose', () => hub.close());
   });
 
-  const router = new Router(app, services);
-  for (const addRoutes of ROUTES) addRoutes(router);
+  await app.register(async (scope) => {
+    await scope.register(compress, COMPRESSION);
+    const router = new Router(scope, services);
+    for (const addRoutes of ROUTES) addRoutes(router);
+  });
 }

@@ -72,7 +72,8 @@ export class Batch {
     this.tables.set(table, rows.set(key.join(), [operation, row]));
   }
 
-  async flush(db: Db): Promise<void> {
+  /** Not `async`: whatever it throws must stop a `commit` that would travel with it. */
+  flush(db: Db): Promise<unknown> {
     const parts = new Map<string, { table: PgTable; operation: Operation; rows: object[] }>();
     for (const [table, entries] of this.tables) {
       for (const [operation, row] of entries.values()) {
@@ -83,7 +84,7 @@ export class Batch {
       }
     }
     this.tables.clear();
-    if (parts.size === 0) return;
+    if (parts.size === 0) return Promise.resolve();
 
     const labels = [...parts.keys()].sort();
     const ordered = labels.flatMap((label) => parts.get(label) ?? []);
@@ -98,6 +99,6 @@ export class Batch {
     const values = ordered.map(({ operation, rows }) =>
       operation === 'delete' ? rows.map((row) => (row as { id: string }).id) : JSON.stringify(rows),
     );
-    await db.$client.query({ ...query, values });
+    return db.$client.query({ ...query, values });
   }
 }

@@ -1,8 +1,22 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import type { Pool, PoolClient } from 'pg';
+import type { Client, Pool, PoolClient } from 'pg';
 
 /** The whole pool, or the one connection of a transaction. */
 export type Db = NodePgDatabase & { $client: Pool | PoolClient };
+
+/** Sends the statements that `start` begins as one packet, and waits until all of it has ended. */
+async function together<const Started extends unknown[]>(db: Db, start: () => Started) {
+  const { stream } = (db.$client as Client).connection;
+  stream.cork();
+  let started: Started;
+  try {
+    started = start();
+  } finally {
+    stream.uncork();
+  }
+  await Promise.allSettled(started);
+  return Promise.all(started);
+}
 
 export class Database {
   /** Never use this inside a transaction: the embedded database has one connection. */
@@ -32,15 +46,22 @@ export class Database {
     }
   }
 
-  transaction<Result>(work: (db: Db) => Promise<Result>): Promise<Result> {
+  /**
+   * `begin` travels with the first statement of `work`, and `commit` with the one statement that
+   * `finish` may send, so a transaction costs no round trip of its own.
+   */
+  transaction<Result>(
+    work: (db: Db) => Promise<Result>,
+    finish?: (result: Result) => Promise<unknown>,
+  ): Promise<Result> {
     return this.withConnection(async (db) => {
-      await db.$client.query('begin');
+      const send = (command: string) => db.$client.query(command);
       try {
-        const result = await work(db);
-        await db.$client.query('commit');
+        const [, result] = await together(db, () => [send('begin'), work(db)]);
+        await together(db, () => [finish?.(result), send('commit')]);
         return result;
       } catch (error) {
-        await db.$client.query('rollback');
+        await send('rollback');
         throw error;
       }
     });

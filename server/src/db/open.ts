@@ -21,6 +21,7 @@ async function openPostgres(connectionString: string): Promise<Database> {
   const pool = new pg.Pool({
     connectionString,
     max: 10,
+    pipeline: true,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
   });

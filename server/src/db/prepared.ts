@@ -1,4 +1,5 @@
-import { fillPlaceholders, type SQL } from 'drizzle-orm';
+import DataLoader from 'dataloader';
+import { fillPlaceholders, type SQL, sql } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
 import type { Db } from './database';
 
@@ -23,4 +24,33 @@ export function statement<Row extends object>(name: string, query: SQL) {
   const run = async (db: Db, values: Values): Promise<Row[]> =>
     (await db.$client.query<Row>({ name, text, values: fillPlaceholders(params, values) })).rows;
   return Object.assign(run, { text });
+}
+
+/**
+ * For `column = ${anyOf('ids')}`. The subquery hides the list's length from the planner, which
+ * would otherwise plan the statement anew for every short list.
+ */
+export const anyOf = (name: string, type: 'uuid' | 'text' = 'uuid'): SQL =>
+  sql`any(array(select unnest(${sql.placeholder(name)}::${sql.raw(type)}[])))`;
+
+/**
+ * Looks up one row by its key. Lookups that arrive together share a statement, which takes `keys`
+ * and answers `key` and `row`. Nothing is cached, so each sees what was committed before it began.
+ */
+export function lookup<Row>(name: string, query: SQL) {
+  const run = statement<{ key: string; row: Row }>(name, query);
+  const loaders = new WeakMap<Db, DataLoader<string, Row | undefined>>();
+  const loaderFor = (db: Db) =>
+    new DataLoader<string, Row | undefined>(
+      async (keys) => {
+        const rows = new Map((await run(db, { keys })).map(({ key, row }) => [key, row]));
+        return keys.map((key) => rows.get(key));
+      },
+      { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
+    );
+  return (db: Db, key: string) => {
+    const loader = loaders.get(db) ?? loaderFor(db);
+    loaders.set(db, loader);
+    return loader.load(key);
+  };
 }

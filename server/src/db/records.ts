@@ -18,6 +18,9 @@ export function columnsOf<Table extends PgTable, Shape extends object>(
   >;
 }
 
+/** Stands for a record that has every column of its table. */
+export const wholeRow = (table: PgTable) => ({ shape: getTableColumns(table) });
+
 /** A column as the API writes it in JSON. */
 export const inJson = (column: Column): SQL =>
   column.getSQLType().startsWith('timestamp')

@@ -1,10 +1,11 @@
 import { type Actor, forbidden, MINUTE_MS, noFamily, notSignedIn, plusMs } from '@chores/core';
 import type { FastifyRequest } from 'fastify';
-import { findSession, touchSession } from '../api/accounts/queries';
+import { touchSession } from '../api/accounts/queries';
 import type { FamilyRow } from '../db/schema';
 import { digest } from '../secrets';
 import type { Services } from '../services';
 import { updatedFamily } from '../write/changeFamily';
+import { findSession } from './findSession';
 
 const SEEN_PRECISION_MS = 5 * MINUTE_MS;
 
@@ -26,13 +27,12 @@ export async function authenticate(
   { database, clock }: Services,
   token: string | undefined,
 ): Promise<Session> {
-  const [row] = token ? await findSession(database.db, { tokenHash: digest(token) }) : [];
+  const row = token && (await findSession(database.db, digest(token)));
   if (!row) throw notSignedIn();
-  const { sessionId, accountId, childId, caregiver, family, lastSeenAt } = row;
+  const { sessionId, accountId, actor, family, lastSeenAt } = row;
   const now = clock.now();
   if (plusMs(lastSeenAt, SEEN_PRECISION_MS) < now)
     await touchSession(database.db, { sessionId, now });
-  const actor = childId ? { id: childId, role: 'child' as const } : caregiver;
   return { sessionId, accountId, actor, family };
 }
 

@@ -1,9 +1,10 @@
 import { noFamily } from '@chores/core';
+import type { Db } from '../db/database';
 import type { Services } from '../services';
 import { catchUp } from './catchUp';
 import { Change } from './change';
 import { loadMembers, lockFamily, type StoredAnswer } from './queries';
-import { settle } from './settle';
+import { collect } from './settle';
 
 export interface Sender {
   sessionId: string;
@@ -22,27 +23,27 @@ export async function changeFamily<Result>(
   apply: (change: Change) => Promise<Result> | Result,
   sender?: Sender,
 ): Promise<Result> {
-  const { change, result } = await services.database.transaction(async (db) => {
-    const [family] = await lockFamily(db, { familyId });
+  async function work(db: Db) {
     const { sessionId = null, changeId = null } = sender ?? {};
-    const [members] = await loadMembers(db, { familyId, sessionId, changeId });
-    if (!family || !members) throw noFamily();
+    const [[locked], [members]] = await Promise.all([
+      lockFamily(db, { familyId }),
+      loadMembers(db, { familyId, sessionId, changeId }),
+    ]);
+    if (!locked?.family || !members) throw noFamily();
 
-    const change = new Change(
-      db,
-      services.clock.now(),
-      family,
-      members.children,
-      members.caregivers,
-    );
+    const now = services.clock.now();
+    const change = new Change(db, now, locked.family, members.children, members.caregivers);
     sender?.admit(change, members);
     await catchUp(change);
     const result = await apply(change);
     // A new zone or subscription status moves the family's next duty.
     await catchUp(change);
-    await settle(change);
+    await collect(change);
     return { change, result };
-  });
+  }
+  const { change, result } = await services.database.transaction(work, ({ change }) =>
+    change.batch.flush(change.db),
+  );
 
   if (change.revokesAccess) services.bus.publish({ type: 'revoked', familyId });
   services.bus.publish({ type: 'changed', familyId, version: change.family.version });

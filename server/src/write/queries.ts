@@ -1,24 +1,29 @@
 import { type Child, child } from '@chores/core';
-import { and, asc, eq, getTableColumns, lte, sql } from 'drizzle-orm';
+import { and, asc, eq, lte, sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
-import { prepared, statement } from '../db/prepared';
-import { jsonArray, jsonObject, selectRecords } from '../db/records';
-import { answers, type CaregiverRow, caregivers, children, families, sessions } from '../db/schema';
+import { statement } from '../db/prepared';
+import { jsonArray, jsonObject, selectRecords, wholeRow } from '../db/records';
+import {
+  answers,
+  type CaregiverRow,
+  caregivers,
+  children,
+  families,
+  type FamilyRow,
+  sessions,
+} from '../db/schema';
 
 const { placeholder } = sql;
 
 /** Takes the family's lock and raises its version. A rollback gives both back. */
-export const lockFamily = prepared('lock family', (db) =>
-  db
-    .update(families)
-    .set({ version: sql`${families.version} + 1` })
-    .where(eq(families.id, placeholder('familyId')))
-    .returning(),
+export const lockFamily = statement<{ family: FamilyRow | null }>(
+  'lock family',
+  sql`with ${families} as (
+      update ${families} set version = version + 1 where id = ${placeholder('familyId')} returning *)
+    select ${jsonObject(selectRecords(families, wholeRow(families), sql``))} as family`,
 );
 
 export type StoredAnswer = typeof answers.$inferSelect;
-
-const wholeRow = (table: typeof answers | typeof caregivers) => ({ shape: getTableColumns(table) });
 
 /** Must follow the lock as a statement of its own, to see what the lock's last holder wrote. */
 export const loadMembers = statement<{
