@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { GUTTER } from '@/constants/tokens';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { ErrorState } from './ErrorState';
@@ -59,6 +59,8 @@ export function PagedList<T>({
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom }}
       // Otherwise a new first item would arrive out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
+      // Lets a keyboard scroll a list that holds only text.
+      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       onEndReached={loading || onRetry ? undefined : onEndReached}
