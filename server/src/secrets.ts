@@ -7,5 +7,5 @@ export const newToken = (): string => randomBytes(32).toString('base64url');
 export const digest = (text: string): string =>
   createHash('sha256').update(text).digest('base64url');
 
-export const newCode = (alphabet: string): string =>
-  Array.from({ length: CODE_LENGTH }, () => alphabet[randomInt(alphabet.length)]).join('');
+export const newCode = (alphabet: string, length = CODE_LENGTH): string =>
+  Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join('');

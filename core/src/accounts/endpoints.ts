@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import { defineEndpoints } from '../common/endpoint';
 import { done, requiredText } from '../common/fields';
-import { registerInput, signedIn, signInInput } from './schemas';
+import { passwordReset, resetRequest } from './reset';
+import {
+  accountDeletion,
+  device,
+  exportPart,
+  passwordChange,
+  registerInput,
+  signedIn,
+  signInInput,
+} from './schemas';
 
 export const accountEndpoints = defineEndpoints({
   register: {
@@ -26,6 +35,67 @@ export const accountEndpoints = defineEndpoints({
     summary: 'Sign this device out',
     access: 'account',
     response: done,
+  },
+  changePassword: {
+    method: 'POST',
+    path: '/auth/password',
+    summary: 'Change the password, and sign out every other device',
+    access: 'account',
+    body: passwordChange,
+    response: done,
+  },
+  getResetMethod: {
+    method: 'GET',
+    path: '/auth/reset-code',
+    summary: 'Whether this server mails password reset codes, or its operator issues them',
+    access: 'public',
+    response: z.object({ byMail: z.boolean() }),
+  },
+  requestResetCode: {
+    method: 'POST',
+    path: '/auth/reset-code',
+    summary: 'Mail a password reset code. The answer is the same for an address without an account',
+    access: 'public',
+    body: resetRequest,
+    response: done,
+  },
+  resetPassword: {
+    method: 'POST',
+    path: '/auth/reset',
+    summary: 'Set a password with a reset code, sign out every device and sign this one in',
+    access: 'public',
+    body: passwordReset,
+    response: signedIn,
+  },
+  listDevices: {
+    method: 'GET',
+    path: '/devices',
+    summary: 'The devices on which this account is signed in',
+    access: 'account',
+    response: z.object({ items: z.array(device) }),
+  },
+  signOutDevice: {
+    method: 'DELETE',
+    path: '/devices/:id',
+    summary: 'Sign out one of this account’s devices',
+    access: 'account',
+    response: done,
+  },
+  deleteAccount: {
+    method: 'POST',
+    path: '/account/delete',
+    summary: 'Delete this account. An owner with other caregivers hands over first',
+    access: 'account',
+    body: accountDeletion,
+    response: done,
+  },
+  exportFamily: {
+    method: 'GET',
+    path: '/family/export',
+    summary: 'All of the family’s data, in parts. Pass `next` as `cursor` until it is null',
+    access: 'caregiver',
+    query: z.object({ cursor: z.string().optional() }),
+    response: exportPart,
   },
   registerPushToken: {
     method: 'POST',

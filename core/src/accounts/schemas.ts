@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { freeText, id, storable } from '../common/fields';
+import { freeText, id, instant, storable } from '../common/fields';
 import { LIMITS } from '../common/limits';
 import { fitsIn } from '../common/text';
 
@@ -34,3 +34,32 @@ export const deviceName = freeText('The device name', 60).optional();
 export const signInInput = z.object({ email, password, deviceName });
 export const registerInput = signInInput.extend({ password: newPassword });
 export const signedIn = z.object({ token: z.string(), accountId: id });
+
+export const passwordChange = z.object({ password, newPassword });
+export type PasswordChange = z.infer<typeof passwordChange>;
+
+export const accountDeletion = z.object({
+  password,
+  withFamily: z
+    .boolean()
+    .default(false)
+    .describe('A family’s only caregiver must send true, since the family is deleted too.'),
+});
+export type AccountDeletion = z.infer<typeof accountDeletion>;
+
+export const device = z.object({
+  id,
+  deviceName: z.string().nullable(),
+  createdAt: instant,
+  lastSeenAt: instant,
+  current: z.boolean().describe('It is the one that asks.'),
+});
+export type SignedInDevice = z.infer<typeof device>;
+
+export const exportPart = z.object({
+  tables: z
+    .record(z.string(), z.array(z.unknown()))
+    .describe('Rows by table. The first table may continue the last one of the part before.'),
+  next: z.string().nullable(),
+});
+export type ExportPart = z.infer<typeof exportPart>;

@@ -1,8 +1,16 @@
 import type { TaskInstance } from '../chores/schemas';
 import { derivedId } from '../common/ids';
+import { notFound } from '../common/refusal';
 import { plural } from '../common/text';
 import { instantAt, type Offset } from '../time/wallClock';
-import type { AlertType, NotificationSettings, Push } from './schemas';
+import type {
+  Alert,
+  AlertType,
+  NotificationChange,
+  NotificationSettings,
+  Push,
+  ReadMark,
+} from './schemas';
 
 export const EVERY_NOTIFICATION: NotificationSettings = {
   mutedTypes: [],
@@ -13,11 +21,41 @@ export const EVERY_NOTIFICATION: NotificationSettings = {
 /** The id of the one alert about a subject, so that deciding the subject can withdraw it. */
 export const alertId = (type: AlertType, refId: string): string => derivedId('alert', type, refId);
 
+export const isMarkedBy = ({ id, upTo }: ReadMark, alert: Pick<Alert, 'id' | 'seq'>): boolean =>
+  (id === undefined || alert.id === id) && (upTo === undefined || alert.seq <= upTo);
+
+const toggled = <Item>(items: Item[], added: Item[] = [], removed: Item[] = []) =>
+  [...new Set([...items, ...added])].filter((item) => !removed.includes(item));
+
+export function changedNotifications(
+  settings: NotificationSettings,
+  { mute, unmute, quietHours = settings.quietHours }: NotificationChange,
+  children: readonly { id: string }[],
+): NotificationSettings {
+  const isChild = (childId: string) => children.some(({ id }) => id === childId);
+  if (![mute, unmute].flatMap((topics) => topics?.childIds ?? []).every(isChild)) {
+    throw notFound('child');
+  }
+  return {
+    mutedTypes: toggled(settings.mutedTypes, mute?.types, unmute?.types),
+    mutedChildIds: toggled(
+      settings.mutedChildIds.filter(isChild),
+      mute?.childIds,
+      unmute?.childIds,
+    ),
+    quietHours,
+  };
+}
+
+/** No setting holds back an SOS, or the news that somebody is answering it. */
+export const isAlwaysSent = (kind: Push['kind']): boolean =>
+  kind === 'sos' || kind === 'sos_acknowledged';
+
 export const isMuted = (
   settings: NotificationSettings,
   { kind, childId }: Pick<Push, 'kind' | 'childId'>,
 ): boolean =>
-  kind !== 'sos' &&
+  !isAlwaysSent(kind) &&
   (settings.mutedTypes.some((type) => type === kind) ||
     settings.mutedChildIds.some((id) => id === childId));
 

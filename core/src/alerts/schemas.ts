@@ -18,6 +18,7 @@ export type AlertType = z.infer<typeof alertType>;
 
 export const alert = z.object({
   id,
+  seq: z.int().describe('Higher for an alert that was raised later.'),
   familyId: id,
   type: alertType,
   childId: id.nullable(),
@@ -30,12 +31,42 @@ export const alert = z.object({
 });
 export type Alert = z.infer<typeof alert>;
 
+/** Which alerts to mark as read. With neither field, all of them. */
+export const readMark = z.object({
+  id: id.optional(),
+  upTo: z.int().optional().describe('The highest `seq` seen, so that later alerts stay unread.'),
+});
+export type ReadMark = z.infer<typeof readMark>;
+
+const mutableType = alertType.exclude(['sos'], 'Any kind of alert can be muted except an SOS.');
+export type MutableType = z.infer<typeof mutableType>;
+
+const types = z.array(mutableType).max(LIMITS.batchItems);
+const childIds = z.array(id).max(LIMITS.batchItems);
+
+export const quietHours = z
+  .object({ from: time, to: time, timeZone })
+  .refine(({ from, to }) => from !== to, {
+    path: ['to'],
+    error: 'Quiet hours must end at another time than they begin.',
+  });
+export type QuietHours = z.infer<typeof quietHours>;
+
 export const notificationSettings = z.object({
-  mutedTypes: z.array(alertType.exclude(['sos'], 'An SOS cannot be muted.')).max(LIMITS.batchItems),
-  mutedChildIds: z.array(id).max(LIMITS.batchItems),
-  quietHours: z.object({ from: time, to: time, timeZone }).nullable(),
+  mutedTypes: types,
+  mutedChildIds: childIds,
+  quietHours: quietHours.nullable(),
 });
 export type NotificationSettings = z.infer<typeof notificationSettings>;
+
+const topics = z.object({ types, childIds }).partial();
+export type Topics = z.infer<typeof topics>;
+
+/** Names only what changes, so that one caregiver's devices never undo each other. */
+export const notificationChange = z
+  .object({ mute: topics, unmute: topics, quietHours: quietHours.nullable() })
+  .partial();
+export type NotificationChange = z.infer<typeof notificationChange>;
 
 export const push = z.object({
   id: id.describe('The same for every delivery of one alert, so a device can show it once.'),

@@ -1,20 +1,13 @@
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
 import { restoreBackup } from '../backup/restore';
 import { writeBackup } from '../backup/write';
-import { StartupError } from '../startupError';
 import type { Command } from './command';
-import { withDatabase } from './withDatabase';
+import { assertDatabaseExists, withDatabase } from './withDatabase';
 
 export const backup: Command = {
   args: ['file'],
   summary: 'Save all data to a new file',
   async run(config, file) {
-    if (!config.databaseUrl && !existsSync(join(config.dataDir, 'database'))) {
-      throw new StartupError(
-        `There is no database in ${config.dataDir}. Set DATA_DIR or DATABASE_URL as for the server.`,
-      );
-    }
+    assertDatabaseExists(config);
     const rows = await withDatabase(config, (database) => writeBackup(database, file));
     console.log(`Saved ${rows} rows to ${file}.`);
   },

@@ -1,7 +1,17 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
 import type { Config } from '../config';
 import type { Database } from '../db/database';
 import { openDatabase } from '../db/open';
 import { FolderInUse, StartupError } from '../startupError';
+
+/** For a command that is about the server's data, and would find nothing in a new database. */
+export function assertDatabaseExists({ databaseUrl, dataDir }: Config): void {
+  if (databaseUrl || existsSync(join(dataDir, 'database'))) return;
+  throw new StartupError(
+    `There is no database in ${dataDir}. Set DATA_DIR or DATABASE_URL as for the server.`,
+  );
+}
 
 /** Opens the database for the length of one command. */
 export async function withDatabase<Result>(

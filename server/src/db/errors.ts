@@ -8,6 +8,9 @@ const codeOf = (error: unknown) => String((rootCause(error) as { code?: unknown 
 
 export const isDuplicate = (error: unknown): boolean => codeOf(error) === '23505';
 
+/** A value that its column's type cannot hold. */
+export const isBadValue = (error: unknown): boolean => codeOf(error).startsWith('22');
+
 /** A lost or refused connection, a restart or a deadlock: trying again later can work. */
 export function isTemporary(error: unknown): boolean {
   const cause = rootCause(error);

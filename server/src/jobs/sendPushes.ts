@@ -1,4 +1,11 @@
-import { isMuted, isQuietAt, type NotificationSettings, type Push, wallClock } from '@chores/core';
+import {
+  isAlwaysSent,
+  isMuted,
+  isQuietAt,
+  type NotificationSettings,
+  type Push,
+  wallClock,
+} from '@chores/core';
 import { claimDuePushes, deletePushes, pushRecipients } from '../api/alerts/pushQueries';
 import type { PushRow } from '../db/schema';
 import type { Services } from '../services';
@@ -7,7 +14,7 @@ import { offsetsOf } from '../timeZones';
 const AT_A_TIME = 200;
 
 function wants(settings: NotificationSettings, push: Push, now: string): boolean {
-  if (push.kind === 'sos') return true;
+  if (isAlwaysSent(push.kind)) return true;
   if (isMuted(settings, push)) return false;
   const quiet = settings.quietHours;
   return !quiet || !isQuietAt(quiet, wallClock(offsetsOf(quiet.timeZone, now, now), now).time);

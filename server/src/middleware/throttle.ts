@@ -6,11 +6,13 @@ import type { Call } from './router';
 
 const WINDOW_MINUTES = 15;
 
-/** Wrong guesses allowed in a window. No count is per account alone, so nobody can lock one out. */
+/** Wrong guesses, or mails, allowed in a window. No count is per account alone, so nobody can lock one out. */
 const ALLOWED = {
   password: { address: 50, account: 10 },
   code: { address: 20, account: 5 },
+  mail: { address: 10, account: 5 },
 };
+type Kind = keyof typeof ALLOWED;
 
 /** With this many wrong guesses from everywhere, each allowance shrinks to a fifth. */
 export const UNDER_PRESSURE = 300;
@@ -22,25 +24,22 @@ function network(ip: string): string {
   return address.toByteArray().slice(0, 8).join('.');
 }
 
-/**
- * Runs a check of a password or a code. A refusal counts as a wrong guess. The guess is counted
- * before it is checked, so that many sent at once get no more tries than one after another.
- */
-export async function throttled<Result>(
+const windowFrom = (now: string) => plusMs(now, WINDOW_MINUTES * MINUTE_MS);
+
+/** Uses up one of the caller's tries, or refuses. Returns the keys under which it was counted. */
+export async function spendTry(
   { database: { db }, clock, request, reply }: Call,
-  kind: keyof typeof ALLOWED,
+  kind: Kind,
   account: string | null,
-  check: () => Promise<Result>,
-): Promise<Result> {
+): Promise<string[]> {
   const now = clock.now();
-  const resetAt = plusMs(now, WINDOW_MINUTES * MINUTE_MS);
   const address = `${kind} ${network(request.ip)}`;
   const allowances = new Map([[digest(address), ALLOWED[kind].address]]);
   if (account) allowances.set(digest(`${address} ${account}`), ALLOWED[kind].account);
   const keys = [...allowances.keys()];
 
   const share = (await guessCount(db, kind, now)) >= UNDER_PRESSURE ? 0.2 : 1;
-  const counts = await addGuess(db, keys, now, resetAt);
+  const counts = await addGuess(db, keys, now, windowFrom(now));
   const spent = counts.find(
     ({ key, count }) => count > Math.ceil((allowances.get(key) ?? 0) * share),
   );
@@ -53,12 +52,28 @@ export async function throttled<Result>(
       message: `Too many tries. Please wait ${Math.ceil(seconds / 60)} min and try again.`,
     });
   }
+  return keys;
+}
+
+/**
+ * Runs a check of a password or a code. A refusal counts as a wrong guess. The guess is counted
+ * before it is checked, so that many sent at once get no more tries than one after another.
+ */
+export async function throttled<Result>(
+  call: Call,
+  kind: Kind,
+  account: string | null,
+  check: () => Promise<Result>,
+): Promise<Result> {
+  const { db } = call.database;
+  const now = call.clock.now();
+  const keys = await spendTry(call, kind, account);
   try {
     const result = await check();
     await refundGuess(db, keys);
     return result;
   } catch (error) {
-    if (error instanceof Refusal) await addGuess(db, [kind], now, resetAt);
+    if (error instanceof Refusal) await addGuess(db, [kind], now, windowFrom(now));
     throw error;
   }
 }

@@ -1,4 +1,4 @@
-import { eq, sql } from 'drizzle-orm';
+import { and, desc, eq, ne, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
 import { accounts, caregivers, children, families, sessions } from '../../db/schema';
@@ -15,6 +15,23 @@ export async function findAccount(db: Db, email: string) {
   const [account] = await db.select().from(accounts).where(eq(accounts.email, email));
   return account;
 }
+
+export async function accountById(db: Db, id: string) {
+  const [account] = await db.select().from(accounts).where(eq(accounts.id, id));
+  return account;
+}
+
+/** Holds off sign-ins, joining and other changes to the account until the transaction ends. */
+export async function lockAccount(db: Db, email: string) {
+  const [account] = await db.select().from(accounts).where(eq(accounts.email, email)).for('update');
+  return account;
+}
+
+export const setPasswordHash = (db: Db, id: string, passwordHash: string) =>
+  db.update(accounts).set({ passwordHash }).where(eq(accounts.id, id));
+
+export const deleteAccountRow = (db: Db, id: string) =>
+  db.delete(accounts).where(eq(accounts.id, id));
 
 export const findSession = prepared('find session', (db) =>
   db
@@ -47,6 +64,28 @@ export const insertSession = (db: Db, session: typeof sessions.$inferInsert) =>
   db.insert(sessions).values(session);
 
 export const deleteSession = (db: Db, id: string) => db.delete(sessions).where(eq(sessions.id, id));
+
+export const sessionsOf = (db: Db, accountId: string) =>
+  db
+    .select()
+    .from(sessions)
+    .where(eq(sessions.accountId, accountId))
+    .orderBy(desc(sessions.lastSeenAt), desc(sessions.createdAt), sessions.id);
+
+/** False when the account has no such session. */
+export async function deleteSessionOf(db: Db, accountId: string, id: string): Promise<boolean> {
+  const { rowCount } = await db
+    .delete(sessions)
+    .where(and(eq(sessions.accountId, accountId), eq(sessions.id, id)));
+  return rowCount === 1;
+}
+
+export const deleteSessionsOf = (db: Db, accountId: string, exceptId?: string) =>
+  db
+    .delete(sessions)
+    .where(
+      and(eq(sessions.accountId, accountId), exceptId ? ne(sessions.id, exceptId) : undefined),
+    );
 
 export async function setPushToken(
   db: Db,

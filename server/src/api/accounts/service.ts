@@ -1,12 +1,29 @@
 import { randomUUID } from 'node:crypto';
-import { conflict, Refusal, type signInInput } from '@chores/core';
+import {
+  conflict,
+  notSignedIn,
+  type PasswordChange,
+  Refusal,
+  refused,
+  type signInInput,
+} from '@chores/core';
 import { hash, verify } from '@node-rs/argon2';
 import type { z } from 'zod';
 import type { Db } from '../../db/database';
 import type { AccountCall, Call } from '../../middleware/router';
 import { throttled } from '../../middleware/throttle';
 import { digest, newToken } from '../../secrets';
-import { deleteSession, findAccount, insertAccount, insertSession } from './queries';
+import { hangUpSignedOut } from './devices';
+import {
+  accountById,
+  deleteSessionsOf,
+  findAccount,
+  insertAccount,
+  insertSession,
+  lockAccount,
+  setPasswordHash,
+} from './queries';
+import { deleteResetCodes } from './resetQueries';
 
 type Credentials = z.infer<typeof signInInput>;
 
@@ -32,8 +49,13 @@ export async function startSession(
   return session;
 }
 
-async function signedIn({ database, clock }: Call, accountId: string, deviceName?: string) {
-  const { token } = await startSession(database.db, { accountId }, deviceName, clock.now());
+export async function signedIn(
+  db: Db,
+  accountId: string,
+  deviceName: string | undefined,
+  now: string,
+) {
+  const { token } = await startSession(db, { accountId }, deviceName, now);
   return { token, accountId };
 }
 
@@ -44,7 +66,9 @@ export async function register(call: Call, { email, password, deviceName }: Cred
     passwordHash: await hashPassword(password),
     createdAt: call.clock.now(),
   };
-  if (await insertAccount(call.database.db, account)) return signedIn(call, account.id, deviceName);
+  const { db } = call.database;
+  if (await insertAccount(db, account))
+    return signedIn(db, account.id, deviceName, account.createdAt);
 
   // This answer tells that an address has an account, so it counts as a guess.
   const message = 'There is already an account with this e-mail address. Sign in instead.';
@@ -53,21 +77,58 @@ export async function register(call: Call, { email, password, deviceName }: Cred
   );
 }
 
+const wrongCredentials = () =>
+  new Refusal(401, {
+    code: 'wrong_credentials',
+    message: 'That e-mail address or password is wrong.',
+  });
+
 export async function signIn(call: Call, { email, password, deviceName }: Credentials) {
-  const accountId = await throttled(call, 'password', email, async () => {
+  const { id, passwordHash } = await throttled(call, 'password', email, async () => {
     const account = await findAccount(call.database.db, email);
     // An unknown address takes as long as a wrong password.
     if (!account) await hashPassword(password);
-    else if (await verify(account.passwordHash, password)) return account.id;
-    throw new Refusal(401, {
-      code: 'wrong_credentials',
-      message: 'That e-mail address or password is wrong.',
-    });
+    else if (await verify(account.passwordHash, password)) return account;
+    throw wrongCredentials();
   });
-  return signedIn(call, accountId, deviceName);
+  return call.database.transaction(async (db) => {
+    // A reset during the check must not leave a session that the old password opened.
+    if ((await lockAccount(db, email))?.passwordHash !== passwordHash) throw wrongCredentials();
+    return signedIn(db, id, deviceName, call.clock.now());
+  });
 }
 
-export async function signOut({ database, bus, session }: AccountCall): Promise<void> {
-  await deleteSession(database.db, session.sessionId);
-  if (session.family) bus.publish({ type: 'revoked', familyId: session.family.id });
+/** Asks a signed-in person to prove who they are. Wrong answers count with those at sign-in. */
+export async function confirmPassword(call: AccountCall, password: string) {
+  const account = await accountById(call.database.db, call.session.accountId);
+  if (!account) throw notSignedIn();
+  await throttled(call, 'password', account.email, async () => {
+    if (await verify(account.passwordHash, password)) return;
+    throw refused('wrong_password', 'That password is wrong.', 'password');
+  });
+  return account;
+}
+
+/** Nothing that the old password gave outlives it, except the session that is kept. */
+export async function replacePassword(
+  db: Db,
+  accountId: string,
+  passwordHash: string,
+  keptSessionId?: string,
+): Promise<void> {
+  await setPasswordHash(db, accountId, passwordHash);
+  await deleteSessionsOf(db, accountId, keptSessionId);
+  await deleteResetCodes(db, accountId);
+}
+
+export async function changePassword(call: AccountCall, input: PasswordChange): Promise<void> {
+  const { id, email, passwordHash } = await confirmPassword(call, input.password);
+  const newHash = await hashPassword(input.newPassword);
+  await call.database.transaction(async (db) => {
+    if ((await lockAccount(db, email))?.passwordHash !== passwordHash) {
+      throw conflict('password_changed', 'Your password has just been changed. Try again.');
+    }
+    await replacePassword(db, id, newHash, call.session.sessionId);
+  });
+  hangUpSignedOut(call, call.session.family);
 }

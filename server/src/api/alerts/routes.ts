@@ -1,5 +1,25 @@
+import { changedNotifications, found } from '@chores/core';
 import type { Router } from '../../middleware/router';
+import { realTimeZone } from '../../timeZones';
+import { saveCaregiver } from '../caregivers/service';
+import { alertPage, markRead } from './queries';
 
 export function alertRoutes(router: Router): void {
-  void router;
+  router.read('listAlerts', ({ db, family, actor }, { query }) =>
+    alertPage(db, family.id, actor.id, query.cursor),
+  );
+  // What a caregiver has read or muted is their own affair, so neither is recorded as activity.
+  router.write('markAlertsRead', ({ db, family, actor }, { body }) =>
+    markRead(db, family.id, actor.id, body),
+  );
+  router.write('changeNotifications', (write, { body }) => {
+    const me = found(
+      write.caregivers.find(({ id }) => id === write.actor.id),
+      'caregiver',
+    );
+    if (body.quietHours) body.quietHours.timeZone = realTimeZone(body.quietHours.timeZone);
+    const notifications = changedNotifications(me.notifications, body, write.children);
+    saveCaregiver(write, me, { notifications });
+    return notifications;
+  });
 }

@@ -4,6 +4,7 @@ import type { PgTable } from 'drizzle-orm/pg-core';
 import { statement } from '../../db/prepared';
 import { jsonArray, jsonObject, selectRecords } from '../../db/records';
 import * as tables from '../../db/schema';
+import { isReadBy } from '../alerts/queries';
 import { isCurrentTask, isPastTask } from '../chores/taskQueries';
 
 type Parts = Record<Exclude<keyof core.Snapshot, 'offsets' | 'capabilities'>, SQL>;
@@ -96,7 +97,7 @@ function parts(forChild: boolean): Parts {
     alerts: forChild
       ? NONE
       : recent(tables.alerts, core.alert, inFamily, sql`undecided`, {
-          read: sql`${viewerId} = any("readBy")`,
+          read: isReadBy(viewerId),
         }),
   };
 }

@@ -1,0 +1,11 @@
+import type { TestServer } from './server';
+
+/** Unread alerts named "Alert 1" and on, all raised just now. */
+export const addAlerts = (server: TestServer, familyId: string, count: number) =>
+  server.sql(
+    `insert into alerts (id, "familyId", type, "refId", title, body, at, undecided, "readBy")
+     select gen_random_uuid(), $1, 'zone_exit', '', 'Alert ' || n, '',
+       $2::timestamptz + n * interval '1 ms', false, '{}'
+     from generate_series(1, $3::int) n`,
+    [familyId, server.clock.now(), count],
+  );
