@@ -26,13 +26,20 @@ export async function createFamily(
   });
   const owner = Object.assign(account, { id: ownerId });
   if (!trial) await owner.call('verifySubscription', { body: { receipt: localReceipt('active') } });
+  return familyOf(id, owner);
+}
+
+export type Adult = Awaited<ReturnType<typeof createAccount>> & { id: string };
+
+/** Builders for a family that exists. */
+export function familyOf(id: string, owner: Adult) {
   const snapshot = () => owner.call('getSnapshot');
 
   /** Pairs a device and returns its client, with the child's id. */
   async function pair(childId: string) {
     const { code } = await owner.call('createPairingCode', { body: { kind: 'child', childId } });
-    const paired = await new ApiClient(server.url).call('redeemPairingCode', { body: { code } });
-    return Object.assign(new ApiClient(server.url, 'token' in paired ? paired.token : ''), {
+    const paired = await new ApiClient(owner.url).call('redeemPairingCode', { body: { code } });
+    return Object.assign(new ApiClient(owner.url, 'token' in paired ? paired.token : ''), {
       id: childId,
     });
   }
@@ -50,7 +57,7 @@ export async function createFamily(
       return pair(child.id);
     },
     async addCaregiver(caregiverName = 'Alex') {
-      const joiner = await createAccount(server);
+      const joiner = await createAccount(owner);
       const { code } = await owner.call('createPairingCode', { body: { kind: 'caregiver' } });
       const joined = await joiner.call('redeemPairingCode', {
         body: { code, displayName: caregiverName },
