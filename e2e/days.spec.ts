@@ -70,7 +70,7 @@ test('past days are repaired by marking done and excusing, and days off come and
 
   await day(page, 'Mon 4 Jan').click();
   await button(page, 'Give days off').click();
-  await button(page, 'Everyone').click();
+  await page.getByRole('checkbox', { name: 'Everyone' }).click();
   await page.getByRole('radio', { name: '1 week' }).click();
   await expectAccessible(page);
   await shot(page, 'days-off-editor');

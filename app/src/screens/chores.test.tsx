@@ -92,7 +92,7 @@ test('an approval carries its praise and the attempt on screen, then shows the n
   fireEvent.changeText(screen.getByLabelText('Praise (optional)'), 'So neat');
   await press('Approve');
 
-  expect(await screen.findByText('Leo')).toBeTruthy();
+  expect(await screen.findByText('Marked done by Leo')).toBeTruthy();
   expect(screen.getByLabelText('Praise (optional)').props.value).toBe('');
   expect(queued()).toMatchObject([
     { name: 'approveInstance', input: { id: miasBed.id, body: { attempt: 1, note: 'So neat' } } },

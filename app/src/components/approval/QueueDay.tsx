@@ -7,16 +7,10 @@ import { approveAll, pointsIn } from './decisions';
 import type { ChildsQueue } from './waiting';
 import { WaitingRow } from './WaitingRow';
 
-export interface QueueDayProps {
+interface QueueDayProps {
   queue: ChildsQueue;
   date: string;
 }
-
-/** One item for each child and day. */
-export const daysOf = (queues: ChildsQueue[]): QueueDayProps[] =>
-  queues.flatMap((queue) =>
-    [...new Set(queue.work.map(({ date }) => date))].map((date) => ({ queue, date })),
-  );
 
 function ChildHeading({ child, work }: ChildsQueue) {
   return (

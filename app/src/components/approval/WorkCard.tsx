@@ -44,8 +44,8 @@ export function WorkCard({ instance, attempt, child }: WorkCardProps) {
       <View className="flex-row items-center gap-3">
         <Avatar name={child.name} color={child.color} />
         <View className="flex-1">
-          <Text variant="strong">{child.name}</Text>
-          <Text variant="caption">{`Marked done: ${done}${zone ? ` (${zone})` : ''}`}</Text>
+          <Text variant="strong">{`Marked done ${attempt.by === 'child' ? 'by' : 'for'} ${child.name}`}</Text>
+          <Text variant="caption">{zone ? `${done} (${zone})` : done}</Text>
           {attempt.sentLate && (
             <Text variant="caption">Ticked offline, and arrived after the day had ended.</Text>
           )}

@@ -23,7 +23,7 @@ export function BadgeCelebration() {
   return (
     <View aria-live="polite" style={[styles.layer, { top }]}>
       {badge && (
-        <View className="mt-2 rounded-2xl" style={[styles.card, SHADOWS.floating]}>
+        <View className="mt-1 rounded-2xl" style={[styles.card, SHADOWS.floating]}>
           <BadgeNews key={keyOfBadge(badge)} badge={badge} headline={`${name} earned a badge!`} />
         </View>
       )}

@@ -15,9 +15,14 @@ interface BadgeNewsProps {
 export function BadgeNews({ badge: { type }, headline, action }: BadgeNewsProps) {
   const scale = useEntrance(500, Easing.out(Easing.back(2.5)));
   return (
-    <Card tone="points" testID="new-badge" className="flex-row items-center gap-3">
+    <Card
+      tone="points"
+      testID="new-badge"
+      padded={false}
+      className="flex-row items-center gap-3 px-3 py-2"
+    >
       <Animated.View style={{ transform: [{ scale }] }}>
-        <Medal type={type} size={56} />
+        <Medal type={type} size={48} />
       </Animated.View>
       <View role="status" className="flex-1">
         <Text variant="label" tone="points">

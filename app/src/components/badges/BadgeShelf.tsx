@@ -1,6 +1,6 @@
 import { BADGES, type Child } from '@chores/core';
 import { View } from 'react-native';
-import { Card, IconCircle, ProgressBar, Section, Text } from '@/components/common';
+import { Card, Icon, ProgressBar, Section, Text, useShades } from '@/components/common';
 import { useFamily } from '@/hooks/data';
 import { formatDate } from '@/utils/dates';
 import { formatNumber } from '@/utils/text';
@@ -8,10 +8,11 @@ import { Medal, MEDALS } from './Medal';
 import { earnedOf, type ShelfBadge, shelfOf } from './shelf';
 
 function StreakCard({ streakDays }: Child) {
+  const { bright } = useShades('routine');
   return (
     <Card tone="routine" className="gap-3">
       <View className="flex-row items-center gap-4">
-        <IconCircle icon="flame" tone="routine" size={56} solid />
+        <Icon name="flame" size={56} color={bright} />
         <View className="flex-1">
           <Text variant="display">{formatNumber(streakDays)}</Text>
           <Text variant="label" tone="routine">
@@ -40,7 +41,7 @@ function BadgeCard({ type, earnedOn, progress }: ShelfBadge) {
       </Text>
       {earnedOn ? (
         <Text variant="tiny" tone="brand" center>
-          {`Earned ${formatDate(earnedOn, 'd MMM yyyy')}`}
+          {`Earned ${formatDate(earnedOn, 'd\u00a0MMM\u00a0yyyy')}`}
         </Text>
       ) : (
         <View className="gap-1 self-stretch">

@@ -30,7 +30,7 @@ export function DaysOff({ childId, date }: { childId: string; date: string }) {
         ))}
         <ListRow
           title="Give days off"
-          subtitle="For illness or a holiday. The streak is safe."
+          subtitle="For illness or a holiday"
           aria-label="Give days off"
           leading={<IconCircle icon="add" />}
           onPress={() => navigation.navigate('DaysOffEditor', { childId, date })}

@@ -16,6 +16,7 @@ import {
 } from '@/components/common';
 import type { Tone } from '@/constants/tokens';
 import { useFamily } from '@/hooks/data';
+import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { formatNumber } from '@/utils/text';
 import { ChildShortcuts } from './ChildShortcuts';
 
@@ -29,6 +30,7 @@ interface FigureProps {
 }
 
 function Figure({ icon, tone, value, label, testID, onPress }: FigureProps) {
+  const roomy = useColumnWidth() >= 360;
   return (
     <Touchable
       aria-label={`${formatNumber(value)} ${label}`}
@@ -42,7 +44,7 @@ function Figure({ icon, tone, value, label, testID, onPress }: FigureProps) {
         </Text>
         <Text variant="caption">{label}</Text>
       </View>
-      <Icon name="chevron-forward" size={18} tone="muted" />
+      {roomy && <Icon name="chevron-forward" size={18} tone="muted" />}
     </Touchable>
   );
 }

@@ -1,17 +1,12 @@
 import { plural } from '@chores/core';
-import { useNavigation } from '@react-navigation/native';
-import { refresh } from '@/api';
 import { approveAll, pointsIn } from '@/components/approval/decisions';
-import { daysOf, QueueDay } from '@/components/approval/QueueDay';
+import { QueueList } from '@/components/approval/QueueList';
 import { TapGuard } from '@/components/approval/TapGuard';
 import { queueOf } from '@/components/approval/waiting';
-import { Button, EmptyState, Screen } from '@/components/common';
-import { PagedList } from '@/components/common/PagedList';
-import { FamilyTimeNote } from '@/components/family/FamilyTimeNote';
+import { Button, Screen } from '@/components/common';
 import { useFamily } from '@/hooks/data';
 
 export default function Approvals() {
-  const navigation = useNavigation();
   const queues = useFamily(queueOf);
   const work = queues.flatMap((queue) => queue.work);
   const summary = `${work.length} waiting · ${plural(pointsIn(work), 'point')}`;
@@ -31,22 +26,7 @@ export default function Approvals() {
           )
         }
       >
-        <PagedList
-          items={daysOf(queues)}
-          keyOf={({ queue, date }) => `${queue.child.id} ${date}`}
-          renderItem={(day) => <QueueDay {...day} />}
-          grouped={false}
-          header={<FamilyTimeNote />}
-          onRefresh={refresh}
-          empty={
-            <EmptyState
-              icon="checkmark-done"
-              title="All caught up"
-              text="Whatever your children tick off arrives here."
-              action={{ label: 'Back to Home', onPress: () => navigation.navigate('Home') }}
-            />
-          }
-        />
+        <QueueList queues={queues} />
       </Screen>
     </TapGuard>
   );

@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { EarlierAttempts, Outcome } from '@/components/approval/Outcome';
-import { QuickPhrases } from '@/components/approval/QuickPhrases';
+import { PraiseField } from '@/components/approval/PraiseField';
 import { RejectSheet } from '@/components/approval/RejectSheet';
 import { TapGuard } from '@/components/approval/TapGuard';
 import { useReview } from '@/components/approval/useReview';
@@ -14,7 +14,6 @@ import { useFamily } from '@/hooks/data';
 import { useParams } from '@/navigation/params';
 
 const TITLE = 'Review task';
-const PRAISE = ['Well done!', 'Thank you!', 'So proud of you!', 'Great effort!'];
 
 function NothingToReview() {
   const navigation = useNavigation();
@@ -69,26 +68,7 @@ function Review({ instance, child }: { instance: TaskInstance; child: Child }) {
         />
       )}
       <WorkCard instance={instance} attempt={attempt} child={child} />
-      {waiting && (
-        <form.AppField name="note">
-          {(field) => (
-            <View className="gap-3">
-              <field.TextField
-                label="Praise (optional)"
-                icon="heart"
-                placeholder={`A few words for ${child.name}`}
-              />
-              <QuickPhrases
-                scroll
-                label="Quick praise"
-                phrases={PRAISE}
-                text={field.state.value}
-                onChange={field.handleChange}
-              />
-            </View>
-          )}
-        </form.AppField>
-      )}
+      <PraiseField form={form} attempt={attempt} childName={child.name} />
       <EarlierAttempts
         attempts={instance.attempts.slice(0, attempt.number - 1)}
         childName={child.name}

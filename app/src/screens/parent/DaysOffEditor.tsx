@@ -1,8 +1,9 @@
 import { day, dayRange, earliestChangeableDay, LIMITS, plusDays, taskFields } from '@chores/core';
 import { useState } from 'react';
 import { edit } from '@/api';
-import { Avatar, Banner, Chip, ChipRow, Screen, toast } from '@/components/common';
+import { Banner, Chip, ChipRow, Screen, toast } from '@/components/common';
 import { formatBreak } from '@/components/days/breaks';
+import { WhoField } from '@/components/days/WhoField';
 import { useFormDirty, useFormValues, useLeaveGuard, useSchemaForm } from '@/components/form';
 import { useFamily } from '@/hooks/data';
 import { useParams } from '@/navigation/params';
@@ -19,7 +20,6 @@ const LENGTHS = [
 export default function DaysOffEditor() {
   const { childId, date } = useParams<'DaysOffEditor'>();
   const today = useFamily((family) => family.today);
-  const children = useFamily((family) => family.children);
   const [defaultValues] = useState(() => {
     const first = day.catch(today).parse(date) as string | null;
     return { childIds: [childId], from: first, to: first };
@@ -34,9 +34,8 @@ export default function DaysOffEditor() {
     },
   });
   const leave = useLeaveGuard(useFormDirty(form));
-  const { childIds, from, to } = useFormValues(form);
+  const { from, to } = useFormValues(form);
   const reach = { min: earliestChangeableDay(today), max: plusDays(today, LIMITS.daysOffAhead) };
-  const everyone = children.map(({ id }) => id);
   const start = day.safeParse(from).data;
 
   return (
@@ -48,30 +47,7 @@ export default function DaysOffEditor() {
         </form.AppForm>
       }
     >
-      <form.AppField name="childIds">
-        {(field) => (
-          <field.MultiChoiceField
-            label="Who"
-            options={children.map(({ id, name, color }) => ({
-              value: id,
-              label: name,
-              color,
-              leading: <Avatar name={name} color={color} size={28} />,
-            }))}
-          />
-        )}
-      </form.AppField>
-      {children.length > 1 && (
-        <ChipRow label="Shortcuts" role="group">
-          <Chip
-            role="button"
-            label="Everyone"
-            icon="people"
-            selected={everyone.every((id) => childIds.includes(id))}
-            onPress={() => form.setFieldValue('childIds', everyone)}
-          />
-        </ChipRow>
-      )}
+      <form.AppField name="childIds">{() => <WhoField />}</form.AppField>
       <form.AppField name="from">
         {(field) => <field.DateField label="First day" {...reach} />}
       </form.AppField>

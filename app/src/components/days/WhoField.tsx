@@ -1,0 +1,38 @@
+import { Avatar, Chip, ChipRow } from '@/components/common';
+import { toggled } from '@/components/form/ChoiceField';
+import { FieldFrame } from '@/components/form/FieldFrame';
+import { useField } from '@/components/form/useField';
+import { useFamily } from '@/hooks/data';
+
+/** Some of the family's children, or all of them in one tap. */
+export function WhoField() {
+  const children = useFamily((family) => family.children);
+  const { value: chosen, error, change, frameRef } = useField<string[]>();
+  const everyone = children.map(({ id }) => id);
+  const allChosen = everyone.every((id) => chosen.includes(id));
+  return (
+    <FieldFrame ref={frameRef} label="Who" error={error}>
+      <ChipRow label="Who" role="group">
+        {children.map(({ id, name, color }) => (
+          <Chip
+            key={id}
+            role="checkbox"
+            label={name}
+            color={color}
+            leading={<Avatar name={name} color={color} size={28} />}
+            selected={chosen.includes(id)}
+            onPress={() => change(toggled(chosen, id))}
+          />
+        ))}
+        {children.length > 1 && (
+          <Chip
+            role="checkbox"
+            label="Everyone"
+            selected={allChosen}
+            onPress={() => change(allChosen ? [] : everyone)}
+          />
+        )}
+      </ChipRow>
+    </FieldFrame>
+  );
+}
