@@ -117,8 +117,8 @@ test('a stock edit notices a redemption made meanwhile, and deleting keeps the r
   await expect(page.getByTestId('request')).toBeAttached();
 
   await button(page, 'Save').click();
-  await expect(page.getByText('Meanwhile this became 1. Save again to replace it.')).toBeVisible();
-  await button(page, 'Save').click();
+  await expect(page.getByRole('dialog')).toContainText('Stock: which one stays?');
+  await answer(page, /Your version/);
   await button(page, 'Edit Ice cream, 30 points, 5 left').click();
   await button(page, 'Delete reward').click();
   await answer(page, 'Delete');

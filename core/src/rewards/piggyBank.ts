@@ -1,13 +1,12 @@
 import type { ActorMoment, Moment } from '../common/moment';
 import { applyPatch } from '../common/patch';
-import { conflict, parseInput, refused } from '../common/refusal';
+import { conflict, refused } from '../common/refusal';
 import { plural, quoted } from '../common/text';
 import type { PointMove } from '../points/schemas';
 import { decided, newRedemption, paymentFor } from './requests';
 import {
   type DepositInput,
   type Goal,
-  goal as goalSchema,
   type GoalPatch,
   type PiggyBank,
   type PurchaseInput,
@@ -55,7 +54,9 @@ function saving(before: PiggyBank, bank: PiggyBank, goal: Goal): Saving {
 
 /** A target below what is saved counts as reached, and the rest goes back to the balance. */
 export function withGoal(bank: PiggyBank, patch: GoalPatch): Saving {
-  const goal = parseInput(goalSchema, applyPatch(bank, patch));
+  const goal = goalOf(applyPatch(bank, patch));
+  if (!goal)
+    throw refused('no_goal', 'There is no goal to change. A new one needs a name and a target.');
   return saving(bank, { ...bank, ...goal, saved: Math.min(bank.saved, goal.target) }, goal);
 }
 

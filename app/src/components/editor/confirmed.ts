@@ -1,5 +1,5 @@
-import { messageOf } from '@/api';
 import { confirm, toast } from '@/components/common';
+import { showError } from '@/components/sync/showError';
 import type { Confirmation } from '@/stores/sheetStore';
 
 /** Makes an edit and says how it went. Resolves to whether it was made. */
@@ -9,7 +9,7 @@ export async function announced(change: () => Promise<unknown>, message: string)
     toast({ message });
     return true;
   } catch (error) {
-    toast({ message: messageOf(error), tone: 'danger' });
+    showError(error);
     return false;
   }
 }

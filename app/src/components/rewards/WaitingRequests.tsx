@@ -2,6 +2,7 @@ import { type ChildRequest, isUndecided, memberName } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { TapGuard } from '@/components/approval/TapGuard';
 import { Button, ListCard, Section } from '@/components/common';
 import { useFamily } from '@/hooks/data';
 import { declineProposal, declineRedemption, handOver } from './actions';
@@ -63,11 +64,13 @@ export function WaitingRequests({ title, list }: WaitingRequestsProps) {
   if (waiting.length === 0) return null;
   return (
     <Section title={title} count={waiting.length} countTone="points">
-      <ListCard>
-        {waiting.slice(0, rows).map((request) => (
-          <WaitingRequest key={request.id} request={request} />
-        ))}
-      </ListCard>
+      <TapGuard showing={waiting.length}>
+        <ListCard>
+          {waiting.slice(0, rows).map((request) => (
+            <WaitingRequest key={request.id} request={request} />
+          ))}
+        </ListCard>
+      </TapGuard>
       {waiting.length > rows && (
         <Button label="Show more" variant="ghost" onPress={() => setRows(rows * 3)} />
       )}

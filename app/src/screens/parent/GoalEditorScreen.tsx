@@ -1,8 +1,7 @@
-import { type Child, goal } from '@chores/core';
+import { type Child, goal, goalOf, patchBetween } from '@chores/core';
 import { useState } from 'react';
 import { edit } from '@/api';
 import { Editor } from '@/components/editor/Editor';
-import { usePatch } from '@/components/editor/usePatch';
 import { useFormDirty, useFormValues, useLeaveGuard, useSchemaForm } from '@/components/form';
 import { usePiggyBank } from '@/components/rewards/Wallet';
 import { useFamily } from '@/hooks/data';
@@ -11,6 +10,7 @@ import { plural } from '@/utils/text';
 import { ChildGone } from './ChildGone';
 
 const COMMON_TARGETS = [100, 250, 500, 1000];
+const NO_GOAL = { goalName: null, target: null };
 
 export function GoalEditorScreen() {
   const { childId } = useParams<'GoalEditor'>();
@@ -20,13 +20,15 @@ export function GoalEditorScreen() {
 
 function GoalForm({ child }: { child: Child }) {
   const bank = usePiggyBank(child.id);
-  const [{ goalName, target }] = useState(bank);
-  const patch = usePatch();
+  const [opened] = useState(goalOf(bank));
   const form = useSchemaForm({
     schema: goal,
-    defaultValues: { goalName: goalName ?? '', target },
+    defaultValues: { goalName: opened?.goalName ?? '', target: opened?.target ?? null },
     onSubmit: async (edited) => {
-      await patch({ goalName, target }, edited, (body) => edit('setGoal', { id: child.id, body }));
+      // A goal that was cleared or bought meanwhile is set afresh.
+      const body =
+        opened && goalOf(bank) ? patchBetween(opened, edited) : { ...edited, was: NO_GOAL };
+      if (body) await edit('setGoal', { id: child.id, body });
       leave();
     },
   });

@@ -1,10 +1,17 @@
-import { type Lesson, lessonInput, lessonsOn, memberName, quoted } from '@chores/core';
+import {
+  type Lesson,
+  lessonInput,
+  type LessonInput,
+  lessonsOn,
+  memberName,
+  patchBetween,
+  quoted,
+} from '@chores/core';
 import { useState } from 'react';
 import { edit } from '@/api';
 import { confirmed } from '@/components/editor/confirmed';
 import { Deleted, Editor } from '@/components/editor/Editor';
 import { useOpened } from '@/components/editor/useOpened';
-import { usePatch } from '@/components/editor/usePatch';
 import { useFormDirty, useLeaveGuard, useSchemaForm } from '@/components/form';
 import { nextSlot } from '@/components/lessons/nextSlot';
 import { useFamily } from '@/hooks/data';
@@ -12,6 +19,12 @@ import { useParams } from '@/navigation/params';
 import { WEEKDAYS } from '@/utils/dates';
 
 const DAYS = WEEKDAYS.map(({ value, short }) => ({ value, label: short }));
+
+async function save(input: LessonInput, opened?: Lesson) {
+  if (!opened) return edit('createLesson', { body: input });
+  const body = patchBetween(opened, input);
+  if (body) return edit('updateLesson', { id: opened.id, body });
+}
 
 const deleteLesson = ({ id, subject }: Lesson) =>
   confirmed(
@@ -32,14 +45,11 @@ export function LessonEditorScreen() {
 function LessonForm({ opened, blank }: { opened?: Lesson; blank: Omit<Lesson, 'id'> }) {
   const [defaultValues] = useState(opened ?? blank);
   const childName = useFamily((family) => memberName(family, defaultValues.childId));
-  const patch = usePatch();
   const form = useSchemaForm({
     schema: lessonInput,
     defaultValues,
     onSubmit: async (input) => {
-      await (opened
-        ? patch(opened, input, (body) => edit('updateLesson', { id: opened.id, body }))
-        : edit('createLesson', { body: input }));
+      await save(input, opened);
       leave();
     },
   });

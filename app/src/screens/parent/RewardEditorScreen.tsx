@@ -1,22 +1,30 @@
 import {
   isUndecided,
   memberName,
+  patchBetween,
   type Proposal,
   quoted,
   type Reward,
   rewardInput,
+  type RewardInput,
 } from '@chores/core';
 import { edit } from '@/api';
 import { Banner, toast } from '@/components/common';
 import { Deleted, Editor } from '@/components/editor/Editor';
 import { useOpened } from '@/components/editor/useOpened';
-import { usePatch } from '@/components/editor/usePatch';
 import { useFormDirty, useLeaveGuard, useSchemaForm } from '@/components/form';
 import { deleteReward } from '@/components/rewards/actions';
 import { useFamily } from '@/hooks/data';
 import { useParams } from '@/navigation/params';
 
 const COMMON_COSTS = [10, 25, 50, 100];
+
+async function save(input: RewardInput, opened?: Reward, idea?: Proposal) {
+  const proposalId = idea && isUndecided(idea) ? idea.id : undefined;
+  if (!opened) return edit('createReward', { body: { ...input, proposalId } });
+  const body = patchBetween(opened, input);
+  if (body) return edit('updateReward', { id: opened.id, body });
+}
 
 export function RewardEditorScreen() {
   const { rewardId, proposalId } = useParams<'RewardEditor'>() ?? {};
@@ -37,7 +45,6 @@ function IdeaNote({ idea }: { idea: Proposal }) {
 }
 
 function RewardForm({ opened, idea }: { opened?: Reward; idea?: Proposal }) {
-  const patch = usePatch();
   const form = useSchemaForm({
     schema: rewardInput,
     defaultValues: {
@@ -45,13 +52,9 @@ function RewardForm({ opened, idea }: { opened?: Reward; idea?: Proposal }) {
       cost: opened?.cost ?? null,
       stock: opened?.stock ?? null,
     },
-    onSubmit: async ({ name, cost, stock }) => {
-      const fields = { name, cost, stock };
-      const proposalId = idea && isUndecided(idea) ? idea.id : undefined;
-      await (opened
-        ? patch(opened, fields, (body) => edit('updateReward', { id: opened.id, body }))
-        : edit('createReward', { body: { ...fields, proposalId } }));
-      toast({ message: `${quoted(name)} ${opened ? 'saved' : 'is in the store'}` });
+    onSubmit: async (input) => {
+      await save(input, opened, idea);
+      toast({ message: `${quoted(input.name)} ${opened ? 'saved' : 'is in the store'}` });
       leave();
     },
   });
