@@ -152,8 +152,8 @@ test('fifteen approvals take two taps from Home, and one more to undo', async ({
   await alex.call('rejectInstance', { id: tasks[2].on(MONDAY, leo), body: { reason: 'Page 2' } });
   await button(page, 'Approve all for Leo').click();
   await goOnline(page);
-  await expect(page.getByText(/Already sent back by Alex/)).toBeVisible();
-  await expect(page.getByText(/Approve “Homework” for Leo/)).toBeVisible();
+  await expect(page.getByText(/Already sent back by Alex/).last()).toBeVisible();
+  await expect(page.getByText(/Approve “Homework” for Leo/).last()).toBeVisible();
   await expect.poll(balances).toEqual([10, 40, 0]);
 });
 
