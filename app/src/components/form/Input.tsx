@@ -41,7 +41,7 @@ export function Input({
         placeholderTextColor={muted}
         textAlignVertical={props.multiline ? 'top' : 'center'}
         maxFontSizeMultiplier={2}
-        className={`min-w-0 flex-1 p-3 font-regular text-[16px] text-ink placeholder:text-muted ${props.multiline ? 'min-h-[96px]' : 'min-h-[50px]'} ${className}`}
+        className={`min-w-0 flex-1 p-3 font-regular text-[16px] text-ink web:placeholder-shown:text-muted ${props.multiline ? 'min-h-[96px]' : 'min-h-[50px]'} ${className}`}
         onFocus={(event) => {
           setFocused(true);
           onFocus?.(event);
