@@ -5,7 +5,7 @@ import { serverForFile } from './support/vitest';
 
 const server = await serverForFile();
 
-test('a week of spending and saving is in the history, the activity list and the report', async () => {
+test('a week of spending and saving is in the history, the activity list, the report and the export', async () => {
   const family = await createFamily(server);
   const { owner } = family;
   const mia = await childWith(family, 200);
@@ -55,5 +55,12 @@ test('a week of spending and saving is in the history, the activity list and the
   expect(await owner.call('getReport', { id })).toMatchObject({
     points: { opening: 0, adjusted: 200, spent: 80, saved: 15, closing: 105 },
     newBadges: [{ type: 'first_goal' }],
+  });
+  expect((await owner.call('exportFamily')).tables).toMatchObject({
+    rewards: [{ name: 'Ice cream' }],
+    redemptions: expect.arrayContaining([expect.objectContaining({ name: 'Kite', cost: 50 })]),
+    proposals: [{ text: 'Gelato', status: 'accepted' }],
+    piggy_banks: [{ goalName: 'Bike', saved: 15 }],
+    lessons: [{ subject: 'Maths' }],
   });
 });

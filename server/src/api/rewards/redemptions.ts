@@ -41,7 +41,10 @@ export async function redeemReward(write: Write, input: RedemptionInput): Promis
     refId: redemption.id,
     childId: child.id,
     undecided: true,
-    title: `${child.name} chose ${name}`,
+    title:
+      write.actor.id === child.id
+        ? `${child.name} chose ${name}`
+        : `${write.nameOf(write.actor.id)} redeemed ${name} for ${child.name}`,
     body: `Paid ${price}. Waiting to be handed over.`,
   });
   recordActivity(write, 'reward', `redeemed ${name} for ${price}`, [child.id]);
