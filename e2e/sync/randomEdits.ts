@@ -13,8 +13,33 @@ export function dice(seed: number) {
   };
 }
 
+type Dice = ReturnType<typeof dice>;
+
+function randomSpending(view: Snapshot, { below, chance, pick }: Dice) {
+  const childId = pick(view.children).id;
+  const reward = pick(view.rewards);
+  const request = pick(view.redemptions.filter(({ status }) => status === 'requested'));
+  const deposit = ['depositPoints', { id: childId, body: { points: 1 + below(8) } }];
+  const redeem = reward ? ['redeemReward', { body: { rewardId: reward.id, childId } }] : deposit;
+  if (view.me.role === 'child') return pick([redeem, deposit]);
+
+  const offer = { name: `Reward ${below(1000)}`, cost: 1 + below(8) };
+  const create = ['createReward', { body: { ...offer, stock: chance(50) ? below(3) : null } }];
+  const bank = view.piggyBanks.find((one) => one.childId === childId);
+  const setGoal = ['setGoal', { id: childId, body: { goalName: 'Kite', target: 1 + below(8) } }];
+  const saving = bank?.saved === bank?.target ? ['buyGoal', { id: childId, body: {} }] : deposit;
+  return pick([
+    reward && chance(70) ? redeem : create,
+    request ? [pick(['declineRedemption', 'handOverRedemption']), { id: request.id }] : redeem,
+    bank?.target ? saving : setGoal,
+    bank?.target ? pick([saving, setGoal, ['clearGoal', { id: childId }]]) : setGoal,
+  ]);
+}
+
 /** An edit that somebody looking at `view` might make. Its rule may still refuse it. */
-export function randomEdit(view: Snapshot, { below, chance, pick }: ReturnType<typeof dice>) {
+export function randomEdit(view: Snapshot, roll: Dice) {
+  const { below, chance, pick } = roll;
+  if (chance(30)) return randomSpending(view, roll);
   const { today, children, tasks, instances } = view;
   const having = (...statuses: string[]) =>
     instances.filter((one) => statuses.includes(one.status));

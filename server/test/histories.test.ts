@@ -17,14 +17,18 @@ const expectedWork = ({ model, workId }: World, since = '') =>
   );
 
 async function expectSameSnapshot(world: World) {
-  const { model, family } = world;
-  const { today, children, instances } = await family.snapshot();
+  const { model, spending, family } = world;
+  const { today, children, instances, rewards, piggyBanks } = await family.snapshot();
   const since = dayAfter(model.today, -7);
   expect(today).toBe(model.today);
   expect(byId(instances.filter(({ date }) => date >= since))).toEqual(expectedWork(world, since));
   expect(children).toMatchObject(
     model.balances.map((points, child) => ({ points, streakDays: model.streak(child) })),
   );
+  expect(rewards).toMatchObject(spending.rewards);
+  expect(
+    children.map(({ id }) => piggyBanks.find((bank) => bank.childId === id)?.saved ?? 0),
+  ).toEqual(spending.banks.map(({ saved }) => saved));
 }
 
 async function expectSameRows(world: World) {

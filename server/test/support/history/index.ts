@@ -10,7 +10,7 @@ export type { World };
 interface Histories {
   seed: number;
   runs: number;
-  /** Every ten steps cover about a day. */
+  /** Every twelve steps cover about a day. */
   steps: number;
   afterEachStep?: (world: World) => Promise<void>;
   atTheEnd: (world: World) => Promise<void>;

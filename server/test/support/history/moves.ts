@@ -1,11 +1,8 @@
-import type { ApiClient } from '../../../src/client/apiClient';
 import { dayAfter, HOUR, lastSeen } from './calendar';
 import type { ModelTask, Work } from './model';
+import { SPENDING_MOVES } from './spendingMoves';
 import { type Kind, picked, type Step, ZONES } from './steps';
-import type { World } from './world';
-
-/** Takes a step in the model, which says if it is allowed, and against the server. */
-export type Move = (world: World, step: Step) => [allowed: boolean, ReturnType<ApiClient['send']>];
+import type { Move, World } from './world';
 
 /** Recent work comes up more often than old. */
 function workFor({ model }: World, { pick, aimed }: Step, statuses: Work['status'][]) {
@@ -63,6 +60,7 @@ const daysOff =
   };
 
 export const MOVES: Record<Kind, Move> = {
+  ...SPENDING_MOVES,
   tick: tick(['open'], false),
   tickSentLate: tick(['missed'], true),
   markDone: decide('markDone', ['open', 'missed']),

@@ -16,6 +16,13 @@ const WEIGHTS = {
   pauseOrResume: 1,
   archive: 0.5,
   adjust: 2,
+  redeem: 3,
+  refund: 1.5,
+  handOver: 1,
+  setGoal: 2,
+  deposit: 3,
+  clearGoal: 0.5,
+  buyGoal: 1.5,
   wait: 7,
   changeZone: 1,
 };

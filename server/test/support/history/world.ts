@@ -1,8 +1,11 @@
 import { instanceId } from '@chores/core';
+import type { ApiClient } from '../../../src/client/apiClient';
 import { createFamily, EVERY_DAY } from '../family';
 import { START, type TestServer } from '../server';
 import { dayAfter } from './calendar';
 import { Model, type ModelTask, type Work } from './model';
+import { Spending } from './spending';
+import type { Step } from './steps';
 
 const task = (fields: Partial<ModelTask>): ModelTask => ({
   children: [0, 1],
@@ -37,15 +40,23 @@ export async function createWorld(server: TestServer) {
     taskIds.set(one, id);
   }
 
+  const model = new Model(Date.parse(START), 'Europe/Berlin', tasks);
+  const spending = new Spending(model);
+  for (const body of spending.rewards) await family.owner.call('createReward', { body });
+
   const taskId = (one: ModelTask) => taskIds.get(one)!;
   return {
     server,
     family,
     children,
-    model: new Model(Date.parse(START), 'Europe/Berlin', tasks),
+    model,
+    spending,
     taskId,
     workId: (work: Work) => instanceId(taskId(work.task), children[work.child]!.id, work.date),
   };
 }
 
 export type World = Awaited<ReturnType<typeof createWorld>>;
+
+/** Takes a step in the model, which says if it is allowed, and against the server. */
+export type Move = (world: World, step: Step) => [allowed: boolean, ReturnType<ApiClient['send']>];
