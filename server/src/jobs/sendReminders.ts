@@ -19,7 +19,9 @@ export async function sendReminders(services: Services): Promise<void> {
       const batch = new Batch();
       for (const instance of due) {
         const row = pushRow(instance.familyId, 'child', reminderFor(instance), now);
-        batch.insert(pushes, { ...row, expiresAt: plusMs(instance.remindAt ?? now, STALE_MS) });
+        const expiresAt = plusMs(instance.remindAt ?? now, STALE_MS);
+        // Stored under the reminder's own id, so that a tick can withdraw it.
+        batch.upsert(pushes, { ...row, id: row.push.id, expiresAt });
       }
       await batch.flush(db);
       return due.length;

@@ -5,9 +5,10 @@ import {
   pointsMovedBy,
   quoted,
   reminderAt,
+  reminderFor,
   type TaskInstance,
 } from '@chores/core';
-import { FOR_EVER, instances } from '../../db/schema';
+import { FOR_EVER, instances, pushes } from '../../db/schema';
 import type { Change } from '../../write/change';
 import { raiseAlert, withdrawAlert } from '../alerts/raise';
 import { tallyOf } from '../points/days';
@@ -23,6 +24,13 @@ function store(change: Change, instance: TaskInstance, decided: boolean): void {
     currentUntil: instance.status === 'done_pending' ? FOR_EVER : lastDay,
     remindAt: remindAt !== null && remindAt >= change.now ? remindAt : null,
   });
+}
+
+/** A reminder whose send failed is still stored, and must not be retried once it is out of date. */
+function withdrawReminder(change: Change, { before, after }: InstanceChange): void {
+  const due = before && reminderAt(before, change.offsets);
+  if (!due || (after && reminderAt(after, change.offsets) === due)) return;
+  change.batch.delete(pushes, reminderFor(before).id);
 }
 
 function askForApproval(change: Change, { id, childId, title, attempts }: TaskInstance): void {
@@ -51,6 +59,7 @@ export function saveInstances(change: Change, changes: readonly InstanceChange[]
     if (move) movePoints(change, move);
     if (before?.status === 'done_pending') withdrawAlert(change, 'approval', before.id);
     if (after?.status === 'done_pending') askForApproval(change, after);
+    withdrawReminder(change, { before, after });
 
     if (after) store(change, after, move !== null);
     else if (before) change.batch.delete(instances, before.id);
