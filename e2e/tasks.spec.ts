@@ -1,9 +1,10 @@
 import type { Page } from '@playwright/test';
-import { cutApi, expect, expectAccessible, goOnline, reopen, shot, test } from './support';
+import { copyTask } from '../server/test/support/chores';
+import { button, cutApi, expect, expectAccessible, goOnline, reopen, shot, test } from './support';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const title = (page: Page) => page.getByRole('textbox', { name: 'Title' });
-const row = (page: Page, name: string) => page.getByRole('button', { name: new RegExp(name) });
+const row = (page: Page, name: string) => button(page, new RegExp(`^${name}`));
+const show = (page: Page, name: string) => page.getByRole('radio', { name }).click();
 
 test('Acceptance check 3: a Mon/Wed task worth 10 points is open in Today on Monday', async ({
   family,
@@ -78,26 +79,93 @@ test('mistakes are named under their fields, and leaving asks first', async ({
   await expect(page.getByRole('textbox', { name: 'Points' })).toHaveValue('501');
 });
 
-test('a shared task previews its turns, and can be paused and deleted', async ({
+test('a shared task previews its turns, and is paused, resumed, duplicated and deleted', async ({
   family,
   openParent,
 }) => {
   const children = [await family.addChild('Mia'), await family.addChild('Leo')];
   await family.addTask(children, { title: 'Set the table', takeTurns: true, dueTime: '18:00' });
-  const page = await openParent(family.owner, { path: '/tasks' });
-  await page.getByRole('radio', { name: 'Recurring' }).click();
+  await family.addTask(children, { title: 'Walk the dog', dueTime: '07:30' });
+  const page = await openParent(await family.addCaregiver(), { path: '/tasks' });
+  await expect(page.getByRole('button', { name: /Open/ })).toHaveText([/Walk the/, /Set the/]);
+  await show(page, 'Recurring');
+  await expect(row(page, 'Set the table')).toContainText('Added by Sam');
   await row(page, 'Set the table').click();
   await expect(page.getByTestId('next-dates')).toContainText('TodayMiaTomorrowLeo');
-  await button(page, 'Delete task').scrollIntoViewIfNeeded();
+  await page.getByText('Added by Sam · Today').scrollIntoViewIfNeeded();
+  await expectAccessible(page);
   await shot(page, 'task-rules');
-  await page.getByRole('switch', { name: 'Active' }).click();
-  await button(page, 'Save').click();
-  await expect(row(page, 'Set the table')).toContainText('Paused');
+  await button(page, 'Pause task').click();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('heading', { name: 'Paused' })).toBeVisible();
+  await expectAccessible(page);
   await shot(page, 'tasks-recurring');
+  await button(page, 'Resume Set the table').click();
 
   await row(page, 'Set the table').click();
+  await button(page, 'Duplicate').click();
+  await expect(page.getByRole('heading', { name: 'New task' })).toBeVisible();
+  await title(page).fill('Clear the table');
+  await button(page, 'Weekends').click();
+  await page.getByRole('switch', { name: 'Needs approval' }).click();
+  await page.getByRole('switch', { name: 'Reminder' }).click();
+  await page.getByLabel('Reminder time', { exact: true }).fill('17:45');
+  await button(page, 'Save').click();
+
+  await row(page, 'Walk the dog').click();
   await button(page, 'Delete task').click();
   await button(page, 'Delete').click();
-  await expect(page.getByText('No recurring tasks')).toBeVisible();
-  await expect.poll(async () => (await family.snapshot()).tasks).toEqual([]);
+  await expect(page.getByTestId('task-row')).toHaveCount(2);
+  const shared = { takeTurns: true, dueTime: '18:00', active: true };
+  await expect
+    .poll(async () => (await family.snapshot()).tasks)
+    .toMatchObject([
+      { ...shared, title: 'Set the table', nextChildId: children[1].id },
+      { ...shared, weekdays: [6, 7], needsApproval: false, reminderTime: '17:45' },
+    ]);
+});
+
+async function scrollTo(page: Page, name: string) {
+  await page.mouse.move(200, 500);
+  await expect(async () => {
+    await page.mouse.wheel(0, 50_000);
+    await expect(row(page, name)).toBeInViewport({ timeout: 300 });
+  }).toPass();
+}
+
+test('among 500 tasks only those in sight are drawn, and an old missed one is rescheduled', async ({
+  family,
+  server,
+  openParent,
+  moveClock,
+}) => {
+  const mia = await family.addChild('Mia');
+  await family.addTask(mia, { title: 'Return the library book', dueDate: '2027-01-04' });
+  const errand = await family.addTask(mia, { title: 'Errand', dueDate: '2027-01-05' });
+  await family.addTask(mia, { title: 'Tidy the shed', dueDate: '2027-01-19' });
+  await family.addTask(mia, { title: 'Pack for camp', dueDate: '2027-01-29' });
+  await copyTask(server, errand.id, 60);
+  await moveClock('2027-01-20T09:00:00Z');
+  await copyTask(server, (await family.addTask(mia, { title: 'Job' })).id, 496);
+  await family.addTask(mia, { title: 'Zip up your bag' });
+
+  const page = await openParent(family.owner, { path: '/tasks' });
+  await show(page, 'Recurring');
+  await scrollTo(page, 'Zip up your bag');
+  expect(await page.getByTestId('task-row').count()).toBeLessThan(60);
+
+  await show(page, 'One-time');
+  await expect(row(page, 'Pack for camp')).toContainText('Fri 29 Jan');
+  await expect(row(page, 'Tidy the shed')).toContainText('Missed');
+  await expectAccessible(page);
+  await shot(page, 'tasks-once');
+  await scrollTo(page, 'Return the library book');
+  await button(page, 'Reschedule Return the library book').click();
+  await shot(page, 'task-reschedule');
+  await button(page, /^Another day/).click();
+  await page.getByLabel('Due date', { exact: true }).fill('2027-01-20');
+  await button(page, 'Save').click();
+  await expect
+    .poll(async () => (await family.snapshot()).instances.filter(({ oneTime }) => oneTime))
+    .toMatchObject([{}, { title: 'Return the library book', status: 'open' }, {}]);
 });

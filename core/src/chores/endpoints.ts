@@ -1,10 +1,12 @@
 import { defineEndpoints } from '../common/endpoint';
-import { done, pageOf, pageQuery } from '../common/fields';
+import { done, pageOf } from '../common/fields';
 import {
   approveInput,
   approveManyAnswer,
   approveManyInput,
   dayRange,
+  pastTask,
+  pastTasksQuery,
   rejectInput,
   task,
   taskInput,
@@ -46,8 +48,8 @@ export const choreEndpoints = defineEndpoints({
     path: '/tasks/past',
     summary: 'One-time tasks whose date has passed',
     access: 'caregiver',
-    query: pageQuery,
-    response: pageOf(task),
+    query: pastTasksQuery,
+    response: pageOf(pastTask),
   },
   tickInstance: {
     ...decision,

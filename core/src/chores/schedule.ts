@@ -1,8 +1,8 @@
 import { dequal } from 'dequal/lite';
 import { derivedId } from '../common/ids';
 import type { Moment } from '../common/moment';
-import { plusDays, weekdayOf } from '../time/dates';
-import type { DayOff, Task, TaskInstance } from './schemas';
+import { weekdayOf } from '../time/dates';
+import type { DayOff, Task, TaskFields, TaskInstance } from './schemas';
 import { turnOrder } from './tasks';
 
 export const instanceId = (taskId: string, childId: string, date: string): string =>
@@ -15,16 +15,14 @@ export const isClaimed = ({ status }: Pick<TaskInstance, 'status'>): boolean =>
 export const isDayOff = (daysOff: readonly DayOff[], childId: string, date: string): boolean =>
   daysOff.some((off) => off.childId === childId && off.date === date);
 
-type Schedule = Pick<
-  Task,
-  'type' | 'dueDate' | 'weekdays' | 'childIds' | 'takeTurns' | 'nextChildId'
->;
+/** A task, or the editor's draft of one. */
+export type Plannable = TaskFields & Pick<Task, 'id' | 'nextChildId'>;
 
-const fallsOn = (task: Schedule, date: string): boolean =>
+const fallsOn = (task: Plannable, date: string): boolean =>
   task.type === 'once' ? task.dueDate === date : task.weekdays.includes(weekdayOf(date));
 
 /** Who does the task on a date. When everybody is off, nobody uses up their turn. */
-function takeTurn(task: Schedule, date: string, daysOff: readonly DayOff[]) {
+function takeTurn(task: Plannable, date: string, daysOff: readonly DayOff[]) {
   const order = turnOrder(task);
   const free = order.findIndex((childId) => !isDayOff(daysOff, childId, date));
   if (free < 0) return { childIds: order.slice(0, 1), nextChildId: task.nextChildId };
@@ -34,38 +32,16 @@ function takeTurn(task: Schedule, date: string, daysOff: readonly DayOff[]) {
   };
 }
 
-/** The next dates of a task from `from` on, and whose they are. */
-export function upcomingDates(
-  task: Schedule,
-  from: string,
-  daysOff: readonly DayOff[],
-  count: number,
-): { date: string; childIds: string[] }[] {
-  const dates =
-    task.type === 'once'
-      ? [task.dueDate ?? ''].filter((date) => date >= from)
-      : Array.from({ length: count * 7 }, (_, index) => plusDays(from, index));
-  let { nextChildId } = task;
-  return dates
-    .filter((date) => fallsOn(task, date))
-    .slice(0, count)
-    .map((date) => {
-      const turn = task.takeTurns ? takeTurn({ ...task, nextChildId }, date, daysOff) : task;
-      nextChildId = turn.nextChildId;
-      return { date, childIds: turn.childIds.filter((id) => !isDayOff(daysOff, id, date)) };
-    });
-}
+const pricing = ({ title, category, points }: TaskFields) => ({ title, category, points });
 
-const pricing = ({ title, category, points }: Task) => ({ title, category, points });
-
-const terms = ({ dueTime, reminderTime, needsApproval, type }: Task) => ({
+const terms = ({ dueTime, reminderTime, needsApproval, type }: TaskFields) => ({
   dueTime,
   reminderTime,
   needsApproval,
   oneTime: type === 'once',
 });
 
-function newInstance(task: Task, childId: string, date: string, off: boolean): TaskInstance {
+function newInstance(task: Plannable, childId: string, date: string, off: boolean): TaskInstance {
   const id = instanceId(task.id, childId, date);
   return {
     id,
@@ -104,7 +80,7 @@ export interface TaskPlan {
  * It must be given the instances of the task from today on and, for a one-time task, all of them.
  */
 export function planTask(
-  task: Task,
+  task: Plannable,
   unordered: readonly TaskInstance[],
   daysOff: readonly DayOff[],
   { today }: Pick<Moment, 'today'>,
@@ -164,7 +140,3 @@ export function planTask(
 /** Whether a change of status can leave the instances of its task out of line with the task. */
 export const needsReplanning = (changed: TaskInstance): boolean =>
   changed.oneTime || changed.status === 'open';
-
-/** A day's work in the order it is due. Work with no due time comes last. */
-export const byDueTime = (a: TaskInstance, b: TaskInstance): number =>
-  (a.dueTime ?? '24:00').localeCompare(b.dueTime ?? '24:00') || a.title.localeCompare(b.title);

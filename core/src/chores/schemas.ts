@@ -6,6 +6,7 @@ import {
   instantInput,
   line,
   optionalNote,
+  pageQuery,
   requiredText,
   time,
   weekday,
@@ -130,6 +131,14 @@ export const taskInstance = z.object({
   attempts: z.array(attempt),
 });
 export type TaskInstance = z.infer<typeof taskInstance>;
+
+export const pastTasksQuery = pageQuery.extend({ childId: id.optional() });
+export type PastTasksQuery = z.infer<typeof pastTasksQuery>;
+
+export const pastTask = task.extend({
+  instances: z.array(taskInstance).describe('From every date that it was due on.'),
+});
+export type PastTask = z.infer<typeof pastTask>;
 
 const attemptNumber = wholeNumber('The attempt', 1, 1_000_000).optional();
 

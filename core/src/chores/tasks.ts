@@ -7,19 +7,24 @@ import { type Task, type TaskFields, type TaskInput, taskInput, type TaskPatch }
 export interface TaskSetting {
   familyId: string;
   childIds: readonly string[];
-  /** The family's other tasks that are recurring or not yet finished. */
-  activeTasks: number;
 }
+
+/** A new schedule makes a finished task active again, so it needs room as a new task does. */
+export const isRescheduled = (before: Task | null, task: Task): boolean =>
+  task.type !== before?.type || (task.type === 'once' && task.dueDate !== before.dueDate);
+
+/** `others` counts the tasks that are recurring or not yet finished. */
+export const assertRoomForTask = (others: number): void =>
+  assertRoom(others, LIMITS.activeTasks, 'active tasks');
+
+export const isPast = ({ dueDate }: Pick<Task, 'dueDate'>, today: string): boolean =>
+  dueDate !== null && dueDate < today;
 
 function checked(task: Task, before: Task | null, family: TaskSetting, today: string): Task {
   if (!task.childIds.every((id) => family.childIds.includes(id))) throw notFound('child');
   const once = task.type === 'once';
-  const rescheduled = task.type !== before?.type || (once && task.dueDate !== before.dueDate);
-  if (rescheduled) {
-    assertRoom(family.activeTasks, LIMITS.activeTasks, 'active tasks');
-    if (once && task.dueDate !== null && task.dueDate < today) {
-      throw refused('past_due_date', 'That date has passed. Choose today or later.', 'dueDate');
-    }
+  if (once && isRescheduled(before, task) && isPast(task, today)) {
+    throw refused('past_due_date', 'That date has passed. Choose today or later.', 'dueDate');
   }
   return {
     ...task,

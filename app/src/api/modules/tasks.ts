@@ -1,6 +1,9 @@
 import {
+  assertRoomForTask,
   editedTask,
   found,
+  isPast,
+  isRescheduled,
   LIMITS,
   newTask,
   quoted,
@@ -11,19 +14,24 @@ import { replan } from '../../offline/view/instances';
 import { plain, put, removeWhere } from '../../offline/view/records';
 import { defineEdits } from '../edits';
 
-function settingFor(draft: Snapshot, taskId: string | null): TaskSetting {
-  const unfinished = plain(draft.tasks).filter(
-    ({ id, dueDate }) => id !== taskId && (dueDate === null || dueDate >= draft.today),
+const settingOf = ({ family, children }: Snapshot): TaskSetting => ({
+  familyId: family.id,
+  childIds: children.map(({ id }) => id),
+});
+
+function countActiveTasks(view: Snapshot, exceptId: string): number {
+  const unfinished = new Set(
+    plain(view.instances)
+      .filter(({ status }) => status === 'open' || status === 'done_pending')
+      .map(({ taskId }) => taskId),
   );
-  return {
-    familyId: draft.family.id,
-    childIds: draft.children.map(({ id }) => id),
-    activeTasks: unfinished.length,
-  };
+  return plain(view.tasks)
+    .filter((task) => task.id !== exceptId && !isPast(task, view.today))
+    .filter(({ id, type, active }) => type === 'recurring' || !active || unfinished.has(id)).length;
 }
 
 /** Past a page of them, old one-time tasks are not in the view, so the server alone can judge. */
-const mayBeOutOfView = (view: Snapshot) =>
+export const mayBeOutOfView = (view: Snapshot): boolean =>
   plain(view.tasks).filter(({ type }) => type === 'once').length >= LIMITS.pageSize;
 
 const taskIn = (view: Snapshot, id: string) => plain(view.tasks).find((task) => task.id === id);
@@ -36,7 +44,8 @@ function titleOf(view: Snapshot, id: string): string {
 export const taskEdits = defineEdits({
   createTask: {
     replay(draft, { body }, moment) {
-      const task = newTask(body, settingFor(draft, null), moment);
+      const task = newTask(body, settingOf(draft), moment);
+      assertRoomForTask(countActiveTasks(draft, task.id));
       put(draft.tasks, task);
       replan(draft, [task], moment);
     },
@@ -47,7 +56,8 @@ export const taskEdits = defineEdits({
     replay(draft, { id, body }, moment) {
       const before = taskIn(draft, id);
       if (!before && mayBeOutOfView(draft)) return;
-      const task = editedTask(found(before, 'task'), body, settingFor(draft, id), moment);
+      const task = editedTask(found(before, 'task'), body, settingOf(draft), moment);
+      if (isRescheduled(before ?? null, task)) assertRoomForTask(countActiveTasks(draft, id));
       put(draft.tasks, task);
       replan(draft, [task], moment);
     },

@@ -1,4 +1,11 @@
-import { keptTurn, memberName, upcomingDates, type Task } from '@chores/core';
+import {
+  keptTurn,
+  memberName,
+  type Snapshot,
+  type Task,
+  type TaskFields,
+  upcomingDates,
+} from '@chores/core';
 import { View } from 'react-native';
 import { Card, Text } from '@/components/common';
 import { useFormValues, type SchemaForm } from '@/components/form';
@@ -8,27 +15,29 @@ import { inputOf, type TaskValues } from './taskValues';
 
 const SHOWN = 4;
 
+function datesIfSaved(family: Snapshot, task: Task | undefined, fields: TaskFields) {
+  const draft = { ...fields, id: task?.id ?? '', nextChildId: keptTurn(task ?? null, fields) };
+  const instances = family.instances.filter(({ taskId }) => taskId === draft.id);
+  return upcomingDates(draft, instances, family, SHOWN).map(({ date, childIds }) => ({
+    day: formatDay(date, family.today),
+    names:
+      childIds
+        .map((id) => memberName(family, id))
+        .sort()
+        .join(', ') || 'Day off',
+  }));
+}
+
 /** When the task will come up, and for whom, if it is saved as it stands. */
 export function NextDates({ form, task }: { form: SchemaForm<TaskValues>; task?: Task }) {
-  const input = inputOf(useFormValues(form));
-  const dates = useFamily((family) => {
-    // `nextChildId` has already moved past a turn that was handed out for today.
-    const holder = family.instances.find(
-      ({ taskId, date }) => taskId === task?.id && date === family.today,
-    );
-    const before = task && { ...task, nextChildId: holder?.childId ?? task.nextChildId };
-    const schedule = { ...input, nextChildId: keptTurn(before ?? null, input) };
-    return upcomingDates(schedule, family.today, family.daysOff, SHOWN).map(
-      ({ date, childIds }) => ({
-        day: formatDay(date, family.today),
-        names: childIds.map((id) => memberName(family, id)).join(', ') || 'Day off',
-      }),
-    );
-  });
-  if (!input.active || input.childIds.length === 0 || dates.length === 0) return null;
+  const { points, ...input } = inputOf(useFormValues(form));
+  const fields = { ...input, points: points ?? 0, active: task?.active ?? true };
+  const dates = useFamily((family) => datesIfSaved(family, task, fields));
+  if (!fields.active || dates.length === 0 || (input.type === 'once' && !input.dueDate))
+    return null;
   return (
     <Card tone="brand" className="gap-2" testID="next-dates">
-      <Text variant="heading">Next dates</Text>
+      <Text variant="heading">{input.type === 'once' ? 'Due' : 'Next dates'}</Text>
       {dates.map(({ day, names }) => (
         <View key={day} className="flex-row justify-between gap-3">
           <Text variant="strong">{day}</Text>

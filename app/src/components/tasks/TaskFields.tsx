@@ -69,11 +69,23 @@ export function WhenFields({ form }: FieldsProps) {
         </form.AppField>
       )}
       <form.AppField name="dueTime">
-        {(field) => <field.TimeField label="Due time" hint="Optional" clearable />}
+        {(field) => (
+          <field.TimeField
+            label="Due time"
+            hint="Optional. A later tick is marked as late."
+            clearable
+          />
+        )}
       </form.AppField>
 
       <form.AppField name="remind">
-        {(field) => <field.SwitchField label="Reminder" hint="Sent if it is not done yet" />}
+        {(field) => (
+          <field.SwitchField
+            label="Reminder"
+            icon="notifications"
+            hint="Only if it is not done yet"
+          />
+        )}
       </form.AppField>
 
       {remind && (
@@ -85,23 +97,28 @@ export function WhenFields({ form }: FieldsProps) {
   );
 }
 
-export function RuleFields({ form, canPause }: FieldsProps & { canPause: boolean }) {
+export function RuleFields({ form }: FieldsProps) {
   const values = useFormValues(form);
   return (
     <>
       <form.AppField name="needsApproval">
         {(field) => (
-          <field.SwitchField label="Needs approval" hint="Points wait until an adult approves" />
+          <field.SwitchField
+            label="Needs approval"
+            icon="shield-checkmark"
+            hint={values.needsApproval ? 'Points wait for an adult' : 'A tick earns points at once'}
+          />
         )}
       </form.AppField>
       {canTakeTurns(values) && (
         <form.AppField name="takeTurns">
-          {(field) => <field.SwitchField label="Take turns" hint="One child each time" />}
-        </form.AppField>
-      )}
-      {canPause && (
-        <form.AppField name="active">
-          {(field) => <field.SwitchField label="Active" hint="Turn off to pause this task" />}
+          {(field) => (
+            <field.SwitchField
+              label="Take turns"
+              icon="swap-horizontal"
+              hint="One child each time"
+            />
+          )}
         </form.AppField>
       )}
     </>

@@ -1,96 +1,120 @@
-import { byDueTime, type Child, type Task } from '@chores/core';
+import type { Child, Task } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
-import { EmptyState, ListCard, Section, type IconName } from '@/components/common';
+import type { ComponentProps } from 'react';
+import { refresh } from '@/api';
+import { mayBeOutOfView } from '@/api/modules/tasks';
+import { useInstanceActions } from '@/components/approval/useInstanceActions';
 import { InstanceRow } from '@/components/chores/InstanceRow';
+import { workOn } from '@/components/chores/work';
+import { EmptyState, type IconName, Text } from '@/components/common';
+import { PagedList } from '@/components/common/PagedList';
 import { useFamily } from '@/hooks/data';
+import { oneTimeEntries, recurringEntries, type TaskEntry } from './taskEntries';
 import { TaskRow } from './TaskRow';
+import { usePastTasks } from './usePastTasks';
 
 interface ListProps {
   child: Child;
 }
 
-const byTitle = (a: Task, b: Task) => a.title.localeCompare(b.title);
-const byDate = (a: Task, b: Task) =>
-  (a.dueDate ?? '').localeCompare(b.dueDate ?? '') || byTitle(a, b);
-
-const useTasksOf = (child: Child, type: Task['type']) =>
-  useFamily(({ tasks }) =>
-    tasks.filter((task) => task.type === type && task.childIds.includes(child.id)).sort(byDate),
-  );
-
-function NoTasks(props: { icon: IconName; title: string; text: string }) {
-  const navigation = useNavigation();
-  const action = { label: 'Create a task', onPress: () => navigation.navigate('TaskEditor') };
-  return <EmptyState {...props} action={action} />;
+interface NoTasksProps {
+  icon: IconName;
+  title: string;
+  text: string;
+  type?: Task['type'];
 }
 
-function TaskGroup({ title, tasks }: { title: string; tasks: Task[] }) {
-  if (tasks.length === 0) return null;
+function NoTasks({ type = 'recurring', ...props }: NoTasksProps) {
+  const navigation = useNavigation();
   return (
-    <Section title={title} count={tasks.length}>
-      <ListCard>
-        {tasks.map((task) => (
-          <TaskRow key={task.id} task={task} />
-        ))}
-      </ListCard>
-    </Section>
+    <EmptyState
+      {...props}
+      action={{
+        label: 'Create a task',
+        onPress: () => navigation.navigate('TaskEditor', { type }),
+      }}
+      secondaryAction={{
+        label: 'Get task ideas',
+        icon: 'bulb',
+        onPress: () => navigation.navigate('TaskIdeas'),
+      }}
+    />
+  );
+}
+
+const renderEntry = ({ task, outcome, heading }: TaskEntry) => (
+  <>
+    {heading ? (
+      <Text variant="label" tone="brand" level={2} className="bg-brand-tint px-4 py-2">
+        {heading}
+      </Text>
+    ) : null}
+    <TaskRow task={task} outcome={outcome} />
+  </>
+);
+
+type EntriesProps = Omit<ComponentProps<typeof PagedList<TaskEntry>>, 'keyOf' | 'renderItem'>;
+
+function Entries(props: EntriesProps) {
+  return (
+    <PagedList
+      {...props}
+      keyOf={({ task }) => task.id}
+      renderItem={renderEntry}
+      onRefresh={refresh}
+    />
   );
 }
 
 export function TodayList({ child }: ListProps) {
   const navigation = useNavigation();
-  const instances = useFamily(({ instances, today }) =>
-    instances
-      .filter((one) => one.childId === child.id && one.date <= today && today <= one.openUntil)
-      .sort(byDueTime),
-  );
-  if (instances.length === 0) {
-    const text = `${child.name} has no tasks today. Those for other days are under Recurring and One-time.`;
-    return <NoTasks icon="sunny" title="Nothing due today" text={text} />;
-  }
+  const act = useInstanceActions();
+  const work = useFamily((family) => workOn(family, child.id, family.today));
+  const text = `${child.name} has no tasks today. Those for other days are under Recurring and One-time.`;
   return (
-    <ListCard>
-      {instances.map((instance) => (
+    <PagedList
+      items={work}
+      keyOf={({ id }) => id}
+      renderItem={(instance) => (
         <InstanceRow
-          key={instance.id}
           instance={instance}
           onPress={() =>
             instance.status === 'open'
               ? navigation.navigate('TaskEditor', { taskId: instance.taskId })
-              : navigation.navigate('Approve', { instanceId: instance.id })
+              : act(instance)
           }
         />
-      ))}
-    </ListCard>
+      )}
+      empty={<NoTasks icon="sunny" title="Nothing due today" text={text} />}
+      onRefresh={refresh}
+    />
   );
 }
 
 export function RecurringList({ child }: ListProps) {
-  const tasks = useTasksOf(child, 'recurring');
-  if (tasks.length === 0) {
-    const text = `Set a task once, and it comes back for ${child.name} on the days you choose.`;
-    return <NoTasks icon="repeat" title="No recurring tasks" text={text} />;
-  }
+  const entries = useFamily((family) => recurringEntries(family, child.id));
+  const text = `Set a task once, and it comes back for ${child.name} on the days you choose.`;
   return (
-    <>
-      <TaskGroup title="Active" tasks={tasks.filter(({ active }) => active)} />
-      <TaskGroup title="On hold" tasks={tasks.filter(({ active }) => !active)} />
-    </>
+    <Entries
+      items={entries}
+      empty={<NoTasks icon="repeat" title="No recurring tasks" text={text} />}
+    />
   );
 }
 
 export function OneTimeList({ child }: ListProps) {
-  const tasks = useTasksOf(child, 'once');
-  const today = useFamily((family) => family.today);
-  if (tasks.length === 0) {
-    const text = `Give ${child.name} something to do on one day, such as packing for a trip.`;
-    return <NoTasks icon="calendar" title="No one-time tasks" text={text} />;
-  }
-  const isPast = ({ dueDate }: Task) => dueDate !== null && dueDate < today;
+  const past = usePastTasks(child.id);
+  const entries = useFamily((family) => oneTimeEntries(family, child.id, past.items));
+  // While the view holds every task, the list is whole without the server.
+  const partial = useFamily(mayBeOutOfView);
+  const text = `Give ${child.name} something to do on one day, such as packing for a trip.`;
   return (
-    <>
-      <TaskGroup title="Coming up" tasks={tasks.filter((task) => !isPast(task))} />
-      <TaskGroup title="Earlier" tasks={tasks.filter(isPast).reverse()} />
-    </>
+    <Entries
+      items={entries}
+      empty={<NoTasks icon="calendar" title="No one-time tasks" text={text} type="once" />}
+      loading={partial && (past.isPending || past.isLoadingMore)}
+      onRetry={partial && past.error ? past.refetch : undefined}
+      onEndReached={past.loadMore}
+    />
   );
 }

@@ -1,19 +1,37 @@
-import type { Task } from '@chores/core';
+import { isClaimed, isPast, memberName } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
-import { View } from 'react-native';
-import { CategoryIcon, ListRow, Pill, PointsPill, Text } from '@/components/common';
+import { memo } from 'react';
+import { StatusPill } from '@/components/chores/StatusPill';
+import { CategoryIcon, ListRow, Pill } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { useFamily } from '@/hooks/data';
 import { formatDay, formatTime, formatWeekdays } from '@/utils/dates';
+import { RowDetails } from './RowDetails';
+import { askToReschedule, pauseOrResume } from './taskActions';
+import type { TaskEntry } from './taskEntries';
+
+function shortcutFor({ task, outcome }: TaskEntry, today: string, openEditor: () => void) {
+  if (!isPast(task, today)) {
+    return task.active ? null : { label: 'Resume', onPress: () => void pauseOrResume(task) };
+  }
+  if (!task.active || !outcome || isClaimed(outcome)) return null;
+  return { label: 'Reschedule', onPress: () => void askToReschedule(task, today, openEditor) };
+}
 
 /** A task with its schedule. It opens the editor. */
-export function TaskRow({ task }: { task: Task }) {
+export const TaskRow = memo(function TaskRow({ task, outcome }: TaskEntry) {
   const navigation = useNavigation();
-  const today = useFamily((family) => family.today);
-  const schedule = [
+  const { today, author } = useFamily((family) => ({
+    today: family.today,
+    author: task.createdBy !== family.me.id && memberName(family, task.createdBy),
+  }));
+  const openEditor = () => navigation.navigate('TaskEditor', { taskId: task.id });
+  const shortcut = shortcutFor({ task, outcome }, today, openEditor);
+  const details = [
     task.dueDate ? formatDay(task.dueDate, today) : formatWeekdays(task.weekdays),
     task.dueTime && formatTime(task.dueTime),
     task.takeTurns && 'Takes turns',
+    author && `Added by ${author}`,
   ];
   return (
     <ListRow
@@ -21,16 +39,13 @@ export function TaskRow({ task }: { task: Task }) {
       title={task.title}
       leading={<CategoryIcon category={task.category} />}
       subtitle={
-        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-          <Text variant="caption" className="shrink">
-            {schedule.filter(Boolean).join(' · ')}
-          </Text>
-          {!task.active && <Pill label="Paused" tone="neutral" icon="pause" />}
+        <RowDetails points={task.points} text={details.filter(Boolean).join(' · ')}>
+          {outcome && outcome.status !== 'open' && <StatusPill instance={outcome} />}
           <PendingMark id={task.id} />
-        </View>
+        </RowDetails>
       }
-      trailing={<PointsPill points={task.points} />}
-      onPress={() => navigation.navigate('TaskEditor', { taskId: task.id })}
+      action={shortcut && <Pill {...shortcut} aria-label={`${shortcut.label} ${task.title}`} />}
+      onPress={openEditor}
     />
   );
-}
+});

@@ -1,16 +1,16 @@
-import type { Task, TaskFields } from '@chores/core';
+import { isPast, type Task, type TaskFields, taskFields } from '@chores/core';
 
 /** A task as the editor holds it. A switched-off reminder keeps its time until the task is saved. */
 export type TaskValues = Omit<TaskFields, 'points'> & { points: number | null; remind: boolean };
 
 const USUAL_REMINDER = '17:00';
 
-export const blankValues = (childId: string | undefined, today: string): TaskValues => ({
+export const blankValues = (childId: string, today: string): TaskValues => ({
   title: '',
   category: 'chore',
   points: 10,
   type: 'recurring',
-  childIds: childId ? [childId] : [],
+  childIds: [childId],
   dueDate: today,
   weekdays: [],
   dueTime: null,
@@ -22,10 +22,17 @@ export const blankValues = (childId: string | undefined, today: string): TaskVal
 });
 
 export const valuesOf = (task: Task, today: string): TaskValues => ({
-  ...task,
+  ...taskFields.parse(task),
   dueDate: task.dueDate ?? today,
   remind: task.reminderTime !== null,
   reminderTime: task.reminderTime ?? USUAL_REMINDER,
+});
+
+/** A copy is due again, and is not paused. */
+export const copiedValues = (task: Task, today: string): TaskValues => ({
+  ...valuesOf(task, today),
+  ...(isPast(task, today) && { dueDate: today }),
+  active: true,
 });
 
 export const canTakeTurns = ({ type, childIds }: TaskValues): boolean =>

@@ -1,10 +1,12 @@
 import { TaskEditorScreen } from '@/screens/parent/TaskEditorScreen';
+import { TaskIdeasScreen } from '@/screens/parent/TaskIdeasScreen';
 import { TasksScreen } from '@/screens/tabs/TasksScreen';
 import type { RouteEntry } from '../types';
 
 export type TasksParams = {
   Tasks: undefined;
-  TaskEditor: { taskId?: string } | undefined;
+  /** With none of these the editor starts blank. `idea` is the title of one of the child's ideas. */
+  TaskEditor: { taskId?: string; copyOf?: string; idea?: string; type?: string } | undefined;
   TaskIdeas: { childId?: string } | undefined;
 };
 
@@ -17,4 +19,5 @@ export const tasksRoutes: RouteEntry<TasksParams>[] = [
     tab: { icon: 'checkbox', order: 2 },
   },
   { name: 'TaskEditor', path: 'tasks/edit', title: 'Task', component: TaskEditorScreen },
+  { name: 'TaskIdeas', path: 'tasks/ideas', title: 'Task ideas', component: TaskIdeasScreen },
 ];

@@ -1,73 +1,97 @@
-import type { Task } from '@chores/core';
+import type { Child, Task } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Button, EmptyState, Screen } from '@/components/common';
+import { EmptyState, Screen } from '@/components/common';
+import { FamilyTimeNote } from '@/components/family/FamilyTimeNote';
+import { ideasByAge } from '@/components/tasks/ideas/catalogue';
 import { NextDates } from '@/components/tasks/NextDates';
 import { NoChildren } from '@/components/tasks/NoChildren';
 import { RuleFields, WhatFields, WhenFields, WhoField } from '@/components/tasks/TaskFields';
+import { TaskNotice } from '@/components/tasks/TaskNotice';
+import { TaskOptions } from '@/components/tasks/TaskOptions';
+import {
+  blankValues,
+  copiedValues,
+  type TaskValues,
+  valuesOf,
+} from '@/components/tasks/taskValues';
+import { useStoredTask } from '@/components/tasks/usePastTasks';
 import { useTaskForm } from '@/components/tasks/useTaskForm';
-import { useFamily } from '@/hooks/data';
+import { useFamily, useSelectedChild } from '@/hooks/data';
 import { useParams } from '@/navigation/params';
+import type { TasksParams } from '@/navigation/routes/tasks';
+
+type Params = NonNullable<TasksParams['TaskEditor']>;
 
 export function TaskEditorScreen() {
-  const taskId = useParams<'TaskEditor'>()?.taskId;
-  return <TaskEditor key={taskId} taskId={taskId} />;
-}
-
-function TaskEditor({ taskId }: { taskId?: string }) {
-  const navigation = useNavigation();
-  const current = useFamily(({ tasks }) => tasks.find(({ id }) => id === taskId));
-  const hasChildren = useFamily(({ children }) => children.length > 0);
-  const [opened, setOpened] = useState(current);
-  // After a link is opened, the task may arrive only with the next snapshot.
-  if (current && !opened) setOpened(current);
-
-  if (taskId && !opened) {
-    return (
-      <Screen title="Edit task">
-        <EmptyState
-          icon="trash"
-          title="This task was deleted"
-          action={{ label: 'See tasks', onPress: () => navigation.navigate('Tasks') }}
-        />
-      </Screen>
-    );
-  }
-  if (!hasChildren) {
+  const params = useParams<'TaskEditor'>() ?? {};
+  const child = useSelectedChild();
+  if (!child) {
     return (
       <Screen title="New task">
         <NoChildren />
       </Screen>
     );
   }
-  return <TaskForm opened={opened} />;
+  return <TaskEditor key={JSON.stringify(params)} child={child} {...params} />;
 }
 
-function TaskForm({ opened }: { opened?: Task }) {
-  const { form, remove } = useTaskForm(opened);
+function TaskEditor({ child, taskId, copyOf, idea, type }: Params & { child: Child }) {
+  const today = useFamily((family) => family.today);
+  const stored = useStoredTask(taskId ?? copyOf, child.id);
+  const [opened, setOpened] = useState(stored);
+  // After a link is opened, the task may arrive only with the next snapshot.
+  if (stored && !opened) setOpened(stored);
+
+  if (opened && taskId) return <TaskForm editing task={stored} values={valuesOf(opened, today)} />;
+  if (opened) return <TaskForm values={copiedValues(opened, today)} />;
+  if (taskId ?? copyOf) return <TaskGone />;
+  const values: TaskValues = {
+    ...blankValues(child.id, today),
+    ...(type === 'once' && { type }),
+    ...ideasByAge(child, today).find(({ title }) => title === idea),
+  };
+  return <TaskForm values={values} />;
+}
+
+function TaskGone() {
+  const navigation = useNavigation();
+  return (
+    <Screen title="Edit task">
+      <EmptyState
+        icon="trash"
+        title="This task was deleted"
+        action={{ label: 'See tasks', onPress: () => navigation.navigate('Tasks') }}
+      />
+    </Screen>
+  );
+}
+
+interface TaskFormProps {
+  editing?: boolean;
+  task?: Task;
+  values: TaskValues;
+}
+
+function TaskForm({ editing, task, values }: TaskFormProps) {
+  const { form, leave } = useTaskForm(task, values);
   return (
     <Screen
-      title={opened ? 'Edit task' : 'New task'}
+      title={editing ? 'Edit task' : 'New task'}
       footer={
         <form.AppForm>
           <form.SubmitButton label="Save" />
         </form.AppForm>
       }
     >
+      {editing && <TaskNotice task={task} />}
       <WhatFields form={form} />
       <WhoField form={form} />
       <WhenFields form={form} />
-      <RuleFields form={form} canPause={opened !== undefined} />
-      <NextDates form={form} task={opened} />
-      {opened && (
-        <Button
-          label="Delete task"
-          icon="trash"
-          variant="secondary"
-          tone="danger"
-          onPress={() => void remove(opened)}
-        />
-      )}
+      <FamilyTimeNote />
+      <RuleFields form={form} />
+      <NextDates form={form} task={task} />
+      {task && <TaskOptions task={task} onDeleted={leave} />}
     </Screen>
   );
 }

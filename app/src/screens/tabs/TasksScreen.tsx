@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { Fab, Screen, SegmentedControl } from '@/components/common';
+import { Button, Fab, Screen, SegmentedControl } from '@/components/common';
 import { ChildSwitcher } from '@/components/family/ChildSwitcher';
+import { FamilyTimeNote } from '@/components/family/FamilyTimeNote';
 import { NoChildren } from '@/components/tasks/NoChildren';
 import { OneTimeList, RecurringList, TodayList } from '@/components/tasks/TaskLists';
 import { useRefresh, useSelectedChild } from '@/hooks/data';
@@ -27,15 +28,32 @@ export function TasksScreen() {
       </Screen>
     );
   }
+  const add = () =>
+    navigation.navigate('TaskEditor', filter === 'once' ? { type: filter } : undefined);
   return (
     <Screen
       title="Tasks"
-      onRefresh={onRefresh}
-      fab={<Fab label="Add task" onPress={() => navigation.navigate('TaskEditor')} />}
+      scroll={false}
+      actions={
+        <Button
+          label="Ideas"
+          icon="bulb"
+          variant="secondary"
+          size="small"
+          className="mr-2"
+          onPress={() => navigation.navigate('TaskIdeas')}
+        />
+      }
+      top={
+        <>
+          <ChildSwitcher />
+          <SegmentedControl label="Show" options={FILTERS} value={filter} onChange={setFilter} />
+          <FamilyTimeNote />
+        </>
+      }
+      fab={<Fab label="Add task" onPress={add} />}
     >
-      <ChildSwitcher />
-      <SegmentedControl label="Show" options={FILTERS} value={filter} onChange={setFilter} />
-      <List child={child} />
+      <List key={child.id} child={child} />
     </Screen>
   );
 }

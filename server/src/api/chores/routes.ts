@@ -15,7 +15,7 @@ export function choreRoutes(router: Router): void {
   router.write('createTask', (write, { body }) => createTask(write, body));
   router.write('updateTask', (write, { id, body }) => updateTask(write, id, body));
   router.write('deleteTask', (write, { id }) => deleteTask(write, id));
-  router.read('listPastTasks', ({ db, family }, { query }) => pastTasks(db, family, query.cursor));
+  router.read('listPastTasks', ({ db, family }, { query }) => pastTasks(db, family, query));
 
   router.write('tickInstance', (write, { id, body }) => tickInstance(write, id, body));
   router.write('approveInstance', (write, { id, body }) => approveInstance(write, id, body));

@@ -1,6 +1,13 @@
-import type { Task } from '@chores/core';
+import {
+  type Page,
+  type PastTask,
+  type PastTasksQuery,
+  type Task,
+  taskInstance,
+} from '@chores/core';
 import {
   and,
+  arrayContains,
   count,
   desc,
   eq,
@@ -17,7 +24,7 @@ import {
 } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
-import { beforeCursor, PAGE_FETCH, toPage } from '../../db/records';
+import { beforeCursor, columnsOf, PAGE_FETCH, toPage } from '../../db/records';
 import { type FamilyRow, instances, tasks } from '../../db/schema';
 import type { Change } from '../../write/change';
 
@@ -88,12 +95,34 @@ export async function countActiveTasks(
   return row?.count ?? 0;
 }
 
-export const pastTasks = async (db: Db, family: FamilyRow, cursor: string | undefined) =>
-  toPage(
+const oneTimeInstances = prepared('instances of one-time tasks', (db) =>
+  db
+    .select(columnsOf(instances, taskInstance))
+    .from(instances)
+    .where(
+      and(eq(instances.taskId, sql`any(${placeholder('taskIds')})`), sql`${instances.oneTime}`),
+    )
+    .orderBy(instances.date),
+);
+
+export async function pastTasks(
+  db: Db,
+  family: FamilyRow,
+  { childId, cursor }: PastTasksQuery,
+): Promise<Page<PastTask>> {
+  const ofChild = childId ? arrayContains(tasks.childIds, [childId]) : undefined;
+  const { items, next } = toPage(
     await db
       .select()
       .from(tasks)
-      .where(and(isPastTask(family.id, family.today), beforeCursor(tasks.seq, cursor)))
+      .where(and(isPastTask(family.id, family.today), ofChild, beforeCursor(tasks.seq, cursor)))
       .orderBy(desc(tasks.seq))
       .limit(PAGE_FETCH),
   );
+  const work = await oneTimeInstances(db, { taskIds: items.map(({ id }) => id) });
+  const withWork = (task: Task) => ({
+    ...task,
+    instances: work.filter(({ taskId }) => taskId === task.id),
+  });
+  return { items: items.map(withWork), next };
+}

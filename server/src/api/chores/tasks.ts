@@ -1,6 +1,8 @@
 import {
+  assertRoomForTask,
   editedTask,
   found,
+  isRescheduled,
   newTask,
   quoted,
   type Task,
@@ -15,10 +17,9 @@ import { recordActivity } from '../family/activity';
 import { planTasks } from './planning';
 import { countActiveTasks, findTasks, type StoredTask } from './taskQueries';
 
-const setting = async (write: Write, exceptId: string): Promise<TaskSetting> => ({
-  familyId: write.family.id,
-  childIds: write.children.map(({ id }) => id),
-  activeTasks: await countActiveTasks(write, exceptId),
+const setting = ({ family, children }: Write): TaskSetting => ({
+  familyId: family.id,
+  childIds: children.map(({ id }) => id),
 });
 
 async function loadTask(write: Write, id: string): Promise<Task> {
@@ -26,24 +27,28 @@ async function loadTask(write: Write, id: string): Promise<Task> {
   return taskRecord.parse(found(task?.archived ? null : task, 'task'));
 }
 
-/** Stores a changed task and brings its instances in line. */
-export async function saveTask(change: Change, task: StoredTask): Promise<Task> {
-  change.batch.upsert(tasks, task);
+/** Stores a task and brings its instances in line. Only `insert` refuses an id that is taken. */
+export async function saveTask(
+  change: Change,
+  task: StoredTask,
+  store: 'insert' | 'upsert' = 'upsert',
+): Promise<Task> {
+  change.batch[store](tasks, task);
   const [planned = task] = await planTasks(change, [task]);
   return planned;
 }
 
 export async function createTask(write: Write, input: TaskInput): Promise<Task> {
-  const task = { ...newTask(input, await setting(write, write.id), write), archived: false };
-  write.batch.insert(tasks, task);
+  const task = newTask(input, setting(write), write);
+  assertRoomForTask(await countActiveTasks(write, task.id));
   recordActivity(write, 'task', `added the task ${quoted(task.title)}`, task.childIds);
-  const [planned = task] = await planTasks(write, [task]);
-  return planned;
+  return saveTask(write, { ...task, archived: false }, 'insert');
 }
 
 export async function updateTask(write: Write, id: string, patch: TaskPatch): Promise<Task> {
   const before = await loadTask(write, id);
-  const task = editedTask(before, patch, await setting(write, id), write);
+  const task = editedTask(before, patch, setting(write), write);
+  if (isRescheduled(before, task)) assertRoomForTask(await countActiveTasks(write, id));
   const verb = task.active === before.active ? 'edited' : task.active ? 'resumed' : 'paused';
   recordActivity(write, 'task', `${verb} the task ${quoted(task.title)}`, task.childIds);
   return saveTask(write, { ...task, archived: false });
