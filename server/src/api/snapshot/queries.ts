@@ -14,7 +14,8 @@ const { placeholder } = sql;
 const familyId = sql`${placeholder('familyId')}::uuid`;
 const viewerId = sql`${placeholder('viewerId')}::uuid`;
 const since = sql`${placeholder('since')}::date`;
-const latest = sql`order by seq desc limit ${sql.raw(String(core.LIMITS.pageSize))}`;
+const onePage = sql`limit ${sql.raw(String(core.LIMITS.pageSize))}`;
+const latest = sql`order by seq desc ${onePage}`;
 const NONE = sql`'[]'::json`;
 
 const list = (table: PgTable, record: RecordSchema, rest: SQL) =>
@@ -70,7 +71,7 @@ function parts(forChild: boolean): Parts {
       selectRecords(
         tables.tasks,
         core.task,
-        sql`where ${isPastTask(...day)} and ${assigned} ${latest}`,
+        sql`where ${isPastTask(...day)} and ${assigned} order by "dueDate" desc, seq desc ${onePage}`,
       ),
     ),
     instances: list(
