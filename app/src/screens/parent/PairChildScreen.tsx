@@ -1,6 +1,7 @@
 import type { Child } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { CareAppSetup } from '@/components/careApp/CareAppSetup';
 import {
   Avatar,
   Banner,
@@ -9,6 +10,7 @@ import {
   CodeDisplay,
   Pill,
   Screen,
+  Section,
   Spinner,
   Text,
 } from '@/components/common';
@@ -106,6 +108,12 @@ function Pairing({ child }: { child: Child }) {
       </Card>
       {error ? <Banner tone="danger" text={error} /> : null}
       {!paired && <PairChildSteps name={child.name} />}
+      <Section title="Location, if you want it">
+        <Text variant="caption">
+          The child app collects no location. For the map and zones, add a care app now or later.
+        </Text>
+        <CareAppSetup child={child} />
+      </Section>
     </Screen>
   );
 }

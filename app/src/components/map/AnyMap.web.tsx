@@ -1,0 +1,3 @@
+export const hasStreets = false;
+
+export { DrawnMap as AnyMap } from './DrawnMap';
