@@ -1,4 +1,4 @@
-import { reminderFor, type Snapshot } from '@chores/core';
+import { type Alert, reminderFor, type Snapshot } from '@chores/core';
 import { NoConnection } from '../api/errors';
 import { activeClient } from '../offline/activeClient';
 import type { DataClient } from '../offline/dataClient';
@@ -11,6 +11,7 @@ import type { Delivery, PushGateway } from './pushTypes';
 const MOST_REMEMBERED = 500;
 
 const handlers = new Set<(push: Delivery) => void>();
+const withdrawalHandlers = new Set<(pushId: string) => void>();
 
 /** The local gateway: pushes come over the live connection, so they reach a running app only. */
 export const pushGateway: PushGateway = {
@@ -26,9 +27,17 @@ export const pushGateway: PushGateway = {
   },
 };
 
+/** A push is withdrawn once its alert is read on any device, or anybody decides its subject. */
+export function onWithdraw(handler: (pushId: string) => void): () => void {
+  withdrawalHandlers.add(handler);
+  return () => void withdrawalHandlers.delete(handler);
+}
+
+const isNews = ({ type, undecided, read }: Alert) => (type === 'sos' ? undecided : !read);
+
 /** The ids of the notifications that are still worth reading. */
 function currentIds(view: Snapshot | null): string[] {
-  if (view?.me.role !== 'child') return view?.alerts.map(({ id }) => id) ?? [];
+  if (view?.me.role !== 'child') return view?.alerts.filter(isNews).map(({ id }) => id) ?? [];
   const reminded = view.instances.filter((one) => one.status === 'open' && one.reminderTime);
   return reminded.map((instance) => reminderFor(instance).id);
 }
@@ -71,9 +80,14 @@ export function startPushes(client: DataClient): () => void {
     if (view === before) return;
     if (client.app === 'child') remind(view);
     const current = new Set(currentIds(view));
-    for (const id of currentIds(before)) {
-      if (!current.has(id)) bestEffort(notifications.dismiss(id));
+    for (const id of currentIds(before).filter((one) => !current.has(one))) {
+      bestEffort(notifications.dismiss(id));
+      for (const handler of withdrawalHandlers) handler(id);
     }
+    // Work that was sent back and done again raises its alert anew, under the same id.
+    const listed = new Set(view?.alerts.map(({ id }) => id));
+    const gone = new Set(before?.alerts.map(({ id }) => id).filter((id) => !listed.has(id)));
+    seen = seen.filter((id) => !gone.has(id));
   }
 
   follow(client.family.getState(), null);

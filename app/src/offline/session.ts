@@ -48,6 +48,8 @@ export function createSession(device: Device, clock: Clock, onPush: (push: Recei
     selectedChildId: null,
   }));
   let active: (Credentials & { engine: Engine; stopQueries(): void }) | null = null;
+  /** Outlives `active`: a 401 may end the session of a deleted account before it is erased. */
+  let lastOwnerId: string | null = null;
 
   const selection = (ownerId: string) => setting(storage, `${ownerId}/child`, z.string());
 
@@ -78,6 +80,7 @@ export function createSession(device: Device, clock: Clock, onPush: (push: Recei
   async function begin(given: Credentials): Promise<Engine> {
     stop();
     const { ownerId, token, email } = given;
+    lastOwnerId = ownerId;
     const engine = createEngine({
       device,
       clock,
@@ -101,15 +104,16 @@ export function createSession(device: Device, clock: Clock, onPush: (push: Recei
 
   /** Drops the token and the cache. The outbox waits for the same account, unless it is erased. */
   async function end(notice: string | null, { erase = false } = {}): Promise<void> {
-    const ended = active;
+    const [ended, ownerId] = [active, lastOwnerId];
     stop();
     session.setState({ stage: 'signedOut', notice, ...((erase || !notice) && { email: null }) });
     family.setState(NO_FAMILY_STATE);
-    if (!ended) return;
-    // Another tab may have signed in again since.
-    if (await isTokenStored(ended.token)) await vault.write(null);
-    await ended.engine.clearCache();
-    await removeAll(storage, erase ? `${ended.ownerId}/` : queriesPrefix(ended.ownerId));
+    if (ended) {
+      // Another tab may have signed in again since.
+      if (await isTokenStored(ended.token)) await vault.write(null);
+      await ended.engine.clearCache();
+    }
+    if (ownerId) await removeAll(storage, erase ? `${ownerId}/` : queriesPrefix(ownerId));
   }
 
   return {

@@ -1,5 +1,6 @@
 import { CreateAccountScreen } from '@/screens/auth/CreateAccountScreen';
 import { CreateFamilyScreen } from '@/screens/auth/CreateFamilyScreen';
+import { ForgotPasswordScreen } from '@/screens/auth/ForgotPasswordScreen';
 import { ServerAddressScreen } from '@/screens/auth/ServerAddressScreen';
 import { WelcomeScreen } from '@/screens/auth/WelcomeScreen';
 import { canChooseServer } from '@/stores/session';
@@ -8,6 +9,7 @@ import type { RouteEntry } from '../types';
 export type AuthParams = {
   Welcome: undefined;
   CreateAccount: undefined;
+  ForgotPassword: { email?: string } | undefined;
   ServerAddress: undefined;
   CreateFamily: undefined;
 };
@@ -33,6 +35,13 @@ export const authRoutes: RouteEntry[] = [
     path: 'create-account',
     title: 'Create account',
     component: CreateAccountScreen,
+    stages: ['signedOut'],
+  },
+  {
+    name: 'ForgotPassword',
+    path: 'forgot-password',
+    title: 'Forgot password',
+    component: ForgotPasswordScreen,
     stages: ['signedOut'],
   },
   {

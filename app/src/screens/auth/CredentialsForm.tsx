@@ -1,18 +1,15 @@
-import { registerInput, signInInput, LIMITS } from '@chores/core';
+import { registerInput, signInInput } from '@chores/core';
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { fieldErrorsOf, messageOf } from '@/api';
-import { Banner } from '@/components/common';
+import { PasswordField } from '@/components/account/PasswordField';
+import { Banner, Button } from '@/components/common';
 import { useSchemaForm } from '@/components/form';
 import { session } from '@/stores/session';
 
 const PURPOSES = {
-  signIn: { schema: signInInput, label: 'Sign in', kind: 'password', hint: undefined },
-  register: {
-    schema: registerInput,
-    label: 'Create account',
-    kind: 'newPassword',
-    hint: `At least ${LIMITS.passwordMin} characters.`,
-  },
+  signIn: { schema: signInInput, label: 'Sign in' },
+  register: { schema: registerInput, label: 'Create account' },
 } as const;
 
 interface CredentialsFormProps {
@@ -21,7 +18,8 @@ interface CredentialsFormProps {
 }
 
 export function CredentialsForm({ purpose, email = '' }: CredentialsFormProps) {
-  const { schema, label, kind, hint } = PURPOSES[purpose];
+  const { schema, label } = PURPOSES[purpose];
+  const navigation = useNavigation();
   const [failure, setFailure] = useState<string | null>(null);
   const form = useSchemaForm({
     schema,
@@ -44,20 +42,23 @@ export function CredentialsForm({ purpose, email = '' }: CredentialsFormProps) {
         {(field) => <field.TextField label="E-mail" kind="email" icon="mail-outline" />}
       </form.AppField>
       <form.AppField name="password">
-        {(field) => (
-          <field.TextField
-            label="Password"
-            kind={kind}
-            hint={hint}
-            icon="lock-closed-outline"
-            submits
-          />
-        )}
+        {() => <PasswordField label="Password" isNew={purpose === 'register'} submits />}
       </form.AppField>
       {failure ? <Banner tone="danger" text={failure} /> : null}
       <form.AppForm>
         <form.SubmitButton label={label} />
       </form.AppForm>
+      {purpose === 'signIn' && (
+        <Button
+          label="Forgot password?"
+          variant="ghost"
+          size="small"
+          className="-my-2"
+          onPress={() =>
+            navigation.navigate('ForgotPassword', { email: form.getFieldValue('email') })
+          }
+        />
+      )}
     </>
   );
 }

@@ -1,0 +1,95 @@
+import type { SignedInDevice } from '@chores/core';
+import { View } from 'react-native';
+import { hasCode, messageOf } from '@/api';
+import {
+  confirm,
+  ErrorState,
+  IconButton,
+  IconCircle,
+  ListCard,
+  ListRow,
+  Pill,
+  Section,
+  SkeletonList,
+  toast,
+} from '@/components/common';
+import { showError } from '@/components/sync/showError';
+import { useApiCall, useApiQuery, useNow } from '@/hooks/data';
+import { formatMoment, timeAgo } from '@/utils/dates';
+
+function DeviceRow({ device, onGone }: { device: SignedInDevice; onGone: () => unknown }) {
+  const now = Date.parse(useNow('minute'));
+  const { run, busy } = useApiCall('signOutDevice');
+  const name = device.deviceName || 'Unnamed device';
+  const signedIn = `Signed in: ${formatMoment(device.createdAt, now)}`;
+
+  async function signOut() {
+    const sure = await confirm({
+      title: `Sign out ${name}?`,
+      message: 'It stops getting the family’s news at once, SOS alarms included.',
+      confirmLabel: 'Sign it out',
+      danger: true,
+    });
+    if (!sure) return;
+    try {
+      await run({ id: device.id });
+    } catch (error) {
+      if (!hasCode(error, 'not_found')) return showError(error);
+    }
+    toast({ message: `${name} is signed out.` });
+    onGone();
+  }
+
+  const row = {
+    testID: 'device',
+    title: name,
+    leading: <IconCircle icon="phone-portrait" tone="info" />,
+  };
+  if (device.current) {
+    return (
+      <ListRow
+        {...row}
+        subtitle={
+          <View className="flex-row">
+            <Pill label="This device" />
+          </View>
+        }
+      />
+    );
+  }
+  return (
+    <ListRow
+      {...row}
+      subtitle={`${signedIn}\nLast active: ${timeAgo(device.lastSeenAt, now)}`}
+      action={
+        <IconButton
+          icon="log-out-outline"
+          label={`Sign out ${name}`}
+          tone="danger"
+          variant="tint"
+          disabled={busy}
+          onPress={signOut}
+        />
+      }
+    />
+  );
+}
+
+export function DevicesSection() {
+  const { data, error, refetch } = useApiQuery('listDevices', {});
+  return (
+    <Section title="Devices" count={data?.items.length}>
+      {data ? (
+        <ListCard>
+          {data.items.map((device) => (
+            <DeviceRow key={device.id} device={device} onGone={refetch} />
+          ))}
+        </ListCard>
+      ) : error ? (
+        <ErrorState compact text={messageOf(error)} onRetry={() => void refetch()} />
+      ) : (
+        <SkeletonList rows={2} />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,38 @@
+import type { Alert } from '@chores/core';
+import { memo } from 'react';
+import { View } from 'react-native';
+import { IconCircle, ListRow, Text } from '@/components/common';
+import { useFamilyMoment, useZoneLabel } from '@/hooks/useFamilyTime';
+import { ALERT_LOOKS } from './kinds';
+import { openAlert } from './open';
+
+export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }) {
+  const { type, title, body, at, read, undecided } = alert;
+  const { icon, tone } = ALERT_LOOKS[type];
+  const when = [useFamilyMoment(at), useZoneLabel(at)].filter(Boolean).join(' ');
+  const unanswered = type === 'sos' && undecided;
+  const status = unanswered ? 'Nobody has answered' : null;
+  return (
+    <ListRow
+      testID="alert"
+      title={title}
+      titleTone={unanswered ? 'danger' : undefined}
+      subtitle={
+        <>
+          {body ? (
+            <Text variant="caption" tone={read ? 'muted' : 'ink'} numberOfLines={2}>
+              {body}
+            </Text>
+          ) : null}
+          <Text variant="tiny" tone={unanswered ? 'danger' : 'muted'}>
+            {[when, status].filter(Boolean).join(' · ')}
+          </Text>
+        </>
+      }
+      leading={<IconCircle icon={icon} tone={tone} solid={unanswered} />}
+      trailing={<View className={`h-2.5 w-2.5 rounded-full ${read ? '' : 'bg-info-fill'}`} />}
+      aria-label={[!read && 'Unread', title, body, when, status].filter(Boolean).join(', ')}
+      onPress={() => openAlert(alert)}
+    />
+  );
+});
