@@ -1,8 +1,9 @@
 import { plural, type TaskInstance, wallClock } from '@chores/core';
 import { View } from 'react-native';
-import { Avatar, ListCard, Pill, Text } from '@/components/common';
+import { Avatar, ListCard, Pill, PointsPill, Text } from '@/components/common';
 import { useFamily } from '@/hooks/data';
 import { formatDay, formatTime } from '@/utils/dates';
+import { formatSigned } from '@/utils/text';
 import { approveAll, pointsIn } from './decisions';
 import type { ChildsQueue } from './waiting';
 import { WaitingRow } from './WaitingRow';
@@ -18,9 +19,10 @@ function ChildHeading({ child, work }: ChildsQueue) {
       <Avatar name={child.name} color={child.color} />
       <View className="flex-1">
         <Text variant="heading">{child.name}</Text>
-        <Text variant="caption">
-          {`${plural(work.length, 'task')} · ${plural(pointsIn(work), 'point')}`}
-        </Text>
+        <View className="flex-row flex-wrap items-center gap-x-1.5">
+          <Text variant="caption">{plural(work.length, 'task')}</Text>
+          <PointsPill points={pointsIn(work)} />
+        </View>
       </View>
       {work.length > 1 && (
         <Pill
@@ -37,7 +39,7 @@ function ChildHeading({ child, work }: ChildsQueue) {
 export function QueueDay({ queue, date }: QueueDayProps) {
   const { today, offsets } = useFamily(({ today, offsets }) => ({ today, offsets }));
   const captionOf = ({ points, doneAt }: TaskInstance) =>
-    [plural(points, 'point'), doneAt && formatTime(wallClock(offsets, doneAt).time)].join(' · ');
+    [formatSigned(points), doneAt && formatTime(wallClock(offsets, doneAt).time)].join(' · ');
   return (
     <View className="gap-2">
       {queue.work[0]?.date === date && <ChildHeading {...queue} />}
