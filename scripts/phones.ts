@@ -1,6 +1,7 @@
-// Exports the JavaScript of both apps for Android and iOS, which needs no native SDK.
+// Checks both apps' manifests and exports their JavaScript for Android and iOS, with no native SDK.
 import { APP_NAMES } from '../server/src/web/apps';
 import { expoOptions } from './lib/expo';
+import { checkManifests } from './lib/manifests';
 import { run, script, step } from './lib/run';
 
 // Hermes ships no compiler for Linux on Arm.
@@ -8,6 +9,7 @@ const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no
 
 await script(async () => {
   for (const app of APP_NAMES) {
+    await step(`Checking the manifests of the ${app} app`, () => checkManifests(app));
     const args = [
       '--platform',
       'android',

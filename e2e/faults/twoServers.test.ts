@@ -1,4 +1,6 @@
+import { plusMs } from '@chores/core';
 import { execaNode } from 'execa';
+import pg from 'pg';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
 import { startPostgres } from '../../scripts/lib/postgres';
 import { ApiClient } from '../../server/src/client/apiClient';
@@ -45,6 +47,12 @@ async function expectChangeToCross(writer, child, live) {
 
 const pushesOf = (live, kind) => live.messages.filter((message) => message.kind === kind);
 
+async function storedPushes(env) {
+  const client = new pg.Client(env.DATABASE_URL);
+  await client.connect();
+  return (await client.query('select from pushes').finally(() => client.end())).rowCount;
+}
+
 test('a change through either server reaches a device on the other', async () => {
   const { servers, family, mia } = await twoServers();
   for (const [here, there] of [servers, servers.toReversed()]) {
@@ -75,6 +83,32 @@ test('each day turns once and each reminder is sent once', async () => {
       Array(10).fill(one),
     ),
   );
+});
+
+test('each repeat of an SOS is sent once, also when the server that took it dies', async () => {
+  const { env, servers, family, mia, moveClocks } = await twoServers();
+  const [first, survivor] = servers;
+  const live = await connectLive(survivor.as(family.owner));
+  const alarms = (count) => eventually(() => expect(pushesOf(live, 'sos')).toHaveLength(count));
+  const after = (seconds) => plusMs(START, seconds * 1000);
+
+  await first.as(mia).call('sendSos', { body: {} });
+  await alarms(1);
+  for (const repeat of [1, 2, 3]) {
+    await moveClocks(after(repeat * 20));
+    await alarms(repeat + 1);
+  }
+  // A push is delivered before it is struck off, so a kill between the two would send it again.
+  await eventually(async () => expect(await storedPushes(env)).toBe(2));
+  await first.kill();
+  for (const repeat of [4, 5]) {
+    await survivor.moveClock(after(repeat * 20));
+    await alarms(repeat + 1);
+  }
+  await eventually(async () => expect(await storedPushes(env)).toBe(0));
+
+  await expectChangeToCross(survivor.as(family.owner), mia, live);
+  expect(pushesOf(live, 'sos').map(({ alarm }) => alarm)).toEqual(Array(6).fill(true));
 });
 
 test.each([0, 1])('when server %i dies, the other carries on, and it can return', async (index) => {
