@@ -49,7 +49,14 @@ test('10: after the trial the Map is the Subscription screen and tasks are read-
   await page.getByRole('radio', { name: 'Recurring' }).click();
   await page.getByRole('button', { name: 'Feed the cat' }).click();
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Feed the cat');
+  await page.getByRole('textbox', { name: 'Title' }).fill('Feed the dog');
+  await button(page, 'Save').click();
+  await expect(page.getByTestId('toast')).toContainText('read-only');
   await shot(page, 'subscription-task');
+  await button(page, 'Back').click();
+  await button(page, 'Discard').click();
+  await button(page, 'Add task, needs a subscription').click();
+  await expect(heading('Subscription needed')).toBeVisible();
   await button(page, 'Back').click();
 
   const child = await openChild(mia, { path: '/sos' });
@@ -76,4 +83,5 @@ test('10: after the trial the Map is the Subscription screen and tasks are read-
   await expect(heading('Subscription needed')).toBeVisible();
   await button(page, 'Subscribe').click();
   await expect(heading('Subscribed')).toBeVisible();
+  expect((await family.snapshot()).tasks).toMatchObject([{ title: 'Feed the cat' }]);
 });

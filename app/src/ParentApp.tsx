@@ -2,6 +2,7 @@ import { PushListener } from '@/components/alerts/PushListener';
 import { BadgeCelebration } from '@/components/badges/BadgeCelebration';
 import { ResumeInvitation } from '@/components/caregivers/ResumeInvitation';
 import { SosAlarm } from '@/components/sos/SosAlarm';
+import { UnlockProvider } from '@/components/subscription/UnlockProvider';
 import { FamilyGate } from '@/components/sync/FamilyGate';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { ParentNavigator } from '@/navigation/ParentNavigator';
@@ -31,7 +32,9 @@ export default function ParentApp() {
     <DataProvider app="parent">
       <UiProvider>
         <FamilyGate>
-          <ParentScreens />
+          <UnlockProvider>
+            <ParentScreens />
+          </UnlockProvider>
         </FamilyGate>
       </UiProvider>
     </DataProvider>

@@ -1,4 +1,6 @@
-import { useFamily } from './useFamily';
+import { useStore } from 'zustand';
+import { activeClient } from '../offline/activeClient';
 
-/** Whether the subscription has expired, which makes the family read-only. */
-export const useLocked = (): boolean => useFamily(({ family }) => family.subStatus === 'expired');
+/** Whether the subscription has expired, which makes the family read-only. False outside a family. */
+export const useLocked = (): boolean =>
+  useStore(activeClient().family, ({ view }) => view?.family.subStatus === 'expired');
