@@ -80,13 +80,14 @@ test('8: an SOS to a closed app repeats on the alarm channel, and acknowledging 
   await expectSound(other, true);
   await expect.poll(() => other.evaluate(() => vibrations)).toBeGreaterThan(0);
   await button(alarm(other), 'Acknowledge').click({ trial: true });
-  await check(other, 'sos-alarm');
 
   let parent = await openParent(family.owner);
   await expect(alarm(parent)).toBeVisible();
   await parent.context().addInitScript(listen, true);
   parent = await reopen(parent);
-  await alarm(parent).getByText('Your browser is blocking the sound').click();
+  await expect(alarm(parent).getByText('Your browser is blocking the sound')).toBeVisible();
+  await check(parent, 'sos-alarm');
+  await alarm(parent).getByRole('heading').click();
   await expectSound(parent, true);
   await expect(parent.getByText('Your browser is blocking the sound')).toBeHidden();
 
