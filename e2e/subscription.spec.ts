@@ -33,13 +33,12 @@ test('10: after the trial the Map is the Subscription screen and tasks are read-
   await shot(page, 'subscription-trial');
   await button(page, 'Back').click();
   await moveClock(inDays(5));
-  await expect(button(page, 'See plan')).toBeVisible();
+  await expect(page.getByText('Free trial: 2 days left')).toBeVisible();
   await expect(page.getByText('location and SOS will stop').first()).toBeVisible();
   await shot(page, 'subscription-warning');
 
   await moveClock(inDays(7));
-  await expect(button(page, 'Subscription needed')).toBeVisible();
-  await shot(page, 'subscription-home');
+  await expect(button(page, 'Renew')).toBeVisible();
   await tab('Map');
   await expect(heading('Subscription needed')).toBeVisible();
   await expectAccessible(page);

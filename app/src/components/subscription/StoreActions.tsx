@@ -15,7 +15,7 @@ export function StoreActions() {
 
   return (
     <View className="gap-2">
-      {error && <Banner tone="danger" title="The subscription has not changed" text={error} />}
+      {error && <Banner tone="danger" text={error} />}
       {unpaid && isOwner && <Button label="Subscribe" {...button('purchase')} />}
       {unpaid && !isOwner && (
         <Banner text={`Ask ${ownerName}, who owns the family, to subscribe.`} />

@@ -32,7 +32,7 @@ const LOOKS = {
 } satisfies Record<string, PlanLook>;
 
 const trialLook = (daysLeft: number, endsSoon: boolean): PlanLook => ({
-  title: `Free trial: ${plural(daysLeft, 'day')} left`,
+  title: `Free trial: ${plural(Math.max(daysLeft, 1), 'day')} left`,
   text: endsSoon ? TRIAL_WARNING : 'Everything is included until the trial ends.',
   icon: endsSoon ? 'warning' : 'sparkles',
   tone: 'points',
