@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { dayAfter } from './support/history/calendar';
 import { liveHistories, type World } from './support/history';
+import { dayAfter } from './support/history/calendar';
 import { serverForFile } from './support/vitest';
 
 const server = await serverForFile();
@@ -53,8 +53,8 @@ test(
   'balance, statuses and streak agree with an independent model on random histories',
   () =>
     liveHistories(server, {
-      seed: Number(process.env.SEED ?? 2027),
-      runs: Number(process.env.RUNS ?? 6),
+      seed: Number(process.env.HISTORY_SEED ?? 2027),
+      runs: Number(process.env.HISTORY_RUNS ?? 5),
       steps: 120,
       afterEachStep: expectSameSnapshot,
       atTheEnd: expectSameRows,

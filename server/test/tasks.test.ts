@@ -155,17 +155,20 @@ test('at 500 active tasks a finished one makes room, and cannot be brought back'
   await server.sql('delete from tasks where "familyId" = $1', [family.id]);
 });
 
-test("a child's past tasks come in pages, with how each of them ended", async () => {
-  const { family, owner, mia, task } = await setUp({ dueDate: MON });
-  await copyTask(server, task.id, LIMITS.pageSize);
+test("a child's past tasks come in pages, the last due first, with how each ended", async () => {
+  const { family, owner, mia, task: latest } = await setUp({ dueDate: WED });
+  const earliest = await family.addTask(mia, { dueDate: MON });
+  await copyTask(server, earliest.id, LIMITS.pageSize - 1);
   await family.addTask(await family.addChild('Leo'), { dueDate: MON });
   await family.addTask(mia, { dueDate: '2027-02-01' });
   goTo('2027-01-20');
   const first = await owner.call('listPastTasks', { query: { childId: mia.id } });
-  const query = { childId: mia.id, cursor: first.next };
   expect(first.items).toHaveLength(LIMITS.pageSize);
+  expect(first.items[0].id).toBe(latest.id);
+  expect((await family.snapshot()).tasks.map(({ id }) => id)).toContain(latest.id);
+  const query = { childId: mia.id, cursor: first.next };
   expect(await owner.call('listPastTasks', { query })).toMatchObject({
-    items: [{ id: task.id, instances: [{ status: 'missed' }] }],
+    items: [{ id: earliest.id, instances: [{ status: 'missed' }] }],
     next: null,
   });
 });

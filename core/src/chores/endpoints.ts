@@ -46,7 +46,7 @@ export const choreEndpoints = defineEndpoints({
   listPastTasks: {
     method: 'GET',
     path: '/tasks/past',
-    summary: 'One-time tasks whose date has passed',
+    summary: 'One-time tasks whose date has passed, the last due first',
     access: 'caregiver',
     query: pastTasksQuery,
     response: pageOf(pastTask),

@@ -2,7 +2,7 @@ import { LIMITS } from '@chores/core';
 import { Avatar, CATEGORY_LOOKS } from '@/components/common';
 import { useFormValues, type SchemaForm } from '@/components/form';
 import { useFamily } from '@/hooks/data';
-import { canTakeTurns, type TaskValues } from './taskValues';
+import { canTakeTurns, suggestedReminder, type TaskValues } from './taskValues';
 
 interface FieldsProps {
   form: SchemaForm<TaskValues>;
@@ -54,6 +54,9 @@ export function WhoField({ form }: FieldsProps) {
 export function WhenFields({ form }: FieldsProps) {
   const today = useFamily((family) => family.today);
   const { type, remind } = useFormValues(form);
+  const suggestTime = ({ value: on }: { value: boolean }) => {
+    if (on) form.setFieldValue('reminderTime', suggestedReminder(form.state.values));
+  };
   return (
     <>
       <form.AppField name="type">
@@ -78,7 +81,7 @@ export function WhenFields({ form }: FieldsProps) {
         )}
       </form.AppField>
 
-      <form.AppField name="remind">
+      <form.AppField name="remind" listeners={{ onChange: suggestTime }}>
         {(field) => (
           <field.SwitchField
             label="Reminder"

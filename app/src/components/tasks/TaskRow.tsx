@@ -2,13 +2,15 @@ import { isClaimed, isPast, memberName } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StatusPill } from '@/components/chores/StatusPill';
-import { CategoryIcon, ListRow, Pill } from '@/components/common';
+import { CategoryIcon, ListRow, Pill, Text } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { useFamily } from '@/hooks/data';
 import { formatDay, formatTime, formatWeekdays } from '@/utils/dates';
 import { RowDetails } from './RowDetails';
 import { askToReschedule, pauseOrResume } from './taskActions';
 import type { TaskEntry } from './taskEntries';
+
+const joined = (parts: (string | false | null)[]) => parts.filter(Boolean).join(' · ');
 
 function shortcutFor({ task, outcome }: TaskEntry, today: string, openEditor: () => void) {
   if (!isPast(task, today)) {
@@ -27,22 +29,24 @@ export const TaskRow = memo(function TaskRow({ task, outcome }: TaskEntry) {
   }));
   const openEditor = () => navigation.navigate('TaskEditor', { taskId: task.id });
   const shortcut = shortcutFor({ task, outcome }, today, openEditor);
-  const details = [
+  const schedule = [
     task.dueDate ? formatDay(task.dueDate, today) : formatWeekdays(task.weekdays),
     task.dueTime && formatTime(task.dueTime),
-    task.takeTurns && 'Takes turns',
-    author && `Added by ${author}`,
   ];
+  const more = joined([task.takeTurns && 'Takes turns', author && `Added by ${author}`]);
   return (
     <ListRow
       testID="task-row"
       title={task.title}
       leading={<CategoryIcon category={task.category} />}
       subtitle={
-        <RowDetails points={task.points} text={details.filter(Boolean).join(' · ')}>
-          {outcome && outcome.status !== 'open' && <StatusPill instance={outcome} />}
-          <PendingMark id={task.id} />
-        </RowDetails>
+        <>
+          <RowDetails points={task.points} text={joined(schedule)}>
+            {outcome && outcome.status !== 'open' && <StatusPill instance={outcome} />}
+            <PendingMark id={task.id} />
+          </RowDetails>
+          {more ? <Text variant="caption">{more}</Text> : null}
+        </>
       }
       action={shortcut && <Pill {...shortcut} aria-label={`${shortcut.label} ${task.title}`} />}
       onPress={openEditor}

@@ -45,5 +45,5 @@ export async function askToReschedule(task: Task, today: string, openEditor: () 
   if (dueDate === 'other') return openEditor();
   if (dueDate === null) return;
   const body = { dueDate, was: { dueDate: task.dueDate } };
-  await change(task, body, `moved to ${formatDay(dueDate, today).toLowerCase()}`);
+  await change(task, body, `moved to ${dueDate === today ? 'today' : 'tomorrow'}`);
 }

@@ -1,9 +1,16 @@
-import { isPast, type Task, type TaskFields, taskFields } from '@chores/core';
+import { isPast, laterOf, MINUTE_MS, plusMs, type Task, type TaskFields } from '@chores/core';
 
 /** A task as the editor holds it. A switched-off reminder keeps its time until the task is saved. */
 export type TaskValues = Omit<TaskFields, 'points'> & { points: number | null; remind: boolean };
 
 const USUAL_REMINDER = '17:00';
+const WARNING_MS = 30 * MINUTE_MS;
+
+/** Half an hour before the due time, unless a time was chosen already. */
+export function suggestedReminder({ dueTime, reminderTime }: TaskValues): string | null {
+  if (dueTime === null || reminderTime !== USUAL_REMINDER) return reminderTime;
+  return plusMs(`2000-01-01T${laterOf(dueTime, '00:30')}Z`, -WARNING_MS).slice(11, 16);
+}
 
 export const blankValues = (childId: string, today: string): TaskValues => ({
   title: '',
@@ -22,7 +29,7 @@ export const blankValues = (childId: string, today: string): TaskValues => ({
 });
 
 export const valuesOf = (task: Task, today: string): TaskValues => ({
-  ...taskFields.parse(task),
+  ...task,
   dueDate: task.dueDate ?? today,
   remind: task.reminderTime !== null,
   reminderTime: task.reminderTime ?? USUAL_REMINDER,

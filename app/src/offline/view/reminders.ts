@@ -16,7 +16,14 @@ const DAYS_AHEAD = 14;
 export function comingReminders(view: Snapshot, now: string): { push: Push; at: string }[] {
   const { offsets, family } = view;
   const reminders: { push: Push; at: string }[] = [];
-  let day = view;
+  // This runs after every tick, so it looks ahead with only the tasks that can remind.
+  const tasks = view.tasks.filter(({ reminderTime }) => reminderTime !== null);
+  const taskIds = new Set(tasks.map(({ id }) => id));
+  let day: Snapshot = {
+    ...view,
+    tasks,
+    instances: view.instances.filter(({ taskId }) => taskIds.has(taskId)),
+  };
   for (let ahead = 0; ahead <= DAYS_AHEAD && reminders.length < MOST_REMINDERS; ahead++) {
     day = passTime(day, instantAt(offsets, plusDays(view.today, ahead)));
     for (const instance of day.instances) {

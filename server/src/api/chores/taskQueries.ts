@@ -24,7 +24,7 @@ import {
 } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
-import { beforeCursor, columnsOf, PAGE_FETCH, toPage } from '../../db/records';
+import { columnsOf, PAGE_FETCH, toPage } from '../../db/records';
 import { type FamilyRow, instances, tasks } from '../../db/schema';
 import type { Change } from '../../write/change';
 
@@ -111,12 +111,15 @@ export async function pastTasks(
   { childId, cursor }: PastTasksQuery,
 ): Promise<Page<PastTask>> {
   const ofChild = childId ? arrayContains(tasks.childIds, [childId]) : undefined;
+  // The cursor names the last task of the page before, and pages run by due date.
+  const last = sql`select "dueDate", seq from ${tasks} where "familyId" = ${family.id} and seq = ${cursor}`;
+  const after = cursor ? sql`(${tasks.dueDate}, ${tasks.seq}) < (${last})` : undefined;
   const { items, next } = toPage(
     await db
       .select()
       .from(tasks)
-      .where(and(isPastTask(family.id, family.today), ofChild, beforeCursor(tasks.seq, cursor)))
-      .orderBy(desc(tasks.seq))
+      .where(and(isPastTask(family.id, family.today), ofChild, after))
+      .orderBy(desc(tasks.dueDate), desc(tasks.seq))
       .limit(PAGE_FETCH),
   );
   const work = await oneTimeInstances(db, { taskIds: items.map(({ id }) => id) });
