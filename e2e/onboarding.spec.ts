@@ -1,14 +1,8 @@
 import { PASSWORD } from '../server/test/support';
-import { cutApi, expect, expectAccessible, goOnline, shot, test } from './support';
+import { button, cutApi, expect, expectAccessible, goOnline, shot, test } from './support';
+import { check, field } from './support/screens';
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
-const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const status = (page, name) => page.getByText(name, { exact: true });
-
-async function check(page, name) {
-  await expectAccessible(page);
-  await shot(page, name);
-}
 
 async function addMia(page) {
   await button(page, 'Add child').click();

@@ -34,9 +34,14 @@ export const isEmptyFamily = (members: { caregivers: unknown[]; children: unknow
 /** Hard to type back, and no part of what somebody means by a name. */
 const DECORATION = /[^\p{L}\p{N}]/gu;
 
+/** Accented letters that Unicode does not take apart. */
+const STROKED: Record<string, string> = { ł: 'l', ø: 'o', đ: 'd', ı: 'i', ß: 'ss' };
+
 /** Whether a name was typed to confirm a deletion. Case, spaces, accents and emoji are forgiven. */
 export function confirmsName(typed: string, name: string): boolean {
   const bare = (text: string) =>
-    comparable(text).replace(DECORATION, '') || text.replace(/[\s\p{Variation_Selector}]/gu, '');
+    comparable(text)
+      .replace(DECORATION, '')
+      .replace(/./gu, (letter) => STROKED[letter] ?? letter) || text.replace(/[\s\ufe0f]/gu, '');
   return bare(typed) === bare(name);
 }

@@ -22,7 +22,10 @@ export function InvitationCard({
           <Text variant="heading" center>
             Invite one person to {familyName}
           </Text>
-          <CodeDisplay code={code} expired={expired} />
+          {/* Letters are wider than a child's digits. */}
+          <View className="-mx-2 self-stretch">
+            <CodeDisplay code={code} expired={expired} />
+          </View>
           <Text variant="caption" center>
             {expired ? 'Expired' : `Expires in ${text}`}
           </Text>
@@ -45,7 +48,7 @@ export function InvitationCard({
       )}
       <Banner
         icon="shield-checkmark"
-        text="Whoever uses this can set and approve tasks, and see where your children are. Send it only to them."
+        text="Whoever uses this can set and approve tasks, and see where your children are. Keep it private."
       />
     </>
   );

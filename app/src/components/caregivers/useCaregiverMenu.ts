@@ -1,7 +1,7 @@
 import type { Caregiver } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
-import { choose, confirm, toast } from '@/components/common';
-import { showError } from '@/components/sync/showError';
+import { choose } from '@/components/common';
+import { confirmed } from '@/components/editor/confirmed';
 import { useApiCall, useFamily } from '@/hooks/data';
 
 /** What the viewer can do about one caregiver. Returns the function that offers it. */
@@ -11,31 +11,31 @@ export function useCaregiverMenu({ id, displayName: name }: Caregiver) {
   const handing = useApiCall('handOverOwnership');
   const removing = useApiCall('removeCaregiver');
 
-  async function handOver() {
-    const sure = await confirm({
-      title: `Make ${name} the owner?`,
-      message: `Only the owner removes caregivers, deletes children and subscribes. You stay a caregiver, and only ${name} can hand it back.`,
-      confirmLabel: 'Make owner',
-    });
-    if (!sure) return;
-    await handing.run({ id });
-    toast({ message: `${name} is now the owner` });
-  }
+  const handOver = () =>
+    confirmed(
+      {
+        title: `Make ${name} the owner?`,
+        message: `Only the owner removes caregivers, deletes children and subscribes. You stay a caregiver, and only ${name} can hand it back.`,
+        confirmLabel: 'Make owner',
+      },
+      () => handing.run({ id }),
+      `${name} is now the owner`,
+    );
 
-  async function remove() {
-    const sure = await confirm({
-      title: `Remove ${name}?`,
-      message: `${name} loses access at once, and any codes they made stop working. Their name stays in the history. A subscription that they pay for leaves with them.`,
-      confirmLabel: 'Remove',
-      danger: true,
-    });
-    if (!sure) return;
-    await removing.run({ id });
-    toast({ message: `${name} was removed` });
-  }
+  const remove = () =>
+    confirmed(
+      {
+        title: `Remove ${name}?`,
+        message: `${name} loses access at once, and any codes they made stop working. Their name stays in the history. A subscription that they pay for leaves with them.`,
+        confirmLabel: 'Remove',
+        danger: true,
+      },
+      () => removing.run({ id }),
+      `${name} was removed`,
+    );
 
-  const seeActivity = async () => navigation.navigate('Activity', { caregiverId: id });
-  const rename = async () => navigation.navigate('YourName');
+  const seeActivity = () => navigation.navigate('Activity', { caregiverId: id });
+  const rename = () => navigation.navigate('YourName');
   const forSelf = [{ value: rename, label: 'Change your name', icon: 'pencil' }] as const;
   const forOwner = [
     { value: handOver, label: 'Make owner', icon: 'ribbon' },
@@ -44,10 +44,10 @@ export function useCaregiverMenu({ id, displayName: name }: Caregiver) {
   const more = id === me.id ? forSelf : me.role === 'owner' ? forOwner : [];
 
   return async () => {
-    const action = await choose({
+    const action = await choose<() => unknown>({
       title: name,
       options: [{ value: seeActivity, label: 'See activity', icon: 'time' }, ...more],
     });
-    await action?.().catch(showError);
+    await action?.();
   };
 }

@@ -3,28 +3,31 @@ import { View } from 'react-native';
 import { dismissRefused, type RefusedEdit, resendRefused } from '@/api';
 import { type Action, Banner, Text, Touchable } from '@/components/common';
 import { useFamily } from '@/hooks/data';
-import { familyTimeLabel } from '@/utils/timeZones';
-import { bodyOf, chooseVersions, type Clash, versionsOf, withBody } from './chooseVersions';
+import { useZoneLabel } from '@/hooks/useFamilyTime';
+import {
+  bodyOf,
+  chooseVersions,
+  type Clash,
+  clashIn,
+  versionsOf,
+  withBody,
+} from './chooseVersions';
 import { enteredIn } from './editDetails';
 import { showError } from './showError';
-
-const clashOf = ({ input, error: { current } }: RefusedEdit): Clash | undefined =>
-  current && { patch: bodyOf(input), current };
 
 /** Somebody else was first, or the record has gone: sending it again would change nothing. */
 const isFinal = ({ name, error: { code } }: RefusedEdit) =>
   name === null || code.startsWith('already_') || ['not_found', ANSWER_ERASED.code].includes(code);
 
-function explain(edit: RefusedEdit, view: Snapshot): string {
+function explain(edit: RefusedEdit, view: Snapshot, zone: string | null): string {
   const { message, decidedAt } = edit.error;
-  const clash = clashOf(edit);
-  const zone = decidedAt && familyTimeLabel(view, decidedAt);
+  const clash = clashIn(edit.input, edit.error);
   const details = clash
     ? versionsOf(clash, view).map(
         ({ detail, mine, theirs }) => `${detail.label}: yours is ${mine}, theirs is ${theirs}`,
       )
     : [enteredIn(bodyOf(edit.input), view).join(' · ')];
-  return [zone ? message.replace(/\.$/, ` (${zone}).`) : message, ...details]
+  return [decidedAt && zone ? message.replace(/\.$/, ` (${zone}).`) : message, ...details]
     .filter(Boolean)
     .join('\n');
 }
@@ -40,7 +43,7 @@ function actionsFor(edit: RefusedEdit): Action[] {
     label,
     onPress: () => void run().catch(showError),
   });
-  const clash = clashOf(edit);
+  const clash = clashIn(edit.input, edit.error);
   const dismiss = action('Dismiss', () => dismissRefused(edit.key));
   if (isFinal(edit)) return [dismiss];
   if (clash) return [action('Choose', () => settle(edit, clash)), dismiss];
@@ -49,7 +52,8 @@ function actionsFor(edit: RefusedEdit): Action[] {
 
 /** An edit that the server refused, kept in sight with its words until it is dealt with. */
 export function RefusedBanner({ edit }: { edit: RefusedEdit }) {
-  const text = useFamily((view) => explain(edit, view));
+  const zone = useZoneLabel(edit.error.decidedAt ?? edit.at);
+  const text = useFamily((view) => explain(edit, view, zone));
   const title = edit.error.code === ANSWER_ERASED.code ? edit.label : `Not saved: ${edit.label}`;
   return (
     <Banner tone="danger" title={title} text={text}>

@@ -1,4 +1,11 @@
-import { clashingFields, memberName, patchBetween, Refusal, type Snapshot } from '@chores/core';
+import {
+  clashingFields,
+  type ErrorDetails,
+  memberName,
+  patchBetween,
+  Refusal,
+  type Snapshot,
+} from '@chores/core';
 import type { EditName } from '@/api/modules';
 import type { InputOf } from '@/api/types';
 import { activeClient } from '@/offline/activeClient';
@@ -16,10 +23,8 @@ export const bodyOf = (input: unknown): Values => (Object(input) as { body?: Val
 export const withBody = (input: unknown, body: Values) =>
   ({ ...Object(input), body }) as InputOf<EditName>;
 
-function clashIn(input: unknown, error: unknown): Clash | null {
-  const current = error instanceof Refusal ? error.details.current : undefined;
-  return current ? { patch: bodyOf(input), current } : null;
-}
+export const clashIn = (input: unknown, { current }: ErrorDetails): Clash | undefined =>
+  current && { patch: bodyOf(input), current };
 
 /** Both values of each detail that the two edits disagree on. */
 export const versionsOf = ({ patch, current }: Clash, view: Snapshot) =>
@@ -30,7 +35,7 @@ export const versionsOf = ({ patch, current }: Clash, view: Snapshot) =>
   }));
 
 /** The edit against the current record, with each clash settled. Null when nothing is left of it. */
-export function settledPatch({ patch, current }: Clash, keepMine: Map<Detail, boolean>) {
+function settledPatch({ patch, current }: Clash, keepMine: Map<Detail, boolean>) {
   const wanted = { ...patch };
   for (const [detail, mine] of keepMine) {
     if (mine) Object.assign(wanted, detail.whole?.(patch));
@@ -78,7 +83,7 @@ export async function settlingClashes(
   try {
     return await save(input);
   } catch (error) {
-    const clash = clashIn(input, error);
+    const clash = error instanceof Refusal && clashIn(input, error.details);
     const body = clash ? await chooseVersions(clash) : undefined;
     if (body === undefined) throw error;
     return body && settlingClashes(withBody(input, body), save);

@@ -53,7 +53,7 @@ const centre: Detail = {
   show: ({ lat, lng }) => [lat, lng].map((degrees) => Number(degrees).toFixed(4)).join(', '),
 };
 
-export const DETAILS: Detail[] = [
+const DETAILS: Detail[] = [
   detail('title', 'Title'),
   detail('name', 'Name'),
   detail('displayName', 'Your name'),

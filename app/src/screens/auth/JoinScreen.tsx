@@ -60,7 +60,14 @@ export function JoinScreen() {
   if (view && !isEmptyFamily(view)) return <LeaveFirst familyName={view.family.name} />;
   return (
     <JoinForm key={code} code={code}>
-      <Intro title="Join your family" text="Any caregiver can make you a code in their Settings." />
+      <Intro
+        title="Join your family"
+        text={
+          code
+            ? 'Your code is filled in. Just add your name.'
+            : 'Any caregiver can make you a code in their Settings.'
+        }
+      />
       {source}
     </JoinForm>
   );

@@ -6,9 +6,9 @@ import { ActivityRow } from '@/components/activity/ActivityRow';
 import { EmptyState, ListCard, Screen, Section } from '@/components/common';
 import { PagedList } from '@/components/common/PagedList';
 import { useFamily, useNow, usePagedQuery } from '@/hooks/data';
+import { useZoneLabel } from '@/hooks/useFamilyTime';
 import { useParams } from '@/navigation/params';
 import { formatDay } from '@/utils/dates';
-import { familyTimeLabel } from '@/utils/timeZones';
 
 function byDay(items: Activity[], offsets: Offset[]): [string, Activity[]][] {
   const days = new Map<string, Activity[]>();
@@ -22,11 +22,10 @@ function byDay(items: Activity[], offsets: Offset[]): [string, Activity[]][] {
 export default function ActivityScreen() {
   const navigation = useNavigation();
   const params = useParams<'Activity'>();
-  const now = useNow('minute');
-  const { today, offsets, zone, filter } = useFamily((family) => ({
+  const zone = useZoneLabel(useNow('minute'));
+  const { today, offsets, filter } = useFamily((family) => ({
     today: family.today,
     offsets: family.offsets,
-    zone: familyTimeLabel(family, now),
     filter: {
       caregiverId: params?.caregiverId,
       // The child may be deleted while this is open.

@@ -1,16 +1,8 @@
 import type { Child } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
-import {
-  Avatar,
-  Button,
-  confirm,
-  IconCircle,
-  ListCard,
-  ListRow,
-  Section,
-} from '@/components/common';
+import { Avatar, Button, IconCircle, ListCard, ListRow, Section } from '@/components/common';
+import { confirmed } from '@/components/editor/confirmed';
 import { PendingMark } from '@/components/sync/PendingMark';
-import { showError } from '@/components/sync/showError';
 import { useApiCall, useFamily } from '@/hooks/data';
 
 function PairingButton({
@@ -21,15 +13,17 @@ function PairingButton({
   const navigation = useNavigation();
   const { run, busy } = useApiCall('unpairChild');
 
-  async function unpair() {
-    const sure = await confirm({
-      title: `Unpair ${name}’s device?`,
-      message: `The child app is signed out, so ${name} cannot tick tasks or send an SOS from it. Tasks and points are kept.`,
-      confirmLabel: 'Unpair',
-      danger: true,
-    });
-    if (sure) await run({ id }).catch(showError);
-  }
+  const unpair = () =>
+    confirmed(
+      {
+        title: `Unpair ${name}’s device?`,
+        message: `The child app is signed out, so ${name} cannot tick tasks or send an SOS from it. Tasks and points are kept.`,
+        confirmLabel: 'Unpair',
+        danger: true,
+      },
+      () => run({ id }),
+      `${name}’s device was signed out`,
+    );
 
   const label = pairedDeviceId ? 'Unpair' : 'Pair';
   return (

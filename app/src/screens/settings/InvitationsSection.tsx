@@ -1,7 +1,7 @@
 import { type Invitation, memberName } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
-import { Button, IconCircle, ListCard, ListRow, Section, toast } from '@/components/common';
-import { showError } from '@/components/sync/showError';
+import { Button, IconCircle, ListCard, ListRow, Section } from '@/components/common';
+import { announced } from '@/components/editor/confirmed';
 import { useApiCall, useApiQuery, useFamily, useNow } from '@/hooks/data';
 import { useCountdown } from '@/hooks/useCountdown';
 
@@ -11,8 +11,7 @@ function InvitationRow({ id, code, createdBy, expiresAt }: Invitation) {
   const { text } = useCountdown(expiresAt);
   const { run, busy } = useApiCall('cancelInvitation');
   const title = code ?? `From ${maker}`;
-  const cancel = () =>
-    run({ id }).then(() => toast({ message: 'Invitation cancelled' }), showError);
+  const cancel = () => announced(() => run({ id }), 'Invitation cancelled');
 
   return (
     <ListRow

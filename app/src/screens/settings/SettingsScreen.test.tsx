@@ -1,3 +1,4 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '@test/renderScreen';
 import { IDS } from '@test/sampleFamily';
@@ -12,7 +13,9 @@ test('signing out with an unsent edit asks first', async () => {
   const { client } = await testClient({ offline: true });
   setActiveClient(client);
   await edit('updateChild', { id: IDS.mia, body: { name: 'Mila' } });
-  await renderScreen(SettingsScreen);
+  await renderScreen(SettingsScreen, {
+    wrapper: (props) => <QueryClientProvider client={client.queries} {...props} />,
+  });
   expect(screen.getByText('Mila')).toBeTruthy();
 
   await press('Sign out');

@@ -1,0 +1,107 @@
+import { conflict, endpoints, refused } from '@chores/core';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderScreen } from '@test/renderScreen';
+import { after, IDS, sampleFamily, seenBy } from '@test/sampleFamily';
+import { testClient } from '@test/testClient';
+import { Text } from 'react-native';
+import { edit } from '@/api';
+import { setActiveClient } from '@/offline/activeClient';
+import { detailsOf } from './editDetails';
+import { SyncBanner } from './SyncBanner';
+
+const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+async function open(setup, routes = []) {
+  const device = await testClient(setup);
+  setActiveClient(device.client);
+  await renderScreen(SyncBanner, { routes });
+  return device;
+}
+
+const alexEdited = (body) =>
+  after(sampleFamily(), 'updateTask', { id: IDS.read, body }, { by: IDS.alex });
+
+/** Starts a save that will stop to ask. */
+async function save(body) {
+  const saving = edit('updateTask', { id: IDS.read, body }).catch((error) => error);
+  await screen.findByText(/which one stays/);
+  return { saving };
+}
+
+test('every field that can clash has a label', () => {
+  const fields = Object.values(endpoints)
+    .flatMap(({ body }) => (body?.shape?.was?.unwrap().keyType ? Object.keys(body.shape) : []))
+    .filter((field) => field !== 'was');
+  expect(fields).toEqual(expect.arrayContaining(['title', 'cost', 'subject', 'radiusM']));
+  expect(fields.filter((field) => detailsOf([field]).length === 0)).toEqual([]);
+});
+
+test('each clash is asked about in turn, and a schedule is kept whole', async () => {
+  const snapshot = alexEdited({ points: 8, type: 'once', dueDate: '2026-03-03' });
+  const { view } = await open({ snapshot, offline: true });
+  const was = { title: 'Read for 20 minutes', points: 5, weekdays: [1, 2, 3, 4, 5, 6, 7] };
+  const { saving } = await save({ title: 'Read', points: 9, weekdays: [1, 3], was });
+
+  expect(screen.getByText('Points: which one stays? (1 of 2)')).toBeTruthy();
+  await press('Alex’s version');
+  expect(screen.getByText('Once: Tomorrow')).toBeTruthy();
+  await press(/Mon, Wed/);
+  await act(() => saving);
+  expect(view().tasks.find(({ id }) => id === IDS.read)).toMatchObject({
+    title: 'Read',
+    points: 8,
+    type: 'recurring',
+    weekdays: [1, 3],
+  });
+});
+
+test('closing the question saves nothing, and nor does keeping their only change', async () => {
+  const { queued } = await open({ snapshot: alexEdited({ points: 8 }), offline: true });
+  const body = { points: 9, was: { points: 5 } };
+  const closed = await save(body);
+  await press('Close');
+  expect(await closed.saving).toMatchObject({ details: { code: 'edit_conflict' } });
+
+  const yielded = await save(body);
+  await press(/8 points/);
+  expect(await yielded.saving).toEqual(expect.any(String));
+  expect(queued()).toEqual([]);
+});
+
+test('a refused edit shows what was typed, and can be sent again', async () => {
+  const refuse = () => Promise.reject(refused('limit_reached', 'The limit is 20 children.'));
+  const { server, queued } = await open({ answers: { createChild: refuse } });
+  const body = { name: 'Noor', birthYear: 2020, color: '#58CC02' };
+  await act(() => edit('createChild', { body }));
+  expect(await screen.findByText(/Name: Noor · Birth year: 2020 · Colour: \w+/)).toBeTruthy();
+
+  server.answers = {};
+  await press('Try again');
+  expect(queued()).toMatchObject([{ name: 'createChild', input: { body } }]);
+  expect(screen.queryByText(/Not saved/)).toBeNull();
+});
+
+test('a decision that lost cannot be sent again', async () => {
+  const lose = () => Promise.reject(conflict('already_decided', 'Already sent back by Alex.'));
+  const { view } = await open({ answers: { approveInstance: lose } });
+  const { id } = view().instances.find(({ status }) => status === 'done_pending');
+  await act(() => edit('approveInstance', { id, body: { note: 'Lovely' } }));
+  expect(await screen.findByText(/Already sent back by Alex.\sNote: Lovely/)).toBeTruthy();
+  expect(screen.queryByText('Try again')).toBeNull();
+});
+
+test('the read-only banner leads a caregiver to Subscription, and a child nowhere', async () => {
+  const family = sampleFamily();
+  const snapshot = { ...family, family: { ...family.family, subStatus: 'expired' } };
+  const Plan = () => <Text>The plan</Text>;
+  await open({ snapshot }, [
+    { name: 'Subscription', path: 'plan', title: 'Plan', component: Plan },
+  ]);
+  await press('Renew');
+  expect(screen.getByText('The plan')).toBeTruthy();
+
+  screen.unmount();
+  await open({ snapshot: seenBy(snapshot, IDS.mia) });
+  expect(screen.getByText(/read-only/)).toBeTruthy();
+  expect(screen.queryByRole('button')).toBeNull();
+});
