@@ -22,14 +22,16 @@ const isFinal = ({ name, error: { code } }: RefusedEdit) =>
 function explain(edit: RefusedEdit, view: Snapshot, zone: string | null): string {
   const { message, decidedAt } = edit.error;
   const clash = clashIn(edit.input, edit.error);
-  const details = clash
-    ? versionsOf(clash, view).map(
-        ({ detail, mine, theirs }) => `${detail.label}: yours is ${mine}, theirs is ${theirs}`,
-      )
-    : [enteredIn(bodyOf(edit.input), view).join(' · ')];
-  return [decidedAt && zone ? message.replace(/\.$/, ` (${zone}).`) : message, ...details]
-    .filter(Boolean)
-    .join('\n');
+  const versions = clash ? versionsOf(clash, view) : [];
+  const clashing = versions.map(({ detail }) => detail);
+  const lines = [
+    decidedAt && zone ? message.replace(/\.$/, ` (${zone}).`) : message,
+    ...versions.map(
+      ({ detail, mine, theirs }) => `${detail.label}: yours is ${mine}, theirs is ${theirs}`,
+    ),
+    enteredIn(bodyOf(edit.input), view, clashing).join(' · '),
+  ];
+  return lines.filter(Boolean).join('\n');
 }
 
 async function settle({ key, input }: RefusedEdit, clash: Clash) {
@@ -46,7 +48,8 @@ function actionsFor(edit: RefusedEdit): Action[] {
   const clash = clashIn(edit.input, edit.error);
   const dismiss = action('Dismiss', () => dismissRefused(edit.key));
   if (isFinal(edit)) return [dismiss];
-  if (clash) return [action('Choose', () => settle(edit, clash)), dismiss];
+  if (clash)
+    return [action('Choose', () => settle(edit, clash)), { ...dismiss, label: 'Discard my edit' }];
   return [action('Try again', () => resendRefused(edit.key, edit.input ?? {})), dismiss];
 }
 

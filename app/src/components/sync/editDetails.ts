@@ -93,7 +93,9 @@ export const detailsOf = (fields: string[]): Detail[] =>
   DETAILS.filter((one) => one.fields.some((field) => fields.includes(field)));
 
 /** What went into an edit, such as "Title: Feed the cat". An empty field counts only if cleared. */
-export function enteredIn(body: Values, view: Snapshot): string[] {
+export function enteredIn(body: Values, view: Snapshot, except: Detail[]): string[] {
   const given = Object.keys(body).filter((field) => body[field] != null || 'was' in body);
-  return detailsOf(given).map(({ label, show }) => `${label}: ${show(body, view)}`);
+  return detailsOf(given)
+    .filter((one) => !except.includes(one))
+    .map(({ label, show }) => `${label}: ${show(body, view)}`);
 }
