@@ -159,3 +159,23 @@ test('the point history pages back, and shows an adjustment made offline once', 
   await goOnline(page);
   await expect(entry('Broke a rule')).toHaveText([/−20Balance 42/]);
 });
+
+test('Home fits a small phone, and leads on from an empty day', async ({ family, openParent }) => {
+  await family.addChild('Maximiliana-Josephine Augusta');
+  const page = await openParent(family.owner, { viewport: { width: 320, height: 640 } });
+  for (const name of ['Alerts', 'Weekly report', 'Settings']) {
+    await expect(button(page, name)).toBeInViewport({ ratio: 1 });
+  }
+  await shot(page, 'home-empty');
+
+  for (const [name, path] of [
+    ['Days', /\/days$/],
+    ['Piggy bank', /\/piggy-bank\//],
+    ['Lessons', /\/lessons\//],
+    ['Get task ideas', /\/ideas\?childId=/],
+  ]) {
+    await button(page, name).click();
+    await expect(page).toHaveURL(path);
+    await button(page, 'Back').click();
+  }
+});

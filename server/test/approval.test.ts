@@ -52,3 +52,35 @@ test('twenty simultaneous approvals give one 200, nineteen 409s and one ledger e
     { delta: 10, balance: 10 },
   ]);
 });
+
+test('a batch approves the rest, and names what somebody else decided first', async () => {
+  const { family, owner, mia, id } = await waiting();
+  const other = (await family.addTask(mia, { title: 'Feed the cat', points: 5 })).on(MONDAY);
+  await mia.call('tickInstance', { id: other, body: {} });
+  const alex = await family.addCaregiver();
+  await alex.call('approveInstance', { id, body: {} });
+
+  const items = [{ id }, { id: other }, { id: other }];
+  const answer = await owner.call('approveInstances', { body: { items } });
+
+  expect(answer).toMatchObject({
+    approved: [{ id: other, approvedBy: owner.id }],
+    lost: [{ id, error: { code: 'already_approved', decidedBy: alex.id } }],
+  });
+  expect((await family.child(mia)).points).toBe(15);
+});
+
+test('days off leave ticked work be, and cancelling them keeps an excuse of its own', async () => {
+  const { family, owner, mia, id } = await waiting();
+  const open = (await family.addTask(mia, { title: 'Feed the cat' })).on(MONDAY);
+  const excused = (await family.addTask(mia, { title: 'Homework' })).on(MONDAY);
+  await owner.call('excuseInstance', { id: excused });
+  const statuses = () =>
+    Promise.all([id, open, excused].map(async (one) => (await family.instance(one))?.status));
+  const days = { id: mia.id, body: { from: MONDAY, to: '2027-01-06' } };
+
+  await owner.call('giveDaysOff', days);
+  expect(await statuses()).toEqual(['done_pending', 'excused', 'excused']);
+  await owner.call('cancelDaysOff', days);
+  expect(await statuses()).toEqual(['done_pending', 'open', 'excused']);
+});

@@ -1,5 +1,6 @@
-import { offsetAt, wallClock } from '@chores/core';
+import { wallClock } from '@chores/core';
 import { formatDay, formatTime } from '@/utils/dates';
+import { familyTimeLabel } from '@/utils/timeZones';
 import { useFamily } from './useFamily';
 
 /** "Today, 17:30" on the family's clock, wherever the device is. */
@@ -13,7 +14,4 @@ export function useFamilyMoment(at: string): string {
 
 /** "Berlin time" when the device's clock differs from the family's at an instant, or else null. */
 export const useZoneLabel = (at: string): string | null =>
-  useFamily(({ offsets, family }) => {
-    if (offsetAt(offsets, at) === -new Date(at).getTimezoneOffset()) return null;
-    return `${family.timeZone.replace(/.*\//, '').replaceAll('_', ' ')} time`;
-  });
+  useFamily((family) => familyTimeLabel(family, at));

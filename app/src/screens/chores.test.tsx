@@ -11,10 +11,11 @@ import ChildsDay from './parent/ChildsDay';
 import Points from './parent/Points';
 import Home from './tabs/Home';
 
-// Notifications need native code as soon as they are imported.
-jest.mock('@/hooks/usePushes', () => ({
-  useNotificationPermission: () => ({ permission: 'granted' }),
-}));
+// The mock of Reanimated makes no worklets, which gesture-handler reports for every swipeable row.
+const logError = console.error;
+jest.spyOn(console, 'error').mockImplementation((message, ...rest) => {
+  if (!String(message).includes('are worklets and some are not')) logError(message, ...rest);
+});
 
 const mockDrawn = [];
 jest.mock('@/components/common/ListRow', () => {
@@ -79,6 +80,30 @@ test('approving more than a batch holds sends two batches', async () => {
   expect(await screen.findByText('Approved 105 tasks: 1050 points')).toBeTruthy();
   expect(queued().map(({ input }) => input.body.items.length)).toEqual([100, 5]);
   expect(view().children[0].points).toBe(1050);
+});
+
+test('undoing a batch takes back what the balance allows, and says what is left', async () => {
+  const { client, view } = await open(Approvals, { snapshot: withWaiting(2) });
+  await press('Approve all 3');
+  const body = { delta: -15, note: 'Spent' };
+  await act(() => client.edit('adjustPoints', { id: IDS.mia, body }));
+  await press('Undo');
+
+  const told = 'Undone: 1 approval, but not 2. Mia has 5 points, which is 5 too few for this.';
+  expect(await screen.findByText(told)).toBeTruthy();
+  expect(view().children[0].points).toBe(5);
+});
+
+test('skipping decides nothing, and work that was sent late says so', async () => {
+  const snapshot = withWaiting(1);
+  const older = snapshot.instances.at(-1);
+  older.attempts = [{ ...older.attempts[0], sentLate: true }];
+  const { queued } = await open(Approve, { snapshot, params: { instanceId: miasBed.id } });
+  await press('Skip');
+
+  expect(screen.getByText('Task 0')).toBeTruthy();
+  expect(screen.getByText('Sent late')).toBeTruthy();
+  expect(queued()).toEqual([]);
 });
 
 test('an approval carries its praise and the attempt on screen, then shows the next', async () => {

@@ -1,7 +1,8 @@
 import { type TaskInstance, tickInput } from '@chores/core';
 import { edit } from '@/api';
-import { celebrate, confirm, Sheet, Text } from '@/components/common';
-import { useFormDirty, useSchemaForm } from '@/components/form';
+import { celebrate, Sheet, Text } from '@/components/common';
+import { useSchemaForm } from '@/components/form';
+import { useSheetGuard } from '@/components/form/useSheetGuard';
 import { plural } from '@/utils/text';
 
 const NO_NOTE = { note: '' };
@@ -17,16 +18,12 @@ export function TickSheet({ instance, onClose }: { instance: TaskInstance; onClo
       celebrate();
     },
   });
-  const dirty = useFormDirty(form);
-  const close = async () => {
-    const question = { title: 'Discard your note?', confirmLabel: 'Discard', danger: true };
-    if (!dirty || (await confirm(question))) onClose();
-  };
+  const close = useSheetGuard(form, onClose);
 
   return (
     <Sheet
       title={instance.title}
-      onClose={() => void close()}
+      onClose={close}
       footer={
         <form.AppForm>
           <form.SubmitButton label="I did it" />

@@ -1,8 +1,9 @@
 import { adjustmentInput, type Child, LIMITS, plural, wholeNumber } from '@chores/core';
 import { edit, hasCode, messageOf } from '@/api';
 import { QuickPhrases } from '@/components/approval/QuickPhrases';
-import { confirm, Sheet, toast } from '@/components/common';
-import { showFieldErrors, useFormDirty, useSchemaForm } from '@/components/form';
+import { Sheet, toast } from '@/components/common';
+import { showFieldErrors, useSchemaForm } from '@/components/form';
+import { useSheetGuard } from '@/components/form/useSheetGuard';
 
 const WAYS = {
   add: {
@@ -51,16 +52,12 @@ export function AdjustSheet({ child, way, onSaved, onClose }: AdjustSheetProps) 
       toast({ message: `${done} ${plural(delta, 'point')}` });
     },
   });
-  const dirty = useFormDirty(form);
-  const close = async () => {
-    const question = { title: 'Discard this change?', confirmLabel: 'Discard', danger: true };
-    if (!dirty || (await confirm(question))) onClose();
-  };
+  const close = useSheetGuard(form, onClose);
 
   return (
     <Sheet
       title={title(child.name)}
-      onClose={() => void close()}
+      onClose={close}
       footer={
         <form.AppForm>
           <form.SubmitButton label={`${submit} these points`} />

@@ -56,11 +56,11 @@ function Review({ instance, child }: { instance: TaskInstance; child: Child }) {
       title={TITLE}
       subtitle={othersWaiting > 0 ? `${othersWaiting} more waiting` : undefined}
       actions={canSkip && <Pill label="Skip" tone="neutral" disabled={hasPraise} onPress={goOn} />}
+      top={!waiting && <Outcome attempt={attempt} />}
       footer={
         waiting ? decisions : <Button label={othersWaiting ? 'Next task' : 'Done'} onPress={goOn} />
       }
     >
-      {!waiting && <Outcome attempt={attempt} />}
       {instance.attempts.length > attempt.number && (
         <Banner
           text="This has been ticked again since."
