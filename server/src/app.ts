@@ -77,14 +77,14 @@ export async function serveApi(app: FastifyInstance, services: Services): Promis
   await app.register(async (scope) => {
     const hub = new Hub(services);
     await scope.register(websocket, { options: { maxPayload: LIVE_MESSAGE_BYTES } });
-    scope.get(
-      '/live',
-      {
-        websocket: true,
-        schema: { summary: 'WebSocket. Send { token }, then receive changes and pushes' },
-      },
-      (socket) => hub.accept(socket),
-    );
+    // With `websocket: true` the route would be left out of OpenAPI.
+    scope.route({
+      method: 'GET',
+      url: '/live',
+      schema: { summary: 'WebSocket. Send { token }, then receive changes and pushes' },
+      handler: () => Promise.reject(noSuchRoute()),
+      wsHandler: (socket) => hub.accept(socket),
+    });
     scope.addHook('onClose', () => hub.close());
   });
 

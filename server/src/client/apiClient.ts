@@ -14,7 +14,7 @@ type Args<Name extends EndpointName> =
     ? [input?: Input<Endpoints[Name]>, headers?: Record<string, string>]
     : [input: Input<Endpoints[Name]>, headers?: Record<string, string>];
 
-interface AnyInput {
+export interface AnyInput {
   id?: string;
   body?: unknown;
   query?: Record<string, string>;

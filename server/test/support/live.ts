@@ -11,5 +11,5 @@ export async function connectLive({ url, token }: { url: string; token?: string 
   await once(socket, 'open');
   socket.send(JSON.stringify({ token }));
   await Promise.race([once(socket, 'message'), closed]);
-  return { messages, closed, close: () => socket.close() };
+  return { socket, messages, closed, close: () => socket.close() };
 }

@@ -1,0 +1,208 @@
+import { endpoints } from '@chores/core';
+import { expect, test } from 'vitest';
+import { createScene, sampleOf } from './support/routes';
+import { serverForFile } from './support/vitest';
+
+const server = await serverForFile();
+const stage = { url: server.url, db: server.services.database.db, now: () => server.clock.now() };
+
+const CALLERS = ['nobody', 'owner', 'caregiver', 'removed', 'child', 'sibling', 'stranger'];
+
+// The status that each caller gets, in the order above. The stranger owns another family.
+const ANYBODY = [200, 200, 200, 200, 200, 200, 200];
+const ADULTS = [401, 200, 200, 200, 403, 403, 200];
+const MEMBERS = [401, 200, 200, 403, 200, 200, 200];
+const CAREGIVERS = [401, 200, 200, 403, 403, 403, 200];
+const CHILDREN = [401, 403, 403, 403, 200, 200, 403];
+// These name one of the family's records.
+const ITS_CAREGIVERS = [401, 200, 200, 403, 403, 403, 404];
+const ITS_CAREGIVERS_AND_CHILD = [401, 200, 200, 403, 200, 404, 404];
+const ITS_OWNER = [401, 200, 403, 403, 403, 403, 404];
+
+const ACCESS = {
+  register: ANYBODY,
+  signIn: ANYBODY,
+  signOut: ADULTS,
+  changePassword: ADULTS,
+  getResetMethod: ANYBODY,
+  requestResetCode: [422, 422, 422, 422, 422, 422, 422],
+  resetPassword: ANYBODY,
+  listDevices: ADULTS,
+  signOutDevice: [401, 200, 404, 404, 403, 403, 404],
+  deleteAccount: [401, 422, 200, 200, 403, 403, 422],
+  exportFamily: CAREGIVERS,
+  registerPushToken: MEMBERS,
+  verifySubscription: CAREGIVERS,
+
+  getSnapshot: MEMBERS,
+  createFamily: [401, 409, 409, 200, 403, 403, 409],
+  updateFamily: CAREGIVERS,
+  deleteFamily: ITS_OWNER,
+  listTimeZones: ADULTS,
+  createChild: CAREGIVERS,
+  updateChild: ITS_CAREGIVERS,
+  deleteChild: ITS_OWNER,
+  unpairChild: ITS_CAREGIVERS,
+  createPairingCode: ITS_CAREGIVERS,
+  redeemPairingCode: ANYBODY,
+
+  listCaregivers: CAREGIVERS,
+  updateCaregiver: ITS_OWNER,
+  removeCaregiver: ITS_OWNER,
+  handOverOwnership: ITS_OWNER,
+  listInvitations: CAREGIVERS,
+  cancelInvitation: ITS_CAREGIVERS,
+  listActivity: ITS_CAREGIVERS,
+  listAlerts: CAREGIVERS,
+  markAlertsRead: CAREGIVERS,
+  changeNotifications: ITS_CAREGIVERS,
+
+  createTask: ITS_CAREGIVERS,
+  updateTask: ITS_CAREGIVERS,
+  deleteTask: ITS_CAREGIVERS,
+  listPastTasks: CAREGIVERS,
+  tickInstance: ITS_CAREGIVERS_AND_CHILD,
+  approveInstance: ITS_CAREGIVERS,
+  // Another family's items come back as lost.
+  approveInstances: CAREGIVERS,
+  rejectInstance: ITS_CAREGIVERS,
+  undoInstance: ITS_CAREGIVERS,
+  excuseInstance: ITS_CAREGIVERS,
+  giveDaysOff: ITS_CAREGIVERS,
+  cancelDaysOff: ITS_CAREGIVERS,
+  listPoints: ITS_CAREGIVERS_AND_CHILD,
+  adjustPoints: ITS_CAREGIVERS,
+  getReport: ITS_CAREGIVERS,
+
+  createReward: ITS_CAREGIVERS,
+  updateReward: ITS_CAREGIVERS,
+  deleteReward: ITS_CAREGIVERS,
+  redeemReward: ITS_CAREGIVERS_AND_CHILD,
+  handOverRedemption: ITS_CAREGIVERS,
+  declineRedemption: ITS_CAREGIVERS,
+  listRedemptions: MEMBERS,
+  createProposal: CHILDREN,
+  declineProposal: ITS_CAREGIVERS,
+  listProposals: MEMBERS,
+  setGoal: ITS_CAREGIVERS,
+  clearGoal: ITS_CAREGIVERS,
+  depositPoints: ITS_CAREGIVERS_AND_CHILD,
+  buyGoal: ITS_CAREGIVERS,
+  createLesson: ITS_CAREGIVERS,
+  updateLesson: ITS_CAREGIVERS,
+  deleteLesson: ITS_CAREGIVERS,
+
+  getCareLink: ITS_CAREGIVERS,
+  createCareLink: ITS_CAREGIVERS,
+  revokeCareLink: ITS_CAREGIVERS,
+  getPosition: ITS_CAREGIVERS,
+  getRoute: ITS_CAREGIVERS,
+  clearLocationHistory: ITS_CAREGIVERS,
+  createZone: ITS_CAREGIVERS,
+  updateZone: ITS_CAREGIVERS,
+  deleteZone: ITS_CAREGIVERS,
+  sendSos: CHILDREN,
+  acknowledgeSos: ITS_CAREGIVERS,
+};
+
+/** Routes that take no member's token, with the status that any such token gets. */
+const OTHER_ROUTES = {
+  'GET /health': 200,
+  'GET /live': 404,
+  'GET /care/traccar': 401,
+  'POST /care/traccar': 401,
+  'POST /care/owntracks': 401,
+};
+
+const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+const idsIn = (value) => JSON.stringify(value).match(UUID) ?? [];
+
+/** All that is stored about a family, as its own export lists it. */
+async function recordsOf({ owner }) {
+  const parts = [await owner.call('exportFamily')];
+  for (let cursor; (cursor = parts.at(-1).next);) {
+    parts.push(await owner.call('exportFamily', { query: { cursor } }));
+  }
+  return parts.map(({ tables }) => tables);
+}
+
+/** Makes the call, and checks that it neither changes nor shows anything of the family's. */
+async function expectNoReach(scene, client, name, input) {
+  const before = await recordsOf(scene);
+  const answer = await client.send(name, input);
+  expect(await recordsOf(scene)).toEqual(before);
+  const hidden = new Set(idsIn(before).filter((id) => !idsIn(input).includes(id)));
+  expect(idsIn(answer.body).filter((id) => hidden.has(id))).toEqual([]);
+  return answer.status;
+}
+
+const twoFamilies = async () => ({
+  ours: await createScene(stage),
+  theirs: await createScene(stage),
+});
+const shared = await twoFamilies();
+
+test('the table holds every route that the server has', async () => {
+  expect(Object.keys(ACCESS).sort()).toEqual(Object.keys(endpoints).sort());
+  const { paths } = await (await fetch(`${server.url}/openapi.json`)).json();
+  const others = Object.entries(paths).flatMap(([path, methods]) =>
+    Object.entries(methods)
+      .filter(([, { operationId }]) => !(operationId in ACCESS))
+      .map(([method]) => `${method.toUpperCase()} ${path}`),
+  );
+  expect(others.sort()).toEqual(Object.keys(OTHER_ROUTES).sort());
+});
+
+test.each(Object.entries(OTHER_ROUTES))('%s ignores members’ tokens', async (route, status) => {
+  const [method, path] = route.split(' ');
+  for (const caller of CALLERS) {
+    const { token } = shared.ours[caller] ?? shared.theirs.owner;
+    const headers = token ? { authorization: `Bearer ${token}` } : {};
+    expect((await fetch(server.url + path, { method, headers })).status).toBe(status);
+  }
+});
+
+test.each(Object.entries(ACCESS))('who may call %s', async (name, expected) => {
+  const sample = sampleOf(name);
+  let { ours, theirs } = sample.ends ? await twoFamilies() : shared;
+  const statuses = [];
+  let input;
+  for (const [at, caller] of CALLERS.entries()) {
+    input ??= await sample.input(ours);
+    const isOutsider = endpoints[name].access !== 'public' && !ours[caller]?.id;
+    const client = ours[caller] ?? theirs.owner;
+    const status =
+      isOutsider || expected[at] === 403 || expected[at] === 404
+        ? await expectNoReach(ours, client, name, input)
+        : (await client.send(name, input)).status;
+    statuses.push(status);
+    if (status !== 200) continue;
+    input = undefined;
+    if (sample.ends) ours = await createScene(stage);
+  }
+  expect(statuses).toEqual(expected);
+});
+
+test.each(Object.keys(ACCESS))('%s reaches no other family’s record by id', async (name) => {
+  const sample = sampleOf(name);
+  const { ours, theirs } = sample.ends ? await twoFamilies() : shared;
+  const input = await sample.input(ours);
+  // A create is made first, so that its id names a record too.
+  if (input.body?.id && !sample.ends) await ours[sample.by].call(name, input);
+  const foreignIds = name === 'createFamily' ? [ours.family.id] : idsIn(input);
+  for (const [at, foreignId] of foreignIds.entries()) {
+    const own = await sample.input(theirs);
+    const mixed = JSON.parse(JSON.stringify(own).replace(idsIn(own)[at], foreignId));
+    expect(await expectNoReach(ours, theirs[sample.by], name, mixed)).toBeLessThan(500);
+  }
+});
+
+test('nothing that a child can read names a sibling', async () => {
+  const { ours } = shared;
+  for (const name of Object.keys(ACCESS).filter((one) => endpoints[one].method === 'GET')) {
+    const input = await sampleOf(name).input(ours);
+    const { body } = await ours.sibling.send(name, input);
+    const shown = name === 'getSnapshot' ? { ...body, tasks: [] } : body;
+    expect(idsIn(shown), name).not.toContain(ours.child.id);
+  }
+});
