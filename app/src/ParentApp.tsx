@@ -1,6 +1,7 @@
 import { PushListener } from '@/components/alerts/PushListener';
 import { BadgeCelebration } from '@/components/badges/BadgeCelebration';
 import { ResumeInvitation } from '@/components/caregivers/ResumeInvitation';
+import { OfflineReports } from '@/components/report/OfflineReports';
 import { SosAlarm } from '@/components/sos/SosAlarm';
 import { UnlockProvider } from '@/components/subscription/UnlockProvider';
 import { FamilyGate } from '@/components/sync/FamilyGate';
@@ -20,6 +21,7 @@ function ParentScreens() {
         <>
           <PushListener />
           <BadgeCelebration />
+          <OfflineReports />
           <SosAlarm />
         </>
       )}

@@ -19,17 +19,19 @@ interface QueryOptions {
   refetchInterval?: number;
 }
 
+/** The key and the request of a read, for react-query's own hooks. */
+export const apiQuery = <Name extends ReadName>(name: Name, input: InputOf<Name>) => ({
+  queryKey: queryKeyOf(name, input, false),
+  queryFn: () => activeClient().call(name, input),
+});
+
 /** A read outside the snapshot. Its last answer stays readable offline, beside the error. */
 export const useApiQuery = <Name extends ReadName>(
   name: Name,
   input: InputOf<Name>,
   options?: QueryOptions,
 ) =>
-  useQuery<AnswerOf<Name>>({
-    queryKey: queryKeyOf(name, input, false),
-    queryFn: () => activeClient().call(name, input),
-    ...options,
-  });
+  useQuery<AnswerOf<Name>>({ ...apiQuery(name, input), ...options });
 
 export function usePagedQuery<Name extends PagedName>(
   name: Name,

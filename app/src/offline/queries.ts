@@ -1,7 +1,7 @@
 import { type EndpointName, endpoints, Refusal } from '@chores/core';
-import { type InfiniteData, QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, type Query, QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
-import { bestEffort, decode, encode } from './storage/rows';
+import { bestEffort, decode, encode, removeAll } from './storage/rows';
 import type { DeviceStorage } from './storage/types';
 
 const MOST_QUERIES_KEPT = 60;
@@ -40,35 +40,59 @@ const firstPages = ({ pages, pageParams }: InfiniteData<unknown>) => ({
   pageParams: pageParams.slice(0, MOST_PAGES_KEPT),
 });
 
-/** Loads an account's stored answers, and stores the latest ones until it is told to stop. */
+/** The child that a query is the report of, if it is one. */
+function reportedChild({ queryKey: [endpoint, input] }: Pick<Query, 'queryKey'>): string | null {
+  return endpoint === 'getReport' ? (input as { id: string }).id : null;
+}
+
+/** Takes a child's reports off this device, the stored ones too. */
+export const forgetReports = (queries: QueryClient, childId: string): void =>
+  queries.removeQueries({ predicate: (query) => reportedChild(query) === childId });
+
+/**
+ * Loads an account's stored answers, and stores the latest ones until it is told to stop. Reports
+ * are all kept, and each is read only when it is asked for, so a year of them slows no launch.
+ */
 export function persistQueries(queries: QueryClient, storage: DeviceStorage, ownerId: string) {
-  const prefix = queriesPrefix(ownerId);
-  /** Stored keys, the least recently fetched first. */
+  const recent = `${queriesPrefix(ownerId)}recent/`;
+  const reportsOf = (childId: string) => `${queriesPrefix(ownerId)}report/${childId}/`;
+  /** The keys under `recent`, the least recently fetched first. */
   let kept: string[] = [];
   let stopped = false;
 
-  async function load() {
+  /** Resolves to the keys under a prefix, the least recently fetched first. */
+  async function load(prefix: string): Promise<string[]> {
     const rows = [...(await storage.read(prefix))]
       .map(([key, text]) => ({ key, row: decode(queryRow, text) }))
       .sort((a, b) => (a.row?.at ?? 0) - (b.row?.at ?? 0));
-    kept = [...new Set([...rows.map(({ key }) => key), ...kept])];
     for (const { row } of rows) {
       if (stopped || !row || queries.getQueryData(row.key) !== undefined) continue;
       queries.setQueryData(row.key, row.data, { updatedAt: row.at });
     }
+    return rows.map(({ key }) => key);
   }
-  bestEffort(load());
+  bestEffort(load(recent).then((keys) => (kept = [...new Set([...keys, ...kept])])));
 
-  const unsubscribe = queries.getQueryCache().subscribe((event) => {
-    if (event.type !== 'updated' || event.action.type !== 'success' || event.action.manual) return;
-    const { queryKey, queryHash, state } = event.query;
-    const key = prefix + queryHash;
+  /** Returns the keys that this one pushes out. */
+  function keepRecent(key: string): string[] {
     kept = [...kept.filter((other) => other !== key), key];
     const dropped = kept.splice(0, Math.max(0, kept.length - MOST_QUERIES_KEPT));
     queries.removeQueries({
       type: 'inactive',
-      predicate: (query) => dropped.includes(prefix + query.queryHash),
+      predicate: (query) => dropped.includes(recent + query.queryHash),
     });
+    return dropped;
+  }
+
+  const unsubscribe = queries.getQueryCache().subscribe((event) => {
+    const { queryKey, queryHash, state } = event.query;
+    const childId = reportedChild(event.query);
+    const key = (childId ? reportsOf(childId) : recent) + queryHash;
+    if (childId && event.type === 'added') bestEffort(load(key));
+    if (childId && event.type === 'removed') bestEffort(removeAll(storage, reportsOf(childId)));
+    if (event.type !== 'updated' || event.action.type !== 'success' || event.action.manual) return;
+
+    const dropped = childId ? [] : keepRecent(key);
     const data: unknown = queryKey[2] ? firstPages(state.data) : state.data;
     bestEffort(
       storage.update(key, () => ({

@@ -36,7 +36,7 @@ export const COUNTED_AS: Record<InstanceStatus, keyof WorkCounts> = {
   excused: 'excused',
 };
 
-const SUMMED_AS: Record<PointReason, keyof PointSums> = {
+export const SUMMED_AS: Record<PointReason, keyof PointSums> = {
   task: 'earned',
   undo: 'earned',
   adjust: 'adjusted',

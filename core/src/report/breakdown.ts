@@ -24,8 +24,8 @@ function shareOf(work: readonly ReportWork[], today: string): Share {
   return { ...counts, rate: rateOf(counts) };
 }
 
-function groupBy<Key>(work: readonly ReportWork[], keyOf: (one: ReportWork) => Key) {
-  const groups = new Map<Key, ReportWork[]>();
+function groupBy<Work, Key>(work: readonly Work[], keyOf: (one: Work) => Key) {
+  const groups = new Map<Key, Work[]>();
   for (const one of work) groups.set(keyOf(one), [...(groups.get(keyOf(one)) ?? []), one]);
   return groups;
 }
@@ -50,7 +50,7 @@ export function byCategory(work: readonly ReportWork[], today: string): Category
 }
 
 /** The work that counts as done, by who approved it. Null holds what needed no approval. */
-export const byApprover = (work: readonly ReportWork[], today: string) =>
+export const byApprover = <Work extends ReportWork>(work: readonly Work[], today: string) =>
   groupBy(
     work.filter(({ status, date }) => status === 'approved' && date <= today),
     ({ approvedBy }) => approvedBy,

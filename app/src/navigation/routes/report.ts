@@ -1,5 +1,21 @@
+import { lazy } from 'react';
 import type { RouteEntry } from '../types';
 
-export type ReportParams = { Report: { week?: string } | undefined };
+type WeekParams = { week?: string } | undefined;
 
-export const reportRoutes: RouteEntry<ReportParams>[] = [];
+export type ReportParams = { Report: WeekParams; FamilyReport: WeekParams };
+
+export const reportRoutes: RouteEntry<ReportParams>[] = [
+  {
+    name: 'Report',
+    path: 'report',
+    title: 'Weekly report',
+    component: lazy(() => import('@/screens/parent/ReportScreen')),
+  },
+  {
+    name: 'FamilyReport',
+    path: 'report/family',
+    title: 'The family’s week',
+    component: lazy(() => import('@/screens/parent/FamilyReportScreen')),
+  },
+];

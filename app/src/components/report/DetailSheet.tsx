@@ -1,0 +1,87 @@
+import { quoted, type ReportWork, type WeeklyReport } from '@chores/core';
+import { useNavigation } from '@react-navigation/native';
+import { Button, Sheet, Text } from '@/components/common';
+import { useFamily } from '@/hooks/data';
+import { formatDate } from '@/utils/dates';
+import { plural } from '@/utils/text';
+import { BadgeList, EntryList, StreakList } from './DetailLists';
+import type { Detail } from './details';
+import { countsInWords, HEADLINES, SUM_LABELS } from './wording';
+import { WorkList } from './WorkList';
+
+interface DetailSheetProps {
+  report: WeeklyReport;
+  detail: Detail;
+  onClose: () => void;
+}
+
+function EditTaskButton({ taskId, onLeave }: { taskId?: string; onLeave: () => void }) {
+  const navigation = useNavigation();
+  const title = useFamily(({ tasks }) => tasks.find(({ id }) => id === taskId)?.title);
+  if (title === undefined) return null;
+  function edit() {
+    onLeave();
+    navigation.navigate('TaskEditor', { taskId });
+  }
+  return <Button label="Edit the task" aria-label={`Edit ${quoted(title)}`} variant="secondary" onPress={edit} />;
+}
+
+function daySummary({ days, daysOff, today }: WeeklyReport, date: string): string {
+  const day = days.find((one) => one.date === date);
+  const off = daysOff.includes(date) ? 'A day off' : 'This day';
+  if (!day || date > today) return `${off} is still to come.`;
+  return `${off}: ${countsInWords(day)}. ${plural(day.earned, 'point')} earned.`;
+}
+
+/** Shows what a figure is made of. */
+export function DetailSheet({ report, detail, onClose }: DetailSheetProps) {
+  const { childId } = report;
+  const workThat = (matches: (work: ReportWork) => boolean) =>
+    report.work.filter(matches).map((one) => ({ ...one, childId }));
+
+  switch (detail.of) {
+    case 'day': {
+      const work = workThat(({ date }) => date === detail.date);
+      return (
+        <Sheet title={formatDate(detail.date, 'EEEE d MMMM')} onClose={onClose}>
+          <Text tone="muted">{daySummary(report, detail.date)}</Text>
+          <WorkList work={work} groupBy={null} onLeave={onClose} />
+        </Sheet>
+      );
+    }
+    case 'work': {
+      const work = workThat(detail.matches);
+      return (
+        <Sheet title={detail.title} onClose={onClose}>
+          {work.length === 0 && <Text tone="muted">None in this week.</Text>}
+          <WorkList work={work} onLeave={onClose} />
+          <EditTaskButton taskId={detail.taskId} onLeave={onClose} />
+        </Sheet>
+      );
+    }
+    case 'earned': {
+      const work = workThat(({ status }) => status === 'approved');
+      return (
+        <Sheet title={SUM_LABELS.earned} onClose={onClose}>
+          <Text tone="muted">
+            {plural(report.points.earned, 'point')} from {plural(work.length, 'approved task')}.
+          </Text>
+          <WorkList work={work} onLeave={onClose} />
+        </Sheet>
+      );
+    }
+    case 'streak':
+    case 'badges':
+      return (
+        <Sheet title={HEADLINES[detail.of].label} onClose={onClose}>
+          {detail.of === 'streak' ? <StreakList report={report} /> : <BadgeList report={report} />}
+        </Sheet>
+      );
+    default:
+      return (
+        <Sheet title={SUM_LABELS[detail.of]} onClose={onClose}>
+          <EntryList report={report} sum={detail.of} />
+        </Sheet>
+      );
+  }
+}

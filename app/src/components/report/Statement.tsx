@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+import { Icon, ListCard, PointsPill, Section, Text, Touchable } from '@/components/common';
+import { formatNumber, formatSigned } from '@/utils/text';
+import type { PartProps } from './details';
+import { entryTitle, statementLines } from './wording';
+
+const LINES_OF_REWARDS = 4;
+const LINE = 'min-h-12 flex-row items-center gap-2 px-4 py-2.5';
+
+const signed = (change: number) => (change === 0 ? '0' : formatSigned(change));
+
+/** From the opening balance to the closing one, with the rewards bought. */
+export function Statement({ report, show, unlisted }: PartProps & { unlisted: number }) {
+  const navigation = useNavigation();
+  const { childId, points, inProgress } = report;
+  return (
+    <Section
+      title="Points"
+      action={{ label: 'History', onPress: () => navigation.navigate('Points', { childId }) }}
+    >
+      <ListCard>
+        <View className={LINE}>
+          <Text tone="muted" className="flex-1">
+            Opening balance
+          </Text>
+          <Text variant="strong">{formatNumber(points.opening)}</Text>
+        </View>
+        {statementLines(report).map(({ sum, label, change, entries }) => (
+          <Touchable key={sum} onPress={() => show({ of: sum })} className={LINE}>
+            <View className="flex-1">
+              <View className="flex-row items-center gap-1">
+                <Text className="shrink">{label}</Text>
+                <Icon name="chevron-forward" size={14} tone="muted" />
+              </View>
+              {sum === 'spent' && entries.length > 0 && (
+                <Text variant="caption" numberOfLines={LINES_OF_REWARDS}>
+                  {entries.map(entryTitle).join(' · ')}
+                </Text>
+              )}
+            </View>
+            <Text variant="strong" tone={change > 0 ? 'brand' : 'ink'}>
+              {signed(change)}
+            </Text>
+          </Touchable>
+        ))}
+        {unlisted !== 0 && (
+          <View className={LINE}>
+            <Text className="flex-1">Other changes, listed once online</Text>
+            <Text variant="strong">{signed(unlisted)}</Text>
+          </View>
+        )}
+        <View testID="report-closing" className={LINE}>
+          <Text variant="strong" className="flex-1">
+            {inProgress ? 'Balance so far' : 'Closing balance'}
+          </Text>
+          <PointsPill points={points.closing + unlisted} solid />
+        </View>
+      </ListCard>
+    </Section>
+  );
+}

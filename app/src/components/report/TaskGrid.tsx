@@ -1,0 +1,92 @@
+import type { TaskWeek } from '@chores/core';
+import { type ReactNode, useState } from 'react';
+import { View } from 'react-native';
+import { Button, ListCard, Section, Text, Touchable } from '@/components/common';
+import { useColumnWidth } from '@/hooks/useColumnWidth';
+import { formatDate } from '@/utils/dates';
+import type { PartProps } from './details';
+import { Legend, Mark } from './Mark';
+import { doneOf, type Outcome, outcomeOf, OUTCOMES } from './wording';
+
+const ROWS_AT_FIRST = 8;
+
+function Cell({ children }: { children: ReactNode }) {
+  const width = Math.floor(useColumnWidth() / 14.5);
+  return (
+    <View className="items-center" style={{ width }}>
+      {children}
+    </View>
+  );
+}
+
+function TaskLine({ task, report, show }: PartProps & { task: TaskWeek }) {
+  const { taskId, title, cells } = task;
+  const summary = task.assigned > 0 ? `${doneOf(task)} done` : 'Not counted';
+  const days = cells.flatMap((cell) =>
+    cell ? `${formatDate(cell.date, 'EEEE')} ${OUTCOMES[outcomeOf(cell, report.today)].label}` : [],
+  );
+  return (
+    <Touchable
+      aria-label={`${title}: ${summary}. ${days.join(', ')}`}
+      onPress={() => show({ of: 'work', title, taskId, matches: (one) => one.taskId === taskId })}
+      className="min-h-[52px] flex-row items-center py-2 pl-3 pr-2"
+    >
+      <View className="flex-1 pr-1">
+        <Text variant="label" numberOfLines={3}>
+          {title}
+        </Text>
+        <Text variant="tiny" weight="regular" tone="muted">
+          {summary}
+        </Text>
+      </View>
+      {cells.map((cell, index) => (
+        <Cell key={index}>
+          {cell ? (
+            <Mark outcome={outcomeOf(cell, report.today)} />
+          ) : (
+            <View className="h-1 w-1 rounded-full bg-edge" />
+          )}
+        </Cell>
+      ))}
+    </Touchable>
+  );
+}
+
+/** Tasks by day, like a chart on the fridge. */
+export function TaskGrid({ report, show }: PartProps) {
+  const [expanded, setExpanded] = useState(false);
+  const { tasks, days, work, today } = report;
+  const folded = !expanded && tasks.length > ROWS_AT_FIRST + 1;
+  const used = (Object.keys(OUTCOMES) as Outcome[]).filter((outcome) =>
+    work.some((one) => outcomeOf(one, today) === outcome),
+  );
+  return (
+    <Section title="Task by task">
+      <ListCard>
+        <View aria-hidden className="flex-row justify-end py-2 pr-2">
+          {days.map(({ date }) => (
+            <Cell key={date}>
+              <Text variant="tiny" weight="heavy" tone={date === today ? 'brand' : 'muted'}>
+                {formatDate(date, 'EEEEEE')}
+              </Text>
+            </Cell>
+          ))}
+        </View>
+        {(folded ? tasks.slice(0, ROWS_AT_FIRST) : tasks).map((task) => (
+          <TaskLine key={task.taskId} task={task} report={report} show={show} />
+        ))}
+        {folded && (
+          <Button
+            label={`Show all ${tasks.length} tasks`}
+            variant="ghost"
+            size="small"
+            onPress={() => setExpanded(true)}
+          />
+        )}
+        <View className="p-3">
+          <Legend outcomes={used} />
+        </View>
+      </ListCard>
+    </Section>
+  );
+}

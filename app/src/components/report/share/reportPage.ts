@@ -1,0 +1,136 @@
+import { BADGES, type Child, type Insight, TREND_WEEKS, type WeeklyReport } from '@chores/core';
+import { CATEGORY_LOOKS } from '@/components/common';
+import { formatDate } from '@/utils/dates';
+import { formatNumber, formatSigned, plural } from '@/utils/text';
+import {
+  ASSIGNED,
+  changeInWords,
+  comparedWith,
+  countsInWords,
+  doneOf,
+  entryTitle,
+  HEADLINES,
+  type Outcome,
+  outcomeOf,
+  OUTCOMES,
+  percent,
+  statementLines,
+  weekDates,
+} from '../wording';
+import { html } from './html';
+import { pageStyle } from './pageStyle';
+
+const MOST_ROWS = 25;
+const ROW_MM = { least: 4.8, most: 9 };
+const BAR_MM = 19;
+/** In UTF-8 bytes, which follow the printed width across scripts better than a count of letters. */
+const LONG_TITLE = 66;
+
+/** So that the page also reads in black and white. */
+const SIGNS: Record<Outcome, string> = { done: '✓', waiting: '?', missed: '✕', open: '○', excused: '–', later: '›' };
+const mark = (outcome: Outcome) => html`<span class="mark ${outcome}">${SIGNS[outcome]}</span>`;
+
+function headlines(report: WeeklyReport) {
+  const { previous, rate } = report;
+  const box = (value: string, label: string, change: string | null) =>
+    html`<div class="box"><b class="figure">${value}</b>${label}<small>${change}</small></div>`;
+  const before = previous?.rate ?? null;
+  return html`<section>
+    ${box(doneOf(report), `Done: ${percent(rate)}`, rate === null || before === null ? null : changeInWords(rate, before, '%'))}
+    ${Object.values(HEADLINES).map(({ label, of }) =>
+      box(formatNumber(of(report)), label, previous && changeInWords(of(report), of(previous))),
+    )}
+  </section>`;
+}
+
+const bar = (cap: string, label: string, parts: [look: string, share: number][]) =>
+  html`<div>${cap}${parts.map(([look, share]) => html`<i class="${look}" style="height: ${share * BAR_MM}mm"></i>`)}${label}</div>`;
+
+function charts({ days, daysOff, trend }: WeeklyReport) {
+  const most = Math.max(1, ...days.map(({ assigned }) => assigned));
+  const byDay = days.map((day) =>
+    bar(
+      day.assigned > 0 ? `${day.done}/${day.assigned}` : daysOff.includes(day.date) ? 'off' : '',
+      formatDate(day.date, 'EEE'),
+      [...ASSIGNED].reverse().map((outcome) => [outcome, day[outcome] / most]),
+    ),
+  );
+  const byWeek = trend.map(({ rate, weekStart }) =>
+    bar(rate === null ? '–' : String(rate), formatDate(weekStart, 'd'), [['rate', (rate ?? 0) / 100]]),
+  );
+  return html`<div class="box"><h2>Day by day</h2><div class="bars">${byDay}</div></div>
+    <div class="box"><h2>% done, ${TREND_WEEKS} weeks</h2><div class="bars">${byWeek}</div></div>`;
+}
+
+function statement(report: WeeklyReport) {
+  const line = (label: string, amount: string, look = '') =>
+    html`<div class="sum ${look}"><span>${label}</span><span>${amount}</span></div>`;
+  return html`<div class="box">
+    <h2>Points</h2>
+    ${line('Opening balance', formatNumber(report.points.opening))}
+    ${statementLines(report).map(({ label, change }) => line(label, change ? formatSigned(change) : '0'))}
+    ${line('Closing balance', formatNumber(report.points.closing), 'total')}
+  </div>`;
+}
+
+function notes(report: WeeklyReport, insights: Insight[]) {
+  const listed = (label: string, items: string[]) =>
+    items.length > 0 && html`<p class="line"><b>${label}:</b> <bdi>${items.join(' · ')}</bdi></p>`;
+  const spent = statementLines(report).find(({ sum }) => sum === 'spent')?.entries ?? [];
+  const lines = [
+    ...insights.map(({ text }) => html`<p class="lines">• ${text}</p>`),
+    listed('By category', report.categories.map((one) => `${CATEGORY_LOOKS[one.category].label} ${percent(one.rate)} (${doneOf(one)})`)),
+    listed('Rewards', spent.map(entryTitle)),
+    listed('New badges', report.newBadges.map(({ type }) => BADGES[type].name)),
+  ];
+  return lines.some(Boolean) && html`<section><div class="box">${lines}</div></section>`;
+}
+
+function grid({ tasks, days, today }: WeeklyReport) {
+  const shown = tasks.slice(0, MOST_ROWS);
+  const row = Math.min(ROW_MM.most, (ROW_MM.least * (MOST_ROWS + 1)) / (shown.length + 1));
+  const isLong = (title: string) => new TextEncoder().encode(title).length > LONG_TITLE;
+  return html`<table style="--row: ${row}mm">
+    <tr><th>Task</th>${days.map(({ date }) => html`<th>${formatDate(date, 'EEE')}</th>`)}<th>Done</th></tr>
+    ${shown.map(
+      (task) => html`<tr>
+        <td><bdi class="lines ${isLong(task.title) && 'long'}" style="text-align: left">${task.title}</bdi></td>
+        ${task.cells.map((cell) => html`<td>${cell && mark(outcomeOf(cell, today))}</td>`)}
+        <td>${task.assigned > 0 ? doneOf(task) : '–'}</td>
+      </tr>`,
+    )}
+  </table>
+  <footer>
+    ${(Object.keys(SIGNS) as Outcome[]).map((one) => html`<span>${mark(one)} ${OUTCOMES[one].label}</span>`)}
+    ${tasks.length > shown.length && html`<b>${plural(tasks.length - shown.length, 'more task')} in the totals and the spreadsheet</b>`}
+  </footer>`;
+}
+
+interface PageContent {
+  title: string;
+  familyName: string;
+  child: Pick<Child, 'name' | 'color'>;
+  report: WeeklyReport;
+  insights: Insight[];
+}
+
+/** The report as one printed page. It needs no script and no other file. */
+export function reportPage({ title, familyName, child, report, insights }: PageContent): string {
+  const status = report.inProgress ? `up to ${formatDate(report.today, 'EEEE')}` : !report.final && 'not final';
+  const facts = [weekDates(report.weekStart), status, countsInWords(report), report.previous && `compared with ${comparedWith(report)}`];
+  return html`<!doctype html>
+    <html lang="en">
+      <head><meta charset="utf-8" /><title>${title}</title><style>${pageStyle(child.color)}</style></head>
+      <body>
+        <header>
+          <small class="line">${familyName}</small>
+          <h1 class="line"><bdi>${child.name}</bdi>’s week</h1>
+          <p class="line">${facts.filter(Boolean).join(' · ')}</p>
+        </header>
+        ${headlines(report)}
+        <section>${charts(report)}${statement(report)}</section>
+        ${notes(report, insights)}
+        ${report.tasks.length > 0 && grid(report)}
+      </body>
+    </html>`.markup;
+}

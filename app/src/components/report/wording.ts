@@ -1,0 +1,101 @@
+import {
+  COUNTED_AS,
+  type PointSums,
+  type ReportCounts,
+  type ReportEntry,
+  type ReportWork,
+  SUMMED_AS,
+  weekEndOf,
+  type WeekFigures,
+  type WeeklyReport,
+  type WorkCounts,
+} from '@chores/core';
+import type { IconName } from '@/components/common';
+import type { Tone } from '@/constants/tokens';
+import { formatDate, formatDateRange } from '@/utils/dates';
+import { formatNumber } from '@/utils/text';
+
+// The words and looks that the screen, the printed page and the spreadsheet share.
+
+/** `later` is work whose date has not come, and which counts nowhere yet. */
+export type Outcome = keyof WorkCounts | 'later';
+
+export const OUTCOMES: Record<Outcome, { label: string; tone: Tone; icon: IconName }> = {
+  done: { label: 'Approved', tone: 'brand', icon: 'checkmark' },
+  waiting: { label: 'Waiting', tone: 'info', icon: 'time' },
+  missed: { label: 'Missed', tone: 'danger', icon: 'close' },
+  open: { label: 'Open', tone: 'neutral', icon: 'ellipse-outline' },
+  excused: { label: 'Excused', tone: 'neutral', icon: 'remove' },
+  later: { label: 'Due later', tone: 'neutral', icon: 'arrow-forward' },
+};
+
+/** What `assigned` is made of, from the foot of a bar up. */
+export const ASSIGNED = ['done', 'waiting', 'missed', 'open'] as const;
+
+export const outcomeOf = ({ status, date }: ReportWork, today: string): Outcome =>
+  date > today ? 'later' : COUNTED_AS[status];
+
+export const doneOf = ({ done, assigned }: Pick<ReportCounts, 'done' | 'assigned'>) =>
+  `${done} of ${assigned}`;
+
+export const percent = (rate: number | null) => (rate === null ? '–' : `${rate}%`);
+
+/** "2 approved, 1 missed". */
+export const countsInWords = (counts: ReportCounts): string =>
+  [...ASSIGNED, 'excused' as const]
+    .filter((outcome) => counts[outcome] > 0)
+    .map((outcome) => `${counts[outcome]} ${OUTCOMES[outcome].label.toLowerCase()}`)
+    .join(', ') || 'nothing due';
+
+/** "4 – 10 Jan", with the year unless the week ends in that of `near`. */
+export function weekDates(weekStart: string, near = ''): string {
+  const end = weekEndOf(weekStart);
+  const year = end.slice(0, 4);
+  return formatDateRange(weekStart, end) + (near.startsWith(year) ? '' : ` ${year}`);
+}
+
+/** What the figures are held against: "Mon–Wed last week" or "the week before". */
+export function comparedWith({ inProgress, today, weekStart, weekEnd }: WeeklyReport): string {
+  if (!inProgress) return 'the week before';
+  if (today === weekEnd) return 'last week';
+  return today === weekStart ? 'last Monday' : `Mon–${formatDate(today, 'EEE')} last week`;
+}
+
+export const HEADLINES = {
+  earned: { label: 'Points earned', of: (week) => week.points.earned },
+  spent: { label: 'Points spent', of: (week) => week.points.spent },
+  streak: { label: 'Day streak', of: (week) => week.streakDays },
+  badges: { label: 'New badges', of: (week) => week.newBadges.length },
+} satisfies Record<string, { label: string; of: (week: WeekFigures) => number }>;
+
+export function changeInWords(now: number, before: number, unit = ''): string {
+  if (now === before) return 'No change';
+  return `${now > before ? 'Up' : 'Down'} from ${formatNumber(before)}${unit}`;
+}
+
+export const SUM_LABELS: Record<keyof PointSums, string> = {
+  earned: 'Earned from tasks',
+  adjusted: 'Given or taken by hand',
+  spent: 'Spent on rewards',
+  saved: 'Put in the piggy bank',
+};
+
+const ENTRY_WORDS: Partial<Record<ReportEntry['reason'], string>> = {
+  refund: 'Refund: ',
+  deposit: 'Saved for ',
+  withdraw: 'Taken out: ',
+};
+
+export const entryTitle = ({ reason, label, note }: ReportEntry): string =>
+  label === null ? (note ?? SUM_LABELS[SUMMED_AS[reason]]) : (ENTRY_WORDS[reason] ?? '') + label;
+
+/** The lines between the opening and the closing balance, each as it changes the balance. */
+export const statementLines = ({ points, entries }: WeeklyReport) =>
+  (['earned', 'adjusted', 'spent', 'saved'] as const)
+    .map((sum) => ({
+      sum,
+      label: SUM_LABELS[sum],
+      change: sum === 'spent' || sum === 'saved' ? -points[sum] : points[sum],
+      entries: entries.filter(({ reason }) => SUMMED_AS[reason] === sum),
+    }))
+    .filter(({ sum, entries }) => sum === 'earned' || sum === 'spent' || entries.length > 0);
