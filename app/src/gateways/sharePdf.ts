@@ -13,5 +13,9 @@ export async function sharePdf({ name, html }: { name: string; html: string }): 
   const printed = await printToFileAsync({ html, ...A4 });
   const file = new File(Paths.cache, safeFileName(name));
   await new File(printed.uri).move(file, { overwrite: true });
-  await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf', dialogTitle: name });
+  await shareAsync(file.uri, {
+    mimeType: 'application/pdf',
+    UTI: 'com.adobe.pdf',
+    dialogTitle: name,
+  });
 }

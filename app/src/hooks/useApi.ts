@@ -30,8 +30,7 @@ export const useApiQuery = <Name extends ReadName>(
   name: Name,
   input: InputOf<Name>,
   options?: QueryOptions,
-) =>
-  useQuery<AnswerOf<Name>>({ ...apiQuery(name, input), ...options });
+) => useQuery<AnswerOf<Name>>({ ...apiQuery(name, input), ...options });
 
 export function usePagedQuery<Name extends PagedName>(
   name: Name,

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Avatar, IconCircle, ListCard, ListRow, Section, Sheet } from '@/components/common';
 import { useFamily } from '@/hooks/data';
 import { plural } from '@/utils/text';
-import { WorkList } from './WorkList';
+import { WorkBehind } from './WorkBehind';
 
 /** Who approved the week's work. The lines add up to the tasks done. */
 export function Approvers({ reports }: { reports: WeeklyReport[] }) {
@@ -34,7 +34,7 @@ export function Approvers({ reports }: { reports: WeeklyReport[] }) {
       </ListCard>
       {opened && (
         <Sheet title={nameOf(opened.id)} onClose={close}>
-          <WorkList work={approved.get(opened.id) ?? []} groupBy="childId" onLeave={close} />
+          <WorkBehind work={approved.get(opened.id) ?? []} groupBy="childId" onLeave={close} />
         </Sheet>
       )}
     </Section>

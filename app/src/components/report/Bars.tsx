@@ -61,7 +61,12 @@ export function Bars({ label, columns, max }: { label: string; columns: Column[]
       <View
         aria-hidden
         className="absolute overflow-hidden border-b border-line"
-        style={{ width, height: HEIGHT + HEADROOM + 1, paddingTop: HEADROOM - CHART_INSET, pointerEvents: 'none' }}
+        style={{
+          width,
+          height: HEIGHT + HEADROOM + 1,
+          paddingTop: HEADROOM - CHART_INSET,
+          pointerEvents: 'none',
+        }}
       >
         <BarChart
           stackData={stackData}
@@ -100,7 +105,12 @@ export function Bars({ label, columns, max }: { label: string; columns: Column[]
               {column.cap}
             </View>
             <View className={`rounded-lg px-1 py-0.5 ${column.highlighted ? 'bg-brand-tint' : ''}`}>
-              <Text variant="tiny" center tone={column.highlighted ? 'brand' : 'muted'} maxFontSizeMultiplier={1.1}>
+              <Text
+                variant="tiny"
+                center
+                tone={column.highlighted ? 'brand' : 'muted'}
+                maxFontSizeMultiplier={1.1}
+              >
                 {column.label}
               </Text>
             </View>

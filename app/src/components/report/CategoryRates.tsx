@@ -22,7 +22,9 @@ export function CategoryRates({ report, show }: PartProps) {
             <Touchable
               key={category}
               aria-label={`${label}: ${doneOf(share)} done, ${percent(rate)}`}
-              onPress={() => show({ of: 'work', title: label, matches: (one) => one.category === category })}
+              onPress={() =>
+                show({ of: 'work', title: label, matches: (one) => one.category === category })
+              }
               className="flex-row items-center gap-3 px-4 py-3"
             >
               <CategoryIcon category={category} />

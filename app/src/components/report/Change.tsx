@@ -5,6 +5,7 @@ import { changeInWords } from './wording';
 interface ChangeProps {
   now: number;
   before: number;
+  /** Follows the earlier figure. */
   unit?: string;
   /** More is neither better nor worse. */
   neutral?: boolean;
@@ -15,7 +16,9 @@ export function Change({ now, before, unit, neutral }: ChangeProps) {
   const tone = now > before && !neutral ? 'brand' : 'muted';
   return (
     <View className="flex-row items-center gap-0.5">
-      {now !== before && <Icon name={now > before ? 'arrow-up' : 'arrow-down'} size={14} tone={tone} />}
+      {now !== before && (
+        <Icon name={now > before ? 'arrow-up' : 'arrow-down'} size={14} tone={tone} />
+      )}
       <Text variant="caption" tone={tone} className="shrink">
         {changeInWords(now, before, unit)}
       </Text>

@@ -50,9 +50,17 @@ export function DayChart({ report, show }: PartProps) {
     <Section title="Day by day">
       <Card padded={false} className="gap-3 px-2 py-3">
         <View className="px-1">
-          <SegmentedControl label="Chart of" options={MEASURES} value={measure} onChange={setMeasure} />
+          <SegmentedControl
+            label="Chart of"
+            options={MEASURES}
+            value={measure}
+            onChange={setMeasure}
+          />
         </View>
-        <Bars label={`${measure === 'tasks' ? 'Tasks' : 'Points earned'} on each day`} columns={columns} />
+        <Bars
+          label={`${measure === 'tasks' ? 'Tasks' : 'Points earned'} on each day`}
+          columns={columns}
+        />
         <Legend outcomes={measure === 'tasks' ? ASSIGNED : []} dayOff={report.daysOff.length > 0} />
       </Card>
     </Section>

@@ -6,7 +6,8 @@ import {
   wallClock,
   type WeeklyReport,
 } from '@chores/core';
-import { IconCircle, ListCard, ListRow, Pill, PointsPill, Text } from '@/components/common';
+import { Medal } from '@/components/badges/Medal';
+import { ListCard, ListRow, Pill, PointsPill, Text } from '@/components/common';
 import { useFamily } from '@/hooks/data';
 import { formatDate } from '@/utils/dates';
 import { countsInWords, entryTitle } from './wording';
@@ -51,7 +52,13 @@ export function StreakList({ report: { streaks, days } }: ListProps) {
               key={index}
               title={day ? formatDate(day.date, 'EEEE') : 'Going into the week'}
               subtitle={day && countsInWords(day)}
-              trailing={<Pill icon="flame" label={String(streak)} tone={streak > 0 ? 'routine' : 'neutral'} />}
+              trailing={
+                <Pill
+                  icon="flame"
+                  label={String(streak)}
+                  tone={streak > 0 ? 'routine' : 'neutral'}
+                />
+              }
             />
           );
         })}
@@ -70,7 +77,7 @@ export function BadgeList({ report: { newBadges } }: ListProps) {
           key={type}
           title={BADGES[type].name}
           subtitle={`${BADGES[type].howToEarn} · ${formatDate(wallClock(offsets, earnedAt).day, 'EEEE')}`}
-          leading={<IconCircle icon="ribbon" tone="learning" />}
+          leading={<Medal type={type} size={48} />}
         />
       ))}
     </ListCard>

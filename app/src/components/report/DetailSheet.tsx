@@ -1,4 +1,4 @@
-import { quoted, type ReportWork, type WeeklyReport } from '@chores/core';
+import type { ReportWork, WeeklyReport } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { Button, Sheet, Text } from '@/components/common';
 import { useFamily } from '@/hooks/data';
@@ -7,7 +7,7 @@ import { plural } from '@/utils/text';
 import { BadgeList, EntryList, StreakList } from './DetailLists';
 import type { Detail } from './details';
 import { countsInWords, HEADLINES, SUM_LABELS } from './wording';
-import { WorkList } from './WorkList';
+import { WorkBehind } from './WorkBehind';
 
 interface DetailSheetProps {
   report: WeeklyReport;
@@ -15,15 +15,12 @@ interface DetailSheetProps {
   onClose: () => void;
 }
 
-function EditTaskButton({ taskId, onLeave }: { taskId?: string; onLeave: () => void }) {
+function EditTaskButton({ taskId }: { taskId?: string }) {
   const navigation = useNavigation();
-  const title = useFamily(({ tasks }) => tasks.find(({ id }) => id === taskId)?.title);
-  if (title === undefined) return null;
-  function edit() {
-    onLeave();
-    navigation.navigate('TaskEditor', { taskId });
-  }
-  return <Button label="Edit the task" aria-label={`Edit ${quoted(title)}`} variant="secondary" onPress={edit} />;
+  const exists = useFamily(({ tasks }) => tasks.some(({ id }) => id === taskId));
+  if (!exists) return null;
+  const edit = () => navigation.navigate('TaskEditor', { taskId });
+  return <Button label="Edit the task" variant="secondary" onPress={edit} />;
 }
 
 function daySummary({ days, daysOff, today }: WeeklyReport, date: string): string {
@@ -45,7 +42,7 @@ export function DetailSheet({ report, detail, onClose }: DetailSheetProps) {
       return (
         <Sheet title={formatDate(detail.date, 'EEEE d MMMM')} onClose={onClose}>
           <Text tone="muted">{daySummary(report, detail.date)}</Text>
-          <WorkList work={work} groupBy={null} onLeave={onClose} />
+          <WorkBehind work={work} groupBy={null} onLeave={onClose} />
         </Sheet>
       );
     }
@@ -54,8 +51,8 @@ export function DetailSheet({ report, detail, onClose }: DetailSheetProps) {
       return (
         <Sheet title={detail.title} onClose={onClose}>
           {work.length === 0 && <Text tone="muted">None in this week.</Text>}
-          <WorkList work={work} onLeave={onClose} />
-          <EditTaskButton taskId={detail.taskId} onLeave={onClose} />
+          <WorkBehind work={work} onLeave={onClose} />
+          <EditTaskButton taskId={detail.taskId} />
         </Sheet>
       );
     }
@@ -66,7 +63,7 @@ export function DetailSheet({ report, detail, onClose }: DetailSheetProps) {
           <Text tone="muted">
             {plural(report.points.earned, 'point')} from {plural(work.length, 'approved task')}.
           </Text>
-          <WorkList work={work} onLeave={onClose} />
+          <WorkBehind work={work} onLeave={onClose} />
         </Sheet>
       );
     }

@@ -10,7 +10,6 @@ export function FamilyTotal({ reports }: { reports: WeeklyReport[] }) {
   const sum = (of: (report: WeeklyReport) => number) =>
     reports.reduce((total, report) => total + of(report), 0);
   const total = { done: sum(({ done }) => done), assigned: sum(({ assigned }) => assigned) };
-  const compared = reports.find(({ previous }) => previous);
   if (total.assigned === 0) return null;
   return (
     <Card tone="brand" className="gap-1.5">
@@ -20,8 +19,12 @@ export function FamilyTotal({ reports }: { reports: WeeklyReport[] }) {
       <Text variant="number">{doneOf(total)} done</Text>
       <ProgressBar value={total.done} max={total.assigned} label="Tasks done by all the children" />
       <Text variant="caption" tone="neutral">
-        {percent(rateOf(total))} of tasks, and {plural(sum(({ points }) => points.earned), 'point')} earned.
-        {compared && ` Each child is compared only with their own ${comparedWith(compared).replace(/^the /, '')}.`}
+        {percent(rateOf(total))} of tasks, and{' '}
+        {plural(
+          sum(({ points }) => points.earned),
+          'point',
+        )}{' '}
+        earned.
       </Text>
     </Card>
   );
@@ -42,9 +45,11 @@ export function ChildSummary({ child: { name, color }, report, onPress }: ChildS
         <Avatar name={name} color={color} />
         <View className="flex-1">
           <Text variant="strong">{name}</Text>
-          <Text variant="caption">{assigned > 0 ? `${doneOf(report)} done · ${percent(rate)}` : quiet}</Text>
+          <Text variant="caption">
+            {assigned > 0 ? `${doneOf(report)} done · ${percent(rate)}` : quiet}
+          </Text>
           {rate !== null && previous && previous.rate !== null && (
-            <Change now={rate} before={previous.rate} unit="%" />
+            <Change now={rate} before={previous.rate} unit={`% ${comparedWith(report)}`} />
           )}
         </View>
         <Icon name="chevron-forward" size={18} tone="muted" />
@@ -53,7 +58,9 @@ export function ChildSummary({ child: { name, color }, report, onPress }: ChildS
       <View className="flex-row flex-wrap gap-2">
         <PointsPill points={report.points.earned} signed />
         {streakDays > 0 && <Pill icon="flame" tone="routine" label={`${streakDays}-day streak`} />}
-        {newBadges.length > 0 && <Pill icon="ribbon" tone="learning" label={plural(newBadges.length, 'new badge')} />}
+        {newBadges.length > 0 && (
+          <Pill icon="ribbon" tone="learning" label={plural(newBadges.length, 'new badge')} />
+        )}
         {waiting > 0 && <Pill icon="time" tone="info" label={`${waiting} waiting`} />}
       </View>
     </Card>

@@ -15,7 +15,12 @@ const LOOKS = {
 function Headline({ name, report, show }: PartProps & { name: keyof typeof HEADLINES }) {
   const { label, of } = HEADLINES[name];
   return (
-    <Card padded={false} className="flex-1 p-3" testID={`report-${name}`} onPress={() => show({ of: name })}>
+    <Card
+      padded={false}
+      className="flex-1 p-3"
+      testID={`report-${name}`}
+      onPress={() => show({ of: name })}
+    >
       <View className="flex-row items-center gap-2 pb-1">
         <IconCircle {...LOOKS[name]} size={32} />
         <Text variant="number" className="shrink">

@@ -18,7 +18,10 @@ export function Insights({ child, report, show }: PartProps & { child: Child }) 
       case 'task':
         return ['Edit the task', () => navigate('TaskEditor', { taskId: action.taskId })];
       case 'day':
-        return [`See ${formatDate(action.date, 'EEEE')}`, () => show({ of: 'day', date: action.date })];
+        return [
+          `See ${formatDate(action.date, 'EEEE')}`,
+          () => show({ of: 'day', date: action.date }),
+        ];
       case 'approvals':
         return ['Review them', () => navigate('Approvals')];
       case 'ideas':
@@ -37,7 +40,11 @@ export function Insights({ child, report, show }: PartProps & { child: Child }) 
           const [label, follow] = linkFor(action);
           return (
             <Touchable key={kind} onPress={follow} className="flex-row gap-3 p-4">
-              <IconCircle icon={praise ? 'trophy' : 'bulb'} tone={praise ? 'brand' : 'routine'} size={36} />
+              <IconCircle
+                icon={praise ? 'trophy' : 'bulb'}
+                tone={praise ? 'brand' : 'routine'}
+                size={36}
+              />
               <View className="flex-1 gap-1">
                 <Text>{text}</Text>
                 <View className="flex-row items-center gap-0.5">

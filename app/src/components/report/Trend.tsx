@@ -7,7 +7,15 @@ import type { Week } from './useWeek';
 import { doneOf, percent, weekDates } from './wording';
 
 /** One week alone is no trend, so it appears with the second. */
-export function Trend({ report, week, color }: { report: WeeklyReport; week: Week; color: string }) {
+export function Trend({
+  report,
+  week,
+  color,
+}: {
+  report: WeeklyReport;
+  week: Week;
+  color: string;
+}) {
   const { bright } = useShades('brand', color);
   if (report.trend.filter(({ rate }) => rate !== null).length < 2) return null;
 

@@ -34,7 +34,9 @@ function QuietWeek({ report, child }: { report: WeeklyReport; child: Child }) {
       compact
       icon="leaf"
       title={inProgress ? 'Nothing due so far' : 'Nothing was due'}
-      text={inProgress ? 'Each task appears here on its day.' : `${child.name} had no tasks that week.`}
+      text={
+        inProgress ? 'Each task appears here on its day.' : `${child.name} had no tasks that week.`
+      }
       action={inProgress ? { label: 'Find a task', onPress: findTasks } : undefined}
     />
   );
@@ -53,7 +55,11 @@ function Outcomes({ report, show }: PartProps) {
             key={outcome}
             aria-label={`${report[outcome]} ${title.toLowerCase()}`}
             onPress={() =>
-              show({ of: 'work', title, matches: (one) => outcomeOf(one, report.today) === outcome })
+              show({
+                of: 'work',
+                title,
+                matches: (one) => outcomeOf(one, report.today) === outcome,
+              })
             }
             className="min-h-11 grow items-center px-0.5 py-2.5"
           >

@@ -33,7 +33,13 @@ export function WeekPicker({ week, onClose }: { week: Week; onClose: () => void 
       {byYear && (
         <ChipRow label="Year" scroll>
           {years.map((one) => (
-            <Chip key={one} label={one} tone="info" selected={one === year} onPress={() => setYear(one)} />
+            <Chip
+              key={one}
+              label={one}
+              tone="info"
+              selected={one === year}
+              onPress={() => setYear(one)}
+            />
           ))}
         </ChipRow>
       )}

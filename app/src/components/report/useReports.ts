@@ -40,7 +40,9 @@ export function useReports<const Ids extends readonly string[]>(childIds: Ids, w
     const failed = error !== null;
     const stored =
       data?.source ??
-      (failed || !online ? standInSource(view, weekStart, lastSynced[index]?.data?.source) : undefined);
+      (failed || !online
+        ? standInSource(view, weekStart, lastSynced[index]?.data?.source)
+        : undefined);
     const source = stored && withView(stored, view);
     const hasGap =
       stored && stored.today <= weekEndOf(weekStart) && stored.today <= (view.partialUntil ?? '');

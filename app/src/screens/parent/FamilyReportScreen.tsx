@@ -34,7 +34,12 @@ export default function FamilyReportScreen() {
         const report = reports.find(({ childId }) => childId === child.id);
         return (
           report && (
-            <ChildSummary key={child.id} child={child} report={report} onPress={() => open(child.id)} />
+            <ChildSummary
+              key={child.id}
+              child={child}
+              report={report}
+              onPress={() => open(child.id)}
+            />
           )
         );
       })}

@@ -11,8 +11,18 @@ export async function offerToShare(report: WeeklyReport, child: Child): Promise<
   const format = await choose({
     title: `Share ${child.name}’s week`,
     options: [
-      { value: 'pdf', label: PDF_ACTION, hint: 'One page, for the fridge or a grandparent', icon: 'document-text' },
-      { value: 'csv', label: 'Spreadsheet (CSV)', hint: 'Every task and every point', icon: 'grid' },
+      {
+        value: 'pdf',
+        label: PDF_ACTION,
+        hint: 'One page, for the fridge or a grandparent',
+        icon: 'document-text',
+      },
+      {
+        value: 'csv',
+        label: 'Spreadsheet (CSV)',
+        hint: 'Every task and every point',
+        icon: 'grid',
+      },
     ],
   });
   const family = currentFamily();
@@ -23,11 +33,23 @@ export async function offerToShare(report: WeeklyReport, child: Child): Promise<
       const text = reportCsv(report, (id) => memberName(family, id));
       await saveFile({ name: `${name}.csv`, mimeType: 'text/csv', text });
     } else {
-      const insights = insightsOf(report, { name: child.name, taskIds: family.tasks.map(({ id }) => id) });
-      const html = reportPage({ report, child, insights, familyName: family.family.name, title: name });
+      const insights = insightsOf(report, {
+        name: child.name,
+        taskIds: family.tasks.map(({ id }) => id),
+      });
+      const html = reportPage({
+        report,
+        child,
+        insights,
+        familyName: family.family.name,
+        title: name,
+      });
       await sharePdf({ name: `${name}.pdf`, html });
     }
   } catch {
-    toast({ message: 'The file could not be made. Free up some space and try again.', tone: 'danger' });
+    toast({
+      message: 'The file could not be made. Free up some space and try again.',
+      tone: 'danger',
+    });
   }
 }

@@ -3,7 +3,18 @@ import { unparse } from 'papaparse';
 import { CATEGORY_LOOKS } from '@/components/common';
 import { entryTitle, outcomeOf, OUTCOMES, SUM_LABELS } from '../wording';
 
-const FIELDS = ['Date', 'Child', 'Type', 'Name', 'Category', 'Status', 'By', 'Worth', 'Points', 'Balance'];
+const FIELDS = [
+  'Date',
+  'Child',
+  'Type',
+  'Name',
+  'Category',
+  'Status',
+  'By',
+  'Worth',
+  'Points',
+  'Balance',
+];
 
 /** Without it, Excel reads UTF-8 as the system's old code page. */
 const BYTE_ORDER_MARK = '\uFEFF';

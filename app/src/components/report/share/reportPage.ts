@@ -27,7 +27,14 @@ const BAR_MM = 19;
 const LONG_TITLE = 66;
 
 /** So that the page also reads in black and white. */
-const SIGNS: Record<Outcome, string> = { done: '✓', waiting: '?', missed: '✕', open: '○', excused: '–', later: '›' };
+const SIGNS: Record<Outcome, string> = {
+  done: '✓',
+  waiting: '?',
+  missed: '✕',
+  open: '○',
+  excused: '–',
+  later: '›',
+};
 const mark = (outcome: Outcome) => html`<span class="mark ${outcome}">${SIGNS[outcome]}</span>`;
 
 function headlines(report: WeeklyReport) {
@@ -44,7 +51,9 @@ function headlines(report: WeeklyReport) {
 }
 
 const bar = (cap: string, label: string, parts: [look: string, share: number][]) =>
-  html`<div>${cap}${parts.map(([look, share]) => html`<i class="${look}" style="height: ${share * BAR_MM}mm"></i>`)}${label}</div>`;
+  html`<div>
+    ${cap}${parts.map(([look, share]) => html`<i class="${look}" style="height: ${share * BAR_MM}mm"></i>`)}${label}
+  </div>`;
 
 function charts({ days, daysOff, trend }: WeeklyReport) {
   const most = Math.max(1, ...days.map(({ assigned }) => assigned));
@@ -56,10 +65,18 @@ function charts({ days, daysOff, trend }: WeeklyReport) {
     ),
   );
   const byWeek = trend.map(({ rate, weekStart }) =>
-    bar(rate === null ? '–' : String(rate), formatDate(weekStart, 'd'), [['rate', (rate ?? 0) / 100]]),
+    bar(rate === null ? '–' : String(rate), formatDate(weekStart, 'd'), [
+      ['rate', (rate ?? 0) / 100],
+    ]),
   );
-  return html`<div class="box"><h2>Day by day</h2><div class="bars">${byDay}</div></div>
-    <div class="box"><h2>% done, ${TREND_WEEKS} weeks</h2><div class="bars">${byWeek}</div></div>`;
+  return html`<div class="box">
+      <h2>Day by day</h2>
+      <div class="bars">${byDay}</div>
+    </div>
+    <div class="box">
+      <h2>% done, ${TREND_WEEKS} weeks</h2>
+      <div class="bars">${byWeek}</div>
+    </div>`;
 }
 
 function statement(report: WeeklyReport) {
@@ -79,9 +96,17 @@ function notes(report: WeeklyReport, insights: Insight[]) {
   const spent = statementLines(report).find(({ sum }) => sum === 'spent')?.entries ?? [];
   const lines = [
     ...insights.map(({ text }) => html`<p class="lines">• ${text}</p>`),
-    listed('By category', report.categories.map((one) => `${CATEGORY_LOOKS[one.category].label} ${percent(one.rate)} (${doneOf(one)})`)),
+    listed(
+      'By category',
+      report.categories.map(
+        (one) => `${CATEGORY_LOOKS[one.category].label} ${percent(one.rate)} (${doneOf(one)})`,
+      ),
+    ),
     listed('Rewards', spent.map(entryTitle)),
-    listed('New badges', report.newBadges.map(({ type }) => BADGES[type].name)),
+    listed(
+      'New badges',
+      report.newBadges.map(({ type }) => BADGES[type].name),
+    ),
   ];
   return lines.some(Boolean) && html`<section><div class="box">${lines}</div></section>`;
 }
@@ -91,19 +116,28 @@ function grid({ tasks, days, today }: WeeklyReport) {
   const row = Math.min(ROW_MM.most, (ROW_MM.least * (MOST_ROWS + 1)) / (shown.length + 1));
   const isLong = (title: string) => new TextEncoder().encode(title).length > LONG_TITLE;
   return html`<table style="--row: ${row}mm">
-    <tr><th>Task</th>${days.map(({ date }) => html`<th>${formatDate(date, 'EEE')}</th>`)}<th>Done</th></tr>
-    ${shown.map(
-      (task) => html`<tr>
-        <td><bdi class="lines ${isLong(task.title) && 'long'}" style="text-align: left">${task.title}</bdi></td>
-        ${task.cells.map((cell) => html`<td>${cell && mark(outcomeOf(cell, today))}</td>`)}
-        <td>${task.assigned > 0 ? doneOf(task) : '–'}</td>
-      </tr>`,
-    )}
-  </table>
-  <footer>
-    ${(Object.keys(SIGNS) as Outcome[]).map((one) => html`<span>${mark(one)} ${OUTCOMES[one].label}</span>`)}
-    ${tasks.length > shown.length && html`<b>${plural(tasks.length - shown.length, 'more task')} in the totals and the spreadsheet</b>`}
-  </footer>`;
+      <tr>
+        <th>Task</th>
+        ${days.map(({ date }) => html`<th>${formatDate(date, 'EEE')}</th>`)}
+        <th>Done</th>
+      </tr>
+      ${shown.map(
+        (task) =>
+          html`<tr>
+            <td>
+              <bdi class="lines ${isLong(task.title) && 'long'}" style="text-align: left"
+                >${task.title}</bdi
+              >
+            </td>
+            ${task.cells.map((cell) => html`<td>${cell && mark(outcomeOf(cell, today))}</td>`)}
+            <td>${task.assigned > 0 ? doneOf(task) : '–'}</td>
+          </tr>`,
+      )}
+    </table>
+    <footer>
+      ${(Object.keys(SIGNS) as Outcome[]).map((one) => html`<span>${mark(one)} ${OUTCOMES[one].label}</span>`)}
+      ${tasks.length > shown.length && html`<b>${plural(tasks.length - shown.length, 'more task')} in the totals and the spreadsheet</b>`}
+    </footer>`;
 }
 
 interface PageContent {
@@ -116,11 +150,24 @@ interface PageContent {
 
 /** The report as one printed page. It needs no script and no other file. */
 export function reportPage({ title, familyName, child, report, insights }: PageContent): string {
-  const status = report.inProgress ? `up to ${formatDate(report.today, 'EEEE')}` : !report.final && 'not final';
-  const facts = [weekDates(report.weekStart), status, countsInWords(report), report.previous && `compared with ${comparedWith(report)}`];
+  const status = report.inProgress
+    ? `up to ${formatDate(report.today, 'EEEE')}`
+    : !report.final && 'not final';
+  const facts = [
+    weekDates(report.weekStart),
+    status,
+    countsInWords(report),
+    report.previous && `compared with ${comparedWith(report)}`,
+  ];
   return html`<!doctype html>
     <html lang="en">
-      <head><meta charset="utf-8" /><title>${title}</title><style>${pageStyle(child.color)}</style></head>
+      <head>
+        <meta charset="utf-8" />
+        <title>${title}</title>
+        <style>
+          ${pageStyle(child.color)}
+        </style>
+      </head>
       <body>
         <header>
           <small class="line">${familyName}</small>
@@ -129,8 +176,7 @@ export function reportPage({ title, familyName, child, report, insights }: PageC
         </header>
         ${headlines(report)}
         <section>${charts(report)}${statement(report)}</section>
-        ${notes(report, insights)}
-        ${report.tasks.length > 0 && grid(report)}
+        ${notes(report, insights)} ${report.tasks.length > 0 && grid(report)}
       </body>
     </html>`.markup;
 }

@@ -1,15 +1,31 @@
-import { memberName, type ReportWork, type TaskInstance } from '@chores/core';
+import { COUNTED_AS, memberName, type ReportWork, type TaskInstance } from '@chores/core';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { View } from 'react-native';
+import { approveWork } from '@/components/approval/decisions';
 import { useInstanceActions } from '@/components/approval/useInstanceActions';
 import { InstanceRow } from '@/components/chores/InstanceRow';
 import { CategoryIcon, ListCard, ListRow, Pill, PointsPill, Text } from '@/components/common';
 import { useFamily } from '@/hooks/data';
 import { formatDate } from '@/utils/dates';
-import { outcomeOf, OUTCOMES } from './wording';
+import { OUTCOMES } from './wording';
 
-export type ChildWork = ReportWork & { childId: string };
+type ChildWork = ReportWork & { childId: string };
 
 const keyOf = ({ taskId, childId, date }: ChildWork) => taskId + childId + date;
+
+function CurrentWorkRow({ instance }: { instance: TaskInstance }) {
+  const open = useInstanceActions();
+  const approve = instance.status === 'done_pending' && (
+    <Pill
+      label="Approve"
+      solid
+      aria-label={`Approve ${instance.title}`}
+      onPress={() => void approveWork(instance)}
+    />
+  );
+  return <InstanceRow instance={instance} action={approve} onPress={() => open(instance)} />;
+}
 
 /** Work too old to change, of which the device holds only what the report says. */
 function PastWorkRow({ work }: { work: ReportWork }) {
@@ -17,13 +33,17 @@ function PastWorkRow({ work }: { work: ReportWork }) {
     <ListRow
       title={work.title}
       leading={<CategoryIcon category={work.category} />}
-      subtitle={<Pill {...OUTCOMES[outcomeOf(work, work.date)]} />}
-      trailing={<PointsPill points={work.points} />}
+      subtitle={
+        <View className="flex-row flex-wrap gap-1.5">
+          <PointsPill points={work.points} />
+          <Pill {...OUTCOMES[COUNTED_AS[work.status]]} />
+        </View>
+      }
     />
   );
 }
 
-interface WorkListProps {
+interface WorkBehindProps {
   work: ChildWork[];
   /** What each group of rows is headed with: its day unless told otherwise. */
   groupBy?: 'date' | 'childId' | null;
@@ -32,16 +52,12 @@ interface WorkListProps {
 }
 
 /** The tasks behind a figure. Those that can still change can be decided here. */
-export function WorkList({ work, groupBy = 'date', onLeave }: WorkListProps) {
+export function WorkBehind({ work, groupBy = 'date', onLeave }: WorkBehindProps) {
   const family = useFamily((view) => view);
-  const act = useInstanceActions();
   const instances = new Map(family.instances.map((one) => [keyOf(one), one]));
   const groupOf = (one: ChildWork) => (groupBy ? one[groupBy] : '');
-
-  function open(instance: TaskInstance) {
-    onLeave();
-    act(instance);
-  }
+  const navigation = useNavigation();
+  useEffect(() => navigation.addListener('blur', onLeave), [navigation, onLeave]);
 
   return [...new Set(work.map(groupOf))].map((group) => (
     <View key={group} className="gap-2">
@@ -56,7 +72,7 @@ export function WorkList({ work, groupBy = 'date', onLeave }: WorkListProps) {
           .map((one) => {
             const instance = instances.get(keyOf(one));
             return instance ? (
-              <InstanceRow key={keyOf(one)} instance={instance} onPress={() => open(instance)} />
+              <CurrentWorkRow key={keyOf(one)} instance={instance} />
             ) : (
               <PastWorkRow key={keyOf(one)} work={one} />
             );
