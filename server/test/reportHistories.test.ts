@@ -90,7 +90,7 @@ test('a stored report under a newer view reads as the server’s newer report do
       stored.set(view.childId + week, source);
       expect(unlistedPoints(withView(source, view), view)).toBe(0);
       // The view does not list spending, so only the server can tell of that.
-      if (old?.today !== source.today || old.entries.length !== source.entries.length) continue;
+      if (old?.entries.length !== source.entries.length) continue;
       const shown = (one: ReportSource) => {
         const { work, tasks, categories, ...figures } = weeklyReport(one, snapshot.offsets);
         const statuses = work.map(({ taskId, date, status }) => taskId + date + status).sort();

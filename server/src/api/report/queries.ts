@@ -2,14 +2,25 @@ import * as core from '@chores/core';
 import { sql } from 'drizzle-orm';
 import { statement } from '../../db/prepared';
 import { jsonArray, jsonObject, selectRecords } from '../../db/records';
-import { badges, childDays, children, daysOff, instances, pointEntries } from '../../db/schema';
+import {
+  badges,
+  childDays,
+  children,
+  daysOff,
+  FOR_EVER,
+  instances,
+  pointEntries,
+} from '../../db/schema';
 
-const dateOf = (name: string) => sql`${sql.placeholder(name)}::date`;
-const childId = sql`${sql.placeholder('childId')}::uuid`;
-const familyId = sql`${sql.placeholder('familyId')}::uuid`;
-const weekStart = dateOf('weekStart');
-const historyStart = dateOf('historyStart');
-const changeableFrom = dateOf('changeableFrom');
+/** A value that the planner cannot see, so that it keeps one plan instead of making one per call. */
+const given = (name: string, type: 'date' | 'uuid') =>
+  sql`(select ${sql.placeholder(name)}::${sql.raw(type)})`;
+
+const childId = given('childId', 'uuid');
+const familyId = given('familyId', 'uuid');
+const weekStart = given('weekStart', 'date');
+const historyStart = given('historyStart', 'date');
+const changeableFrom = given('changeableFrom', 'date');
 
 const ofChild = sql`"childId" = ${childId}`;
 const inWeek = sql`${ofChild} and date between ${weekStart} and ${weekStart} + 6`;
@@ -37,7 +48,8 @@ export const findReportSource = statement<
       selectRecords(
         instances,
         core.reportWork,
-        sql`where "familyId" = ${familyId} and "currentUntil" >= ${changeableFrom}
+        sql`where "familyId" = ${familyId} 
+          and "currentUntil" between ${changeableFrom} and ${FOR_EVER}
           and (${ofChild} and date < least(${weekStart}, ${changeableFrom})) is true`,
       ),
     )} as work,
