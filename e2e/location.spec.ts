@@ -5,7 +5,6 @@ import { button, cutApi, expect, expectAccessible, goOnline, shot, START, test }
 
 const ago = (minutes: number) => plusMs(START, -minutes * MINUTE_MS);
 const map = (page: Page) => page.getByRole('application');
-const row = (page: Page, name: RegExp) => page.getByRole('button', { name });
 
 async function check(page: Page, name: string) {
   await expectAccessible(page);
@@ -16,6 +15,7 @@ test('Acceptance check 7: leaving the zone Home gives an exit notification and a
   family,
   server,
   openParent,
+  moveClock,
 }) => {
   await family.addChild('Mia');
   const page = await openParent(family.owner, { path: '/map' });
@@ -38,7 +38,7 @@ test('Acceptance check 7: leaving the zone Home gives an exit notification and a
   await page.getByRole('switch', { name: 'Notify on entry' }).click();
   await check(page, 'zone-editor');
   await button(page, 'Save').click();
-  await expect(row(page, /^Home/)).toContainText('100 m · Notifies on exit');
+  await expect(button(page, /^Home/)).toContainText('100 m · Notifies on exit');
   await expect.poll(async () => (await family.snapshot()).zones).toMatchObject([{ inside: true }]);
   expect(metresBetween((await family.snapshot()).zones[0], HOME)).toBeLessThan(5);
   await button(page, 'Back').click();
@@ -48,7 +48,16 @@ test('Acceptance check 7: leaving the zone Home gives an exit notification and a
   expect(server.pushes).toMatchObject([{ kind: 'zone_exit', title: 'Mia left Home' }]);
   await expect(page.getByTestId('position')).toContainText('just now');
   await page.getByRole('tab', { name: /^Home/ }).click();
-  await expect(row(page, /Mia left Home/)).toBeVisible();
+  await expect(button(page, /Mia left Home/)).toBeVisible();
+
+  const polls: string[] = [];
+  page.on(
+    'request',
+    (request) => /position|route/.test(request.url()) && polls.push(request.url()),
+  );
+  await moveClock(ago(-2));
+  await expect(button(page, /Mia left Home/)).toContainText('2 min ago');
+  expect(polls).toEqual([]);
 });
 
 test('the map is to scale, goes grey, shows an SOS and past days, and can be cleared', async ({
@@ -79,11 +88,11 @@ test('the map is to scale, goes grey, shows an SOS and past days, and can be cle
   await expect(page.getByTestId('position')).toContainText('At School');
   await check(page, 'map');
 
-  await row(page, /^Route: Today/).click();
+  await button(page, /^Route: Today/).click();
   await expect(button(page, 'Tuesday 5 January')).toBeDisabled();
   await check(page, 'map-calendar');
   await button(page, 'Saturday 2 January').click();
-  await expect(row(page, /^Route: Sat 2 Jan/)).toContainText(/11:00.*12:00/);
+  await expect(button(page, /^Route: Sat 2 Jan/)).toContainText(/11:00.*12:00/);
   const line = () =>
     page.getByTestId('route').evaluate((path: SVGPathElement) => {
       const { x, width } = path.getBBox();
@@ -123,7 +132,7 @@ test('the map is to scale, goes grey, shows an SOS and past days, and can be cle
   expect(marker!.x + marker!.width / 2).toBeCloseTo(frame!.x + frame!.width / 2, -0.5);
   await check(page, 'map-sos');
 
-  await row(page, /^Care app/).click();
+  await button(page, /^Care app/).click();
   await expect(page.getByText('Care app connected')).toBeVisible();
   await check(page, 'care-app');
   await button(page, 'Back').click();
@@ -140,7 +149,7 @@ test('zones are edited offline, and Pair child confirms a care app’s first poi
   const mia = await family.addChild('Mia');
   await family.owner.call('createZone', { body: homeZone(mia) });
   const page = await openParent(family.owner, { path: `/children/${mia.id}/zones` });
-  await row(page, /^Home/).click();
+  await button(page, /^Home/).click();
   await expect(map(page)).toBeVisible();
   cutApi(page);
   await button(page, 'Delete zone').click();
@@ -150,7 +159,7 @@ test('zones are edited offline, and Pair child confirms a care app’s first poi
   await shot(page, 'zone-editor-blank');
   await page.getByRole('textbox', { name: 'Coordinates' }).fill('33.92° S, 18.42° E');
   await button(page, 'Save').click();
-  await expect(row(page, /^Grandma’s/)).toContainText('Pending');
+  await expect(button(page, /^Grandma’s/)).toContainText('Pending');
   await check(page, 'zones');
   await goOnline(page);
   await expect

@@ -54,13 +54,7 @@ export function SetupSteps({ childName, renderCode }: SetupStepsProps) {
         >
           <View className="-my-1.5 flex-row flex-wrap gap-x-2">
             {app.stores.map(({ label, url }) => (
-              <Pill
-                key={label}
-                label={label}
-                tone="info"
-                icon="open-outline"
-                onPress={() => void openStore(url)}
-              />
+              <Pill key={label} label={label} tone="info" onPress={() => void openStore(url)} />
             ))}
           </View>
         </Step>

@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { Card, Divider, IconButton } from '@/components/common';
+import { Card, IconButton } from '@/components/common';
 
 interface MapButtonsProps {
   onRecentre: () => void;
@@ -8,12 +8,11 @@ interface MapButtonsProps {
 
 export function MapButtons({ onRecentre, onZoom }: MapButtonsProps) {
   return (
-    <View className="absolute bottom-2.5 right-2.5 gap-2">
+    <View className="absolute bottom-2.5 right-2.5 flex-row gap-2">
       {onZoom && (
-        <Card padded={false}>
-          <IconButton icon="add" label="Zoom in" onPress={() => onZoom(2)} />
-          <Divider />
+        <Card padded={false} className="flex-row">
           <IconButton icon="remove" label="Zoom out" onPress={() => onZoom(0.5)} />
+          <IconButton icon="add" label="Zoom in" onPress={() => onZoom(2)} />
         </Card>
       )}
       <Card padded={false}>

@@ -12,6 +12,7 @@ import { useRoute, useZones } from './useLocation';
 
 const SHARE_OF_WINDOW = 0.46;
 const LEAST_HEIGHT = 260;
+const AROUND_SOS_M = 300;
 
 interface MapCardProps {
   child: Child;
@@ -35,7 +36,7 @@ export function MapCard({ child, position, sos }: MapCardProps) {
     [pastDay, sos],
   );
   const focus = useMemo((): Area[] => {
-    if (sosPlace) return [sosPlace];
+    if (sosPlace) return [{ ...sosPlace, radiusM: AROUND_SOS_M }];
     const day = [
       ...(points ?? []),
       ...(current ? [{ ...current, radiusM: current.accuracyM ?? 0 }] : []),
@@ -44,10 +45,11 @@ export function MapCard({ child, position, sos }: MapCardProps) {
     return day.length > 0 ? [...day, ...visited] : [...zones, ...(position ? [position] : [])];
   }, [sosPlace, points, current, position, zones]);
 
+  // An SOS is pinned above the card, so its rows go below the map, which then stays in sight.
+  const positionRow = position && <PositionRow child={child} position={position} zones={zones} />;
   return (
     <ListCard>
-      {sos && <SosRow sos={sos} />}
-      {position && <PositionRow child={child} position={position} zones={zones} />}
+      {!sos && positionRow}
       <View style={{ height }}>
         <AnyMap
           scene={{ child, position: current, zones, route: points, sos: sosPlace }}
@@ -55,6 +57,8 @@ export function MapCard({ child, position, sos }: MapCardProps) {
           subject={date}
         />
       </View>
+      {sos && <SosRow sos={sos} />}
+      {sos && positionRow}
       <RouteRow
         date={date}
         route={route}

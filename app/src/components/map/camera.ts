@@ -20,7 +20,7 @@ const MOST_LAT = 85;
 const SCALES = { closest: 0.25 / DEGREE_M, furthest: 1 };
 const LEAST_SPAN_M = 400;
 /** Room around the focus for markers, labels and buttons. */
-const MARGIN = 1.5;
+const MARGIN = 1.6;
 
 const within = (value: number, least: number, most: number) =>
   Math.min(most, Math.max(least, value));

@@ -42,10 +42,13 @@ export function ZonesScreen() {
           <ListRow
             key={zone.id}
             title={zone.name}
-            subtitle={summaryOf(zone)}
+            subtitle={
+              <>
+                <Text variant="caption">{summaryOf(zone)}</Text>
+                <PendingMark id={zone.id} />
+              </>
+            }
             leading={<IconCircle icon="location" tone="info" />}
-            trailing={<PendingMark id={zone.id} />}
-            chevron
             onPress={() => open(zone.id)}
           />
         ))}

@@ -1,7 +1,7 @@
 import { type LocationPoint, type SubStatus, type Zone, zone } from '@chores/core';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { prepared, statement } from '../../db/prepared';
+import { lookup, prepared, statement } from '../../db/prepared';
 import { inJson, jsonArray, selectRecords } from '../../db/records';
 import { careLinks, children, families, locationPoints, zones } from '../../db/schema';
 
@@ -19,16 +19,17 @@ export interface Link {
   zones: Zone[];
 }
 
-export const findLinks = statement<Link>(
+export const findLink = lookup<Link>(
   'find care links',
-  sql`select link.* from unnest(${placeholder('hashes')}::text[]) asked (hash), lateral (
+  sql`select key, row_to_json(link) as row
+  from (select distinct unnest(${placeholder('keys')}::text[]) as key) asked, lateral (
     select "secretHash", "childId", "familyId", revision, "firstPointAt" is not null as connected,
       "subStatus", ${inJson(families.nextWorkAt)} as "nextWorkAt",
       ${jsonArray(selectRecords(zones, zone, sql`where ${zones.childId} = ${children.id}`))} as zones
     from ${careLinks}
       join ${children} on ${children.id} = "childId"
       join ${families} on ${families.id} = "familyId"
-    where "secretHash" = asked.hash limit 1) link`,
+    where "secretHash" = asked.key limit 1) link`,
 );
 
 export type JudgedPoint = LocationPoint & Pick<Link, 'secretHash' | 'revision'>;

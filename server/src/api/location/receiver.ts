@@ -13,7 +13,7 @@ import { changeFamily, updatedFamily } from '../../write/changeFamily';
 import { raiseSos } from '../sos/service';
 import type { CareReport } from './formats';
 import {
-  findLinks,
+  findLink,
   holdPoints,
   type JudgedPoint,
   type Link,
@@ -29,18 +29,12 @@ const unknownSecret = () =>
     message: 'This care app is not linked to a child. Set it up again from the parent app.',
   });
 
-/** Posts that arrive in one turn of the event loop share their statements and their commit. */
+/** Points that arrive in one turn of the event loop share one statement and its commit. */
 const TOGETHER = { cache: false, maxBatchSize: 200, batchScheduleFn: setImmediate };
 
 /** Takes what care apps post. A point that changes no zone needs two statements and no family lock. */
 export class Receiver {
   constructor(private readonly services: Services) {}
-
-  private readonly links = new DataLoader(async (hashes: readonly string[]) => {
-    const links = await findLinks(this.services.database.db, { hashes: [...new Set(hashes)] });
-    const byHash = new Map(links.map((link) => [link.secretHash, link]));
-    return hashes.map((hash) => byHash.get(hash));
-  }, TOGETHER);
 
   private readonly storing = new DataLoader(async (points: readonly JudgedPoint[]) => {
     const { db } = this.services.database;
@@ -51,7 +45,7 @@ export class Receiver {
 
   async receive({ secret, point: sent, sosAt }: CareReport): Promise<void> {
     const { services } = this;
-    const link = secret ? await this.links.load(digest(secret)) : undefined;
+    const link = secret ? await findLink(services.database.db, digest(secret)) : undefined;
     if (!link) throw unknownSecret();
 
     const now = services.clock.now();

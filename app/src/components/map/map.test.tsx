@@ -1,0 +1,112 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { metresBetween } from '@chores/core';
+import { Platform } from 'react-native';
+import { renderScreen } from '@test/renderScreen';
+import { IDS, renderWithData } from '@test/renderWithData';
+import { NOW } from '@test/sampleFamily';
+import { isLoopback } from '@/components/careApp/careApps';
+import { readPlace } from '@/components/zones/coordinates';
+import ZoneEditorScreen from '@/screens/parent/ZoneEditorScreen';
+import MapScreen from '@/screens/tabs/MapScreen';
+import { cameraOn, metresPerPixel, pixelOf, placeAt, project } from './camera';
+
+jest.mock('react-native-maps', () => {
+  const { Component, createElement } = jest.requireActual('react');
+  class MapView extends Component {
+    animateToRegion() {}
+    render() {
+      return createElement('MapView', this.props);
+    }
+  }
+  return {
+    __esModule: true,
+    default: MapView,
+    Circle: 'MapCircle',
+    Marker: 'MapMarker',
+    Polyline: 'MapPolyline',
+  };
+});
+
+const SIZE = { width: 300, height: 300 };
+const position = { lat: 52.52, lng: 13.405, accuracyM: 12, at: NOW };
+const answers = {
+  getPosition: () => ({ position }),
+  getRoute: () => ({ points: [{ ...position, lat: 52.51 }, position] }),
+  getCareLink: () => ({ state: 'connected', serverUrl: 'https://chores.example.com' }),
+};
+// No Google Maps key is set here, so Android draws its own map.
+const isDrawn = Platform.OS === 'android';
+
+async function open(component, params?: object) {
+  const data = await renderWithData(<></>, { answers });
+  await renderScreen(component, { params, wrapper: data.wrapper });
+  return data;
+}
+
+const layOutDrawnMap = () =>
+  fireEvent(screen.getByTestId('drawn-map'), 'layout', { nativeEvent: { layout: SIZE } });
+
+test('the Map shows the last position, and the route on the map that the phone has', async () => {
+  await open(MapScreen);
+  expect(await screen.findByText('Mia · just now')).toBeTruthy();
+  await screen.findByText(/16:00|4:00 PM/);
+  if (isDrawn) {
+    layOutDrawnMap();
+    expect(screen.getByTestId('route', { includeHiddenElements: true })).toBeTruthy();
+  } else {
+    expect(screen.UNSAFE_getByType('MapPolyline').props.coordinates).toHaveLength(2);
+  }
+});
+
+test('a tap on the map places a new zone', async () => {
+  const { queued } = await open(ZoneEditorScreen, { childId: IDS.mia });
+  await screen.findByText('Use last position');
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Home');
+  if (isDrawn) {
+    layOutDrawnMap();
+    const touch = { pageX: 170, pageY: 400, locationX: 150, locationY: 150 };
+    const { onResponderGrant, onResponderRelease } = screen.getByLabelText(/^Map/).props;
+    onResponderGrant({ nativeEvent: { ...touch, touches: [touch] } });
+    act(() => onResponderRelease());
+  } else {
+    const coordinate = { latitude: position.lat, longitude: position.lng };
+    fireEvent(screen.getByTestId('street-map'), 'press', { nativeEvent: { coordinate } });
+  }
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Save' })));
+  expect(queued()).toMatchObject([
+    {
+      name: 'createZone',
+      input: { body: { name: 'Home', lat: 52.52, lng: 13.405, radiusM: 100 } },
+    },
+  ]);
+});
+
+test.each([
+  ['at the equator', { lat: 0, lng: 0 }, { lat: 0.01, lng: -0.01 }],
+  ['in the far north', { lat: 78.2, lng: 15.6 }, { lat: 78.21, lng: 15.7 }],
+  ['across the date line', { lat: -16.8, lng: 179.99 }, { lat: -16.81, lng: -179.99 }],
+])('the drawn map fits two places and is to scale %s', (_, ...places) => {
+  const camera = cameraOn(places, SIZE);
+  const [a, b] = places.map((place) => pixelOf(camera, project(place)));
+  expect(Math.max(...[a.x, a.y, b.x, b.y].map(Math.abs))).toBeLessThan(SIZE.width / 2);
+  const drawnMetres = Math.hypot(a.x - b.x, a.y - b.y) * metresPerPixel(camera);
+  expect(drawnMetres).toBeCloseTo(metresBetween(...places), 0);
+  expect(metresBetween(placeAt(camera, b), places[1])).toBeLessThan(0.01);
+});
+
+test.each([
+  ['52.52,13.405', { lat: 52.52, lng: 13.405 }],
+  ['(52,52 −13,405)', { lat: 52.52, lng: -13.405 }],
+  ['33.9° s, 70.6° W', { lat: -33.9, lng: -70.6 }],
+  ['52°31′12″N 13°24′18″E', undefined],
+  ['91, 0', undefined],
+  ['Main Street', undefined],
+])('the coordinates %s are read as %j', (text, place) => {
+  expect(readPlace(text)).toEqual(place);
+});
+
+test('only an address of the server’s own computer counts as out of a phone’s reach', () => {
+  const own = ['http://localhost', 'http://127.0.0.1:3000', 'http://[::1]:3000'];
+  const others = ['http://192.168.1.5:3000', 'https://localhost.example.com'];
+  expect([...own, ...others].filter(isLoopback)).toEqual(own);
+});
