@@ -55,8 +55,8 @@ test('Acceptance check 7: leaving the zone Home gives an exit notification and a
     'request',
     (request) => /position|route/.test(request.url()) && polls.push(request.url()),
   );
-  await moveClock(ago(-2));
-  await expect(button(page, /Mia left Home/)).toContainText('2 min ago');
+  await moveClock('2027-01-05T08:00:00Z');
+  await expect(button(page, /Mia left Home/)).toContainText('Yesterday');
   expect(polls).toEqual([]);
 });
 

@@ -48,7 +48,9 @@ test('the first good point sets a zone quietly, and each later crossing alerts i
   expect(await crossings()).toEqual(titles);
   await server.sweep();
   expect(server.pushes.map(({ title }) => title).sort()).toEqual(titles.sort());
-  expect(server.pushes.find(({ kind }) => kind === 'zone_exit')?.body).toBe('At 09:20.');
+  expect(server.pushes.find(({ kind }) => kind === 'zone_exit')?.body).toBe(
+    'Seen by the care app at 09:20.',
+  );
 });
 
 test('rough, late, repeated and future points move no zone', async () => {

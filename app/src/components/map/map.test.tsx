@@ -1,9 +1,9 @@
+import { QueryClientProvider } from '@tanstack/react-query';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { metresBetween } from '@chores/core';
 import { Platform } from 'react-native';
 import { renderScreen } from '@test/renderScreen';
-import { IDS, renderWithData } from '@test/renderWithData';
-import { NOW } from '@test/sampleFamily';
+import { IDS, NOW, renderWithData } from '@test/renderWithData';
 import { isLoopback } from '@/components/careApp/careApps';
 import { readPlace } from '@/components/zones/coordinates';
 import ZoneEditorScreen from '@/screens/parent/ZoneEditorScreen';
@@ -39,7 +39,8 @@ const isDrawn = Platform.OS === 'android';
 
 async function open(component, params?: object) {
   const data = await renderWithData(<></>, { answers });
-  await renderScreen(component, { params, wrapper: data.wrapper });
+  const wrapper = (props) => <QueryClientProvider client={data.client.queries} {...props} />;
+  await renderScreen(component, { params, wrapper });
   return data;
 }
 

@@ -52,7 +52,7 @@ export async function deleteZone(write: Write, id: string): Promise<void> {
 /** A point can arrive long after it was taken, and its alert is read later still. */
 function crossingTime({ offsets, today }: Change, at: string): string {
   const { day, time } = wallClock(offsets, at);
-  return day === today ? `At ${time}.` : `At ${time} on ${day}.`;
+  return `Seen by the care app at ${time}${day === today ? '' : ` on ${day}`}.`;
 }
 
 /** Stores a point and applies the zone rules. The caller holds the child's points. */
