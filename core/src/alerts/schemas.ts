@@ -48,7 +48,7 @@ export const quietHours = z
   .object({ from: time, to: time, timeZone })
   .refine(({ from, to }) => from !== to, {
     path: ['to'],
-    error: 'Quiet hours must end at another time than they begin.',
+    error: 'Choose an end that differs from the start.',
   });
 export type QuietHours = z.infer<typeof quietHours>;
 

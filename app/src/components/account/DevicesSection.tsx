@@ -15,13 +15,12 @@ import {
 } from '@/components/common';
 import { showError } from '@/components/sync/showError';
 import { useApiCall, useApiQuery, useNow } from '@/hooks/data';
-import { formatMoment, timeAgo } from '@/utils/dates';
+import { timeAgo } from '@/utils/dates';
 
 function DeviceRow({ device, onGone }: { device: SignedInDevice; onGone: () => unknown }) {
   const now = Date.parse(useNow('minute'));
   const { run, busy } = useApiCall('signOutDevice');
   const name = device.deviceName || 'Unnamed device';
-  const signedIn = `Signed in: ${formatMoment(device.createdAt, now)}`;
 
   async function signOut() {
     const sure = await confirm({
@@ -60,7 +59,7 @@ function DeviceRow({ device, onGone }: { device: SignedInDevice; onGone: () => u
   return (
     <ListRow
       {...row}
-      subtitle={`${signedIn}\nLast active: ${timeAgo(device.lastSeenAt, now)}`}
+      subtitle={`Active ${timeAgo(device.lastSeenAt, now)}\nSigned in ${timeAgo(device.createdAt, now)}`}
       action={
         <IconButton
           icon="log-out-outline"

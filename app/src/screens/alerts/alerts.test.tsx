@@ -94,10 +94,11 @@ afterEach(() => stopPushes?.());
 
 test.each([
   ['zone_exit', 'Map', { childId: IDS.mia }],
+  ['report_ready', 'Report', { week: '2026-02-23' }],
   ['redemption', 'Rewards', undefined],
   ['trial_ending', 'Subscription', undefined],
 ])('a %s alert opens %s, and is read offline', async (type, name, params) => {
-  const snapshot = { ...sampleFamily(), alerts: [alertOf(type, IDS.read)] };
+  const snapshot = { ...sampleFamily(), alerts: [alertOf(type, params?.week ?? IDS.read)] };
   const { wrapper, view } = await signedIn({ snapshot, offline: true });
   await renderScreen(AlertsScreen, { wrapper, routes: [stub(name)] });
   await press(/^Unread, About/);
