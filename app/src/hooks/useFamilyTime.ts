@@ -1,6 +1,6 @@
-import { wallClock } from '@chores/core';
+import { offsetAt, wallClock } from '@chores/core';
 import { formatDay, formatTime } from '@/utils/dates';
-import { familyTimeLabel } from '@/utils/timeZones';
+import { zoneCity } from '@/utils/timeZones';
 import { useFamily } from './useFamily';
 
 /** "Today, 17:30" on the family's clock, wherever the device is. */
@@ -14,4 +14,8 @@ export function useFamilyMoment(at: string): string {
 
 /** "Berlin time" when the device's clock differs from the family's at an instant, or else null. */
 export const useZoneLabel = (at: string): string | null =>
-  useFamily((family) => familyTimeLabel(family, at));
+  useFamily(({ offsets, family }) =>
+    offsetAt(offsets, at) === -new Date(at).getTimezoneOffset()
+      ? null
+      : `${zoneCity(family.timeZone)} time`,
+  );
