@@ -79,6 +79,7 @@ test('8: an SOS to a closed app repeats on the alarm channel, and acknowledging 
   // The other caregiver's app is open, with a sheet up.
   await expectSound(other, true);
   await expect.poll(() => other.evaluate(() => vibrations)).toBeGreaterThan(0);
+  await expect(button(alarm(other), 'Acknowledge')).not.toBeFocused();
   await button(alarm(other), 'Acknowledge').click({ trial: true });
 
   let parent = await openParent(family.owner);

@@ -48,8 +48,10 @@ export function AlarmScreen({ title, trouble, onClose, children }: AlarmScreenPr
         className="flex-1 bg-danger-fill"
         contentContainerClassName="grow items-center"
       >
+        {/* It takes a browser's focus, or somebody who is typing would press the first button. */}
         <View
-          className="max-w-full grow items-center justify-center gap-5 px-5 pb-6"
+          tabIndex={-1}
+          className="max-w-full grow items-center justify-center gap-5 px-5 pb-6 web:!outline-none"
           style={{ paddingTop: insets.top + 24 }}
         >
           <Beacon />

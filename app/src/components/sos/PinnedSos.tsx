@@ -58,7 +58,7 @@ function Answered({ call, offersMap }: CallProps) {
           ? `Silenced here. ${call.childName} and the others are told when you are back online.`
           : 'The alarm has stopped.'
       }
-      action={offersMap ? { label: 'Show on map', onPress: () => showOnMap(call) } : undefined}
+      action={offersMap ? { label: 'Map', onPress: () => showOnMap(call) } : undefined}
     />
   );
 }

@@ -1,12 +1,9 @@
-import { alertId } from '@chores/core';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { refresh } from '@/api';
 import { Button } from '@/components/common';
-import { notifications } from '@/gateways/pushNotifications';
 import { useLocked } from '@/hooks/useLocked';
 import { usePushReceived } from '@/hooks/usePushes';
 import { navigationRef, type RootParams } from '@/navigation/params';
-import { bestEffort } from '@/offline/storage/rows';
 import { acknowledge, showOnMap } from './actions';
 import { AlarmScreen } from './AlarmScreen';
 import { SosFacts } from './SosFacts';
@@ -28,18 +25,6 @@ function useSeen() {
   return { seen, see };
 }
 
-/** A notification goes on sounding until it is taken away. */
-function useAnsweredNotificationsDismissed(calls: SosCall[]): void {
-  const before = useRef<string[]>([]);
-  useEffect(() => {
-    const ids = calls.flatMap(({ unansweredIds }) => unansweredIds);
-    for (const id of before.current) {
-      if (!ids.includes(id)) bestEffort(notifications.dismiss(alertId('sos', id)));
-    }
-    before.current = ids;
-  }, [calls]);
-}
-
 /**
  * Follows the family's unanswered SOSes rather than pushes, so it also takes over on opening, and
  * ends when anybody acknowledges. Looking at the map leaves the sound on.
@@ -49,7 +34,6 @@ export function SosAlarm() {
   const locked = useLocked();
   const { seen, see } = useSeen();
   const trouble = useSiren(calls.map(({ sos }) => sos.id).join() || null);
-  useAnsweredNotificationsDismissed(calls);
   usePushReceived(({ alarm }) => void (alarm && refresh()));
 
   const call = calls.find(({ sos }) => !seen.includes(sos.id));

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Animated, Easing, StyleSheet, View } from 'react-native';
-import { confirm, Text, Touchable, useShades } from '@/components/common';
+import { confirm, Text, Touchable, useColors } from '@/components/common';
 import { useNativeDriver } from '@/hooks/useEntrance';
 
 const HOLD_MS = 1500;
@@ -9,7 +9,8 @@ const BUTTON_SIZE = 168;
 
 /** Holding sends. A plain press, which is all that screen readers and keyboards give, asks first. */
 export function SosButton({ off, onSend }: { off: boolean; onSend: () => void }) {
-  const { tint, bright, fill, on } = useShades(off ? 'neutral' : 'danger');
+  const { danger, neutral, edge, ink } = useColors();
+  const { tint, bright, fill, on } = off ? { ...neutral, fill: edge, on: ink } : danger;
   const [held] = useState(() => new Animated.Value(0));
   const scale = held.interpolate({ inputRange: [0, 1], outputRange: [BUTTON_SIZE / HALO_SIZE, 1] });
   const grow = (toValue: number, duration: number) =>

@@ -15,8 +15,12 @@ import { SosAlarm } from './SosAlarm';
 const SOS_ID = '7b0f6c1e-55d0-4f6b-8a53-0d6f1c2a9e01';
 const ALERT_ID = alertId('sos', SOS_ID);
 const position = { lat: 52.52, lng: 13.405, at: plusMs(NOW, -25 * 60_000) };
-const withSos = () => ({
-  ...sampleFamily(),
+const push = { id: ALERT_ID, title: 'SOS', body: '', childId: IDS.mia, refId: SOS_ID };
+const withSos = (view = sampleFamily()) => ({
+  ...view,
+  alerts: [
+    { ...push, familyId: view.family.id, type: 'sos', at: NOW, undecided: true, read: false },
+  ],
   sosEvents: [newSos({ id: SOS_ID, childId: IDS.mia, at: NOW, position }, NOW)],
 });
 
@@ -49,8 +53,7 @@ test('in the background it is posted on the alarm channel, and taken away when a
   const { client, sendLive, serverHas } = await show(<SosAlarm />, { snapshot: withSos() });
   const stop = startPushes(client);
   AppState.currentState = 'background';
-  const push = { id: ALERT_ID, kind: 'sos', title: 'SOS', body: '', childId: IDS.mia };
-  await act(async () => sendLive({ type: 'push', ...push, refId: SOS_ID, alarm: true }));
+  await act(async () => sendLive({ type: 'push', ...push, kind: 'sos', alarm: true }));
 
   const [[{ content, trigger }]] = System.scheduleNotificationAsync.mock.calls;
   expect(content).toMatchObject({ sound: 'sos_alarm.wav', interruptionLevel: 'timeSensitive' });
