@@ -19,7 +19,15 @@ const push = { id: ALERT_ID, title: 'SOS', body: '', childId: IDS.mia, refId: SO
 const withSos = (view = sampleFamily()) => ({
   ...view,
   alerts: [
-    { ...push, familyId: view.family.id, type: 'sos', at: NOW, undecided: true, read: false },
+    {
+      ...push,
+      seq: 1,
+      familyId: view.family.id,
+      type: 'sos',
+      at: NOW,
+      undecided: true,
+      read: false,
+    },
   ],
   sosEvents: [newSos({ id: SOS_ID, childId: IDS.mia, at: NOW, position }, NOW)],
 });
