@@ -2,9 +2,10 @@ import { isClaimed, isPast, memberName } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StatusPill } from '@/components/chores/StatusPill';
-import { CategoryIcon, ListRow, Pill, Text } from '@/components/common';
+import { type Action, CategoryIcon, IconButton, ListRow, Pill, Text } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { useFamily } from '@/hooks/data';
+import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { formatDay, formatTime, formatWeekdays } from '@/utils/dates';
 import { RowDetails } from './RowDetails';
 import { askToReschedule, pauseOrResume } from './taskActions';
@@ -12,12 +13,31 @@ import type { TaskEntry } from './taskEntries';
 
 const joined = (parts: (string | false | null)[]) => parts.filter(Boolean).join(' · ');
 
-function shortcutFor({ task, outcome }: TaskEntry, today: string, openEditor: () => void) {
+/** Below this width a worded button would squeeze the title. */
+const ROOM_FOR_WORDS = 360;
+
+function shortcutFor(
+  { task, outcome }: TaskEntry,
+  today: string,
+  openEditor: () => void,
+): Required<Action> | null {
   if (!isPast(task, today)) {
-    return task.active ? null : { label: 'Resume', onPress: () => void pauseOrResume(task) };
+    return task.active
+      ? null
+      : { label: 'Resume', icon: 'play', onPress: () => void pauseOrResume(task) };
   }
   if (!task.active || !outcome || isClaimed(outcome)) return null;
-  return { label: 'Reschedule', onPress: () => void askToReschedule(task, today, openEditor) };
+  const onPress = () => void askToReschedule(task, today, openEditor);
+  return { label: 'Reschedule', icon: 'calendar', onPress };
+}
+
+function Shortcut({ label, icon, onPress, title }: Required<Action> & { title: string }) {
+  const spoken = `${label} ${title}`;
+  return useColumnWidth() < ROOM_FOR_WORDS ? (
+    <IconButton icon={icon} label={spoken} tone="brand" variant="tint" onPress={onPress} />
+  ) : (
+    <Pill label={label} aria-label={spoken} onPress={onPress} />
+  );
 }
 
 /** A task with its schedule. It opens the editor. */
@@ -48,7 +68,7 @@ export const TaskRow = memo(function TaskRow({ task, outcome }: TaskEntry) {
           {more ? <Text variant="caption">{more}</Text> : null}
         </>
       }
-      action={shortcut && <Pill {...shortcut} aria-label={`${shortcut.label} ${task.title}`} />}
+      action={shortcut && <Shortcut {...shortcut} title={task.title} />}
       onPress={openEditor}
     />
   );
