@@ -28,7 +28,10 @@ function layoutOf(table: PgTable) {
 
 function clause(table: PgTable, operation: Operation, parameter: string): string {
   const { name, columns, key } = layoutOf(table);
-  if (operation === 'delete') return `delete from "${name}" where id = any(${parameter})`;
+  if (operation === 'delete') {
+    // Written as `anyOf` is, so that the statement is planned once.
+    return `delete from "${name}" where id = any(array(select unnest(${parameter}::uuid[])))`;
+  }
   const insert = `insert into "${name}" (${list(columns)}) select ${list(columns)}
     from json_populate_recordset(null::"${name}", ${parameter})`;
   if (operation === 'insert') return insert;

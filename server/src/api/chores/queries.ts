@@ -1,13 +1,12 @@
 import { type DayOff, dayOff, type DayRange, type TaskInstance, taskInstance } from '@chores/core';
 import { and, between, eq, gte, inArray, lte, or, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { prepared } from '../../db/prepared';
+import { anyOf, prepared } from '../../db/prepared';
 import { columnsOf } from '../../db/records';
 import { daysOff, instances } from '../../db/schema';
 import type { Change } from '../../write/change';
 
 const { placeholder } = sql;
-const anyOf = (name: string) => sql`any(${placeholder(name)})`;
 
 function instanceQuery(name: string, condition: SQL | undefined) {
   return prepared(name, (db) =>
