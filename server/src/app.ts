@@ -20,6 +20,7 @@ const LIVE_MESSAGE_BYTES = 1024;
 const COMPRESSION: FastifyCompressOptions = {
   encodings: ['gzip'],
   threshold: 8192,
+  syncThreshold: 128 * 1024,
   zlibOptions: { level: 1 },
   globalDecompression: false,
 };

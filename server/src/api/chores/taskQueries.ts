@@ -23,7 +23,7 @@ import {
   sql,
 } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { prepared } from '../../db/prepared';
+import { anyOf, prepared } from '../../db/prepared';
 import { columnsOf, PAGE_FETCH, toPage } from '../../db/records';
 import { type FamilyRow, instances, tasks } from '../../db/schema';
 import type { Change } from '../../write/change';
@@ -49,12 +49,7 @@ const byIds = prepared('tasks by id', (db) =>
   db
     .select()
     .from(tasks)
-    .where(
-      and(
-        eq(tasks.id, sql`any(${placeholder('ids')})`),
-        eq(tasks.familyId, placeholder('familyId')),
-      ),
-    ),
+    .where(and(eq(tasks.id, anyOf('ids')), eq(tasks.familyId, placeholder('familyId')))),
 );
 const current = prepared('current tasks', (db) => db.select().from(tasks).where(isCurrent));
 
@@ -99,9 +94,7 @@ const oneTimeInstances = prepared('instances of one-time tasks', (db) =>
   db
     .select(columnsOf(instances, taskInstance))
     .from(instances)
-    .where(
-      and(eq(instances.taskId, sql`any(${placeholder('taskIds')})`), sql`${instances.oneTime}`),
-    )
+    .where(and(eq(instances.taskId, anyOf('taskIds')), sql`${instances.oneTime}`))
     .orderBy(instances.date),
 );
 

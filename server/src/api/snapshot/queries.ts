@@ -7,7 +7,7 @@ import * as tables from '../../db/schema';
 import { isReadBy } from '../alerts/queries';
 import { isCurrentTask, isPastTask } from '../chores/taskQueries';
 
-type Parts = Record<Exclude<keyof core.Snapshot, 'offsets' | 'capabilities'>, SQL>;
+type Parts = Record<keyof core.Snapshot, SQL>;
 type RecordSchema = Parameters<typeof selectRecords>[1];
 
 const { placeholder } = sql;
@@ -46,6 +46,8 @@ function parts(forChild: boolean): Parts {
   return {
     version: sql`scope.version`,
     today: sql`scope.today`,
+    offsets: sql`${placeholder('offsets')}::json`,
+    capabilities: sql`${placeholder('capabilities')}::json`,
     appliedKeys: sql`array(select key
       from unnest(${placeholder('keys')}::text[], ${placeholder('changeIds')}::uuid[]) asked (key, id)
       where (select status from ${tables.answers} where id = asked.id) = 200)`,

@@ -6,14 +6,12 @@ import { familyOffsets } from '../../timeZones';
 import { caregiverSnapshot, childSnapshot } from './queries';
 
 export function snapshotReader({ config, pushGateway, database }: Services) {
-  const capabilities: Capabilities = {
+  const capabilities = JSON.stringify({
     billing: config.billing,
     reachesClosedApps: pushGateway.reachesClosedApps,
-  };
+  } satisfies Capabilities);
   /** A release or a setting that changes the snapshot also changes its tag. */
-  const edition = digest(
-    caregiverSnapshot.text + childSnapshot.text + JSON.stringify(capabilities),
-  ).slice(0, 8);
+  const edition = digest(caregiverSnapshot.text + childSnapshot.text + capabilities).slice(0, 8);
 
   return {
     /** Read state, the day and the subscription all raise the version when they change. */
@@ -21,7 +19,7 @@ export function snapshotReader({ config, pushGateway, database }: Services) {
 
     /**
      * The database builds the JSON in one statement, so it is of one version and is never parsed
-     * here. Null when the day, the zone or the membership has changed since `member` was read.
+     * here. Nothing when the day, the zone or the membership has changed since `member` was read.
      */
     async read({ actor, family }: Member, keys: string[]) {
       const read = actor.role === 'child' ? childSnapshot : caregiverSnapshot;
@@ -30,13 +28,13 @@ export function snapshotReader({ config, pushGateway, database }: Services) {
         viewerId: actor.id,
         timeZone: family.timeZone,
         today: family.today,
+        offsets: JSON.stringify(familyOffsets(family)),
+        capabilities,
         since: earliestChangeableDay(family.today),
         keys,
         changeIds: keys.map((key) => changeId(actor.id, key)),
       });
-      if (!row) return null;
-      const rest = JSON.stringify({ offsets: familyOffsets(family), capabilities });
-      return { version: row.version, json: `${rest.slice(0, -1)},${row.json.slice(1)}` };
+      return row;
     },
   };
 }
