@@ -7,8 +7,6 @@ import { useColumnWidth } from '@/hooks/useColumnWidth';
 
 const HEIGHT = 130;
 const HEADROOM = 24;
-/** The chart draws its bars this far below its own top. */
-const CHART_INSET = 10;
 /** The border and padding of the card around it, on both sides. */
 const CARD_EDGES = 18;
 const ICON = 14;
@@ -64,7 +62,8 @@ export function Bars({ label, columns, max }: { label: string; columns: Column[]
         style={{
           width,
           height: HEIGHT + HEADROOM + 1,
-          paddingTop: HEADROOM - CHART_INSET,
+          paddingTop: HEADROOM,
+          paddingLeft: (step - barWidth) / 2,
           pointerEvents: 'none',
         }}
       >
@@ -75,7 +74,7 @@ export function Bars({ label, columns, max }: { label: string; columns: Column[]
           maxValue={top}
           barWidth={barWidth}
           spacing={step - barWidth}
-          initialSpacing={(step - barWidth) / 2}
+          initialSpacing={0}
           endSpacing={0}
           yAxisLabelWidth={0}
           yAxisThickness={0}

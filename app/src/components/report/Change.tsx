@@ -15,9 +15,11 @@ interface ChangeProps {
 export function Change({ now, before, unit, neutral }: ChangeProps) {
   const tone = now > before && !neutral ? 'brand' : 'muted';
   return (
-    <View className="flex-row items-center gap-0.5">
+    <View className="flex-row items-start gap-0.5">
       {now !== before && (
-        <Icon name={now > before ? 'arrow-up' : 'arrow-down'} size={14} tone={tone} />
+        <View className="pt-0.5">
+          <Icon name={now > before ? 'arrow-up' : 'arrow-down'} size={14} tone={tone} />
+        </View>
       )}
       <Text variant="caption" tone={tone} className="shrink">
         {changeInWords(now, before, unit)}

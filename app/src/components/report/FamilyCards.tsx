@@ -40,7 +40,7 @@ export function ChildSummary({ child: { name, color }, report, onPress }: ChildS
   const { done, assigned, waiting, excused, rate, previous, streakDays, newBadges } = report;
   const quiet = excused + report.daysOff.length > 0 ? 'Time off' : 'Nothing due';
   return (
-    <Card onPress={onPress} className="gap-3">
+    <Card onPress={onPress} className={assigned > 0 ? 'gap-3' : ''}>
       <View className="flex-row items-center gap-3">
         <Avatar name={name} color={color} />
         <View className="flex-1">
@@ -56,7 +56,7 @@ export function ChildSummary({ child: { name, color }, report, onPress }: ChildS
       </View>
       {assigned > 0 && <ProgressBar value={done} max={assigned} color={color} label="Tasks done" />}
       <View className="flex-row flex-wrap gap-2">
-        <PointsPill points={report.points.earned} signed />
+        {report.points.earned > 0 && <PointsPill points={report.points.earned} signed />}
         {streakDays > 0 && <Pill icon="flame" tone="routine" label={`${streakDays}-day streak`} />}
         {newBadges.length > 0 && (
           <Pill icon="ribbon" tone="learning" label={plural(newBadges.length, 'new badge')} />

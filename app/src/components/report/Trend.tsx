@@ -30,7 +30,7 @@ export function Trend({
       key: weekStart,
       parts: [{ value: rate ?? 0, color: shown ? bright : `${bright}77` }],
       cap: <Cap text={percent(rate)} />,
-      label: formatDate(weekStart, 'd\nMMM'),
+      label: formatDate(weekStart, 'd MMM').replace(' ', '\n'),
       spoken: `Week of ${weekDates(weekStart, report.today)}: ${words}`,
       highlighted: shown,
       onPress: weekStart < week.first ? undefined : () => week.show(weekStart),

@@ -69,7 +69,7 @@ export const HEADLINES = {
 } satisfies Record<string, { label: string; of: (week: WeekFigures) => number }>;
 
 export function changeInWords(now: number, before: number, unit = ''): string {
-  if (now === before) return 'No change';
+  if (now === before) return unit ? `Level with ${formatNumber(before)}${unit}` : 'No change';
   return `${now > before ? 'Up' : 'Down'} from ${formatNumber(before)}${unit}`;
 }
 

@@ -21,7 +21,7 @@ export function pageStyle(childColor: string): Html {
     section { display: flex; gap: 3mm; margin-top: 3mm }
     .box { flex: 1; min-width: 0; padding: 2mm 3mm; border: 0.25mm solid ${light.edge}; border-radius: 3mm }
     .figure { display: block; font-size: 15pt; line-height: 7mm; white-space: nowrap }
-    .line { overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
+    .line { display: block; overflow: hidden; white-space: nowrap; text-overflow: ellipsis }
     .lines { display: -webkit-box; -webkit-box-orient: vertical; -webkit-line-clamp: 2; overflow: hidden; overflow-wrap: anywhere }
     .long { font-size: 6.5pt; line-height: 1 }
     .sum { display: flex; justify-content: space-between; gap: 2mm; white-space: nowrap }

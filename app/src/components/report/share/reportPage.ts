@@ -125,7 +125,7 @@ function grid({ tasks, days, today }: WeeklyReport) {
         (task) =>
           html`<tr>
             <td>
-              <bdi class="lines ${isLong(task.title) && 'long'}" style="text-align: left"
+              <bdi class="${isLong(task.title) ? 'lines long' : 'line'}" style="text-align: left"
                 >${task.title}</bdi
               >
             </td>
