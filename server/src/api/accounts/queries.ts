@@ -1,7 +1,7 @@
 import { and, desc, eq, ne, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
-import { accounts, caregivers, children, families, sessions } from '../../db/schema';
+import { accounts, sessions } from '../../db/schema';
 
 const { placeholder } = sql;
 
@@ -32,26 +32,6 @@ export const setPasswordHash = (db: Db, id: string, passwordHash: string) =>
 
 export const deleteAccountRow = (db: Db, id: string) =>
   db.delete(accounts).where(eq(accounts.id, id));
-
-export const findSession = prepared('find session', (db) =>
-  db
-    .select({
-      sessionId: sessions.id,
-      accountId: sessions.accountId,
-      childId: sessions.childId,
-      lastSeenAt: sessions.lastSeenAt,
-      caregiver: { id: caregivers.id, role: caregivers.role },
-      family: families,
-    })
-    .from(sessions)
-    .leftJoin(caregivers, eq(caregivers.accountId, sessions.accountId))
-    .leftJoin(children, eq(children.id, sessions.childId))
-    .leftJoin(
-      families,
-      eq(families.id, sql`coalesce(${caregivers.familyId}, ${children.familyId})`),
-    )
-    .where(eq(sessions.tokenHash, placeholder('tokenHash'))),
-);
 
 export const touchSession = prepared('touch session', (db) =>
   db

@@ -1,5 +1,5 @@
 import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
-import { prepared } from '../../db/prepared';
+import { anyOf, prepared } from '../../db/prepared';
 import { caregivers, pushes } from '../../db/schema';
 
 const { placeholder } = sql;
@@ -27,7 +27,7 @@ export const claimDuePushes = prepared('claim pushes', (db) => {
 });
 
 export const deletePushes = prepared('delete pushes', (db) =>
-  db.delete(pushes).where(eq(pushes.id, sql`any(${placeholder('ids')})`)),
+  db.delete(pushes).where(eq(pushes.id, anyOf('ids'))),
 );
 
 export const pushRecipients = prepared('push recipients', (db) =>
@@ -38,10 +38,5 @@ export const pushRecipients = prepared('push recipients', (db) =>
       notifications: caregivers.notifications,
     })
     .from(caregivers)
-    .where(
-      and(
-        eq(caregivers.familyId, sql`any(${placeholder('familyIds')})`),
-        isNotNull(caregivers.accountId),
-      ),
-    ),
+    .where(and(eq(caregivers.familyId, anyOf('familyIds')), isNotNull(caregivers.accountId))),
 );

@@ -1,7 +1,7 @@
 import { type LocationPoint, type SubStatus, type Zone, zone } from '@chores/core';
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
-import { lookup, prepared, statement } from '../../db/prepared';
+import { anyOf, lookup, prepared, statement } from '../../db/prepared';
 import { inJson, jsonArray, selectRecords } from '../../db/records';
 import { careLinks, children, families, locationPoints, zones } from '../../db/schema';
 
@@ -21,15 +21,13 @@ export interface Link {
 
 export const findLink = lookup<Link>(
   'find care links',
-  sql`select key, row_to_json(link) as row
-  from (select distinct unnest(${placeholder('keys')}::text[]) as key) asked, lateral (
-    select "secretHash", "childId", "familyId", revision, "firstPointAt" is not null as connected,
-      "subStatus", ${inJson(families.nextWorkAt)} as "nextWorkAt",
-      ${jsonArray(selectRecords(zones, zone, sql`where ${zones.childId} = ${children.id}`))} as zones
-    from ${careLinks}
-      join ${children} on ${children.id} = "childId"
-      join ${families} on ${families.id} = "familyId"
-    where "secretHash" = asked.key limit 1) link`,
+  sql`select "secretHash" as key, (select row_to_json(link) from (
+      select "secretHash", "childId", "familyId", revision, "firstPointAt" is not null as connected,
+        "subStatus", ${inJson(families.nextWorkAt)} as "nextWorkAt",
+        ${jsonArray(selectRecords(zones, zone, sql`where ${zones.childId} = ${children.id}`))} as zones
+      from ${children} join ${families} on ${families.id} = "familyId"
+      where ${children.id} = "childId") link) as row
+    from ${careLinks} where "secretHash" = ${anyOf('keys', 'text')}`,
 );
 
 export type JudgedPoint = LocationPoint & Pick<Link, 'secretHash' | 'revision'>;

@@ -6,7 +6,7 @@ import {
   Refusal,
   zoneMoves,
 } from '@chores/core';
-import DataLoader from 'dataloader';
+import { gathered } from '../../db/gathered';
 import { digest } from '../../secrets';
 import type { Services } from '../../services';
 import { changeFamily, updatedFamily } from '../../write/changeFamily';
@@ -29,19 +29,18 @@ const unknownSecret = () =>
     message: 'This care app is not linked to a child. Set it up again from the parent app.',
   });
 
-/** Points that arrive in one turn of the event loop share one statement and its commit. */
-const TOGETHER = { cache: false, maxBatchSize: 200, batchScheduleFn: setImmediate };
-
 /** Takes what care apps post. A point that changes no zone needs two statements and no family lock. */
 export class Receiver {
-  constructor(private readonly services: Services) {}
+  private readonly store: (point: JudgedPoint) => Promise<boolean>;
 
-  private readonly storing = new DataLoader(async (points: readonly JudgedPoint[]) => {
-    const { db } = this.services.database;
-    const stored = await storeJudgedPoints(db, { points: JSON.stringify(points) });
-    const places = new Set(stored.map(({ place }) => place));
-    return points.map((_, index) => places.has(index + 1));
-  }, TOGETHER);
+  constructor(private readonly services: Services) {
+    this.store = gathered(services.database, async (points: readonly JudgedPoint[]) => {
+      const { db } = services.database;
+      const stored = await storeJudgedPoints(db, { points: JSON.stringify(points) });
+      const places = new Set(stored.map(({ place }) => place));
+      return points.map((_, index) => places.has(index + 1));
+    });
+  }
 
   async receive({ secret, point: sent, sosAt }: CareReport): Promise<void> {
     const { services } = this;
@@ -64,7 +63,7 @@ export class Receiver {
       const last = await lastGoodPoint(this.services.database.db, link.childId);
       if (!last || point.at > last.at) return false;
     }
-    return this.storing.load({ ...point, secretHash: link.secretHash, revision: link.revision });
+    return this.store({ ...point, secretHash: link.secretHash, revision: link.revision });
   }
 
   private applyLocked(link: Link, point: LocationPoint | null, sosAt: string | null) {
