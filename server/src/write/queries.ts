@@ -1,5 +1,5 @@
 import { type Child, child } from '@chores/core';
-import { and, asc, eq, lte, sql } from 'drizzle-orm';
+import { and, asc, lte, sql } from 'drizzle-orm';
 import type { Db } from '../db/database';
 import { statement } from '../db/prepared';
 import { jsonArray, jsonObject, selectRecords, wholeRow } from '../db/records';
