@@ -71,6 +71,9 @@ test('past days are repaired by marking done and excusing, and days off come and
   await day(page, 'Mon 4 Jan').click();
   await button(page, 'Give days off').click();
   await page.getByRole('checkbox', { name: 'Everyone' }).click();
+  await page.getByLabel('First day', { exact: true }).fill('2027-01-08');
+  await expect(page.getByLabel('Last day', { exact: true })).toHaveValue('2027-01-08');
+  await page.getByLabel('First day', { exact: true }).fill('2027-01-04');
   await page.getByRole('radio', { name: '1 week' }).click();
   await expectAccessible(page);
   await shot(page, 'days-off-editor');

@@ -23,7 +23,8 @@ test('an overlapping lesson is refused by name, at once or when the other caregi
   await button(page, 'Add a lesson on Monday').click();
   await expect(page.getByLabel('Start', { exact: true })).toHaveValue('08:45');
   await save(page, 'Art', '08:30', '09:00');
-  await expect(page.getByText('This overlaps “Maths”, 08:00–08:45.')).toBeVisible();
+  await expect(page.getByText('This overlaps “Maths”.')).toBeVisible();
+  await expect(page.getByTestId('other-lessons')).toContainText('Maths8:00 – 8:45 AM');
   await expect(page.getByTestId('toast').getByText('overlaps')).toHaveCount(0);
   await expectAccessible(page);
   await shot(page, 'lesson-editor');
@@ -46,7 +47,7 @@ test('an overlapping lesson is refused by name, at once or when the other caregi
   await button(page.getByRole('dialog'), 'Delete').click();
   await alexAdds(5, 'Swimming', '15:30', '16:30');
   await goOnline(page);
-  await expect(page.getByText('This overlaps “Swimming”, 15:30–16:30.').last()).toBeVisible();
+  await expect(page.getByText('This overlaps “Swimming”.').last()).toBeVisible();
   await expect(page.getByTestId('lesson')).toContainText(['Maths', 'Music', 'Maths', 'Swimming']);
 
   const child = await openChild(mia);

@@ -22,7 +22,7 @@ test('an overlap of any shape is refused, naming the lesson that it hits', async
   for (const times of ['08:30 09:00', '07:30 08:01', '08:10 08:20', '07:00 10:00', '08:00 08:45']) {
     expect(await add(...times.split(' ')), times).toMatchObject({
       status: 422,
-      error: { code: 'lesson_overlap', message: 'This overlaps “Maths”, 08:00–08:45.' },
+      error: { code: 'lesson_overlap', message: 'This overlaps “Maths”.' },
     });
   }
 });

@@ -32,7 +32,7 @@ export function contrast(a: string, b: string): number {
 }
 
 /** The shade nearest to `color` that can be read on `ground`. */
-export function readableOn(ground: string, color: string): string {
+function readableOn(ground: string, color: string): string {
   const extreme = contrast(ground, WHITE) >= READABLE ? WHITE : BLACK;
   for (let share = 0; share < 1; share += 0.05) {
     const shade = mix(color, extreme, share);

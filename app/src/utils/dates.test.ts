@@ -20,6 +20,9 @@ test('an age is never negative, even when the phone’s clock is behind', () => 
   const now = Date.parse('2027-01-06T12:00:00Z');
   const ages = [-5, 0, 5, 59, 180].map((minutes) => timeAgo(now - minutes * 60_000, now));
   expect(ages).toEqual(['just now', 'just now', '5 min ago', '59 min ago', '3 h ago']);
+  expect(timeAgo(new Date(2027, 0, 5, 9).getTime(), new Date(2027, 0, 6, 12).getTime())).toBe(
+    'yesterday',
+  );
 });
 
 test('weeks and weekdays are named briefly', () => {

@@ -52,20 +52,14 @@ export function formatTime(time: string, use24 = getCalendars()[0].uses24hourClo
   return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
 }
 
-/** An instant's time of day on the device's clock. */
-export const formatClock = (at: Instant): string => formatTime(toPlainTime(new Date(at)));
-
-/** "Today, 17:30" on the device's clock. */
-export const formatMoment = (at: Instant, now = Date.now()): string =>
-  `${formatDay(toPlainDate(new Date(at)), toPlainDate(new Date(now)))}, ${formatClock(at)}`;
-
-/** "just now", "5 min ago", "3 h ago", and the day once 24 hours have passed. */
+/** "just now", "5 min ago", "3 h ago", and the day once 24 hours have passed. It fits mid-sentence. */
 export function timeAgo(at: Instant, now = Date.now()): string {
   const minutes = Math.floor((now - new Date(at).getTime()) / MINUTE_MS);
   if (minutes < 1) return 'just now';
   if (minutes < 60) return `${minutes} min ago`;
   if (minutes < 24 * 60) return `${Math.floor(minutes / 60)} h ago`;
-  return formatDay(toPlainDate(new Date(at)), toPlainDate(new Date(now)));
+  const day = formatDay(toPlainDate(new Date(at)), toPlainDate(new Date(now)));
+  return day === NEARBY_DAYS[-1] ? 'yesterday' : day;
 }
 
 /** "Every day", "Weekdays", "Weekends" or "Mon, Wed". */

@@ -17,7 +17,7 @@ function placed(lesson: Lesson, others: readonly Lesson[]): Lesson {
     ({ start, end }) => start < lesson.end && lesson.start < end,
   );
   if (!hit) return lesson;
-  const message = `This overlaps ${quoted(hit.subject)}, ${hit.start}–${hit.end}.`;
+  const message = `This overlaps ${quoted(hit.subject)}.`;
   throw refused('lesson_overlap', message, hit.start <= lesson.start ? 'start' : 'end');
 }
 

@@ -2,11 +2,12 @@ import { type Activity, memberName, wallClock } from '@chores/core';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { IconCircle, type IconName, Text } from '@/components/common';
+import { LOOKS } from '@/constants/looks';
 import type { Tone } from '@/constants/tokens';
 import { useFamily } from '@/hooks/data';
 import { formatTime } from '@/utils/dates';
 
-const LOOKS: Record<Activity['kind'], { icon: IconName; tone: Tone }> = {
+const KINDS: Record<Activity['kind'], { icon: IconName; tone: Tone }> = {
   ticked: { icon: 'hand-right', tone: 'learning' },
   approved: { icon: 'checkmark', tone: 'brand' },
   rejected: { icon: 'return-down-back', tone: 'routine' },
@@ -16,9 +17,9 @@ const LOOKS: Record<Activity['kind'], { icon: IconName; tone: Tone }> = {
   task: { icon: 'list', tone: 'chore' },
   child: { icon: 'happy', tone: 'learning' },
   family: { icon: 'people', tone: 'info' },
-  reward: { icon: 'gift', tone: 'routine' },
-  piggy_bank: { icon: 'wallet', tone: 'points' },
-  lesson: { icon: 'book', tone: 'learning' },
+  reward: LOOKS.reward,
+  piggy_bank: LOOKS.piggyBank,
+  lesson: LOOKS.lesson,
   zone: { icon: 'location', tone: 'info' },
   sos: { icon: 'warning', tone: 'danger' },
   subscription: { icon: 'card', tone: 'brand' },
@@ -33,7 +34,7 @@ export const ActivityRow = memo(function ActivityRow({ activity }: { activity: A
   }));
   return (
     <View accessible className="min-h-[60px] flex-row items-center gap-3 px-4 py-3">
-      <IconCircle {...LOOKS[kind]} />
+      <IconCircle {...KINDS[kind]} />
       <View className="flex-1 gap-0.5">
         <Text>
           <Text variant="strong">{actor}</Text> {summary}

@@ -1,12 +1,13 @@
 import type { AlertType, Push } from '@chores/core';
 import type { IconName } from '@/components/common';
+import { LOOKS } from '@/constants/looks';
 import type { Tone } from '@/constants/tokens';
 
 export const ALERT_LOOKS: Record<AlertType, { label: string; icon: IconName; tone: Tone }> = {
   sos: { label: 'SOS', icon: 'warning', tone: 'danger' },
   approval: { label: 'Work to approve', icon: 'checkmark-circle', tone: 'brand' },
-  redemption: { label: 'Rewards chosen', icon: 'gift', tone: 'points' },
-  proposal: { label: 'Reward ideas', icon: 'bulb', tone: 'chore' },
+  redemption: { label: 'Rewards chosen', ...LOOKS.reward },
+  proposal: { label: 'Reward ideas', ...LOOKS.proposal },
   zone_enter: { label: 'Arriving at a zone', icon: 'location', tone: 'learning' },
   zone_exit: { label: 'Leaving a zone', icon: 'walk', tone: 'routine' },
   report_ready: { label: 'Weekly report', icon: 'stats-chart', tone: 'brand' },

@@ -2,6 +2,7 @@ import type { BadgeType } from '@chores/core';
 import { View } from 'react-native';
 import Svg, { Circle, Polygon } from 'react-native-svg';
 import { Icon, type IconName, useColors } from '@/components/common';
+import { LOOKS } from '@/constants/looks';
 import { THEMES, type Tone } from '@/constants/tokens';
 
 export const MEDALS: Record<BadgeType, { icon: IconName; tone: Tone }> = {
@@ -10,7 +11,7 @@ export const MEDALS: Record<BadgeType, { icon: IconName; tone: Tone }> = {
   streak_7: { icon: 'flash', tone: 'danger' },
   streak_30: { icon: 'rocket', tone: 'chore' },
   tasks_50: { icon: 'trophy', tone: 'points' },
-  first_goal: { icon: 'wallet', tone: 'learning' },
+  first_goal: LOOKS.piggyBank,
 };
 
 const CORNERS = 24;

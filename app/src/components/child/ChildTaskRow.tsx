@@ -2,11 +2,13 @@ import { memberName, type TaskInstance } from '@chores/core';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StatusPill } from '@/components/chores/StatusPill';
+import { TaskLayout } from '@/components/chores/TaskLayout';
 import { isSentBack } from '@/components/chores/work';
-import { Banner, CategoryIcon, ListRow, Pill, PointsPill, Text } from '@/components/common';
+import { Banner, Pill } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { useFamily } from '@/hooks/data';
 import { formatDay, formatTime } from '@/utils/dates';
+import { dotted } from '@/utils/text';
 
 interface ChildTaskRowProps {
   instance: TaskInstance;
@@ -34,22 +36,15 @@ function Feedback({ instance }: { instance: TaskInstance }) {
 export const ChildTaskRow = memo(function ChildTaskRow(props: ChildTaskRowProps) {
   const { instance, today, onTick } = props;
   const { id, title, status, date, dueTime } = instance;
-  const when = [date !== today && formatDay(date, today), dueTime && `by ${formatTime(dueTime)}`]
-    .filter(Boolean)
-    .join(' ');
+  const due = status === 'open' && dueTime && `Due ${formatTime(dueTime)}`;
+  const when = dotted(date !== today && formatDay(date, today), due);
   return (
     <View testID="task">
-      <ListRow
-        title={title}
-        leading={<CategoryIcon category={instance.category} />}
-        subtitle={
-          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            <PointsPill points={instance.points} />
-            {status !== 'open' && <StatusPill instance={instance} />}
-            <PendingMark id={id} />
-            {when ? <Text variant="caption">{when}</Text> : null}
-          </View>
-        }
+      <TaskLayout
+        task={instance}
+        status={status !== 'open' && <StatusPill instance={instance} />}
+        details={when}
+        pendingMark={<PendingMark id={id} />}
         action={
           status === 'open' && (
             <Pill

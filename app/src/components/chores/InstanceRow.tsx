@@ -1,12 +1,12 @@
 import { isNotDone, quoted, type TaskInstance } from '@chores/core';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
-import { CategoryIcon, ListRow, PointsPill, Text } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { useFamily } from '@/hooks/data';
 import { formatTime } from '@/utils/dates';
+import { dotted } from '@/utils/text';
 import { decidedHow } from './byWhom';
 import { StatusPill } from './StatusPill';
+import { TaskLayout } from './TaskLayout';
 import { isSentBack } from './work';
 
 interface InstanceRowProps {
@@ -22,25 +22,14 @@ export function InstanceRow({ instance, onPress, dayLabel, action }: InstanceRow
   const { id, taskId, dueTime, rejectReason } = instance;
   const decided = useFamily((family) => decidedHow(family, instance));
   const due = dueTime && isNotDone(instance) && `Due ${formatTime(dueTime)}`;
-  const details = [decided, dayLabel ?? due].filter(Boolean).join(' · ');
   return (
-    <ListRow
+    <TaskLayout
       testID="instance-row"
-      title={instance.title}
-      leading={<CategoryIcon category={instance.category} />}
-      subtitle={
-        <>
-          <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
-            <PointsPill points={instance.points} />
-            <StatusPill instance={instance} />
-            {details ? <Text variant="caption">{details}</Text> : null}
-            <PendingMark id={[id, taskId]} />
-          </View>
-          {isSentBack(instance) && rejectReason ? (
-            <Text variant="caption">{quoted(rejectReason)}</Text>
-          ) : null}
-        </>
-      }
+      task={instance}
+      status={<StatusPill instance={instance} />}
+      details={dotted(decided, dayLabel ?? due)}
+      pendingMark={<PendingMark id={[id, taskId]} />}
+      footnote={isSentBack(instance) && rejectReason ? quoted(rejectReason) : null}
       action={action}
       onPress={onPress}
     />

@@ -1,25 +1,32 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { Button, EmptyState, Screen } from '@/components/common';
+import { Button, Screen } from '@/components/common';
 import type { Action } from '@/components/common/types';
 import type { SchemaForm } from '@/components/form';
+import { Gone } from './Gone';
 
 interface EditorProps<Values> {
   title: string;
   subtitle?: string;
   form: SchemaForm<Values>;
+  saveLabel?: string;
   remove?: Action;
   children: ReactNode;
 }
 
 /** A screen of fields, with Save pinned and a quiet Delete under them. */
-export function Editor<Values>({ form, remove, children, ...header }: EditorProps<Values>) {
+export function Editor<Values>({
+  form,
+  saveLabel = 'Save',
+  remove,
+  children,
+  ...header
+}: EditorProps<Values>) {
   return (
     <Screen
       {...header}
       footer={
         <form.AppForm>
-          <form.SubmitButton label="Save" />
+          <form.SubmitButton label={saveLabel} />
         </form.AppForm>
       }
     >
@@ -31,14 +38,5 @@ export function Editor<Values>({ form, remove, children, ...header }: EditorProp
 
 /** Stands in for an editor whose record somebody has deleted. */
 export function Deleted({ what }: { what: string }) {
-  const navigation = useNavigation();
-  return (
-    <Screen title={`Edit ${what}`}>
-      <EmptyState
-        icon="trash"
-        title={`This ${what} was deleted`}
-        action={{ label: 'Go back', onPress: () => navigation.goBack() }}
-      />
-    </Screen>
-  );
+  return <Gone screen={`Edit ${what}`} icon="trash" title={`This ${what} was deleted`} />;
 }

@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { IconCircle, Text, Touchable } from '@/components/common';
+import { LOOKS } from '@/constants/looks';
 
 const SHORTCUTS = [
   { screen: 'ChildsDay', label: 'Days', icon: 'calendar', tone: 'brand' },
-  { screen: 'Badges', label: 'Badges', icon: 'ribbon', tone: 'chore' },
-  { screen: 'PiggyBank', label: 'Piggy bank', icon: 'wallet', tone: 'danger' },
-  { screen: 'LessonPlan', label: 'Lessons', icon: 'school', tone: 'learning' },
+  { screen: 'Badges', label: 'Badges', ...LOOKS.badge },
+  { screen: 'PiggyBank', label: 'Piggy bank', ...LOOKS.piggyBank },
+  { screen: 'LessonPlan', label: 'Lessons', ...LOOKS.lesson },
 ] as const;
 
 export function ChildShortcuts({ childId }: { childId: string }) {

@@ -1,13 +1,11 @@
-import type { Child } from '@chores/core';
+import { type Child, piggyBankOf } from '@chores/core';
 import { View } from 'react-native';
 import { Card, IconCircle, Text } from '@/components/common';
 import { useFamily } from '@/hooks/data';
 import { formatNumber } from '@/utils/text';
 
 export function BalanceCard({ child }: { child: Child }) {
-  const saved = useFamily(
-    ({ piggyBanks }) => piggyBanks.find(({ childId }) => childId === child.id)?.saved ?? 0,
-  );
+  const saved = useFamily(({ piggyBanks }) => piggyBankOf(piggyBanks, child.id).saved);
   return (
     <Card tone="points" className="flex-row items-center gap-4">
       <IconCircle icon="star" tone="points" size={56} solid />

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { byWhom } from '@/components/chores/byWhom';
 import { IconCircle, type IconName, ListRow, Text } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
+import { LOOKS } from '@/constants/looks';
 import type { Tone } from '@/constants/tokens';
 import { useFamily } from '@/hooks/data';
 import { useFamilyMoment } from '@/hooks/useFamilyTime';
@@ -22,15 +23,10 @@ interface Look {
 const REASONS: Record<PointReason, Look> = {
   task: { title: 'Task', verb: 'Approved', icon: 'checkmark', tone: 'brand' },
   undo: { title: 'Task', verb: 'Approval undone', icon: 'arrow-undo', tone: 'neutral' },
-  redeem: { title: 'Reward', verb: 'Redeemed', icon: 'gift', tone: 'chore' },
-  refund: { title: 'Reward', verb: 'Refunded', icon: 'return-down-back', tone: 'chore' },
-  deposit: { title: 'Piggy bank', verb: 'Put in the piggy bank', icon: 'wallet', tone: 'learning' },
-  withdraw: {
-    title: 'Piggy bank',
-    verb: 'Taken from the piggy bank',
-    icon: 'wallet-outline',
-    tone: 'learning',
-  },
+  redeem: { title: 'Reward', verb: 'Redeemed', ...LOOKS.reward },
+  refund: { title: 'Reward', verb: 'Refunded', ...LOOKS.reward, icon: 'return-down-back' },
+  deposit: { title: 'Piggy bank', verb: 'Put in the piggy bank', ...LOOKS.piggyBank },
+  withdraw: { title: 'Piggy bank', verb: 'Taken from the piggy bank', ...LOOKS.piggyBank },
   adjust: { title: 'Extra points', verb: 'Added', icon: 'add', tone: 'points' },
 };
 const DEDUCTION: Look = {

@@ -6,7 +6,7 @@ import { formatDate } from '@/utils/dates';
 import { plural } from '@/utils/text';
 import { BadgeList, EntryList, StreakList } from './DetailLists';
 import type { Detail } from './details';
-import { countsInWords, HEADLINES, SUM_LABELS } from './wording';
+import { changeBy, countsInWords, headlineOf, sumLabel } from './wording';
 import { WorkBehind } from './WorkBehind';
 
 interface DetailSheetProps {
@@ -59,7 +59,7 @@ export function DetailSheet({ report, detail, onClose }: DetailSheetProps) {
     case 'earned': {
       const work = workThat(({ status }) => status === 'approved');
       return (
-        <Sheet title={SUM_LABELS.earned} onClose={onClose}>
+        <Sheet title={sumLabel('earned', report.points.earned)} onClose={onClose}>
           <Text tone="muted">
             {plural(report.points.earned, 'point')} from {plural(work.length, 'approved task')}.
           </Text>
@@ -70,13 +70,13 @@ export function DetailSheet({ report, detail, onClose }: DetailSheetProps) {
     case 'streak':
     case 'badges':
       return (
-        <Sheet title={HEADLINES[detail.of].label} onClose={onClose}>
+        <Sheet title={headlineOf(detail.of, report).label} onClose={onClose}>
           {detail.of === 'streak' ? <StreakList report={report} /> : <BadgeList report={report} />}
         </Sheet>
       );
     default:
       return (
-        <Sheet title={SUM_LABELS[detail.of]} onClose={onClose}>
+        <Sheet title={sumLabel(detail.of, changeBy(detail.of, report.points))} onClose={onClose}>
           <EntryList report={report} sum={detail.of} />
         </Sheet>
       );

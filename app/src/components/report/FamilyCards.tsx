@@ -1,6 +1,7 @@
 import { type Child, rateOf, type WeeklyReport } from '@chores/core';
 import { View } from 'react-native';
 import { Avatar, Card, Icon, Pill, PointsPill, ProgressBar, Text } from '@/components/common';
+import { LOOKS } from '@/constants/looks';
 import { plural } from '@/utils/text';
 import { Change } from './Change';
 import { comparedWith, doneOf, percent } from './wording';
@@ -59,7 +60,7 @@ export function ChildSummary({ child: { name, color }, report, onPress }: ChildS
         {report.points.earned > 0 && <PointsPill points={report.points.earned} signed />}
         {streakDays > 0 && <Pill icon="flame" tone="routine" label={`${streakDays}-day streak`} />}
         {newBadges.length > 0 && (
-          <Pill icon="ribbon" tone="learning" label={plural(newBadges.length, 'new badge')} />
+          <Pill {...LOOKS.badge} label={plural(newBadges.length, 'new badge')} />
         )}
         {waiting > 0 && <Pill icon="time" tone="info" label={`${waiting} waiting`} />}
       </View>

@@ -1,19 +1,20 @@
 import { View } from 'react-native';
 import { Card, IconCircle, Text } from '@/components/common';
+import { LOOKS } from '@/constants/looks';
 import { formatNumber } from '@/utils/text';
 import { Change } from './Change';
 import type { PartProps } from './details';
-import { HEADLINES } from './wording';
+import { type HeadlineName, headlineOf } from './wording';
 
-const LOOKS = {
+const ICONS = {
   earned: { icon: 'star', tone: 'points' },
-  spent: { icon: 'gift', tone: 'chore' },
+  spent: LOOKS.reward,
   streak: { icon: 'flame', tone: 'routine' },
-  badges: { icon: 'ribbon', tone: 'learning' },
+  badges: LOOKS.badge,
 } as const;
 
-function Headline({ name, report, show }: PartProps & { name: keyof typeof HEADLINES }) {
-  const { label, of } = HEADLINES[name];
+function Headline({ name, report, show }: PartProps & { name: HeadlineName }) {
+  const { label, now, before } = headlineOf(name, report);
   return (
     <Card
       padded={false}
@@ -22,17 +23,15 @@ function Headline({ name, report, show }: PartProps & { name: keyof typeof HEADL
       onPress={() => show({ of: name })}
     >
       <View className="flex-row items-center gap-2 pb-1">
-        <IconCircle {...LOOKS[name]} size={32} />
+        <IconCircle {...ICONS[name]} size={32} />
         <Text variant="number" className="shrink">
-          {formatNumber(of(report))}
+          {formatNumber(now)}
         </Text>
       </View>
       <Text variant="label" tone="neutral">
         {label}
       </Text>
-      {report.previous && (
-        <Change now={of(report)} before={of(report.previous)} neutral={name === 'spent'} />
-      )}
+      {before !== null && <Change now={now} before={before} neutral={name === 'spent'} />}
     </Card>
   );
 }

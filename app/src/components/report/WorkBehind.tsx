@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { approveWork } from '@/components/approval/decisions';
 import { useInstanceActions } from '@/components/approval/useInstanceActions';
 import { InstanceRow } from '@/components/chores/InstanceRow';
-import { CategoryIcon, ListCard, ListRow, Pill, PointsPill, Text } from '@/components/common';
+import { TaskLayout } from '@/components/chores/TaskLayout';
+import { ListCard, Pill, Text } from '@/components/common';
 import { useFamily } from '@/hooks/data';
 import { formatDate } from '@/utils/dates';
 import { OUTCOMES } from './wording';
@@ -29,18 +30,7 @@ function CurrentWorkRow({ instance }: { instance: TaskInstance }) {
 
 /** Work too old to change, of which the device holds only what the report says. */
 function PastWorkRow({ work }: { work: ReportWork }) {
-  return (
-    <ListRow
-      title={work.title}
-      leading={<CategoryIcon category={work.category} />}
-      subtitle={
-        <View className="flex-row flex-wrap gap-1.5">
-          <PointsPill points={work.points} />
-          <Pill {...OUTCOMES[COUNTED_AS[work.status]]} />
-        </View>
-      }
-    />
-  );
+  return <TaskLayout task={work} status={<Pill {...OUTCOMES[COUNTED_AS[work.status]]} />} />;
 }
 
 interface WorkBehindProps {

@@ -61,24 +61,52 @@ export function comparedWith({ inProgress, today, weekStart, weekEnd }: WeeklyRe
   return today === weekStart ? 'last Monday' : `Mon–${formatDate(today, 'EEE')} last week`;
 }
 
-export const HEADLINES = {
+const HEADLINES = {
   earned: { label: 'Points earned', of: (week) => week.points.earned },
   spent: { label: 'Points spent', of: (week) => week.points.spent },
   streak: { label: 'Day streak', of: (week) => week.streakDays },
   badges: { label: 'New badges', of: (week) => week.newBadges.length },
 } satisfies Record<string, { label: string; of: (week: WeekFigures) => number }>;
 
+export type HeadlineName = keyof typeof HEADLINES;
+export const HEADLINE_NAMES = Object.keys(HEADLINES) as HeadlineName[];
+
+/** A figure for the top of the page. Refunds of earlier weeks' rewards can outweigh the spending. */
+export function headlineOf(name: HeadlineName, report: WeeklyReport) {
+  const { label, of } = HEADLINES[name];
+  const now = of(report);
+  if (name === 'spent' && now < 0) return { label: 'Points refunded', now: -now, before: null };
+  return { label, now, before: report.previous && Math.max(0, of(report.previous)) };
+}
+
 export function changeInWords(now: number, before: number, unit = ''): string {
   if (now === before) return unit ? `Level with ${formatNumber(before)}${unit}` : 'No change';
   return `${now > before ? 'Up' : 'Down'} from ${formatNumber(before)}${unit}`;
 }
 
-export const SUM_LABELS: Record<keyof PointSums, string> = {
+const SUM_LABELS: Record<keyof PointSums, string> = {
   earned: 'Earned from tasks',
   adjusted: 'Given or taken by hand',
   spent: 'Spent on rewards',
   saved: 'Put in the piggy bank',
 };
+
+const RETURN_LABELS = {
+  ...SUM_LABELS,
+  spent: 'Refunded for rewards',
+  saved: 'Taken from the piggy bank',
+};
+
+/** Spending and saving have other names when they add to the balance. */
+export const sumLabel = (sum: keyof PointSums, change: number): string =>
+  (change > 0 ? RETURN_LABELS : SUM_LABELS)[sum];
+
+export const entryKind = ({ reason, delta }: ReportEntry): string =>
+  sumLabel(SUMMED_AS[reason], delta);
+
+/** What a sum does to the balance. */
+export const changeBy = (sum: keyof PointSums, points: PointSums): number =>
+  sum === 'spent' || sum === 'saved' ? 0 - points[sum] : points[sum];
 
 const ENTRY_WORDS: Partial<Record<ReportEntry['reason'], string>> = {
   refund: 'Refund: ',
@@ -86,16 +114,18 @@ const ENTRY_WORDS: Partial<Record<ReportEntry['reason'], string>> = {
   withdraw: 'Taken out: ',
 };
 
-export const entryTitle = ({ reason, label, note }: ReportEntry): string =>
-  label === null ? (note ?? SUM_LABELS[SUMMED_AS[reason]]) : (ENTRY_WORDS[reason] ?? '') + label;
+export const entryTitle = (entry: ReportEntry): string =>
+  entry.label === null
+    ? (entry.note ?? entryKind(entry))
+    : (ENTRY_WORDS[entry.reason] ?? '') + entry.label;
 
 /** The lines between the opening and the closing balance, each as it changes the balance. */
 export const statementLines = ({ points, entries }: WeeklyReport) =>
   (['earned', 'adjusted', 'spent', 'saved'] as const)
     .map((sum) => ({
       sum,
-      label: SUM_LABELS[sum],
-      change: sum === 'spent' || sum === 'saved' ? -points[sum] : points[sum],
+      label: sumLabel(sum, changeBy(sum, points)),
+      change: changeBy(sum, points),
       entries: entries.filter(({ reason }) => SUMMED_AS[reason] === sum),
     }))
     .filter(({ sum, entries }) => sum === 'earned' || sum === 'spent' || entries.length > 0);

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Avatar, IconCircle, ListRow, PointsPill, Text } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
+import { LOOKS } from '@/constants/looks';
 import type { Tone } from '@/constants/tokens';
 import { useFamily } from '@/hooks/data';
 import { formatDay } from '@/utils/dates';
@@ -22,14 +23,6 @@ function outcomeOf(request: ChildRequest, family: Snapshot): string {
   return isUndecided(request) ? label : `${label} by ${memberName(family, request.decidedBy)}`;
 }
 
-function Kind({ request }: { request: ChildRequest }) {
-  return isRedemption(request) ? (
-    <IconCircle icon="gift" tone="chore" />
-  ) : (
-    <IconCircle icon="bulb" tone="routine" />
-  );
-}
-
 interface RequestRowProps {
   request: ChildRequest;
   /** For a list in which everything waits. */
@@ -46,11 +39,12 @@ export const RequestRow = memo(function RequestRow({ request, hideStatus }: Requ
       outcome: outcomeOf(request, family),
     };
   });
+  const look = isRedemption(request) ? LOOKS.reward : LOOKS.proposal;
   return (
     <ListRow
       testID="request"
       title={titleOf(request)}
-      leading={owner ? <Avatar {...owner} /> : <Kind request={request} />}
+      leading={owner ? <Avatar {...owner} /> : <IconCircle {...look} />}
       subtitle={
         <>
           {!hideStatus && (

@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { IconCircle, ListRow, Pill, PointsPill, ProgressBar, Text } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
+import { LOOKS } from '@/constants/looks';
 import { formatNumber, plural } from '@/utils/text';
 import { redeemFor } from './actions';
 
@@ -29,7 +30,7 @@ export const RewardRow = memo(function RewardRow({ reward, child, onEdit }: Rewa
     <ListRow
       testID="reward"
       title={name}
-      leading={<IconCircle icon="gift" tone={isSoldOut(reward) ? 'neutral' : 'chore'} />}
+      leading={<IconCircle {...LOOKS.reward} {...(isSoldOut(reward) && { tone: 'neutral' })} />}
       subtitle={
         <View className="gap-1.5 pt-0.5">
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

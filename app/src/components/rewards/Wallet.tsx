@@ -11,6 +11,7 @@ import { View } from 'react-native';
 import { piggyBankKey } from '@/api/modules/piggyBank';
 import { Card, Divider, Icon, IconCircle, ProgressBar, Text, Touchable } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
+import { LOOKS } from '@/constants/looks';
 import { useFamily } from '@/hooks/data';
 import { formatNumber } from '@/utils/text';
 
@@ -23,7 +24,7 @@ function Savings({ bank, linked }: { bank: PiggyBank; linked: boolean }) {
   return (
     <View className="gap-2.5 p-4">
       <View className="flex-row items-center gap-3">
-        <IconCircle icon={reached ? 'trophy' : 'wallet'} tone={goal ? 'brand' : 'neutral'} />
+        <IconCircle {...LOOKS.piggyBank} solid={reached} />
         <View className="flex-1">
           <Text variant="caption">Piggy bank</Text>
           <Text variant="strong">{goal?.goalName ?? 'No savings goal yet'}</Text>
@@ -37,6 +38,7 @@ function Savings({ bank, linked }: { bank: PiggyBank; linked: boolean }) {
             value={bank.saved}
             max={goal.target}
             label={`Saved for ${goal.goalName}`}
+            tone={LOOKS.piggyBank.tone}
             height={12}
           />
           <View className="flex-row flex-wrap justify-between gap-x-3">

@@ -1,5 +1,5 @@
 import { LIMITS } from '@chores/core';
-import { Avatar, CATEGORY_LOOKS } from '@/components/common';
+import { CATEGORY_LOOKS } from '@/components/common';
 import { useFormValues, type SchemaForm } from '@/components/form';
 import { useFamily } from '@/hooks/data';
 import { canTakeTurns, suggestedReminder, type TaskValues } from './taskValues';
@@ -33,21 +33,6 @@ export function WhatFields({ form }: FieldsProps) {
         )}
       </form.AppField>
     </>
-  );
-}
-
-export function WhoField({ form }: FieldsProps) {
-  const children = useFamily((family) => family.children);
-  const options = children.map(({ id, name, color }) => ({
-    value: id,
-    label: name,
-    color,
-    leading: <Avatar name={name} color={color} size={28} />,
-  }));
-  return (
-    <form.AppField name="childIds">
-      {(field) => <field.MultiChoiceField label="Children" options={options} />}
-    </form.AppField>
   );
 }
 

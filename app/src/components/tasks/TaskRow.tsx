@@ -2,16 +2,15 @@ import { isClaimed, isPast, memberName } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { StatusPill } from '@/components/chores/StatusPill';
-import { type Action, CategoryIcon, IconButton, ListRow, Pill, Text } from '@/components/common';
+import { TaskLayout } from '@/components/chores/TaskLayout';
+import { type Action, IconButton, Pill } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { useFamily } from '@/hooks/data';
 import { useColumnWidth } from '@/hooks/useColumnWidth';
 import { formatDay, formatTime, formatWeekdays } from '@/utils/dates';
-import { RowDetails } from './RowDetails';
+import { dotted } from '@/utils/text';
 import { askToReschedule, pauseOrResume } from './taskActions';
 import type { TaskEntry } from './taskEntries';
-
-const joined = (parts: (string | false | null)[]) => parts.filter(Boolean).join(' · ');
 
 /** Below this width a worded button would squeeze the title. */
 const ROOM_FOR_WORDS = 360;
@@ -49,25 +48,15 @@ export const TaskRow = memo(function TaskRow({ task, outcome }: TaskEntry) {
   }));
   const openEditor = () => navigation.navigate('TaskEditor', { taskId: task.id });
   const shortcut = shortcutFor({ task, outcome }, today, openEditor);
-  const schedule = [
-    task.dueDate ? formatDay(task.dueDate, today) : formatWeekdays(task.weekdays),
-    task.dueTime && formatTime(task.dueTime),
-  ];
-  const more = joined([task.takeTurns && 'Takes turns', author && `Added by ${author}`]);
+  const days = task.dueDate ? formatDay(task.dueDate, today) : formatWeekdays(task.weekdays);
   return (
-    <ListRow
+    <TaskLayout
       testID="task-row"
-      title={task.title}
-      leading={<CategoryIcon category={task.category} />}
-      subtitle={
-        <>
-          <RowDetails points={task.points} text={joined(schedule)}>
-            {outcome && outcome.status !== 'open' && <StatusPill instance={outcome} />}
-            <PendingMark id={task.id} />
-          </RowDetails>
-          {more ? <Text variant="caption">{more}</Text> : null}
-        </>
-      }
+      task={task}
+      status={outcome && outcome.status !== 'open' && <StatusPill instance={outcome} />}
+      details={dotted(days, task.dueTime && formatTime(task.dueTime))}
+      pendingMark={<PendingMark id={task.id} />}
+      footnote={dotted(task.takeTurns && 'Takes turns', author && `Added by ${author}`)}
       action={shortcut && <Shortcut {...shortcut} title={task.title} />}
       onPress={openEditor}
     />

@@ -15,7 +15,8 @@ import { RewardRow } from '@/components/rewards/RewardRow';
 import { allRequests, useRewards } from '@/components/rewards/selectors';
 import { SuggestReward } from '@/components/rewards/SuggestReward';
 import { usePiggyBank, Wallet } from '@/components/rewards/Wallet';
-import { useFamily } from '@/hooks/data';
+import { LOOKS } from '@/constants/looks';
+import { useFamily, useSelectedChild } from '@/hooks/data';
 
 const LISTS = [
   { value: 'rewards', label: 'Rewards' },
@@ -24,7 +25,7 @@ const LISTS = [
 
 const EMPTY = {
   rewards: {
-    icon: 'gift',
+    ...LOOKS.reward,
     title: 'No rewards yet',
     text: 'Tap Suggest to send your parents an idea.',
   },
@@ -53,7 +54,7 @@ function OwnWallet({ child }: { child: Child }) {
 }
 
 export function StoreScreen() {
-  const child = useFamily(({ children, me }) => children.find(({ id }) => id === me.id));
+  const child = useSelectedChild();
   const lists = { rewards: useRewards(), requests: useFamily(allRequests) };
   const [shown, setShown] = useState<keyof typeof lists>('rewards');
 

@@ -1,9 +1,10 @@
 import { day, dayRange, earliestChangeableDay, LIMITS, plusDays, taskFields } from '@chores/core';
 import { useState } from 'react';
 import { edit } from '@/api';
-import { Banner, Chip, ChipRow, Screen, toast } from '@/components/common';
+import { Banner, Chip, ChipRow, toast } from '@/components/common';
 import { formatBreak } from '@/components/days/breaks';
-import { WhoField } from '@/components/days/WhoField';
+import { ChildrenField } from '@/components/editor/ChildrenField';
+import { Editor } from '@/components/editor/Editor';
 import { useFormDirty, useFormValues, useLeaveGuard, useSchemaForm } from '@/components/form';
 import { useFamily } from '@/hooks/data';
 import { useParams } from '@/navigation/params';
@@ -37,18 +38,14 @@ export default function DaysOffEditor() {
   const { from, to } = useFormValues(form);
   const reach = { min: earliestChangeableDay(today), max: plusDays(today, LIMITS.daysOffAhead) };
   const start = day.safeParse(from).data;
+  const keepEndAfter = ({ value: first }: { value: string | null }) => {
+    if (first && to && to < first) form.setFieldValue('to', first);
+  };
 
   return (
-    <Screen
-      title="Days off"
-      footer={
-        <form.AppForm>
-          <form.SubmitButton label="Save days off" />
-        </form.AppForm>
-      }
-    >
-      <form.AppField name="childIds">{() => <WhoField />}</form.AppField>
-      <form.AppField name="from">
+    <Editor title="Days off" form={form} saveLabel="Save days off">
+      <form.AppField name="childIds">{() => <ChildrenField />}</form.AppField>
+      <form.AppField name="from" listeners={{ onChange: keepEndAfter }}>
         {(field) => <field.DateField label="First day" {...reach} />}
       </form.AppField>
       <form.AppField name="to">
@@ -67,6 +64,6 @@ export default function DaysOffEditor() {
         </ChipRow>
       ) : null}
       <Banner text="Tasks on these days are excused: they pay nothing and never end a streak. Work that is already ticked still counts." />
-    </Screen>
+    </Editor>
   );
 }

@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { refresh } from '@/api';
 import { Screen } from '@/components/common';
+import { NoChildren } from '@/components/family/NoChildren';
 import { Approvers } from '@/components/report/Approvers';
 import { ChildSummary, FamilyTotal } from '@/components/report/FamilyCards';
-import { NobodyToReportOn, ReportPending } from '@/components/report/ReportStates';
+import { ReportPending } from '@/components/report/ReportPending';
 import { useReports } from '@/components/report/useReports';
 import { useWeek } from '@/components/report/useWeek';
 import { WeekSwitcher } from '@/components/report/WeekSwitcher';
@@ -28,7 +29,7 @@ export default function FamilyReportScreen() {
 
   return (
     <Screen title="The family’s week" top={<WeekSwitcher week={week} />} onRefresh={refresh}>
-      {children.length === 0 && <NobodyToReportOn />}
+      {children.length === 0 && <NoChildren />}
       {!missing && children.length > 1 && <FamilyTotal reports={reports} />}
       {children.map((child) => {
         const report = reports.find(({ childId }) => childId === child.id);

@@ -1,10 +1,10 @@
 import { type Child, goal, goalOf, patchBetween } from '@chores/core';
 import { useState } from 'react';
 import { edit } from '@/api';
+import { useChild } from '@/components/chores/useChild';
 import { Editor } from '@/components/editor/Editor';
 import { useFormDirty, useFormValues, useLeaveGuard, useSchemaForm } from '@/components/form';
 import { usePiggyBank } from '@/components/rewards/Wallet';
-import { useFamily } from '@/hooks/data';
 import { useParams } from '@/navigation/params';
 import { plural } from '@/utils/text';
 import { ChildGone } from './ChildGone';
@@ -14,7 +14,7 @@ const NO_GOAL = { goalName: null, target: null };
 
 export function GoalEditorScreen() {
   const { childId } = useParams<'GoalEditor'>();
-  const child = useFamily(({ children }) => children.find(({ id }) => id === childId));
+  const child = useChild(childId);
   return child ? <GoalForm child={child} /> : <ChildGone title="Savings goal" />;
 }
 

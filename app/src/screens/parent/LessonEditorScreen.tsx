@@ -12,8 +12,9 @@ import { edit } from '@/api';
 import { confirmed } from '@/components/editor/confirmed';
 import { Deleted, Editor } from '@/components/editor/Editor';
 import { useOpened } from '@/components/editor/useOpened';
-import { useFormDirty, useLeaveGuard, useSchemaForm } from '@/components/form';
+import { useFormDirty, useFormValues, useLeaveGuard, useSchemaForm } from '@/components/form';
 import { nextSlot } from '@/components/lessons/nextSlot';
+import { OtherLessons } from '@/components/lessons/OtherLessons';
 import { useFamily } from '@/hooks/data';
 import { useParams } from '@/navigation/params';
 import { WEEKDAYS } from '@/utils/dates';
@@ -54,6 +55,7 @@ function LessonForm({ opened, blank }: { opened?: Lesson; blank: Omit<Lesson, 'i
     },
   });
   const leave = useLeaveGuard(useFormDirty(form));
+  const { weekday } = useFormValues(form);
   const remove = opened && {
     label: 'Delete lesson',
     onPress: () => void deleteLesson(opened).then((deleted) => deleted && leave()),
@@ -74,6 +76,7 @@ function LessonForm({ opened, blank }: { opened?: Lesson; blank: Omit<Lesson, 'i
       </form.AppField>
       <form.AppField name="start">{(field) => <field.TimeField label="Start" />}</form.AppField>
       <form.AppField name="end">{(field) => <field.TimeField label="End" />}</form.AppField>
+      <OtherLessons childId={defaultValues.childId} weekday={weekday} except={opened?.id} />
     </Editor>
   );
 }

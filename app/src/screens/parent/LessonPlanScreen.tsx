@@ -1,6 +1,8 @@
 import { refresh } from '@/api';
+import { useChild } from '@/components/chores/useChild';
 import { Banner, ListCard, Screen } from '@/components/common';
 import { LessonDay } from '@/components/lessons/LessonDay';
+import { LOOKS } from '@/constants/looks';
 import { useFamily } from '@/hooks/data';
 import { useParams } from '@/navigation/params';
 import { WEEKDAYS } from '@/utils/dates';
@@ -8,14 +10,14 @@ import { ChildGone } from './ChildGone';
 
 export function LessonPlanScreen() {
   const { childId } = useParams<'LessonPlan'>();
-  const name = useFamily(({ children }) => children.find(({ id }) => id === childId)?.name);
+  const name = useChild(childId)?.name;
   const isEmpty = useFamily(({ lessons }) => lessons.every((one) => one.childId !== childId));
   if (name === undefined) return <ChildGone title="Lesson plan" />;
   return (
     <Screen title="Lesson plan" subtitle={name} onRefresh={refresh}>
       {isEmpty && (
         <Banner
-          icon="school"
+          {...LOOKS.lesson}
           text={`Add lessons and clubs with the plus beside a day. ${name} sees each day’s in the child app.`}
         />
       )}

@@ -1,17 +1,20 @@
 import { BADGES, type Child, goalOf, isGoalReached } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { refresh } from '@/api';
+import { Medal } from '@/components/badges/Medal';
+import { useChild } from '@/components/chores/useChild';
 import { Button, EmptyState, IconCircle, ListCard, ListRow, Screen } from '@/components/common';
 import { buyGoal, clearGoal } from '@/components/rewards/actions';
 import { Deposit } from '@/components/rewards/Deposit';
 import { usePiggyBank, Wallet } from '@/components/rewards/Wallet';
+import { LOOKS } from '@/constants/looks';
 import { useFamily } from '@/hooks/data';
 import { useParams } from '@/navigation/params';
 import { ChildGone } from './ChildGone';
 
 export function PiggyBankScreen() {
   const { childId } = useParams<'PiggyBank'>();
-  const child = useFamily(({ children }) => children.find(({ id }) => id === childId));
+  const child = useChild(childId);
   if (!child) return <ChildGone title="Piggy bank" />;
   return (
     <Screen title="Piggy bank" subtitle={child.name} onRefresh={refresh}>
@@ -29,7 +32,7 @@ function Goal({ child }: { child: Child }) {
   if (!goal) {
     return (
       <EmptyState
-        icon="wallet"
+        {...LOOKS.piggyBank}
         title="No savings goal yet"
         text={`Choose something big with ${child.name}, who can then put points aside for it.`}
         action={{ label: 'Set a goal', onPress: openEditor }}
@@ -79,7 +82,7 @@ function FirstGoalBadge({ childId }: { childId: string }) {
       <ListRow
         title={`${name} badge`}
         subtitle={earned ? 'Earned' : `${howToEarn} to earn it.`}
-        leading={<IconCircle icon="ribbon" tone={earned ? 'points' : 'neutral'} solid={earned} />}
+        leading={<Medal type="first_goal" size={40} locked={!earned} />}
       />
     </ListCard>
   );

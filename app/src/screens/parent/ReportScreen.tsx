@@ -3,8 +3,9 @@ import { useNavigation } from '@react-navigation/native';
 import { refresh } from '@/api';
 import { IconButton, Screen } from '@/components/common';
 import { ChildSwitcher } from '@/components/family/ChildSwitcher';
+import { NoChildren } from '@/components/family/NoChildren';
 import { ChildWeek } from '@/components/report/ChildWeek';
-import { NobodyToReportOn, ReportPending } from '@/components/report/ReportStates';
+import { ReportPending } from '@/components/report/ReportPending';
 import { offerToShare } from '@/components/report/share/offerToShare';
 import { useReports } from '@/components/report/useReports';
 import { useWeek } from '@/components/report/useWeek';
@@ -53,7 +54,7 @@ export default function ReportScreen() {
   if (child) return <ChildReport child={child} />;
   return (
     <Screen title={TITLE}>
-      <NobodyToReportOn />
+      <NoChildren />
     </Screen>
   );
 }

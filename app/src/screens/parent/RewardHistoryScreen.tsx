@@ -5,6 +5,7 @@ import { EmptyState, Screen, SegmentedControl } from '@/components/common';
 import { PagedList } from '@/components/common/PagedList';
 import { RequestRow } from '@/components/rewards/RequestRow';
 import { newestFirst } from '@/components/rewards/selectors';
+import { LOOKS } from '@/constants/looks';
 import { useFamily, usePagedQuery } from '@/hooks/data';
 
 const KINDS = [
@@ -12,14 +13,14 @@ const KINDS = [
     value: 'redemptions',
     label: 'Redemptions',
     query: 'listRedemptions',
-    icon: 'gift',
+    look: LOOKS.reward,
     text: 'Rewards that your children choose are listed here.',
   },
   {
     value: 'proposals',
     label: 'Proposals',
     query: 'listProposals',
-    icon: 'bulb',
+    look: LOOKS.proposal,
     text: 'Children can suggest rewards in their app.',
   },
 ] as const;
@@ -35,7 +36,7 @@ function History({ kind }: { kind: (typeof KINDS)[number] }) {
       items={newestFirst([...byId.values()])}
       keyOf={({ id }) => id}
       renderItem={(request) => <RequestRow request={request} />}
-      empty={<EmptyState icon={kind.icon} title={`No ${kind.value} yet`} text={kind.text} />}
+      empty={<EmptyState {...kind.look} title={`No ${kind.value} yet`} text={kind.text} />}
       loading={older.isLoadingMore}
       onRetry={older.error ? older.refetch : undefined}
       onEndReached={older.loadMore}

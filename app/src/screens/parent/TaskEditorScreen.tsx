@@ -1,12 +1,13 @@
 import type { Child, Task } from '@chores/core';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { EmptyState, Screen } from '@/components/common';
+import { Screen } from '@/components/common';
+import { ChildrenField } from '@/components/editor/ChildrenField';
+import { Deleted, Editor } from '@/components/editor/Editor';
+import { useOpened } from '@/components/editor/useOpened';
 import { FamilyTimeNote } from '@/components/family/FamilyTimeNote';
+import { NoChildren } from '@/components/family/NoChildren';
 import { ideasByAge } from '@/components/tasks/ideas/catalogue';
 import { NextDates } from '@/components/tasks/NextDates';
-import { NoChildren } from '@/components/tasks/NoChildren';
-import { RuleFields, WhatFields, WhenFields, WhoField } from '@/components/tasks/TaskFields';
+import { RuleFields, WhatFields, WhenFields } from '@/components/tasks/TaskFields';
 import { TaskNotice } from '@/components/tasks/TaskNotice';
 import { TaskOptions } from '@/components/tasks/TaskOptions';
 import {
@@ -39,32 +40,17 @@ export function TaskEditorScreen() {
 function TaskEditor({ child, taskId, copyOf, idea, type }: Params & { child: Child }) {
   const today = useFamily((family) => family.today);
   const stored = useStoredTask(taskId ?? copyOf, child.id);
-  const [opened, setOpened] = useState(stored);
-  // After a link is opened, the task may arrive only with the next snapshot.
-  if (stored && !opened) setOpened(stored);
+  const opened = useOpened(stored);
 
   if (opened && taskId) return <TaskForm editing task={stored} values={valuesOf(opened, today)} />;
   if (opened) return <TaskForm values={copiedValues(opened, today)} />;
-  if (taskId ?? copyOf) return <TaskGone />;
+  if (taskId ?? copyOf) return <Deleted what="task" />;
   const values: TaskValues = {
     ...blankValues(child.id, today),
     ...(type === 'once' && { type }),
     ...ideasByAge(child, today).find(({ title }) => title === idea),
   };
   return <TaskForm values={values} />;
-}
-
-function TaskGone() {
-  const navigation = useNavigation();
-  return (
-    <Screen title="Edit task">
-      <EmptyState
-        icon="trash"
-        title="This task was deleted"
-        action={{ label: 'See tasks', onPress: () => navigation.navigate('Tasks') }}
-      />
-    </Screen>
-  );
 }
 
 interface TaskFormProps {
@@ -76,22 +62,15 @@ interface TaskFormProps {
 function TaskForm({ editing, task, values }: TaskFormProps) {
   const { form, leave } = useTaskForm(task, values);
   return (
-    <Screen
-      title={editing ? 'Edit task' : 'New task'}
-      footer={
-        <form.AppForm>
-          <form.SubmitButton label="Save" />
-        </form.AppForm>
-      }
-    >
+    <Editor title={editing ? 'Edit task' : 'New task'} form={form}>
       {editing && <TaskNotice task={task} />}
       <WhatFields form={form} />
-      <WhoField form={form} />
+      <form.AppField name="childIds">{() => <ChildrenField />}</form.AppField>
       <WhenFields form={form} />
       <FamilyTimeNote />
       <RuleFields form={form} />
       <NextDates form={form} task={task} />
       {task && <TaskOptions task={task} onDeleted={leave} />}
-    </Screen>
+    </Editor>
   );
 }

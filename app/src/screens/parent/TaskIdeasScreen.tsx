@@ -9,10 +9,10 @@ import {
   SegmentedControl,
 } from '@/components/common';
 import { ChildSwitcher } from '@/components/family/ChildSwitcher';
+import { NoChildren } from '@/components/family/NoChildren';
 import { newIdeasFor } from '@/components/tasks/ideas/catalogue';
 import { IdeaRow } from '@/components/tasks/ideas/IdeaRow';
 import { WorkloadCard } from '@/components/tasks/ideas/WorkloadCard';
-import { NoChildren } from '@/components/tasks/NoChildren';
 import { selectChild, useFamily, useSelectedChild } from '@/hooks/data';
 import { useParams } from '@/navigation/params';
 

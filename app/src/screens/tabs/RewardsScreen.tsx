@@ -9,6 +9,7 @@ import { RewardRow } from '@/components/rewards/RewardRow';
 import { useRewards } from '@/components/rewards/selectors';
 import { WaitingRequests } from '@/components/rewards/WaitingRequests';
 import { Wallet } from '@/components/rewards/Wallet';
+import { LOOKS } from '@/constants/looks';
 import { useSelectedChild } from '@/hooks/data';
 
 export function RewardsScreen() {
@@ -56,8 +57,7 @@ export function RewardsScreen() {
         empty={
           <EmptyState
             compact
-            icon="gift"
-            tone="chore"
+            {...LOOKS.reward}
             title="The store is empty"
             text="Add something worth earning, such as a film night or an ice cream."
             action={{ label: 'Add the first reward', onPress: add }}

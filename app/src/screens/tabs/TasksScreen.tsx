@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Button, Fab, Screen, SegmentedControl } from '@/components/common';
 import { ChildSwitcher } from '@/components/family/ChildSwitcher';
 import { FamilyTimeNote } from '@/components/family/FamilyTimeNote';
-import { NoChildren } from '@/components/tasks/NoChildren';
+import { NoChildren } from '@/components/family/NoChildren';
 import { OneTimeList, RecurringList, TodayList } from '@/components/tasks/TaskLists';
 import { useRefresh, useSelectedChild } from '@/hooks/data';
 

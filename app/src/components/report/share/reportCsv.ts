@@ -1,7 +1,7 @@
-import { SUMMED_AS, type WeeklyReport } from '@chores/core';
+import type { WeeklyReport } from '@chores/core';
 import { unparse } from 'papaparse';
 import { CATEGORY_LOOKS } from '@/components/common';
-import { entryTitle, outcomeOf, OUTCOMES, SUM_LABELS } from '../wording';
+import { entryKind, entryTitle, outcomeOf, OUTCOMES } from '../wording';
 
 const FIELDS = [
   'Date',
@@ -37,7 +37,7 @@ export function reportCsv(report: WeeklyReport, nameOf: (memberId: string) => st
   }));
   const entries = report.entries.map((entry) => ({
     Date: entry.date,
-    Type: SUM_LABELS[SUMMED_AS[entry.reason]],
+    Type: entryKind(entry),
     Name: entryTitle(entry),
     By: entry.authorId && nameOf(entry.authorId),
     Points: entry.delta,

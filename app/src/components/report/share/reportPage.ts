@@ -9,7 +9,8 @@ import {
   countsInWords,
   doneOf,
   entryTitle,
-  HEADLINES,
+  HEADLINE_NAMES,
+  headlineOf,
   type Outcome,
   outcomeOf,
   OUTCOMES,
@@ -41,12 +42,10 @@ function headlines(report: WeeklyReport) {
   const { previous, rate } = report;
   const box = (value: string, label: string, change: string | null) =>
     html`<div class="box"><b class="figure">${value}</b>${label}<small>${change}</small></div>`;
-  const before = previous?.rate ?? null;
+  const rateBefore = previous?.rate ?? null;
   return html`<section>
-    ${box(doneOf(report), `Done: ${percent(rate)}`, rate === null || before === null ? null : changeInWords(rate, before, '%'))}
-    ${Object.values(HEADLINES).map(({ label, of }) =>
-      box(formatNumber(of(report)), label, previous && changeInWords(of(report), of(previous))),
-    )}
+    ${box(doneOf(report), `Done: ${percent(rate)}`, rate === null || rateBefore === null ? null : changeInWords(rate, rateBefore, '%'))}
+    ${HEADLINE_NAMES.map((name) => headlineOf(name, report)).map(({ label, now, before }) => box(formatNumber(now), label, before === null ? null : changeInWords(now, before)))}
   </section>`;
 }
 

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { CategoryIcon, ListRow, Pill } from '@/components/common';
+import { TaskLayout } from '@/components/chores/TaskLayout';
+import { Pill } from '@/components/common';
 import { formatWeekdays } from '@/utils/dates';
-import { RowDetails } from '../RowDetails';
 import type { Idea } from './catalogue';
 
-export function IdeaRow({ idea: { title, category, points, weekdays } }: { idea: Idea }) {
+export function IdeaRow({ idea }: { idea: Idea }) {
   const navigation = useNavigation();
+  const { title, weekdays } = idea;
   return (
-    <ListRow
+    <TaskLayout
       testID="idea-row"
-      title={title}
-      leading={<CategoryIcon category={category} />}
-      subtitle={<RowDetails points={points} text={formatWeekdays(weekdays)} />}
+      task={idea}
+      details={formatWeekdays(weekdays)}
       action={
         <Pill
           label="Add"

@@ -5,14 +5,14 @@ import { useField } from '@/components/form/useField';
 import { useFamily } from '@/hooks/data';
 
 /** Some of the family's children, or all of them in one tap. */
-export function WhoField() {
+export function ChildrenField() {
   const children = useFamily((family) => family.children);
   const { value: chosen, error, change, frameRef } = useField<string[]>();
   const everyone = children.map(({ id }) => id);
   const allChosen = everyone.every((id) => chosen.includes(id));
   return (
-    <FieldFrame ref={frameRef} label="Who" error={error}>
-      <ChipRow label="Who" role="group">
+    <FieldFrame ref={frameRef} label="Children" error={error}>
+      <ChipRow label="Children" role="group">
         {children.map(({ id, name, color }) => (
           <Chip
             key={id}

@@ -1,20 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { EmptyState, ErrorState, Skeleton } from '@/components/common';
+import { ErrorState, Skeleton } from '@/components/common';
 import { useConnection } from '@/hooks/data';
 import type { ReportState } from './useReports';
-
-export function NobodyToReportOn() {
-  const navigation = useNavigation();
-  return (
-    <EmptyState
-      icon="stats-chart"
-      title="No week to report yet"
-      text="Add a child and a few tasks, and their week appears here."
-      action={{ label: 'Add child', onPress: () => navigation.navigate('ChildEditor') }}
-    />
-  );
-}
 
 /** A week that is on its way, or that could not be fetched. */
 export function ReportPending({ failed, retry }: Pick<ReportState, 'failed' | 'retry'>) {

@@ -7,7 +7,7 @@ export function NoChildren() {
     <EmptyState
       icon="happy"
       title="Add a child first"
-      text="Then you can give them tasks that earn points."
+      text="Then you can give them tasks, and see how each week goes."
       action={{ label: 'Add child', onPress: () => navigation.navigate('ChildEditor') }}
     />
   );

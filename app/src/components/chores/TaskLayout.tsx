@@ -1,0 +1,47 @@
+import type { TaskFields } from '@chores/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { CategoryIcon, ListRow, type ListRowProps, PointsPill, Text } from '@/components/common';
+
+interface TaskLayoutProps extends Pick<ListRowProps, 'action' | 'onPress' | 'testID'> {
+  task: Pick<TaskFields, 'title' | 'category' | 'points'>;
+  status?: ReactNode;
+  /** Follows the points and the status, on their line. */
+  details?: string;
+  pendingMark?: ReactNode;
+  /** A line of its own. */
+  footnote?: string | null;
+}
+
+/** How every list draws a task, whether it is an idea, a schedule or one day's work. */
+export function TaskLayout({
+  task,
+  status,
+  details,
+  pendingMark,
+  footnote,
+  ...row
+}: TaskLayoutProps) {
+  return (
+    <ListRow
+      {...row}
+      title={task.title}
+      leading={<CategoryIcon category={task.category} />}
+      subtitle={
+        <>
+          <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
+            <PointsPill points={task.points} />
+            {status}
+            {details ? (
+              <Text variant="caption" className="shrink">
+                {details}
+              </Text>
+            ) : null}
+            {pendingMark}
+          </View>
+          {footnote ? <Text variant="caption">{footnote}</Text> : null}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ComponentProps } from 'react';
+import { EmptyState, Screen } from '@/components/common';
+
+type GoneProps = Pick<ComponentProps<typeof EmptyState>, 'icon' | 'title' | 'text'>;
+
+/** Stands in for a screen whose subject is no longer there. */
+export function Gone({ screen, ...notice }: GoneProps & { screen: string }) {
+  const navigation = useNavigation();
+  return (
+    <Screen title={screen}>
+      <EmptyState {...notice} action={{ label: 'Go back', onPress: () => navigation.goBack() }} />
+    </Screen>
+  );
+}
