@@ -7,6 +7,7 @@ export const alertType = z.enum([
   'sos',
   'zone_enter',
   'zone_exit',
+  'care_link_ended',
   'approval',
   'proposal',
   'redemption',
@@ -38,7 +39,10 @@ export const readMark = z.object({
 });
 export type ReadMark = z.infer<typeof readMark>;
 
-const mutableType = alertType.exclude(['sos'], 'Any kind of alert can be muted except an SOS.');
+const mutableType = alertType.exclude(
+  ['sos', 'care_link_ended'],
+  'Any kind of alert can be muted except an SOS.',
+);
 export type MutableType = z.infer<typeof mutableType>;
 
 const types = z.array(mutableType).max(LIMITS.batchItems);

@@ -19,6 +19,8 @@ function showSubject({ kind, childId, refId }: Pick<Push, 'kind' | 'childId' | '
     case 'zone_enter':
     case 'zone_exit':
       return navigationRef.navigate('Map', child);
+    case 'care_link_ended':
+      return childId ? navigationRef.navigate('CareApp', { childId }) : undefined;
     case 'proposal':
     case 'redemption':
       if (childId) selectChild(childId);

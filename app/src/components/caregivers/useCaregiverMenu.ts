@@ -26,7 +26,7 @@ export function useCaregiverMenu({ id, displayName: name }: Caregiver) {
     confirmed(
       {
         title: `Remove ${name}?`,
-        message: `${name} loses access at once, and any codes they made stop working. Their name stays in the history. A subscription that they pay for leaves with them.`,
+        message: `${name} loses access at once, and their name stays in the history. Any codes and care apps that they set up stop working, and a subscription that they pay for leaves with them.`,
         confirmLabel: 'Remove',
         danger: true,
       },

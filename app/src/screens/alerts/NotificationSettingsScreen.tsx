@@ -11,7 +11,6 @@ import {
   IconCircle,
   ListCard,
   ListRow,
-  Pill,
   Screen,
   Section,
   SwitchRow,
@@ -53,8 +52,8 @@ function KindSwitches() {
         {ALERT_TYPES.map((type) => {
           const { label, icon, tone } = ALERT_LOOKS[type];
           const row = { title: label, leading: <IconCircle icon={icon} tone={tone} /> };
-          return type === 'sos' ? (
-            <ListRow key={type} {...row} trailing={<Pill label="Never muted" tone="danger" />} />
+          return type === 'sos' || type === 'care_link_ended' ? (
+            <ListRow key={type} {...row} subtitle="Never muted" />
           ) : (
             <SwitchRow
               key={type}

@@ -14,7 +14,7 @@ function LeaveRow({ familyName, isOwner }: { familyName: string; isOwner: boolea
     const sure = await confirm({
       title: `Leave ${familyName}?`,
       message:
-        'You lose access at once, SOS alarms included, and need a new code to come back. Your name stays in the history.',
+        'You lose access at once, SOS alarms included, and need a new code to come back. Care apps that you set up stop working. Your name stays in the history.',
       confirmLabel: 'Leave',
       danger: true,
     });
