@@ -1,8 +1,8 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
-const project = (name: string, include: string[], seconds: number) => ({
-  test: { name, include, testTimeout: seconds * 1000, hookTimeout: seconds * 1000 },
+const project = (name: string, include: string[], seconds: number, isolate = true) => ({
+  test: { name, include, isolate, testTimeout: seconds * 1000, hookTimeout: seconds * 1000 },
 });
 
 export default defineConfig({
@@ -10,7 +10,8 @@ export default defineConfig({
     maxWorkers: Math.min(availableParallelism(), 4),
     projects: [
       project('unit', ['{core,server/src}/**/*.test.ts', 'e2e/sync/**/*.test.ts'], 60),
-      project('api', ['server/test/**/*.test.ts'], 60),
+      // A worker keeps its compiled database from one file to the next.
+      project('api', ['server/test/**/*.test.ts'], 60, false),
       project('faults', ['e2e/faults/**/*.test.ts'], 900),
       project('package', ['e2e/package/**/*.test.ts'], 900),
     ],

@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 const ES_MODULES = [
   'react-native',
   '@react-native',
@@ -26,4 +28,8 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 30_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 30_000,
+  maxWorkers: Math.min(availableParallelism(), 4),
+};
