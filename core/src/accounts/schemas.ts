@@ -15,7 +15,7 @@ export const email = z
   .refine(storable, EMAIL_ERROR);
 
 /** Normalised, because keyboards differ in how they compose accents. */
-export const password = z
+const password = z
   .string('Enter your password.')
   .normalize('NFKC')
   .min(1, 'Enter your password.')

@@ -25,7 +25,7 @@ const OUTCOMES = {
 };
 
 /** Says who decided an attempt first, and when. */
-export function alreadyDecided(judged: Attempt, moment: Moment): Refusal {
+function alreadyDecided(judged: Attempt, moment: Moment): Refusal {
   const { decidedBy, decidedAt, outcome } = judged;
   const who = decidedBy ? ` by ${moment.nameOf(decidedBy)}` : '';
   const when = decidedAt ? ` ${whenInWords(moment.offsets, decidedAt, moment.today)}` : '';

@@ -27,6 +27,7 @@ export function newChild(
     streakDays: 0,
     lastFullDay: null,
     approvedCount: 0,
+    locationClearedAt: null,
     createdAt: moment.now,
   };
   return born(child, moment);

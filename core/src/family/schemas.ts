@@ -61,6 +61,7 @@ export const child = z.object({
   streakDays: z.int(),
   lastFullDay: day.nullable(),
   approvedCount: z.int(),
+  locationClearedAt: instant.nullable().describe('Devices drop the routes they kept before it.'),
   createdAt: instant,
 });
 export type Child = z.infer<typeof child>;
@@ -110,7 +111,7 @@ export type RedeemInput = z.infer<typeof redeemInput>;
 export const joinInput = z.object({ code, displayName });
 export const pairedChild = z.object({ token: z.string(), childId: id });
 
-export const activityKind = z.enum([
+const activityKind = z.enum([
   'ticked',
   'approved',
   'rejected',

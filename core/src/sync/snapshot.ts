@@ -11,7 +11,7 @@ import { piggyBank, proposal, redemption, reward } from '../rewards/schemas';
 import { sosEvent } from '../sos/schemas';
 import { offset } from '../time/wallClock';
 
-export const me = z.object({
+const me = z.object({
   id,
   role: z.enum(['owner', 'caregiver', 'child']),
   displayName: z.string(),
@@ -23,12 +23,13 @@ export const me = z.object({
 export const capabilities = z.object({
   billing: z.enum(['local', 'none']),
   reachesClosedApps: z.boolean(),
+  publicUrl: z.string().optional().describe('The origin for links that are sent to others.'),
 });
 export type Capabilities = z.infer<typeof capabilities>;
 
 export const formerCaregiver = caregiver.pick({ id: true, displayName: true });
 
-export const streakSeed = z
+const streakSeed = z
   .object({ childId: id, until: day, streakDays: z.int(), lastFullDay: day.nullable() })
   .describe('The streak up to `until`. The instances after it give the rest. Absent means 0.');
 

@@ -35,7 +35,10 @@ export const pushRow = (
 });
 
 type NewAlert = Pick<Alert, 'type' | 'refId' | 'title' | 'body'> &
-  Partial<Pick<Alert, 'id' | 'childId' | 'undecided' | 'at'>>;
+  Partial<Pick<Alert, 'id' | 'childId' | 'undecided' | 'at'>> & {
+    /** Set for a side effect, which is news to the one who caused it too. */
+    tellsActor?: true;
+  };
 
 /** What differs from one plain push, sent now, for each push of an alert. */
 type Delivery = Partial<Pick<PushRow, 'alarm' | 'sendAt' | 'expiresAt'>>;
@@ -44,10 +47,14 @@ type Delivery = Partial<Pick<PushRow, 'alarm' | 'sendAt' | 'expiresAt'>>;
  * Adds an alert and pushes it to the caregivers. It starts out read for the one who caused it, and
  * for those who muted its kind. Without an `id`, a subject has one alert of each type.
  */
-export function raiseAlert(change: Change, fields: NewAlert, deliveries: Delivery[] = [{}]): void {
+export function raiseAlert(
+  change: Change,
+  { tellsActor, ...fields }: NewAlert,
+  deliveries: Delivery[] = [{}],
+): void {
   const { type, refId, title, body, childId = null, id = alertId(type, refId) } = fields;
   const push: Push = { id, kind: type, refId, title, body, childId };
-  const actorId = change.actor?.id ?? null;
+  const actorId = tellsActor ? null : (change.actor?.id ?? null);
   const familyId = change.family.id;
   const readBy = change.caregivers
     .filter((one) => one.id === actorId || isMuted(one.notifications, push))

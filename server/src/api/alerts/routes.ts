@@ -1,7 +1,7 @@
-import { changedNotifications, found } from '@chores/core';
+import { changedNotifications } from '@chores/core';
 import type { Router } from '../../middleware/router';
 import { realTimeZone } from '../../timeZones';
-import { saveCaregiver } from '../caregivers/service';
+import { caregiverIn, saveCaregiver } from '../caregivers/rows';
 import { alertPage, markRead } from './queries';
 
 export function alertRoutes(router: Router): void {
@@ -13,10 +13,7 @@ export function alertRoutes(router: Router): void {
     markRead(db, family.id, actor.id, body),
   );
   router.write('changeNotifications', (write, { body }) => {
-    const me = found(
-      write.caregivers.find(({ id }) => id === write.actor.id),
-      'caregiver',
-    );
+    const me = caregiverIn(write, write.actor.id);
     if (body.quietHours) body.quietHours.timeZone = realTimeZone(body.quietHours.timeZone);
     const notifications = changedNotifications(me.notifications, body, write.children);
     saveCaregiver(write, me, { notifications });

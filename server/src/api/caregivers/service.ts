@@ -3,25 +3,15 @@ import {
   caregiver as caregiverRecord,
   type CaregiverPatch,
   EVERY_NOTIFICATION,
-  found,
   refused,
   renamedCaregiver,
 } from '@chores/core';
-import { type CaregiverRow, caregivers, type FamilyRow } from '../../db/schema';
+import type { CaregiverRow, FamilyRow } from '../../db/schema';
 import type { Change, Write } from '../../write/change';
 import { recordActivity } from '../family/activity';
 import { deleteCodesMadeBy } from '../pairing/queries';
 import { refreshSubscription } from '../subscription/status';
-
-const caregiverIn = (change: Change, id: string): CaregiverRow =>
-  found(
-    change.caregivers.find((one) => one.id === id),
-    'caregiver',
-  );
-
-export function saveCaregiver(change: Change, row: CaregiverRow, fields: Partial<CaregiverRow>) {
-  change.batch.upsert(caregivers, Object.assign(row, fields));
-}
+import { caregiverIn, saveCaregiver } from './rows';
 
 export function renameCaregiver(write: Write, id: string, patch: CaregiverPatch): CaregiverRow {
   const row = caregiverIn(write, id);

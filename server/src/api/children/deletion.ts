@@ -1,11 +1,12 @@
 import { isClaimed, keptTurn, type TaskInstance } from '@chores/core';
 import { tasks } from '../../db/schema';
 import type { Write } from '../../write/change';
-import { saveCaregiver } from '../caregivers/service';
+import { saveCaregiver } from '../caregivers/rows';
 import { replan } from '../chores/planning';
 import { instancesToPlan } from '../chores/queries';
 import type { StoredTask } from '../chores/taskQueries';
 import { recordActivity } from '../family/activity';
+import { returnStockHeldFor } from '../rewards/store';
 import { deleteChildRow, eraseAnswersAbout, eraseFromActivity, tasksOfChild } from './queries';
 
 /** Takes the child off a task, which goes if no work is left in it. True if a turn falls free. */
@@ -40,6 +41,7 @@ export async function deleteChild(write: Write, childId: string): Promise<void> 
   );
   const own = instances.filter((instance) => instance.childId === childId);
 
+  await returnStockHeldFor(write, childId);
   await deleteChildRow(write, childId);
   write.children = write.children.filter((other) => other !== child);
   await eraseFromActivity(write, childId);

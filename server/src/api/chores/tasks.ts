@@ -28,7 +28,7 @@ async function loadTask(write: Write, id: string): Promise<Task> {
 }
 
 /** Stores a task and brings its instances in line. Only `insert` refuses an id that is taken. */
-export async function saveTask(
+async function saveTask(
   change: Change,
   task: StoredTask,
   store: 'insert' | 'upsert' = 'upsert',

@@ -45,6 +45,7 @@ export function createCareLink(write: Write, id: string, serverUrl: string): New
   write.batch.upsert(careLinks, {
     childId: write.child(id).id,
     secretHash: digest(secret),
+    createdBy: write.actor.id,
     createdAt: write.now,
     firstPointAt: null,
     revision: 0,

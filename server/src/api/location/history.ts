@@ -2,6 +2,7 @@ import { instantAt, plusDays, type RouteQuery } from '@chores/core';
 import { type Read, readChild } from '../../middleware/read';
 import { offsetsOf } from '../../timeZones';
 import type { Write } from '../../write/change';
+import { saveChild } from '../children/service';
 import { recordActivity } from '../family/activity';
 import { holdPoints } from './linkQueries';
 import { deleteHistory, lastPosition, routePoints } from './queries';
@@ -26,7 +27,8 @@ export async function getRoute(read: Read, childId: string, query: RouteQuery) {
 }
 
 export async function clearLocationHistory(write: Write, childId: string): Promise<void> {
-  await holdPoints(write.db, write.child(childId).id);
+  saveChild(write, write.child(childId), { locationClearedAt: write.now });
+  await holdPoints(write.db, childId);
   await deleteHistory(write.db, childId);
   recordActivity(write, 'zone', 'cleared the location history', [childId]);
 }

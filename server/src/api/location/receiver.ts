@@ -1,16 +1,10 @@
-import {
-  derivedId,
-  earlierOf,
-  isTooFarAhead,
-  type LocationPoint,
-  Refusal,
-  zoneMoves,
-} from '@chores/core';
+import { derivedId, isTooFarAhead, type LocationPoint, Refusal, zoneMoves } from '@chores/core';
 import { gathered } from '../../db/gathered';
 import { digest } from '../../secrets';
 import type { Services } from '../../services';
 import { changeFamily, updatedFamily } from '../../write/changeFamily';
 import { raiseSos } from '../sos/service';
+import { recordPoint } from './crossings';
 import type { CareReport } from './formats';
 import {
   findLink,
@@ -20,8 +14,7 @@ import {
   markConnected,
   storeJudgedPoints,
 } from './linkQueries';
-import { lastGoodPoint, lastPosition } from './queries';
-import { recordPoint } from './zones';
+import { lastGoodPoint } from './queries';
 
 const unknownSecret = () =>
   new Refusal(401, {
@@ -76,8 +69,8 @@ export class Receiver {
       await raiseSos(change, {
         id: derivedId('care sos', childId, sosAt),
         childId,
-        at: earlierOf(sosAt, change.now),
-        position: point ?? (await lastPosition(change.db, childId)),
+        at: sosAt,
+        position: point,
       });
     });
   }

@@ -1,5 +1,5 @@
 import { found, type PiggyBank, piggyBankOf, type Reward, reward } from '@chores/core';
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, count, desc, eq, sql } from 'drizzle-orm';
 import { beforeCursor, columnsOf, PAGE_FETCH, toPage } from '../../db/records';
 import { piggyBanks, proposals, redemptions, rewards } from '../../db/schema';
 import type { Read } from '../../middleware/read';
@@ -45,6 +45,21 @@ export function countWaiting(change: Change, table: Requests, childId: string): 
     and(inFamily(table, change), eq(table.childId, childId), undecided),
   );
 }
+
+/** The rewards of which a child's waiting requests took items, and how many of each. */
+export const stockHeldFor = (change: Change, childId: string) =>
+  change.db
+    .select({ reward: columnsOf(rewards, reward), held: count() })
+    .from(redemptions)
+    .innerJoin(rewards, eq(rewards.id, redemptions.rewardId))
+    .where(
+      and(
+        eq(redemptions.childId, childId),
+        eq(redemptions.status, 'requested'),
+        redemptions.tookStock,
+      ),
+    )
+    .groupBy(rewards.id);
 
 const pageFor = (table: Requests, read: Read, cursor: string | undefined) =>
   and(

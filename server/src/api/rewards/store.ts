@@ -2,6 +2,7 @@ import {
   applyPatch,
   newReward,
   quoted,
+  restocked,
   type Reward,
   type RewardInput,
   type RewardPatch,
@@ -10,7 +11,7 @@ import { rewards } from '../../db/schema';
 import type { Write } from '../../write/change';
 import { recordActivity } from '../family/activity';
 import { acceptProposal } from './proposals';
-import { countRewards, loadReward } from './queries';
+import { countRewards, loadReward, stockHeldFor } from './queries';
 
 const record = (write: Write, verb: string, { name }: Reward) =>
   recordActivity(write, 'reward', `${verb} the reward ${quoted(name)}`);
@@ -35,4 +36,11 @@ export async function deleteReward(write: Write, id: string): Promise<void> {
   const reward = await loadReward(write, id);
   write.batch.upsert(rewards, { ...reward, active: false });
   record(write, 'deleted', reward);
+}
+
+/** What a deleted child asked for and never got is still in the cupboard. */
+export async function returnStockHeldFor(write: Write, childId: string): Promise<void> {
+  for (const { reward, held } of await stockHeldFor(write, childId)) {
+    write.batch.upsert(rewards, restocked(reward, held));
+  }
 }

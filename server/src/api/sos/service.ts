@@ -10,11 +10,11 @@ import {
   plusMs,
   type SosEvent,
   type SosReport,
-  wallClock,
 } from '@chores/core';
 import { pushes, sosEvents } from '../../db/schema';
 import type { Change, Write } from '../../write/change';
 import { pushRow, pushToChild, raiseAlert } from '../alerts/raise';
+import { atClockTime } from '../alerts/wording';
 import { recordActivity } from '../family/activity';
 import { lastPosition } from '../location/queries';
 import { findSos, stopAlarm } from './queries';
@@ -33,11 +33,10 @@ const alarmDeliveries = (now: string) =>
     };
   });
 
-function alertBody({ now, today, offsets }: Change, sos: SosEvent): string {
-  if (plusMs(sos.at, MINUTE_MS) > now) return 'The SOS button was pressed.';
-  const { day, time } = wallClock(offsets, sos.at);
-  return `The SOS button was pressed at ${time}${day === today ? '' : ` on ${day}`}. It arrived late.`;
-}
+const alertBody = (change: Change, { at }: SosEvent): string =>
+  plusMs(at, MINUTE_MS) > change.now
+    ? 'The SOS button was pressed.'
+    : `The SOS button was pressed ${atClockTime(change, at)}. It arrived late.`;
 
 /**
  * Stores an SOS and starts its alarm. Without a position it takes the last known one. An `id` that
@@ -45,7 +44,7 @@ function alertBody({ now, today, offsets }: Change, sos: SosEvent): string {
  */
 export async function raiseSos(
   change: Change,
-  { id = randomUUID(), childId, at, position }: Omit<SosReport, 'id'> & { id?: string },
+  { id, childId, at, position }: SosReport,
 ): Promise<SosEvent> {
   const child = change.child(childId);
   await change.batch.flush(change.db);

@@ -1,7 +1,8 @@
-import { found, localReceiptStatus, refused } from '@chores/core';
+import { localReceiptStatus, refused } from '@chores/core';
 import type { Config } from '../../config';
-import { caregivers, type FamilyRow } from '../../db/schema';
+import type { FamilyRow } from '../../db/schema';
 import type { Write } from '../../write/change';
+import { caregiverIn, saveCaregiver } from '../caregivers/rows';
 import { recordActivity } from '../family/activity';
 import { refreshSubscription } from './status';
 
@@ -22,12 +23,9 @@ export async function verifyReceipt(
   const receiptStatus = localReceiptStatus(receipt);
   if (!receiptStatus) throw refused('invalid_receipt', 'That purchase could not be verified.');
 
-  const caregiver = found(
-    write.caregivers.find(({ id }) => id === write.actor.id),
-    'caregiver',
-  );
+  const caregiver = caregiverIn(write, write.actor.id);
   if (caregiver.receiptStatus !== receiptStatus) {
-    write.batch.upsert(caregivers, Object.assign(caregiver, { receiptStatus }));
+    saveCaregiver(write, caregiver, { receiptStatus });
     recordActivity(write, 'subscription', SUMMARIES[receiptStatus]);
     await refreshSubscription(write);
   }

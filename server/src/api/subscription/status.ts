@@ -1,5 +1,6 @@
-import { bestStatus, excuseDaysOff, excuseOnExpiry, reopenOnRenewal } from '@chores/core';
+import { alertId, bestStatus, excuseDaysOff, excuseOnExpiry, reopenOnRenewal } from '@chores/core';
 import type { Change } from '../../write/change';
+import { raiseAlert } from '../alerts/raise';
 import { saveInstances } from '../chores/instances';
 import { planToday } from '../chores/planning';
 import { currentInstances, daysOffFrom } from '../chores/queries';
@@ -15,6 +16,17 @@ async function reopen(change: Change): Promise<void> {
   await planToday(change);
 }
 
+/** Unlike the end of the trial, this comes without a warning. */
+const tellOfLapse = (change: Change): void =>
+  raiseAlert(change, {
+    id: alertId('trial_ending', change.id),
+    type: 'trial_ending',
+    refId: change.family.id,
+    title: 'The subscription has ended',
+    body: 'Location and SOS are off, and everything else is read-only until it is renewed.',
+    tellsActor: true,
+  });
+
 /** Call after the trial ends, a receipt changes, or a caregiver who may hold one leaves. */
 export async function refreshSubscription(change: Change): Promise<void> {
   const { subStatus: before, trialEndsAt } = change.family;
@@ -23,7 +35,7 @@ export async function refreshSubscription(change: Change): Promise<void> {
   if (subStatus === before) return;
   change.updateFamily({ subStatus });
   if (before === 'expired') await reopen(change);
-  if (subStatus === 'expired') {
-    saveInstances(change, excuseOnExpiry(await currentInstances(change, change.today), change));
-  }
+  if (subStatus !== 'expired') return;
+  saveInstances(change, excuseOnExpiry(await currentInstances(change, change.today), change));
+  if (before !== 'trial') tellOfLapse(change);
 }

@@ -94,6 +94,7 @@ export const children = pgTable(
     streakDays: count(),
     lastFullDay: day(),
     approvedCount: count(),
+    locationClearedAt: instant(),
     createdAt: instant().notNull(),
   },
   (table) => [index().on(table.familyId), check('balance_not_negative', sql`${table.points} >= 0`)],
@@ -144,6 +145,12 @@ export const activities = pgTable(
   (table) => [
     primaryKey({ columns: [table.familyId, table.seq] }),
     index().on(table.actorId, table.seq),
+    index('activities_of_one_child_index')
+      .on(sql`(${table.childIds}[1])`, table.seq)
+      .where(sql`cardinality(${table.childIds}) = 1`),
+    index('activities_of_several_children_index')
+      .on(table.familyId, table.seq)
+      .where(sql`cardinality(${table.childIds}) > 1`),
   ],
 );
 

@@ -31,6 +31,8 @@ export const zones = pgTable(
 export const careLinks = pgTable('care_links', {
   childId: childRef().primaryKey(),
   secretHash: text().notNull().unique(),
+  /** The caregiver who saw the secret. Null where that was not recorded. */
+  createdBy: uuid(),
   createdAt: instant().notNull(),
   firstPointAt: instant(),
   /** Raised by whatever changes the child's zones, so that a point judged before is judged again. */
