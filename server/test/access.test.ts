@@ -1,5 +1,9 @@
 import { endpoints } from '@chores/core';
+import { sql } from 'drizzle-orm';
 import { expect, test } from 'vitest';
+import { EXPORTED } from '../src/api/accounts/exportTables';
+import { statement } from '../src/db/prepared';
+import { createFamily } from './support';
 import { createScene, sampleOf } from './support/routes';
 import { serverForFile } from './support/vitest';
 
@@ -117,30 +121,32 @@ const OTHER_ROUTES = {
 const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
 const idsIn = (value) => JSON.stringify(value).match(UUID) ?? [];
 
-/** All that is stored about a family, as its own export lists it. */
-async function recordsOf({ owner }) {
-  const parts = [await owner.call('exportFamily')];
-  for (let cursor; (cursor = parts.at(-1).next);) {
-    parts.push(await owner.call('exportFamily', { query: { cursor } }));
-  }
-  return parts.map(({ tables }) => tables);
-}
+const familyRows = statement(
+  'family rows',
+  sql`select json_build_array(${sql.join(
+    EXPORTED.map(
+      ({ table, ofFamily, order }) =>
+        sql`array(select to_json(${table}.*) from ${table}
+          where ${ofFamily(sql.placeholder('id'))} order by ${sql.join(order, sql`, `)})`,
+    ),
+    sql`, `,
+  )})::text as json`,
+);
+
+/** All that is stored about a family, in the tables that its export reads. */
+const recordsOf = async ({ family }) => (await familyRows(stage.db, { id: family.id }))[0].json;
 
 /** Makes the call, and checks that it neither changes nor shows anything of the family's. */
 async function expectNoReach(scene, client, name, input) {
   const before = await recordsOf(scene);
   const answer = await client.send(name, input);
-  expect(await recordsOf(scene)).toEqual(before);
-  const hidden = new Set(idsIn(before).filter((id) => !idsIn(input).includes(id)));
-  expect(idsIn(answer.body).filter((id) => hidden.has(id))).toEqual([]);
+  expect(await recordsOf(scene)).toBe(before);
+  const given = idsIn(input);
+  expect(idsIn(answer.body).filter((id) => !given.includes(id) && before.includes(id))).toEqual([]);
   return answer.status;
 }
 
-const twoFamilies = async () => ({
-  ours: await createScene(stage),
-  theirs: await createScene(stage),
-});
-const shared = await twoFamilies();
+const shared = { ours: await createScene(stage), theirs: await createScene(stage) };
 
 test('the table holds every route that the server has', async () => {
   expect(Object.keys(ACCESS).sort()).toEqual(Object.keys(endpoints).sort());
@@ -164,7 +170,8 @@ test.each(Object.entries(OTHER_ROUTES))('%s ignores members’ tokens', async (r
 
 test.each(Object.entries(ACCESS))('who may call %s', async (name, expected) => {
   const sample = sampleOf(name);
-  let { ours, theirs } = sample.ends ? await twoFamilies() : shared;
+  let ours = sample.ends ? await createScene(stage) : shared.ours;
+  const theirs = sample.ends ? await createFamily(stage) : shared.theirs;
   const statuses = [];
   let input;
   for (const [at, caller] of CALLERS.entries()) {
@@ -185,7 +192,7 @@ test.each(Object.entries(ACCESS))('who may call %s', async (name, expected) => {
 
 test.each(Object.keys(ACCESS))('%s reaches no other family’s record by id', async (name) => {
   const sample = sampleOf(name);
-  const { ours, theirs } = sample.ends ? await twoFamilies() : shared;
+  const { ours, theirs } = shared;
   const input = await sample.input(ours);
   // A create is made first, so that its id names a record too.
   if (input.body?.id && !sample.ends) await ours[sample.by].call(name, input);

@@ -143,7 +143,7 @@ test('nothing mutes an SOS, or the news of who is answering it', async () => {
     quietHours: { from: '09:00', to: '11:00', timeZone: 'Europe/Berlin' },
   });
   const muting = await alex.send('changeNotifications', { body: { mute: { types: ['sos'] } } });
-  expect(muting.error?.message).toBe('Any kind of alert can be muted except an SOS.');
+  expect(muting.error?.message).toBe('An SOS, or a disconnected care app, cannot be muted.');
 
   let sos;
   const told = await pushedBy(async () => (sos = await mia.call('sendSos', { body: {} })));

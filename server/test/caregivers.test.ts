@@ -1,16 +1,10 @@
-import { LIMITS, LIVE_NOT_A_MEMBER, localReceipt } from '@chores/core';
+import { LIMITS } from '@chores/core';
 import { describe, expect, test } from 'vitest';
-import { connectLive, createAccount, createFamily } from './support';
+import { createAccount, createFamily } from './support';
+import { invite, join, lines, statusOf } from './support/caregivers';
 import { serverForFile } from './support/vitest';
 
 const server = await serverForFile();
-
-const invite = (caregiver) => caregiver.call('createPairingCode', { body: { kind: 'caregiver' } });
-const join = (account, code, displayName = 'Gran') =>
-  account.send('redeemPairingCode', { body: { code, displayName } });
-const statusOf = async (request) => (await request).status;
-const lines = async (caregiver, query?) =>
-  (await caregiver.call('listActivity', { query })).items.map(({ summary }) => summary);
 
 describe('joining', () => {
   test('any caregiver invites, the code is typed any way, and everybody else is told', async () => {
@@ -149,70 +143,6 @@ describe('roles', () => {
   });
 });
 
-describe('removal', () => {
-  test('ends requests, the live connection, pushes and codes, and history keeps the name', async () => {
-    const family = await createFamily(server);
-    const alex = await family.addCaregiver();
-    const mia = await family.addChild();
-    const task = await family.addTask(mia);
-    const invitation = await invite(alex);
-    const pairing = await alex.call('createPairingCode', {
-      body: { kind: 'child', childId: mia.id },
-    });
-    const live = await connectLive(alex);
-
-    await family.owner.call('removeCaregiver', { id: alex.id });
-    expect(await live.closed).toBe(LIVE_NOT_A_MEMBER);
-    expect((await alex.send('getSnapshot')).error.code).toBe('no_family');
-    expect(await statusOf(alex.send('tickInstance', { id: task.on('2027-01-04') }))).toBe(403);
-    expect(await statusOf(join(alex, invitation.code))).toBe(410);
-    const body = { code: pairing.code };
-    expect(await statusOf(server.nobody.send('redeemPairingCode', { body }))).toBe(410);
-
-    await mia.call('tickInstance', { id: task.on('2027-01-04'), body: {} });
-    await server.sweep();
-    const push = server.pushes.find(({ kind }) => kind === 'approval');
-    expect(push.recipientIds).toEqual([family.owner.id]);
-    expect((await family.snapshot()).formerCaregivers).toEqual([
-      { id: alex.id, displayName: 'Alex' },
-    ]);
-    expect(await lines(family.owner, { caregiverId: alex.id })).toContain('joined the family');
-  });
-
-  test('a subscription leaves with the caregiver who paid, who can be invited again', async () => {
-    const family = await createFamily(server, { trial: true });
-    const alex = await family.addCaregiver();
-    await alex.call('verifySubscription', { body: { receipt: localReceipt('active') } });
-    await alex.call('removeCaregiver', { id: alex.id });
-    expect((await family.snapshot()).family.subStatus).toBe('trial');
-    expect(await statusOf(join(alex, (await invite(family.owner)).code))).toBe(200);
-  });
-});
-
-describe('a child’s device', () => {
-  const codeFor = async ({ owner }, { id }) =>
-    (await owner.call('createPairingCode', { body: { kind: 'child', childId: id } })).code;
-  const use = (code) => statusOf(server.nobody.send('redeemPairingCode', { body: { code } }));
-
-  test('a new code cancels the last, and re-pairing signs the old device out', async () => {
-    const family = await createFamily(server);
-    const mia = await family.addChild();
-    const [first, second] = [await codeFor(family, mia), await codeFor(family, mia)];
-    expect([await use(first), await use(second)]).toEqual([410, 200]);
-    expect(await statusOf(mia.send('getSnapshot'))).toBe(401);
-  });
-
-  test('unpairing signs it out and cancels an open code', async () => {
-    const family = await createFamily(server);
-    const mia = await family.addChild();
-    const code = await codeFor(family, mia);
-    const live = await connectLive(mia);
-    expect((await family.owner.call('unpairChild', { id: mia.id })).pairedDeviceId).toBeNull();
-    expect(await live.closed).toBe(LIVE_NOT_A_MEMBER);
-    expect([await statusOf(mia.send('getSnapshot')), await use(code)]).toEqual([401, 410]);
-  });
-});
-
 describe('working together', () => {
   test('edits to different fields merge, and a clash changes nothing', async () => {
     const family = await createFamily(server);
@@ -246,6 +176,14 @@ describe('working together', () => {
     expect([rest.items.length, rest.next]).toEqual([2, null]);
     expect((await lines(alex, { childId: mia.id }))[0]).toContain('100 points');
     expect((await lines(alex, { caregiverId: alex.id }))[0]).toContain('200 points');
+
+    await family.addTask([leo, mia], { title: 'Shared' });
+    await give(alex, mia, 300);
+    expect((await lines(alex, { childId: mia.id })).slice(0, 3)).toEqual([
+      'added 300 points: “Kind”',
+      'added the task “Shared”',
+      'added 100 points: “Kind”',
+    ]);
 
     const stranger = (await createFamily(server)).owner;
     for (const foreign of [{ childId: mia.id }, { caregiverId: alex.id }]) {

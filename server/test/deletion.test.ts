@@ -3,6 +3,7 @@ import { LIVE_NOT_A_MEMBER } from '@chores/core';
 import { expect, test } from 'vitest';
 import { connectLive, createFamily, START } from './support';
 import { fromHome, HOME, homeZone, linkCareApp } from './support/careApp';
+import { addReward, childWith } from './support/shop';
 import { serverForFile } from './support/vitest';
 
 const server = await serverForFile();
@@ -152,6 +153,18 @@ test('a deleted child’s open turn passes on, and a turn that was done is not r
     [TUESDAY, 'Done', leo.id],
     [TUESDAY, 'Open', noor.id],
   ]);
+});
+
+test('the stock that a deleted child’s waiting requests held goes back to the store', async () => {
+  const family = await createFamily(server);
+  const [mia, leo] = [await childWith(family, 100), await childWith(family, 100, 'Leo')];
+  const { id: rewardId } = await addReward(family, { stock: 5 });
+  const redeem = (child) => child.call('redeemReward', { body: { rewardId } });
+  await family.owner.call('handOverRedemption', { id: (await redeem(mia)).id });
+  for (const child of [mia, mia, leo]) await redeem(child);
+
+  await family.owner.call('deleteChild', { id: mia.id });
+  expect((await family.snapshot()).rewards).toMatchObject([{ stock: 3 }]);
 });
 
 test('a deleted family is in no column of any table, even with its subscription over', async () => {

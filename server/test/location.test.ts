@@ -201,3 +201,28 @@ test('once the trial has ended, posts get 200 and are not stored, and reads get 
   await owner.call('verifySubscription', { body: { receipt: 'local:active' } });
   expect([await position(), (await snapshot()).sosEvents]).toEqual([null, []]);
 });
+
+test('while locked, the history can still be cleared and the care app disconnected', async () => {
+  const { owner, mia, phone, position, child } = await trackedChild({ trial: true });
+  await phone.report(HOME, START);
+  const later = plusMs(START, LIMITS.trialDays * DAY_MS);
+  server.clock.set(later);
+  await owner.call('clearLocationHistory', { id: mia.id });
+  await owner.call('revokeCareLink', { id: mia.id });
+  expect((await owner.send('createCareLink', { id: mia.id })).status).toBe(402);
+
+  await owner.call('verifySubscription', { body: { receipt: 'local:active' } });
+  expect([await phone.report(HOME, later), await position()]).toEqual([401, null]);
+  expect((await child(mia)).locationClearedAt).toBe(later);
+});
+
+test('a crossing or an SOS from an earlier day names that day', async () => {
+  const { phone, addZone, snapshot } = await trackedChild();
+  await phone.report(HOME, ago(25 * 60));
+  await addZone();
+  await phone.report(AWAY, ago(24 * 60), { alarm: 'sos' });
+  expect((await snapshot()).alerts.map(({ body }) => body)).toEqual([
+    'The SOS button was pressed at 10:00 on 3 January. It arrived late.',
+    'Seen by the care app at 10:00 on 3 January.',
+  ]);
+});

@@ -47,9 +47,9 @@ export function changedNotifications(
   };
 }
 
-/** No setting holds back an SOS, or the news that somebody is answering it. */
+/** No setting holds back an SOS, the news of who answers it, or that a care app cannot send one. */
 export const isAlwaysSent = (kind: Push['kind']): boolean =>
-  kind === 'sos' || kind === 'sos_acknowledged';
+  kind === 'sos' || kind === 'sos_acknowledged' || kind === 'care_link_ended';
 
 export const isMuted = (
   settings: NotificationSettings,

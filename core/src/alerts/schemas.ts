@@ -41,7 +41,7 @@ export type ReadMark = z.infer<typeof readMark>;
 
 const mutableType = alertType.exclude(
   ['sos', 'care_link_ended'],
-  'Any kind of alert can be muted except an SOS.',
+  'An SOS, or a disconnected care app, cannot be muted.',
 );
 export type MutableType = z.infer<typeof mutableType>;
 

@@ -9,6 +9,7 @@ import {
 import type { CaregiverRow, FamilyRow } from '../../db/schema';
 import type { Change, Write } from '../../write/change';
 import { recordActivity } from '../family/activity';
+import { endLinksMadeBy } from '../location/careLinks';
 import { deleteCodesMadeBy } from '../pairing/queries';
 import { refreshSubscription } from '../subscription/status';
 import { caregiverIn, saveCaregiver } from './rows';
@@ -40,6 +41,7 @@ export async function removeCaregiver(change: Change, caregiverId: string): Prom
     receiptStatus: null,
   });
   await deleteCodesMadeBy(change, row.id);
+  await endLinksMadeBy(change, row);
   await refreshSubscription(change);
   change.revokesAccess = true;
 }

@@ -1,43 +1,13 @@
 import { randomBytes } from 'node:crypto';
-import { CARE_PATHS, type CareLinkStatus, type NewCareLink, OWNTRACKS_USER } from '@chores/core';
+import type { Caregiver, CareLinkStatus, NewCareLink } from '@chores/core';
 import { careLinks } from '../../db/schema';
 import { type Read, readChild } from '../../middleware/read';
-import type { Call } from '../../middleware/router';
 import { digest } from '../../secrets';
-import type { Write } from '../../write/change';
+import type { Change, Write } from '../../write/change';
+import { raiseAlert, withdrawAlert } from '../alerts/raise';
 import { recordActivity } from '../family/activity';
-import { deleteLink, linkOf } from './linkQueries';
-
-export const serverUrlOf = ({ config, request }: Call): string =>
-  config.publicUrl ?? `${request.protocol}://${request.host}`;
-
-function traccarUrl(serverUrl: string, secret: string): string {
-  const settings = new URLSearchParams({
-    url: serverUrl + CARE_PATHS.traccar,
-    id: secret,
-    accuracy: 'high',
-    distance: '50',
-    heartbeat: '600',
-  });
-  return `org.traccar.client://config?${settings.toString()}`;
-}
-
-const OWNTRACKS_HTTP_MODE = 3;
-
-function ownTracksUrl(serverUrl: string, secret: string): string {
-  const settings = JSON.stringify({
-    _type: 'configuration',
-    mode: OWNTRACKS_HTTP_MODE,
-    url: serverUrl + CARE_PATHS.ownTracks,
-    auth: true,
-    username: OWNTRACKS_USER,
-    password: secret,
-    deviceId: 'phone',
-    tid: 'ch',
-  });
-  const inline = Buffer.from(settings).toString('base64');
-  return `owntracks:///config?inline=${encodeURIComponent(inline)}`;
-}
+import { deleteLink, deleteLinksMadeBy, linkOf } from './linkQueries';
+import { ownTracksUrl, serverUrlOf, traccarUrl } from './setUpLinks';
 
 export function createCareLink(write: Write, id: string, serverUrl: string): NewCareLink {
   // In hex, since somebody may have to type it into the care app.
@@ -50,6 +20,7 @@ export function createCareLink(write: Write, id: string, serverUrl: string): New
     firstPointAt: null,
     revision: 0,
   });
+  withdrawAlert(write, 'care_link_ended', id);
   recordActivity(write, 'zone', 'made a set-up code for the care app', [id]);
   return {
     secret,
@@ -61,6 +32,21 @@ export function createCareLink(write: Write, id: string, serverUrl: string): New
 export async function revokeCareLink(write: Write, id: string): Promise<void> {
   const { rowCount } = await deleteLink(write.db, write.child(id).id);
   if (rowCount) recordActivity(write, 'zone', 'disconnected the care app', [id]);
+}
+
+/** Whoever made a link knows its secret, and could go on posting positions and alarms with it. */
+export async function endLinksMadeBy(change: Change, maker: Caregiver): Promise<void> {
+  for (const { childId } of await deleteLinksMadeBy(change, maker.id)) {
+    raiseAlert(change, {
+      type: 'care_link_ended',
+      refId: childId,
+      childId,
+      title: `Set up ${change.nameOf(childId)}’s care app again`,
+      body: `${maker.displayName} set it up and is no longer in the family, so its positions and its SOS button no longer reach you.`,
+      undecided: true,
+      tellsActor: true,
+    });
+  }
 }
 
 export async function careLinkStatus(read: Read, childId: string): Promise<CareLinkStatus> {

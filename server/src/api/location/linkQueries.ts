@@ -1,9 +1,10 @@
 import { type LocationPoint, type SubStatus, type Zone, zone } from '@chores/core';
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { anyOf, lookup, prepared, statement } from '../../db/prepared';
 import { inJson, jsonArray, selectRecords } from '../../db/records';
 import { careLinks, children, families, locationPoints, zones } from '../../db/schema';
+import type { Change } from '../../write/change';
 
 const { placeholder } = sql;
 
@@ -84,3 +85,17 @@ export const linkOf = prepared('care link of child', (db) =>
 
 export const deleteLink = (db: Db, childId: string) =>
   db.delete(careLinks).where(eq(careLinks.childId, childId));
+
+export const deleteLinksMadeBy = ({ db, children }: Change, caregiverId: string) =>
+  db
+    .delete(careLinks)
+    .where(
+      and(
+        inArray(
+          careLinks.childId,
+          children.map(({ id }) => id),
+        ),
+        eq(careLinks.createdBy, caregiverId),
+      ),
+    )
+    .returning({ childId: careLinks.childId });

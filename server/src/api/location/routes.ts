@@ -1,7 +1,8 @@
 import type { Router } from '../../middleware/router';
-import { careLinkStatus, createCareLink, revokeCareLink, serverUrlOf } from './careLinks';
+import { careLinkStatus, createCareLink, revokeCareLink } from './careLinks';
 import { careRoutes } from './careRoutes';
 import { clearLocationHistory, getPosition, getRoute } from './history';
+import { serverUrlOf } from './setUpLinks';
 import { createZone, deleteZone, updateZone } from './zones';
 
 export function locationRoutes(router: Router): void {

@@ -23,7 +23,10 @@ async function take(world: World, step: Step) {
   expect(allowed ? [200] : [404, 409, 422], `${step.kind}: ${error?.message}`).toContain(status);
 }
 
-/** Lives through random histories, each with a new family. The server must allow what the model does. */
+/**
+ * Lives through random histories, each with a new family. The server must allow what the model
+ * does. HISTORY_RUNS and HISTORY_SEED ask for more histories, or for others.
+ */
 export const liveHistories = (
   server: TestServer,
   { seed, runs, steps, afterEachStep, atTheEnd }: Histories,
@@ -37,5 +40,9 @@ export const liveHistories = (
       }
       await atTheEnd(world);
     }),
-    { seed, numRuns: runs, endOnFailure: true },
+    {
+      seed: Number(process.env.HISTORY_SEED ?? seed),
+      numRuns: Number(process.env.HISTORY_RUNS ?? runs),
+      endOnFailure: true,
+    },
   );
