@@ -118,7 +118,7 @@ const OTHER_ROUTES = {
   'POST /care/owntracks': 401,
 };
 
-const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}/g;
+const UUID = /[0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12}(?!@)/g;
 const idsIn = (value) => JSON.stringify(value).match(UUID) ?? [];
 
 const familyRows = statement(
