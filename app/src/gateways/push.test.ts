@@ -5,6 +5,7 @@ import * as System from 'expo-notifications';
 import { AppState } from 'react-native';
 import { setActiveClient } from '@/offline/activeClient';
 import { pushGateway, startPushes } from './push';
+import { notifications } from './pushNotifications';
 
 const mockScheduled = new Map();
 jest.mock('expo-notifications', () => ({
@@ -17,7 +18,8 @@ jest.mock('expo-notifications', () => ({
   addNotificationReceivedListener: () => ({ remove() {} }),
   getDevicePushTokenAsync: async () => ({ data: 'device-token' }),
   dismissNotificationAsync: jest.fn(),
-  cancelAllScheduledNotificationsAsync: async () => mockScheduled.clear(),
+  getAllScheduledNotificationsAsync: async () => [...mockScheduled.values()],
+  cancelScheduledNotificationAsync: async (id) => mockScheduled.delete(id),
   scheduleNotificationAsync: jest.fn(async (request) =>
     mockScheduled.set(request.identifier, request),
   ),
@@ -41,6 +43,7 @@ async function runningApp(memberId: string) {
 
 beforeEach(() => {
   AppState.currentState = 'background';
+  mockScheduled.clear();
   jest.clearAllMocks();
 });
 
@@ -75,5 +78,16 @@ test('a tick that is still queued cancels the reminder and silences the push', a
 
   await client.signOut();
   await settled();
+  expect(mockScheduled.size).toBe(0);
+});
+
+test('a reminder that the system is late with still arrives, unless its task is ticked', async () => {
+  const late = { identifier: reminder.id, content: { data: { dueAt: Date.now() - 60_000 } } };
+  mockScheduled.set(reminder.id, late);
+  await notifications.schedule([]);
+  await notifications.show(reminder);
+  expect([...mockScheduled.values()]).toEqual([late]);
+
+  await notifications.dismiss(reminder.id);
   expect(mockScheduled.size).toBe(0);
 });

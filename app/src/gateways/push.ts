@@ -1,4 +1,4 @@
-import { type Alert, reminderFor, type Snapshot } from '@chores/core';
+import { type Alert, isUnanswered, reminderFor, type Snapshot } from '@chores/core';
 import { NoConnection } from '../api/errors';
 import { activeClient } from '../offline/activeClient';
 import type { DataClient } from '../offline/dataClient';
@@ -42,20 +42,23 @@ function currentIds(view: Snapshot | null): string[] {
   return reminded.map((instance) => reminderFor(instance).id);
 }
 
+/** The server sends on while this device's tick or acknowledgement is still queued. */
+function isDealtWith({ kind, refId }: Delivery, view: Snapshot | null): boolean {
+  if (!view) return false;
+  if (kind === 'sos') return view.sosEvents.some((sos) => sos.id === refId && !isUnanswered(sos));
+  return (
+    kind === 'reminder' && view.instances.some((one) => one.id === refId && one.status !== 'open')
+  );
+}
+
 /** Shows pushes, and keeps the device's token and the child's reminders up to date. */
 export function startPushes(client: DataClient): () => void {
   let seen: string[] = [];
   let registeredAs: string | null = null;
 
-  /** The server does not know of a tick that is still queued. */
-  const isTicked = ({ kind, refId }: Delivery) =>
-    kind === 'reminder' &&
-    client.family
-      .getState()
-      .view?.instances.some((one) => one.id === refId && one.status !== 'open');
-
   function deliver(push: Delivery, post: boolean): void {
-    if (!push.alarm && (seen.includes(push.id) || isTicked(push))) return;
+    const isRepeat = !push.alarm && seen.includes(push.id);
+    if (isRepeat || isDealtWith(push, client.family.getState().view)) return;
     seen = [...seen.slice(1 - MOST_REMEMBERED), push.id];
     for (const handler of handlers) handler(push);
     if (post) bestEffort(notifications.show(push));
@@ -93,7 +96,7 @@ export function startPushes(client: DataClient): () => void {
   follow(client.family.getState(), null);
   const stops = [
     client.onPush((push) => deliver(push, true)),
-    notifications.start((push) => deliver(push, push.kind === 'reminder')),
+    notifications.start(client.app, (push) => deliver(push, push.kind === 'reminder')),
     client.family.subscribe((state, old) => follow(state, old.view)),
   ];
   return () => stops.forEach((stop) => stop());

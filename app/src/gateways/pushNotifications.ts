@@ -4,21 +4,24 @@ import { AppState, Platform } from 'react-native';
 import { z } from 'zod';
 import { takingTurns } from '../offline/inTurn';
 import { bestEffort } from '../offline/storage/rows';
+import type { AppName } from '../offline/storage/types';
 import type { Delivery, NotificationPermission, Notifications } from './pushTypes';
 
-export const ALARM_SOUND = 'sos_alarm.wav';
+const ALARM_SOUND = 'sos_alarm.wav';
 
 // Android cannot change a channel once it is made, so a change needs a new id.
 const CHANNELS = { updates: 'updates-v1', reminders: 'reminders-v1', alarm: 'sos-alarm-v1' };
 
-async function makeChannels(): Promise<void> {
+async function makeChannels(app: AppName): Promise<void> {
   if (Platform.OS !== 'android') return;
   const { HIGH, MAX } = System.AndroidImportance;
   await System.setNotificationChannelAsync(CHANNELS.updates, { name: 'Updates', importance: HIGH });
-  await System.setNotificationChannelAsync(CHANNELS.reminders, {
-    name: 'Reminders',
-    importance: HIGH,
-  });
+  // Only the parent app has the alarm's sound.
+  if (app === 'child') {
+    const reminders = { name: 'Reminders', importance: HIGH };
+    await System.setNotificationChannelAsync(CHANNELS.reminders, reminders);
+    return;
+  }
   await System.setNotificationChannelAsync(CHANNELS.alarm, {
     name: 'SOS alarm',
     importance: MAX,
@@ -35,10 +38,13 @@ const pushIn = ({ request }: System.Notification) => delivery.safeParse(request.
 /** What `show` posts is not news to the app when the system reports it back. */
 const isOurOwn = ({ request }: System.Notification) => request.content.data?.posted === true;
 
-const contentOf = (push: Delivery, posted: boolean): System.NotificationContentInput => ({
+const contentOf = (
+  push: Delivery,
+  marks: { posted: true } | { dueAt: number },
+): System.NotificationContentInput => ({
   title: push.title,
   body: push.body,
-  data: { ...push, posted },
+  data: { ...push, ...marks },
   sound: push.alarm ? ALARM_SOUND : true,
   ...(push.alarm && {
     interruptionLevel: 'timeSensitive',
@@ -55,9 +61,19 @@ const inTurn = takingTurns();
 /** Reminders that the system shows by itself, so that the server's push does not show them again. */
 let scheduled = new Map<string, number>();
 
+/** Android may be late with a reminder, so one whose time has passed is left to arrive. */
+async function cancelComing(now: number): Promise<void> {
+  scheduled = new Map([...scheduled].filter(([, at]) => at <= now));
+  for (const { identifier, content } of await System.getAllScheduledNotificationsAsync()) {
+    const dueAt = Number(content.data?.dueAt);
+    if (dueAt <= now) scheduled.set(identifier, dueAt);
+    else await System.cancelScheduledNotificationAsync(identifier);
+  }
+}
+
 export const notifications: Notifications = {
-  start(onArrive) {
-    bestEffort(inTurn(makeChannels));
+  start(app, onArrive) {
+    bestEffort(inTurn(() => makeChannels(app)));
     System.setNotificationHandler({
       async handleNotification(notification) {
         const alarm = pushIn(notification)?.alarm ?? false;
@@ -93,30 +109,34 @@ export const notifications: Notifications = {
       const quiet = push.kind === 'reminder' ? CHANNELS.reminders : CHANNELS.updates;
       await System.scheduleNotificationAsync({
         identifier: push.id,
-        content: contentOf(push, true),
+        content: contentOf(push, { posted: true }),
         trigger:
           Platform.OS === 'android' ? { channelId: push.alarm ? CHANNELS.alarm : quiet } : null,
       });
     }),
 
-  dismiss: (pushId) => inTurn(() => System.dismissNotificationAsync(pushId)),
+  dismiss: (pushId) =>
+    inTurn(async () => {
+      if (scheduled.delete(pushId)) await System.cancelScheduledNotificationAsync(pushId);
+      await System.dismissNotificationAsync(pushId);
+    }),
 
   schedule: (reminders) =>
     inTurn(async () => {
       const now = Date.now();
-      scheduled = new Map([...scheduled].filter(([, at]) => at <= now));
-      await System.cancelAllScheduledNotificationsAsync();
+      await cancelComing(now);
       for (const { push, inMs } of reminders) {
+        const dueAt = now + inMs;
         await System.scheduleNotificationAsync({
           identifier: push.id,
-          content: contentOf({ ...push, alarm: false }, false),
+          content: contentOf({ ...push, alarm: false }, { dueAt }),
           trigger: {
             type: System.SchedulableTriggerInputTypes.DATE,
-            date: now + inMs,
+            date: dueAt,
             channelId: CHANNELS.reminders,
           },
         });
-        scheduled.set(push.id, now + inMs);
+        scheduled.set(push.id, dueAt);
       }
     }),
 

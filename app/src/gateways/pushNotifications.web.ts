@@ -14,7 +14,7 @@ let arrive: ((push: Delivery) => void) | null = null;
 let timers: ReturnType<typeof setTimeout>[] = [];
 
 export const notifications: Notifications = {
-  start(onArrive) {
+  start(_app, onArrive) {
     arrive = onArrive;
     return () => {
       arrive = null;

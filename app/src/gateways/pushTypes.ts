@@ -1,4 +1,5 @@
 import type { Push } from '@chores/core';
+import type { AppName } from '../offline/storage/types';
 
 export type Delivery = Push & { alarm: boolean };
 
@@ -19,14 +20,14 @@ export interface Reminder {
 /** The system's notifications. */
 export interface Notifications {
   /** `onArrive` gets what the system delivers while the app is open, such as a reminder. */
-  start(onArrive: (push: Delivery) => void): () => void;
+  start(app: AppName, onArrive: (push: Delivery) => void): () => void;
   permission(): Promise<NotificationPermission>;
   requestPermission(): Promise<NotificationPermission>;
   deviceToken(): Promise<string | null>;
   /** Does nothing while the app is on screen, where it shows pushes itself, except for an alarm. */
   show(push: Delivery): Promise<void>;
   dismiss(pushId: string): Promise<void>;
-  /** Replaces every scheduled reminder. */
+  /** Replaces the reminders that are still to come. */
   schedule(reminders: Reminder[]): Promise<void>;
   /** A tap on a notification, including the one that launched the app. */
   onOpen(handler: (push: Delivery) => void): () => void;
