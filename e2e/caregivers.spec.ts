@@ -41,9 +41,10 @@ test('three caregivers in three time zones share one family', async ({ family, o
     await button(sam, 'Invite caregiver').click();
     await expect(shown(sam, /Expires in (23 h 59|24 h 0) min/)).toBeVisible();
     await check(sam, 'invite');
-    await button(sam, 'Copy link').click();
-    const link = await sam.evaluate(() => navigator.clipboard.readText());
-    const path = link.slice(`${new URL(sam.url()).origin}/app`.length);
+    // This server's address is of no use to others, so the link is made here.
+    await expect(button(sam, 'Copy link')).toBeHidden();
+    await button(sam, 'Copy code').click();
+    const path = `/join?code=${await sam.evaluate(() => navigator.clipboard.readText())}`;
 
     const page = await openParent(null, { path, timezoneId: 'America/New_York' });
     await expect(shown(page, 'You’re invited')).toBeVisible();

@@ -1,7 +1,7 @@
 import type { Child } from '@chores/core';
 import { Banner, Button, IconCircle, ListCard, ListRow } from '@/components/common';
 import { useLocked } from '@/hooks/useLocked';
-import { isLoopback } from './careApps';
+import { isLoopback } from '@/hooks/usePublicAddress';
 import { ClearHistoryRow } from './ClearHistoryRow';
 import { SetupCode } from './SetupCode';
 import { SetupSteps } from './SetupSteps';

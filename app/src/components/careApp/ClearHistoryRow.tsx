@@ -1,7 +1,7 @@
 import type { Child } from '@chores/core';
 import { type QueryClient, useQueryClient } from '@tanstack/react-query';
-import { messageOf } from '@/api';
-import { confirm, IconCircle, ListRow, toast } from '@/components/common';
+import { IconCircle, ListRow } from '@/components/common';
+import { confirmed } from '@/components/editor/confirmed';
 import { useApiCall } from '@/hooks/data';
 
 const EMPTY_ANSWERS = { getRoute: { points: [] }, getPosition: { position: null } };
@@ -19,23 +19,18 @@ export function ClearHistoryRow({ child: { id, name } }: { child: Child }) {
   const queries = useQueryClient();
   const { run } = useApiCall('clearLocationHistory');
 
-  async function clear() {
-    const sure = await confirm({
-      title: `Clear ${name}’s location history?`,
-      message:
-        'Every route, the last position and the zone alerts are deleted for good. Zones and SOS alerts stay.',
-      confirmLabel: 'Clear history',
-      danger: true,
-    });
-    if (!sure) return;
-    try {
-      await run({ id });
-      await forgetStoredPoints(queries, id);
-      toast({ message: 'Location history cleared' });
-    } catch (error) {
-      toast({ message: messageOf(error), tone: 'danger' });
-    }
-  }
+  const clear = () =>
+    confirmed(
+      {
+        title: `Clear ${name}’s location history?`,
+        message:
+          'Every route, the last position and the zone alerts are deleted for good. Zones and SOS alerts stay.',
+        confirmLabel: 'Clear history',
+        danger: true,
+      },
+      () => run({ id }).then(() => forgetStoredPoints(queries, id)),
+      'Location history cleared',
+    );
 
   return (
     <ListRow

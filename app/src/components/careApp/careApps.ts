@@ -41,7 +41,3 @@ export const CARE_APPS = {
     }),
   },
 } satisfies Record<string, CareApp>;
-
-/** On a phone, such an address means the phone itself. */
-export const isLoopback = (url: string): boolean =>
-  /^https?:\/\/(([^/:]+\.)?localhost|127(\.\d+){3}|0\.0\.0\.0|\[::1?\])(:|$)/i.test(url);

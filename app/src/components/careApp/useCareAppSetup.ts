@@ -1,9 +1,9 @@
 import type { Child, NewCareLink } from '@chores/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
-import { messageOf } from '@/api';
 import { confirm, toast } from '@/components/common';
 import { useCareLink } from '@/components/map/useLocation';
+import { showError } from '@/components/sync/showError';
 import { useApiCall } from '@/hooks/data';
 
 export function useCareAppSetup({ id, name }: Child) {
@@ -28,7 +28,7 @@ export function useCareAppSetup({ id, name }: Child) {
       await refetch();
       setMade(link);
     } catch (error) {
-      toast({ message: messageOf(error), tone: 'danger' });
+      showError(error);
     }
   }
 

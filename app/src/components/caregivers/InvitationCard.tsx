@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Banner, Button, Card, CodeDisplay, copyText, IconCircle, Text } from '@/components/common';
 import { useFamily } from '@/hooks/data';
 import { useCountdown } from '@/hooks/useCountdown';
-import { useSession } from '@/stores/session';
+import { usePublicAddress } from '@/hooks/usePublicAddress';
 import { shareInvitation, webLink } from './invitationLinks';
 
 export function InvitationCard({
@@ -11,7 +11,7 @@ export function InvitationCard({
   expiresAt,
 }: Pick<Invitation, 'expiresAt'> & { code: string }) {
   const familyName = useFamily(({ family }) => family.name);
-  const server = useSession((state) => state.serverAddress);
+  const link = webLink(usePublicAddress(), code);
   const { expired, text } = useCountdown(expiresAt);
 
   return (
@@ -36,14 +36,21 @@ export function InvitationCard({
           <Button
             label="Share invitation"
             icon="share-outline"
-            onPress={() => shareInvitation(familyName, server, code)}
+            onPress={() => shareInvitation(familyName, link, code)}
           />
-          <Button
-            label="Copy link"
-            icon="link-outline"
-            variant="secondary"
-            onPress={() => copyText(webLink(server, code), 'Link copied')}
-          />
+          {link ? (
+            <Button
+              label="Copy link"
+              icon="link-outline"
+              variant="secondary"
+              onPress={() => copyText(link, 'Link copied')}
+            />
+          ) : (
+            <Text variant="caption" center>
+              There is no link, as this address works only on this computer. Start the server with
+              PUBLIC_URL set to get one.
+            </Text>
+          )}
         </View>
       )}
       <Banner

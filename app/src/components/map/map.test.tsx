@@ -4,7 +4,7 @@ import { metresBetween } from '@chores/core';
 import { Platform } from 'react-native';
 import { renderScreen } from '@test/renderScreen';
 import { IDS, NOW, renderWithData } from '@test/renderWithData';
-import { isLoopback } from '@/components/careApp/careApps';
+import { isLoopback } from '@/hooks/usePublicAddress';
 import { readPlace } from '@/components/zones/coordinates';
 import ZoneEditorScreen from '@/screens/parent/ZoneEditorScreen';
 import MapScreen from '@/screens/tabs/MapScreen';

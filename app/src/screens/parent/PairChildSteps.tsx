@@ -1,9 +1,8 @@
-import { IconCircle, ListCard, ListRow, Section, Button } from '@/components/common';
-import { copyText } from '@/components/common/CodeDisplay';
-import { useSession } from '@/stores/session';
+import { copyText, IconButton, IconCircle, ListCard, ListRow, Section } from '@/components/common';
+import { isLoopback, usePublicAddress } from '@/hooks/usePublicAddress';
 
 export function PairChildSteps({ name }: { name: string }) {
-  const server = useSession((state) => state.serverAddress);
+  const server = usePublicAddress();
   const address = `${server}/child`;
 
   return (
@@ -11,14 +10,13 @@ export function PairChildSteps({ name }: { name: string }) {
       <ListCard>
         <ListRow
           title="Open the child app"
-          subtitle={address}
+          subtitle={isLoopback(server) ? `${address}\nWorks only on this computer` : address}
           leading={<IconCircle icon="phone-portrait-outline" tone="info" />}
           action={
-            <Button
-              label="Copy"
-              aria-label="Copy the child app’s address"
-              variant="ghost"
-              size="small"
+            <IconButton
+              icon="copy-outline"
+              tone="brand"
+              label="Copy the child app’s address"
               onPress={() => copyText(address, 'Address copied')}
             />
           }
