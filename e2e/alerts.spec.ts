@@ -105,10 +105,10 @@ test('a push is a toast that spares Undo, and a notification that goes once some
   const tick = (task) => mia.call('tickInstance', { id: task.on(MONDAY), body: {} });
   const page = await openParent(family.owner);
   await withNotifications(page, 'granted');
-  await expect(page.getByText('Turn on notifications?')).toBeVisible();
+  await expect(page.getByText('Get notifications?')).toBeVisible();
   await check(page, 'notifications-offer');
   await button(page, 'Turn on').click();
-  await expect(page.getByText(/Turn on notifications|Notifications are off/)).toBeHidden();
+  await expect(page.getByText(/Get notifications|Notifications are off/)).toBeHidden();
 
   const toast = page.getByTestId('toast');
   const shown = () => page.evaluate(() => window.shown.map(({ title }) => title));
@@ -179,7 +179,7 @@ test('notifications are offered once, warned about when denied, and chosen offli
 
   await button(page, 'Back').click();
   await expect(button(page, 'Alerts, 1 new')).toBeVisible();
-  await expect(page.getByText('Turn on notifications?')).toBeHidden();
+  await expect(page.getByText('Get notifications?')).toBeHidden();
   await button(page, 'Settings').click();
   await button(page, /^Notifications/).click();
   await button(page, 'Turn on').click();

@@ -1,15 +1,11 @@
 import { MINUTE_MS, metresBetween, plusMs } from '@chores/core';
 import type { Page } from '@playwright/test';
 import { careApp, fromHome, HOME, homeZone, linkCareApp } from '../server/test/support/careApp';
-import { button, cutApi, expect, expectAccessible, goOnline, shot, START, test } from './support';
+import { button, cutApi, expect, goOnline, shot, START, test } from './support';
+import { check } from './support/screens';
 
 const ago = (minutes: number) => plusMs(START, -minutes * MINUTE_MS);
 const map = (page: Page) => page.getByRole('application');
-
-async function check(page: Page, name: string) {
-  await expectAccessible(page);
-  await shot(page, name);
-}
 
 test('Acceptance check 7: leaving the zone Home gives an exit notification and an alert', async ({
   family,
@@ -124,7 +120,7 @@ test('the map is to scale, goes grey, shows an SOS and past days, and can be cle
   await family.owner.call('acknowledgeSos', { id: sos.id });
   await phone.report(HOME, ago(-25));
   await page.goto(page.url().replace(/\?.*/, `?sosId=${sos.id}`));
-  await expect(page.getByTestId('sos-position')).toContainText('Position taken 1 min ago');
+  await expect(page.getByTestId('sos-position')).toContainText('Position from 1 min ago');
   const [marker, frame] = [
     await page.getByTestId('sos-marker').boundingBox(),
     await map(page).boundingBox(),

@@ -1,24 +1,10 @@
 import { plusMs } from '@chores/core';
 import type { Page } from '@playwright/test';
-import {
-  button,
-  cutApi,
-  expect,
-  expectAccessible,
-  goOnline,
-  reopen,
-  shot,
-  START,
-  test,
-} from './support';
+import { button, cutApi, expect, goOnline, reopen, shot, START, test } from './support';
+import { check } from './support/screens';
 
 const after = (seconds: number) => plusMs(START, seconds * 1000);
 const alarm = (page: Page, name = 'SOS from Mia') => page.getByRole('dialog', { name });
-
-async function check(page: Page, name: string) {
-  await expectAccessible(page);
-  await shot(page, name);
-}
 
 /** Keeps what the page plays and vibrates. `blocked` refuses sound until a click, as browsers do. */
 function listen(blocked = false) {

@@ -38,7 +38,12 @@ test('10: after the trial the Map is the Subscription screen and tasks are read-
   await shot(page, 'subscription-warning');
 
   await moveClock(inDays(7));
-  await expect(button(page, 'Renew')).toBeVisible();
+  await expect(page.getByText('Read-only, and SOS is off')).toBeVisible();
+  await button(page, 'Settings').click();
+  await button(page, 'Invite caregiver').click();
+  await expect(heading('Subscription needed')).toBeVisible();
+  await button(page, 'Back').click();
+  await button(page, 'Back').click();
   await tab('Map');
   await expect(heading('Subscription needed')).toBeVisible();
   await expectAccessible(page);

@@ -35,7 +35,7 @@ function DeviceRow({ device, onGone }: { device: SignedInDevice; onGone: () => u
     } catch (error) {
       if (!hasCode(error, 'not_found')) return showError(error);
     }
-    toast({ message: `${name} is signed out.` });
+    toast({ message: `${name} was signed out` });
     onGone();
   }
 

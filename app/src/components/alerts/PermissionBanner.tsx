@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
 import { Linking, Platform, View } from 'react-native';
 import { z } from 'zod';
-import { Banner, Button, Card, IconCircle, Text } from '@/components/common';
+import { Banner, IconButton } from '@/components/common';
 import { useFamily } from '@/hooks/data';
+import { useLocked } from '@/hooks/useLocked';
 import { useNotificationPermission } from '@/hooks/usePushes';
 import { activeClient } from '@/offline/activeClient';
 import { bestEffort } from '@/offline/storage/rows';
@@ -49,28 +50,15 @@ export function PermissionWarning() {
 
 function Offer({ onAllow, onLater }: { onAllow: () => void; onLater: () => void }) {
   return (
-    <Card tone="info" className="gap-3">
-      <View className="flex-row items-center gap-3">
-        <IconCircle icon="notifications" tone="info" solid />
-        <View className="flex-1">
-          <Text variant="strong">Turn on notifications?</Text>
-          <Text variant="caption" tone="info">
-            Hear when work is waiting. Without them, {WARNING}
-          </Text>
-        </View>
-      </View>
-      <View className="flex-row gap-2">
-        <Button
-          label="Not now"
-          variant="ghost"
-          tone="info"
-          size="small"
-          className="flex-1"
-          onPress={onLater}
-        />
-        <Button label="Turn on" tone="info" size="small" className="flex-1" onPress={onAllow} />
-      </View>
-    </Card>
+    <View className="flex-row items-center rounded-2xl bg-info-tint">
+      <Banner
+        icon="notifications"
+        text="Get notifications?"
+        action={{ label: 'Turn on', onPress: onAllow }}
+        className="flex-1 pr-0"
+      />
+      <IconButton icon="close" tone="info" label="Not now" onPress={onLater} />
+    </View>
   );
 }
 
@@ -79,6 +67,8 @@ export function PermissionBanner() {
   const { permission, request } = useNotificationPermission();
   const hasChildren = useFamily(({ children }) => children.length > 0);
   const { answer, give } = useOfferAnswer();
+  // Nothing is sent while locked, and the lock has a banner of its own.
+  if (useLocked()) return null;
   // After a first refusal, Android and browsers still report the question as open.
   if (permission === 'denied' || answer === 'asked') return <PermissionWarning />;
   if (permission !== 'undecided' || answer !== 'open' || !hasChildren) return null;

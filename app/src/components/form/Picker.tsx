@@ -61,8 +61,9 @@ export function Picker({ mode, label, value, onChange, placeholder, min, max }: 
       <Touchable
         aria-label={`${label}, ${text}`}
         onPress={open}
-        className="min-h-[50px] flex-1 flex-row items-center gap-1 px-3"
+        className="min-h-[50px] flex-1 flex-row items-center gap-3 px-3"
       >
+        <Icon name={mode === 'date' ? 'calendar' : 'time'} size={20} tone="brand" />
         <Text tone={value ? 'ink' : 'muted'} className="flex-1">
           {text}
         </Text>

@@ -1,6 +1,5 @@
 import { useState } from 'react';
-import { View } from 'react-native';
-import { Icon, IconButton } from '@/components/common';
+import { IconButton } from '@/components/common';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Outline } from './Outline';
 import { Picker, type PickerProps } from './Picker';
@@ -16,9 +15,6 @@ function PickerField({ hint, clearable, ...props }: PickerFieldProps & Pick<Pick
   return (
     <FieldFrame ref={frameRef} label={props.label} hint={hint} error={error}>
       <Outline focused={focused} invalid={error !== undefined}>
-        <View className="pl-3">
-          <Icon name={props.mode === 'date' ? 'calendar' : 'time'} size={20} tone="brand" />
-        </View>
         <Picker
           value={value}
           onChange={(next) => change(next)}

@@ -4,6 +4,5 @@ export { FieldFrame } from './FieldFrame';
 export { Input } from './Input';
 export { Outline } from './Outline';
 export { TextField } from './TextField';
-export { useAppForm } from './useAppForm';
 export { useField } from './useField';
 export * from './useSchemaForm';

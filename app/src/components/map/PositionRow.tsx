@@ -1,20 +1,8 @@
-import { DAY_MS, isGoodPoint, placedZone, plusMs, wallClock, type Zone } from '@chores/core';
+import { isGoodPoint, placedZone, type Zone } from '@chores/core';
 import { IconCircle, ListRow } from '@/components/common';
-import { useFamily, useNow } from '@/hooks/data';
-import { formatDate, formatTime, timeAgo } from '@/utils/dates';
 import { formatDistance } from './distance';
 import type { Scene } from './types';
-
-/** "5 min ago", and the family's day and time once a day has passed. */
-export function useAge(): (at: string) => string {
-  const now = useNow();
-  const offsets = useFamily((family) => family.offsets);
-  return (at) => {
-    if (plusMs(at, DAY_MS) > now) return timeAgo(at, Date.parse(now));
-    const { day, time } = wallClock(offsets, at);
-    return `${formatDate(day)}, ${formatTime(time)}`;
-  };
-}
+import { useAge } from './useAge';
 
 interface PositionRowProps {
   child: Scene['child'];

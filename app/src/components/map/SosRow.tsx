@@ -1,6 +1,6 @@
 import type { SosEvent } from '@chores/core';
 import { IconCircle, ListRow } from '@/components/common';
-import { useAge } from './PositionRow';
+import { useAge } from './useAge';
 
 /** An SOS can carry a position from long before it, which must not pass for where the child was. */
 export function SosRow({ sos }: { sos: SosEvent }) {
@@ -11,7 +11,7 @@ export function SosRow({ sos }: { sos: SosEvent }) {
       title={`SOS · ${ageOf(sos.at)}`}
       titleTone="danger"
       subtitle={
-        sos.positionAt ? `Position taken ${ageOf(sos.positionAt)}` : 'It came without a position.'
+        sos.positionAt ? `Position from ${ageOf(sos.positionAt)}` : 'It came without a position.'
       }
       leading={<IconCircle icon="alert-circle" tone="danger" />}
     />

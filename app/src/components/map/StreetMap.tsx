@@ -1,7 +1,7 @@
 import { DEGREE_M, type Place } from '@chores/core';
 import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import MapView, { Circle, Marker, Polyline } from 'react-native-maps';
+import MapView, { Circle, type LatLng, Marker, Polyline } from 'react-native-maps';
 import { useReducedMotion } from '@/hooks/useReducedMotion';
 import { regionOf } from './camera';
 import { MapButtons } from './MapButtons';
@@ -29,6 +29,9 @@ export function StreetMap({ scene, focus, subject, onPick }: MapProps) {
     if (!touched) map.current?.animateToRegion(region, glideMs);
   }, [touched, region, glideMs]);
 
+  const pick = ({ nativeEvent: { coordinate } }: { nativeEvent: { coordinate: LatLng } }) =>
+    onPick?.({ lat: coordinate.latitude, lng: coordinate.longitude });
+
   return (
     <View className="flex-1">
       <View className="flex-1" onTouchStart={() => setTouched(true)}>
@@ -41,9 +44,9 @@ export function StreetMap({ scene, focus, subject, onPick }: MapProps) {
           pitchEnabled={false}
           toolbarEnabled={false}
           moveOnMarkerPress={false}
-          onPress={({ nativeEvent: { coordinate } }) =>
-            onPick?.({ lat: coordinate.latitude, lng: coordinate.longitude })
-          }
+          onPress={pick}
+          // Google's map reports a tap on a named place, such as a school, only here.
+          onPoiClick={pick}
         >
           {zones.map((zone) => (
             <Circle

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Banner, Button, Card, IconCircle, Text } from '@/components/common';
 import { useConnection, usePending } from '@/hooks/data';
 import { useLocked } from '@/hooks/useLocked';
-import { acknowledge, showOnMap } from './actions';
+import { acknowledge, mapLabel, showOnMap } from './actions';
 import { SosFacts } from './SosFacts';
 import { type SosCall, useSosCalls } from './useSosCalls';
 
@@ -33,7 +33,7 @@ function Unanswered({ call, offersMap }: CallProps) {
         />
         {offersMap && (
           <Button
-            label="Show on map"
+            label={mapLabel(call)}
             variant="ghost"
             tone="danger"
             size="small"

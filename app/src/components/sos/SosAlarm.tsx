@@ -4,7 +4,7 @@ import { Button } from '@/components/common';
 import { useLocked } from '@/hooks/useLocked';
 import { usePushReceived } from '@/hooks/usePushes';
 import { navigationRef, type RootParams } from '@/navigation/params';
-import { acknowledge, showOnMap } from './actions';
+import { acknowledge, mapLabel, showOnMap } from './actions';
 import { AlarmScreen } from './AlarmScreen';
 import { SosFacts } from './SosFacts';
 import { useSiren } from './useSiren';
@@ -53,7 +53,7 @@ export function SosAlarm() {
       <Button label="Acknowledge" variant="danger" onPress={leaveFor(acknowledge)} />
       {!locked && (
         <Button
-          label="Show on map"
+          label={mapLabel(call)}
           icon="map"
           variant="secondary"
           tone="neutral"

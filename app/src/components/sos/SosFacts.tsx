@@ -1,8 +1,7 @@
 import type { SosEvent } from '@chores/core';
 import { View } from 'react-native';
 import { Icon, type IconName, Text } from '@/components/common';
-import { useNow } from '@/hooks/data';
-import { timeAgo } from '@/utils/dates';
+import { useAge } from '@/components/map/useAge';
 
 function Fact({ icon, text }: { icon: IconName; text: string }) {
   return (
@@ -15,13 +14,13 @@ function Fact({ icon, text }: { icon: IconName; text: string }) {
 
 /** When the button was pressed, and how old the position is, which may be far older. */
 export function SosFacts({ sos: { at, positionAt } }: { sos: SosEvent }) {
-  const now = Date.parse(useNow('minute'));
+  const ageOf = useAge();
   return (
     <View className="gap-1">
-      <Fact icon="time" text={`Pressed ${timeAgo(at, now)}`} />
+      <Fact icon="time" text={`Pressed ${ageOf(at)}`} />
       <Fact
         icon="location"
-        text={positionAt ? `Position from ${timeAgo(positionAt, now)}` : 'No position is known'}
+        text={positionAt ? `Position from ${ageOf(positionAt)}` : 'No position is known'}
       />
     </View>
   );

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import { Card, IconCircle, type IconName, Text } from '@/components/common';
+import { useAge } from '@/components/map/useAge';
 import type { Tone } from '@/constants/tokens';
-import { useConnection, useFamily, useNow, usePending, useRefusedEdits } from '@/hooks/data';
+import { useConnection, useFamily, usePending, useRefusedEdits } from '@/hooks/data';
 import { useLocked } from '@/hooks/useLocked';
-import { timeAgo } from '@/utils/dates';
 import { useSosCalls } from './useSosCalls';
 
 interface Status {
@@ -62,7 +62,7 @@ function useStatus(): Status {
   );
   const offline = useConnection() === 'offline';
   const locked = useLocked();
-  const now = Date.parse(useNow('minute'));
+  const ageOf = useAge();
 
   if (locked) return STATUSES.off;
   if (pending) return offline ? STATUSES.waiting : STATUSES.sending;
@@ -72,10 +72,10 @@ function useStatus(): Status {
     return { title: call.answer, text: 'Your SOS has been seen.', icon: 'heart', tone: 'brand' };
   }
   return {
-    title: `SOS sent ${timeAgo(call.sos.at, now)}`,
+    title: `SOS sent ${ageOf(call.sos.at)}`,
     text: `${offline ? 'You are offline, so an answer cannot reach you.' : 'Nobody has answered yet.'} ${GET_HELP}`,
     icon: 'paper-plane',
-    tone: 'info',
+    tone: 'points',
   };
 }
 

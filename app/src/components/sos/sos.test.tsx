@@ -4,7 +4,7 @@ import { after, IDS, NOW, renderWithData, sampleFamily, seenBy } from '@test/ren
 import { createAudioPlayer } from 'expo-audio';
 import * as System from 'expo-notifications';
 import { AppState, Platform, Vibration } from 'react-native';
-import { LockedScreen } from '@/components/subscription/LockedScreen';
+import { SubscriptionScreen } from '@/screens/settings/SubscriptionScreen';
 import { localBilling, localPurchase } from '@/gateways/billing';
 import { startPushes } from '@/gateways/push';
 import { UiProvider } from '@/providers/UiProvider';
@@ -75,6 +75,9 @@ test('in the background it is posted on the alarm channel, and taken away when a
   await serverHas(after(withSos(), 'acknowledgeSos', { id: SOS_ID }, { by: IDS.alex }));
   expect(System.dismissNotificationAsync).toHaveBeenCalledWith(ALERT_ID);
   expect(player().release).toHaveBeenCalled();
+
+  await act(async () => sendLive({ type: 'push', ...push, kind: 'sos', alarm: true }));
+  expect(System.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
   stop();
 });
 
@@ -94,7 +97,7 @@ test('the app promises no more than the server can do', async () => {
   const { serverHas } = await show(
     <>
       <DeliveryNote />
-      <LockedScreen />
+      <SubscriptionScreen />
     </>,
   );
   expect(screen.getByText(/only while this app is open/)).toBeTruthy();
@@ -111,7 +114,7 @@ test('the app promises no more than the server can do', async () => {
 test('only the owner is offered the purchase, and a status set in the local store reaches the server', async () => {
   const snapshot = seenBy(sampleFamily(), IDS.alex);
   const verifySubscription = jest.fn(() => ({ ...snapshot.family, subStatus: 'grace' }));
-  await show(<LockedScreen />, { snapshot, answers: { verifySubscription } });
+  await show(<SubscriptionScreen />, { snapshot, answers: { verifySubscription } });
   expect(screen.getByText('Ask Sam, who owns the family, to subscribe.')).toBeTruthy();
   expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
 

@@ -8,7 +8,7 @@ type Step = Exclude<keyof BillingGateway, 'getStatus'>;
 
 const SUCCESS: Partial<Record<Step, string>> = {
   purchase: 'Subscribed. The whole family is covered.',
-  restore: 'Your purchase is restored.',
+  restore: 'Purchase restored',
 };
 
 /** Runs one step with the store at a time. The status on screen is always the server's. */

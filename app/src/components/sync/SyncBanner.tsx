@@ -1,26 +1,21 @@
-import { subscriptionExpired } from '@chores/core';
-import { NavigationRouteContext } from '@react-navigation/native';
-import { useContext } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Banner } from '@/components/common';
+import { openSubscription } from '@/components/subscription/UnlockProvider';
 import { useConnection, useFamily, useRefusedEdits, useUnsentCount } from '@/hooks/data';
-import { navigationRef } from '@/navigation/params';
 import { useSession } from '@/stores/session';
 import { RefusedBanner } from './RefusedBanner';
 
+/** It is pinned over every screen, so the Subscription screen says the rest. */
 function ReadOnlyBanner() {
   const role = useFamily(({ me }) => me.role);
-  const alreadyThere = useContext(NavigationRouteContext)?.name === 'Subscription';
-  const action = {
-    label: role === 'owner' ? 'Renew' : 'Details',
-    onPress: () => navigationRef.navigate('Subscription'),
-  };
+  const look = { tone: 'points', icon: 'lock-closed' } as const;
+  if (role === 'child') return <Banner {...look} text="Paused until a parent subscribes" />;
+  const label = role === 'owner' ? 'Subscribe' : 'Details';
   return (
     <Banner
-      tone="points"
-      icon="lock-closed"
-      text={subscriptionExpired().message}
-      action={role === 'child' || alreadyThere ? undefined : action}
+      {...look}
+      text="Read-only, and SOS is off"
+      action={{ label, onPress: openSubscription }}
     />
   );
 }

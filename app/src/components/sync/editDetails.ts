@@ -85,8 +85,8 @@ const DETAILS: Detail[] = [
   detail('end', 'End', clock),
   centre,
   detail('radiusM', 'Radius', (metres: number) => `${metres} m`),
-  detail('notifyEnter', 'Alert on arriving', onOff),
-  detail('notifyExit', 'Alert on leaving', onOff),
+  detail('notifyEnter', 'Notify on entry', onOff),
+  detail('notifyExit', 'Notify on exit', onOff),
 ];
 
 export const detailsOf = (fields: string[]): Detail[] =>

@@ -97,11 +97,11 @@ test('the read-only banner leads a caregiver to Subscription, and a child nowher
   await open({ snapshot }, [
     { name: 'Subscription', path: 'plan', title: 'Plan', component: Plan },
   ]);
-  await press('Renew');
+  await press('Subscribe');
   expect(screen.getByText('The plan')).toBeTruthy();
 
   screen.unmount();
   await open({ snapshot: seenBy(snapshot, IDS.mia) });
-  expect(screen.getByText(/read-only/)).toBeTruthy();
+  expect(screen.getByText(/until a parent subscribes/)).toBeTruthy();
   expect(screen.queryByRole('button')).toBeNull();
 });

@@ -1,7 +1,7 @@
 import { type Child, LIMITS } from '@chores/core';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { Card, Pill } from '@/components/common';
+import { Button, Card } from '@/components/common';
 import { FieldFrame, Input, useField } from '@/components/form';
 import { AnyMap, hasStreets } from '@/components/map/AnyMap';
 import { usePosition, useZones } from '@/components/map/useLocation';
@@ -46,38 +46,41 @@ export function CentreField({ child, draft }: CentreFieldProps) {
       : `This map has no streets. Paste coordinates from a map app, or wait for ${child.name}’s first position.`;
 
   return (
-    <FieldFrame ref={frameRef} label="Centre" hint={hint} error={error}>
-      <Input
-        label="Coordinates"
-        placeholder="Latitude, longitude"
-        icon="navigate-outline"
-        keyboardType="numbers-and-punctuation"
-        autoCorrect={false}
-        value={value}
-        invalid={error !== undefined}
-        onChangeText={enter}
-        onFocus={onFocus}
-        onBlur={onBlur}
-      />
-      <Card padded={false}>
-        <View className="h-64">
-          <AnyMap
-            scene={{ child, position, zones: [...others, ...chosen] }}
-            focus={focus}
-            subject={String(entered)}
-            onPick={(place) => change(formatPlace(place))}
-          />
-        </View>
-        {position && (
-          <Pill
-            label="Use last position"
-            icon="location"
-            solid
-            className="absolute left-2.5 top-1"
-            onPress={() => enter(formatPlace(position))}
-          />
-        )}
-      </Card>
-    </FieldFrame>
+    <View className="gap-1">
+      <FieldFrame ref={frameRef} label="Centre" hint={hint} error={error}>
+        <Input
+          label="Coordinates"
+          placeholder="Latitude, longitude"
+          icon="navigate-outline"
+          keyboardType="numbers-and-punctuation"
+          autoCorrect={false}
+          value={value}
+          invalid={error !== undefined}
+          onChangeText={enter}
+          onFocus={onFocus}
+          onBlur={onBlur}
+        />
+        <Card padded={false}>
+          <View className="h-64">
+            <AnyMap
+              scene={{ child, position, zones: [...others, ...chosen] }}
+              focus={focus}
+              subject={String(entered)}
+              onPick={(place) => change(formatPlace(place))}
+            />
+          </View>
+        </Card>
+      </FieldFrame>
+      {position && (
+        <Button
+          label="Use last position"
+          icon="location"
+          variant="secondary"
+          size="small"
+          className="self-start"
+          onPress={() => enter(formatPlace(position))}
+        />
+      )}
+    </View>
   );
 }

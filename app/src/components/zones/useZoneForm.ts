@@ -1,8 +1,9 @@
 import { patchBetween, quoted, type Zone, zoneFields } from '@chores/core';
 import { useState } from 'react';
 import { z } from 'zod';
-import { edit, messageOf } from '@/api';
-import { confirm, toast } from '@/components/common';
+import { edit } from '@/api';
+import { toast } from '@/components/common';
+import { confirmed } from '@/components/editor/confirmed';
 import { useFormDirty, useLeaveGuard, useSchemaForm } from '@/components/form';
 import { formatPlace, readPlace } from './coordinates';
 
@@ -45,13 +46,14 @@ export function useZoneForm(childId: string, opened: Zone | undefined) {
   const leave = useLeaveGuard(useFormDirty(form));
 
   async function remove({ id, name }: Zone) {
-    const title = `Delete ${quoted(name)}?`;
-    const message = 'Nobody will be told of arrivals and departures there any more.';
-    if (!(await confirm({ title, message, confirmLabel: 'Delete', danger: true }))) return;
-    await edit('deleteZone', { id }).then(
-      () => leave(),
-      (error: unknown) => toast({ message: messageOf(error), tone: 'danger' }),
-    );
+    const question = {
+      title: `Delete ${quoted(name)}?`,
+      message: 'Nobody will be told of arrivals and departures there any more.',
+      confirmLabel: 'Delete',
+      danger: true,
+    };
+    const deleteIt = () => edit('deleteZone', { id });
+    if (await confirmed(question, deleteIt, `${quoted(name)} deleted`)) leave();
   }
 
   return { form, remove };

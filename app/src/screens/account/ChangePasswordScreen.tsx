@@ -10,7 +10,7 @@ export function ChangePasswordScreen() {
     defaultValues: { password: '', newPassword: '' },
     onSubmit: async (body) => {
       await call('changePassword', { body });
-      toast({ message: 'Your password is changed.' });
+      toast({ message: 'Password changed' });
       void refresh();
       leave();
     },

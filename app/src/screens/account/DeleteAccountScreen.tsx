@@ -44,7 +44,7 @@ function DeletionForm({ consequence, withFamily, children }: DeletionFormProps) 
         </form.AppForm>
       }
     >
-      <Banner tone="points" title="This cannot be undone" text={consequence} />
+      <Banner tone="danger" title="This cannot be undone" text={consequence} />
       {children}
       <form.AppField name="password">
         {() => <PasswordField label="Your password" submits />}
@@ -80,7 +80,7 @@ function MemberDeletion() {
   if (isOwner && !alone) return <HandOverFirst familyName={name} />;
   const consequence = alone
     ? `You are the only caregiver, so ${name} is deleted too: every child, task, point and location.`
-    : `You leave ${name} and get no more SOS alarms. Your name stays in its history.`;
+    : `You leave ${name} and get no more SOS alarms. Care apps that you set up stop working. Your name stays in the history.`;
   return (
     <DeletionForm
       consequence={`${consequence} ${STORE_NOTE}`}

@@ -5,7 +5,7 @@ import { Intro } from './Intro';
 export function CreateAccountScreen() {
   return (
     <Screen title="Create account" hideStatus>
-      <Intro title="Let’s get started" text="Each adult has an account. Children don’t need one." />
+      <Intro title="Let’s get started" text="Only adults need an account." />
       <CredentialsForm purpose="register" />
     </Screen>
   );

@@ -1,7 +1,9 @@
 import { familyInput } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
 import { YourNameField } from '@/components/caregivers/YourNameField';
-import { Banner, IconCircle, ListCard, ListRow, Screen } from '@/components/common';
+import { Banner, Button, IconCircle, ListCard, ListRow } from '@/components/common';
+import { Editor } from '@/components/editor/Editor';
 import { TimeZoneField } from '@/components/family/TimeZoneField';
 import { useSchemaForm } from '@/components/form';
 import { session, useSession } from '@/stores/session';
@@ -23,15 +25,7 @@ export function CreateFamilyScreen() {
   });
 
   return (
-    <Screen
-      title="Create family"
-      hideStatus
-      footer={
-        <form.AppForm>
-          <form.SubmitButton label="Create family" />
-        </form.AppForm>
-      }
-    >
+    <Editor title="Create family" form={form} saveLabel="Create family">
       <Intro
         title="Your family"
         text="Start one with a free trial, or join the one that you were invited to."
@@ -40,7 +34,7 @@ export function CreateFamilyScreen() {
       <ListCard>
         <ListRow
           title="Join with a code"
-          subtitle="If somebody has invited you"
+          subtitle="If you were invited"
           leading={<IconCircle icon="key" tone="info" />}
           onPress={() => navigation.navigate('Join')}
         />
@@ -57,7 +51,16 @@ export function CreateFamilyScreen() {
       </form.AppField>
       <form.AppField name="displayName">{() => <YourNameField />}</form.AppField>
       <form.AppField name="timeZone">{() => <TimeZoneField />}</form.AppField>
-      <SignOutButton variant="ghost" />
-    </Screen>
+      <View className="flex-row flex-wrap justify-center gap-x-2">
+        <Button
+          label="Your account"
+          icon="person-circle-outline"
+          variant="ghost"
+          size="small"
+          onPress={() => navigation.navigate('Account')}
+        />
+        <SignOutButton variant="ghost" size="small" />
+      </View>
+    </Editor>
   );
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { serverAddress } from '@/api/serverAddress';
-import { Screen } from '@/components/common';
+import { Editor } from '@/components/editor/Editor';
 import { useFormDirty, useLeaveGuard, useSchemaForm } from '@/components/form';
 import { session, useSession } from '@/stores/session';
 
@@ -19,15 +19,7 @@ export function ServerAddressScreen() {
   const leave = useLeaveGuard(useFormDirty(form));
 
   return (
-    <Screen
-      title="Server address"
-      hideStatus
-      footer={
-        <form.AppForm>
-          <form.SubmitButton label="Save" />
-        </form.AppForm>
-      }
-    >
+    <Editor title="Server address" form={form}>
       <form.AppField name="serverAddress">
         {(field) => (
           <field.TextField
@@ -39,6 +31,6 @@ export function ServerAddressScreen() {
           />
         )}
       </form.AppField>
-    </Screen>
+    </Editor>
   );
 }

@@ -3,11 +3,12 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { currentFamily, edit } from '@/api';
-import { Avatar, IconCircle, Screen } from '@/components/common';
+import { useChild } from '@/components/chores/useChild';
+import { Avatar, IconCircle } from '@/components/common';
+import { Editor } from '@/components/editor/Editor';
 import { ChildActions } from '@/components/family/ChildActions';
 import { useFormDirty, useFormValues, useLeaveGuard, useSchemaForm } from '@/components/form';
 import { CHILD_COLORS } from '@/constants/tokens';
-import { useFamily } from '@/hooks/data';
 import { useParams } from '@/navigation/params';
 import { ChildGone } from './ChildGone';
 
@@ -42,14 +43,7 @@ function ChildForm({ child }: { child?: Child }) {
   const { name, color } = useFormValues(form);
 
   return (
-    <Screen
-      title={opened ? 'Edit child' : 'Add child'}
-      footer={
-        <form.AppForm>
-          <form.SubmitButton label="Save" />
-        </form.AppForm>
-      }
-    >
+    <Editor title={opened ? 'Edit child' : 'Add child'} form={form}>
       <View className="items-center">
         {name.trim() ? (
           <Avatar name={name.trim()} color={color} size={88} />
@@ -65,13 +59,13 @@ function ChildForm({ child }: { child?: Child }) {
       </form.AppField>
       <form.AppField name="color">{(field) => <field.ColorField label="Colour" />}</form.AppField>
       {child && <ChildActions child={child} onDeleted={leave} />}
-    </Screen>
+    </Editor>
   );
 }
 
 export function ChildEditorScreen() {
   const childId = useParams<'ChildEditor'>()?.childId;
-  const child = useFamily((family) => family.children.find(({ id }) => id === childId));
+  const child = useChild(childId);
   if (childId && !child) return <ChildGone title="Edit child" />;
   return <ChildForm key={childId} child={child} />;
 }

@@ -2,6 +2,7 @@ import type { Child } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { CareAppSetup } from '@/components/careApp/CareAppSetup';
+import { useChild } from '@/components/chores/useChild';
 import {
   Avatar,
   Banner,
@@ -14,7 +15,6 @@ import {
   Spinner,
   Text,
 } from '@/components/common';
-import { useFamily } from '@/hooks/data';
 import { useCountdown } from '@/hooks/useCountdown';
 import { useParams } from '@/navigation/params';
 import { ChildGone } from './ChildGone';
@@ -58,6 +58,7 @@ function CodeStatus({ name, pairing }: { name: string; pairing: ReturnType<typeo
       </>
     );
   }
+  if (pairing.locked) return <Text center>Pairing needs a subscription.</Text>;
   if (pairing.issued) return <LiveCode {...pairing.issued} />;
   if (pairing.offline) {
     return (
@@ -73,7 +74,7 @@ function CodeStatus({ name, pairing }: { name: string; pairing: ReturnType<typeo
 function Pairing({ child }: { child: Child }) {
   const navigation = useNavigation();
   const pairing = useChildCode(child);
-  const { paired, unsent, busy, error, request } = pairing;
+  const { paired, locked, unsent, busy, error, request } = pairing;
 
   return (
     <Screen
@@ -85,7 +86,7 @@ function Pairing({ child }: { child: Child }) {
             variant="secondary"
             className="flex-1"
             loading={busy}
-            disabled={unsent}
+            disabled={unsent || locked}
             onPress={request}
           />
           <Button
@@ -107,7 +108,7 @@ function Pairing({ child }: { child: Child }) {
         </View>
       </Card>
       {error ? <Banner tone="danger" text={error} /> : null}
-      {!paired && <PairChildSteps name={child.name} />}
+      {!paired && !locked && <PairChildSteps name={child.name} />}
       <Section title="Location, if you want it">
         <Text variant="caption">
           The child app collects no location. For the map and zones, add a care app now or later.
@@ -120,6 +121,6 @@ function Pairing({ child }: { child: Child }) {
 
 export function PairChildScreen() {
   const { childId } = useParams<'PairChild'>();
-  const child = useFamily((family) => family.children.find(({ id }) => id === childId));
+  const child = useChild(childId);
   return child ? <Pairing key={childId} child={child} /> : <ChildGone title="Pair child" />;
 }

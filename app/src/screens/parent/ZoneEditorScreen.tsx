@@ -1,7 +1,7 @@
 import { type Child, LIMITS, type Zone } from '@chores/core';
-import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { Button, EmptyState, Screen } from '@/components/common';
+import { useChild } from '@/components/chores/useChild';
+import { Deleted, Editor } from '@/components/editor/Editor';
+import { useOpened } from '@/components/editor/useOpened';
 import { useFormValues } from '@/components/form';
 import { CentreField } from '@/components/zones/CentreField';
 import { useZoneForm } from '@/components/zones/useZoneForm';
@@ -13,14 +13,11 @@ function ZoneForm({ child, opened }: { child: Child; opened?: Zone }) {
   const { form, remove } = useZoneForm(child.id, opened);
   const { name, radiusM } = useFormValues(form);
   return (
-    <Screen
+    <Editor
       title={opened ? 'Edit zone' : 'New zone'}
       subtitle={child.name}
-      footer={
-        <form.AppForm>
-          <form.SubmitButton label="Save" />
-        </form.AppForm>
-      }
+      form={form}
+      remove={opened && { label: 'Delete zone', onPress: () => void remove(opened) }}
     >
       <form.AppField name="name">
         {(field) => <field.TextField label="Name" placeholder="Such as Home or School" />}
@@ -44,40 +41,18 @@ function ZoneForm({ child, opened }: { child: Child; opened?: Zone }) {
       <form.AppField name="notifyExit">
         {(field) => <field.SwitchField label="Notify on exit" icon="exit-outline" />}
       </form.AppField>
-      {opened && (
-        <Button
-          label="Delete zone"
-          icon="trash"
-          variant="secondary"
-          tone="danger"
-          onPress={() => void remove(opened)}
-        />
-      )}
-    </Screen>
+    </Editor>
   );
 }
 
 function ZoneEditor({ child, zoneId }: { child: Child; zoneId?: string }) {
-  const navigation = useNavigation();
-  const current = useFamily(({ zones }) => zones.find(({ id }) => id === zoneId));
-  const [opened, setOpened] = useState(current);
-  if (current && !opened) setOpened(current);
-
-  if (opened || !zoneId) return <ZoneForm child={child} opened={opened} />;
-  return (
-    <Screen title="Edit zone">
-      <EmptyState
-        icon="trash"
-        title="This zone was deleted"
-        action={{ label: 'Go back', onPress: () => navigation.goBack() }}
-      />
-    </Screen>
-  );
+  const opened = useOpened(useFamily(({ zones }) => zones.find(({ id }) => id === zoneId)));
+  return opened || !zoneId ? <ZoneForm child={child} opened={opened} /> : <Deleted what="zone" />;
 }
 
 export default function ZoneEditorScreen() {
   const { childId, zoneId } = useParams<'ZoneEditor'>();
-  const child = useFamily(({ children }) => children.find(({ id }) => id === childId));
+  const child = useChild(childId);
   return child ? (
     <ZoneEditor key={zoneId} child={child} zoneId={zoneId} />
   ) : (

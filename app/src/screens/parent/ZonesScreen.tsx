@@ -1,10 +1,10 @@
 import { LIMITS, type Zone } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
+import { useChild } from '@/components/chores/useChild';
 import { EmptyState, Fab, IconCircle, ListCard, ListRow, Screen, Text } from '@/components/common';
 import { formatDistance } from '@/components/map/distance';
 import { useZones } from '@/components/map/useLocation';
 import { PendingMark } from '@/components/sync/PendingMark';
-import { useFamily } from '@/hooks/data';
 import { useParams } from '@/navigation/params';
 import { ChildGone } from './ChildGone';
 
@@ -16,7 +16,7 @@ function summaryOf({ radiusM, notifyEnter, notifyExit }: Zone): string {
 export function ZonesScreen() {
   const navigation = useNavigation();
   const { childId } = useParams<'Zones'>();
-  const child = useFamily(({ children }) => children.find(({ id }) => id === childId));
+  const child = useChild(childId);
   const zones = useZones(childId);
   if (!child) return <ChildGone title="Zones" />;
 

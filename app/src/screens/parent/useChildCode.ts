@@ -1,6 +1,7 @@
 import type { Child } from '@chores/core';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useApiCall, useConnection, useQueuedEdits } from '@/hooks/data';
+import { useLocked } from '@/hooks/useLocked';
 
 export interface ChildCode {
   code: string;
@@ -14,6 +15,7 @@ export function useChildCode({ id, pairedDeviceId }: Child) {
   const { attempt, busy, error } = useApiCall('createPairingCode');
   const [issued, setIssued] = useState<ChildCode | null>(null);
   const offline = useConnection() === 'offline';
+  const locked = useLocked();
   const unsent = useQueuedEdits().some(
     ({ name, subjects }) => name === 'createChild' && subjects.includes(id),
   );
@@ -23,12 +25,12 @@ export function useChildCode({ id, pairedDeviceId }: Child) {
       if (answer) setIssued({ ...answer, replaces: pairedDeviceId });
     });
 
-  const due = !issued && !pairedDeviceId && !unsent && !offline;
+  const due = !issued && !pairedDeviceId && !unsent && !offline && !locked;
   const requestFirst = useEffectEvent(request);
   useEffect(() => {
     if (due) void requestFirst();
   }, [due]);
 
   const paired = pairedDeviceId !== null && pairedDeviceId !== issued?.replaces;
-  return { issued, paired, offline, unsent, busy, error, request };
+  return { issued, paired, offline, locked, unsent, busy, error, request };
 }

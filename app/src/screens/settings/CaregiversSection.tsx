@@ -2,6 +2,7 @@ import type { Caregiver } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { useCaregiverMenu } from '@/components/caregivers/useCaregiverMenu';
 import { Avatar, IconCircle, ListCard, ListRow, Pill, Section } from '@/components/common';
+import { useUnlessLocked } from '@/components/subscription/UnlockProvider';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { useApiQuery, useFamily, useNow } from '@/hooks/data';
 import { timeAgo } from '@/utils/dates';
@@ -12,7 +13,7 @@ function CaregiverRow({ caregiver, activeAt }: { caregiver: Caregiver; activeAt?
   const now = Date.parse(useNow('minute'));
   const openMenu = useCaregiverMenu(caregiver);
   const standing = role === 'owner' ? 'Owner' : 'Caregiver';
-  const active = activeAt && timeAgo(activeAt, now).replace('Yesterday', 'yesterday');
+  const active = activeAt && timeAgo(activeAt, now);
 
   return (
     <ListRow
@@ -39,6 +40,7 @@ export function CaregiversSection() {
     [...family.caregivers].sort((a, b) => a.joinedAt.localeCompare(b.joinedAt)),
   );
   const { data } = useApiQuery('listCaregivers', {});
+  const invite = useUnlessLocked(() => navigation.navigate('Invite'));
 
   return (
     <Section title="Caregivers">
@@ -54,7 +56,7 @@ export function CaregiversSection() {
           title="Invite caregiver"
           titleTone="brand"
           leading={<IconCircle icon="person-add" tone="brand" />}
-          onPress={() => navigation.navigate('Invite')}
+          onPress={invite}
         />
       </ListCard>
     </Section>

@@ -2,6 +2,7 @@ import type { Child } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { Avatar, Button, IconCircle, ListCard, ListRow, Section } from '@/components/common';
 import { confirmed } from '@/components/editor/confirmed';
+import { useUnlessLocked } from '@/components/subscription/UnlockProvider';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { useApiCall, useFamily } from '@/hooks/data';
 
@@ -12,6 +13,7 @@ function PairingButton({
 }: Pick<Child, 'id' | 'name' | 'pairedDeviceId'>) {
   const navigation = useNavigation();
   const { run, busy } = useApiCall('unpairChild');
+  const pair = useUnlessLocked(() => navigation.navigate('PairChild', { childId: id }));
 
   const unpair = () =>
     confirmed(
@@ -34,7 +36,7 @@ function PairingButton({
       tone={pairedDeviceId ? 'neutral' : 'brand'}
       size="small"
       loading={busy}
-      onPress={pairedDeviceId ? unpair : () => navigation.navigate('PairChild', { childId: id })}
+      onPress={pairedDeviceId ? unpair : pair}
     />
   );
 }
@@ -44,6 +46,7 @@ export function ChildrenSection() {
   const children = useFamily((family) =>
     [...family.children].sort((a, b) => a.createdAt.localeCompare(b.createdAt)),
   );
+  const add = useUnlessLocked(() => navigation.navigate('ChildEditor'));
 
   return (
     <Section title="Children">
@@ -64,8 +67,7 @@ export function ChildrenSection() {
           title="Add child"
           titleTone="brand"
           leading={<IconCircle icon="add" tone="brand" />}
-          chevron
-          onPress={() => navigation.navigate('ChildEditor')}
+          onPress={add}
         />
       </ListCard>
     </Section>

@@ -1,7 +1,8 @@
 import { familyInput, patchBetween } from '@chores/core';
 import { useState } from 'react';
 import { edit } from '@/api';
-import { Banner, Screen } from '@/components/common';
+import { Banner } from '@/components/common';
+import { Editor } from '@/components/editor/Editor';
 import { TimeZoneField } from '@/components/family/TimeZoneField';
 import { useFormDirty, useFormValues, useLeaveGuard, useSchemaForm } from '@/components/form';
 import { useFamily } from '@/hooks/data';
@@ -24,14 +25,7 @@ export function FamilyEditorScreen() {
   const { timeZone } = useFormValues(form);
 
   return (
-    <Screen
-      title="Family"
-      footer={
-        <form.AppForm>
-          <form.SubmitButton label="Save" />
-        </form.AppForm>
-      }
-    >
+    <Editor title="Family" form={form}>
       <form.AppField name="name">
         {(field) => (
           <field.TextField label="Family name" icon="home-outline" autoCapitalize="words" submits />
@@ -41,6 +35,6 @@ export function FamilyEditorScreen() {
       {timeZone !== opened.timeZone && (
         <Banner text="Due times and reminders keep their time of day. If this cuts today short, open tasks are excused and no streak breaks." />
       )}
-    </Screen>
+    </Editor>
   );
 }

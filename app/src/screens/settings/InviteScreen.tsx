@@ -32,7 +32,7 @@ function MadeInvitation({ id, onAgain }: { id: string; onAgain: () => void }) {
     <EmptyState
       icon="people"
       title={`${newcomer.displayName} has joined`}
-      text="You now see the same family, and who did what."
+      text="You now look after the same family."
       action={{ label: 'Done', onPress: () => navigation.goBack() }}
       secondaryAction={{ label: 'Invite somebody else', onPress: onAgain }}
     />

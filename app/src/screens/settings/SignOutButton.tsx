@@ -1,4 +1,4 @@
-import { Button, confirm } from '@/components/common';
+import { Button, type ButtonProps, confirm } from '@/components/common';
 import { showError } from '@/components/sync/showError';
 import { useUnsentCount } from '@/hooks/data';
 import { session } from '@/stores/session';
@@ -14,7 +14,7 @@ const confirmUnsent = (count: number) =>
     danger: true,
   });
 
-export function SignOutButton({ variant }: { variant: 'secondary' | 'ghost' }) {
+export function SignOutButton(look: Pick<ButtonProps, 'variant' | 'size'>) {
   const unsent = useUnsentCount();
 
   async function signOut() {
@@ -23,12 +23,6 @@ export function SignOutButton({ variant }: { variant: 'secondary' | 'ghost' }) {
   }
 
   return (
-    <Button
-      label="Sign out"
-      icon="log-out-outline"
-      variant={variant}
-      tone="danger"
-      onPress={signOut}
-    />
+    <Button label="Sign out" icon="log-out-outline" tone="danger" onPress={signOut} {...look} />
   );
 }

@@ -2,7 +2,7 @@ import { caregiverFields, patchBetween } from '@chores/core';
 import { useState } from 'react';
 import { edit } from '@/api';
 import { YourNameField } from '@/components/caregivers/YourNameField';
-import { Screen } from '@/components/common';
+import { Editor } from '@/components/editor/Editor';
 import { useFormDirty, useLeaveGuard, useSchemaForm } from '@/components/form';
 import { useFamily } from '@/hooks/data';
 
@@ -21,15 +21,8 @@ export function YourNameScreen() {
   const leave = useLeaveGuard(useFormDirty(form));
 
   return (
-    <Screen
-      title="Change your name"
-      footer={
-        <form.AppForm>
-          <form.SubmitButton label="Save" />
-        </form.AppForm>
-      }
-    >
+    <Editor title="Change your name" form={form}>
       <form.AppField name="displayName">{() => <YourNameField />}</form.AppField>
-    </Screen>
+    </Editor>
   );
 }

@@ -5,10 +5,10 @@ import { EmptyState, Pill, Screen } from '@/components/common';
 import { ChildSwitcher } from '@/components/family/ChildSwitcher';
 import { ChildLocation } from '@/components/map/ChildLocation';
 import { PinnedSos } from '@/components/sos/PinnedSos';
-import { LockedScreen } from '@/components/subscription/LockedScreen';
 import { selectChild, useFamily, useSelectedChild } from '@/hooks/data';
 import { useLocked } from '@/hooks/useLocked';
 import { useParams } from '@/navigation/params';
+import { SubscriptionScreen } from '../settings/SubscriptionScreen';
 
 /** Selects the child that a link names, and gives its SOS. Both count until the tab is left. */
 function useLinkedSosId(): string | undefined {
@@ -32,7 +32,7 @@ export default function MapScreen() {
   const queries = useQueryClient();
   const child = useSelectedChild();
   const sosId = useLinkedSosId();
-  if (useLocked()) return <LockedScreen />;
+  if (useLocked()) return <SubscriptionScreen />;
 
   if (!child) {
     return (
@@ -40,7 +40,7 @@ export default function MapScreen() {
         <EmptyState
           icon="map"
           title="Add a child first"
-          text="Then you can see where their phone is."
+          text="Then you can see where they are."
           action={{ label: 'Add child', onPress: () => navigation.navigate('ChildEditor') }}
         />
       </Screen>

@@ -11,9 +11,9 @@ import {
   Text,
 } from '@/components/common';
 import { PinnedSos } from '@/components/sos/PinnedSos';
+import { StoreActions } from '@/components/subscription/StoreActions';
+import { usePlan } from '@/components/subscription/usePlan';
 import { useFamily } from '@/hooks/data';
-import { StoreActions } from './StoreActions';
-import { usePlan } from './usePlan';
 
 const INCLUDED = [
   { title: 'Tasks, points and rewards', icon: 'star', tone: 'points' },
@@ -36,8 +36,8 @@ function PlanCard() {
   );
 }
 
-/** The Subscription screen, which also stands in for the Map while the family is locked. */
-export function LockedScreen() {
+/** Also stands in for the Map while the family is locked. */
+export function SubscriptionScreen() {
   const hasStore = useFamily(({ capabilities }) => capabilities.billing !== 'none');
   return (
     <Screen title="Subscription" hideStatus onRefresh={refresh}>
