@@ -6,6 +6,8 @@ import { run, script, step } from './lib/run';
 
 // Hermes ships no compiler for Linux on Arm.
 const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+/** `--quick` still resolves and transforms every module, in half the time. */
+const finish = process.argv.includes('--quick') ? ['--no-bytecode', '--no-minify'] : bytecode;
 
 await script(async () => {
   for (const app of APP_NAMES) {
@@ -19,7 +21,7 @@ await script(async () => {
       `dist/phones/${app}`,
     ];
     await step(`Exporting the ${app} app for Android and iOS`, () =>
-      run('expo', ['export', ...args, ...bytecode], expoOptions(app)),
+      run('expo', ['export', ...args, ...finish], expoOptions(app)),
     );
   }
 });

@@ -14,6 +14,9 @@ export interface DeviceOptions extends BrowserContextOptions {
 /** What the browser logs when a request fails or is refused, which the apps expect. */
 const NETWORK_NOISE = /^(Failed to load resource|WebSocket (connection to|is already in))/;
 
+/** Playwright's clock is a script, which the sandboxed frame of a printed report refuses. */
+const CLOCK_NOISE = /^Blocked script execution in 'about:srcdoc'/;
+
 function storedSession(app: AppName, person: Person) {
   const owner =
     'accountId' in person
@@ -46,7 +49,8 @@ export class Devices {
     context.on('weberror', (error) => this.errors.push(error.error().stack ?? `${error.error()}`));
     context.on('console', (message) => {
       const text = message.text();
-      if (message.type() === 'error' && !NETWORK_NOISE.test(text)) this.errors.push(text);
+      const isNoise = NETWORK_NOISE.test(text) || CLOCK_NOISE.test(text);
+      if (message.type() === 'error' && !isNoise) this.errors.push(text);
     });
     await attachLink(context, url);
     await context.clock.install({ time: clock.now() });
