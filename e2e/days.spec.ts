@@ -133,7 +133,7 @@ test('the point history pages back, and shows an adjustment made offline once', 
   let page = await openParent(family.owner);
   const entry = (text) => page.getByTestId('point-entry').filter({ hasText: text });
   await button(page, '62 points').click();
-  await expect(entry('Make bed')).toContainText(/Very neat.*Approved by Alex.*\+10Balance 62/);
+  await expect(entry('Make bed')).toContainText(/\+10.Very neat.*Approved by Alex.*Balance 62/);
   await expectAccessible(page);
   await shot(page, 'points');
   await entry('Make bed').hover();
@@ -156,11 +156,11 @@ test('the point history pages back, and shows an adjustment made offline once', 
 
   page = await reopen(page);
   await button(page, '42 points').click();
-  await expect(entry('Broke a rule')).toContainText(/Taken by you.*Pending.*−20/);
+  await expect(entry('Broke a rule')).toContainText(/−20.*Taken by you.*Pending/);
   await expect(entry('Make bed')).toBeVisible();
   await shot(page, 'points-offline');
   await goOnline(page);
-  await expect(entry('Broke a rule')).toHaveText([/−20Balance 42/]);
+  await expect(entry('Broke a rule')).toHaveText([/−20.*Balance 42/]);
 });
 
 test('Home fits a small phone, and leads on from an empty day', async ({ family, openParent }) => {

@@ -1,4 +1,4 @@
-import { daysBetween, MINUTE_MS } from '@chores/core';
+import { daysBetween, MINUTE_MS, plusMs } from '@chores/core';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { getCalendars } from 'expo-localization';
@@ -51,6 +51,10 @@ export function formatTime(time: string, use24 = getCalendars()[0].uses24hourClo
   const hour = Number(time.slice(0, 2));
   return `${hour % 12 || 12}${time.slice(2)} ${hour < 12 ? 'AM' : 'PM'}`;
 }
+
+/** `HH:mm` some minutes later or earlier, around the clock. */
+export const plusMinutes = (time: string, minutes: number): string =>
+  plusMs(`2000-01-01T${time}Z`, minutes * MINUTE_MS).slice(11, 16);
 
 /** "just now", "5 min ago", "3 h ago", and the day once 24 hours have passed. It fits mid-sentence. */
 export function timeAgo(at: Instant, now = Date.now()): string {

@@ -24,7 +24,7 @@ const claimUnseen = (badges: Badge[], familyId: string) =>
     return seen ? unseen : [];
   });
 
-/** The next badge to celebrate: each comes once on a device, and `done` moves on. */
+/** The badge to celebrate, newest first: each comes once on a device, and `done` moves on. */
 export function useNewBadge(): { badge: Badge | undefined; done: () => void } {
   const badges = useFamily((family) => family.badges);
   const familyId = useFamily(({ family }) => family.id);
@@ -32,7 +32,7 @@ export function useNewBadge(): { badge: Badge | undefined; done: () => void } {
   const [badge] = fresh;
 
   useEffect(() => {
-    const add = (unseen: Badge[]) => unseen.length > 0 && setFresh((old) => [...old, ...unseen]);
+    const add = (unseen: Badge[]) => unseen.length > 0 && setFresh((old) => [...unseen, ...old]);
     bestEffort(claimUnseen(badges, familyId).then(add));
   }, [badges, familyId]);
 

@@ -25,7 +25,7 @@ function Feedback({ instance }: { instance: TaskInstance }) {
   return (
     <Banner
       className="mx-3 mb-3"
-      tone={sentBack ? 'points' : 'brand'}
+      tone={sentBack ? 'routine' : 'brand'}
       icon={sentBack ? 'arrow-undo' : 'heart'}
       title={sentBack ? `Sent back by ${author}` : `${author} says`}
       text={comment}

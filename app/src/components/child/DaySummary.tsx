@@ -13,15 +13,13 @@ function encouragement({ due, open }: DayProgress): string {
 export function DaySummary({ child, progress }: { child: Child; progress: DayProgress }) {
   return (
     <>
-      <Card color={child.color}>
-        <View className="flex-row items-center gap-3">
-          <View className="flex-1 gap-1">
-            <Text variant="number">{`Hi, ${child.name}!`}</Text>
-            <Text>{encouragement(progress)}</Text>
-            <DayLegend progress={progress} color={child.color} />
-          </View>
-          {progress.due > 0 && <DayRing progress={progress} color={child.color} size={104} />}
+      <Card color={child.color} className="flex-row items-center gap-3">
+        <View className="flex-1 gap-1">
+          <Text variant="heading">{`Hi, ${child.name}!`}</Text>
+          <Text>{encouragement(progress)}</Text>
+          <DayLegend progress={progress} color={child.color} />
         </View>
+        {progress.due > 0 && <DayRing progress={progress} color={child.color} size={104} />}
       </Card>
       <View className="flex-row gap-3">
         <StatTile testID="balance" label="Points" value={child.points} icon="star" tone="points" />

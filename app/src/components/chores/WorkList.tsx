@@ -28,7 +28,8 @@ const WorkRow = memo(function WorkRow({ instance, dayLabel }: WorkRowProps) {
   const open = useInstanceActions();
   const tick = isNotDone(instance) && (
     <IconButton
-      icon="checkmark-circle-outline"
+      icon="checkmark"
+      variant="tint"
       tone="brand"
       label={`Mark ${instance.title} done`}
       onPress={() => void markDone(instance)}

@@ -4,14 +4,16 @@ import { View } from 'react-native';
 import { Card, IconButton, Pill, Text } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { useFamily } from '@/hooks/data';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import type { WEEKDAYS } from '@/utils/dates';
 import { colorOf, hoursOf } from './look';
 
 function LessonTile({ lesson, dayName }: { lesson: Lesson; dayName: string }) {
   const navigation = useNavigation();
+  const narrow = useIsNarrow();
   const { id, childId, subject } = lesson;
   return (
-    <View className="w-1/2 p-1">
+    <View className={narrow ? 'w-full p-1' : 'w-1/2 p-1'}>
       <Card
         testID="lesson"
         color={colorOf(lesson)}

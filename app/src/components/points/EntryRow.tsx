@@ -2,7 +2,7 @@ import { type PointReason, quoted, wallClock } from '@chores/core';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { byWhom } from '@/components/chores/byWhom';
-import { IconCircle, type IconName, ListRow, Text } from '@/components/common';
+import { IconCircle, type IconName, Text } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { LOOKS } from '@/constants/looks';
 import type { Tone } from '@/constants/tokens';
@@ -45,34 +45,31 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: HistoryEntry 
   const forAnotherDay = useFamily(({ offsets }) => wallClock(offsets, at).day !== date);
   const when = useFamilyMoment(at);
   return (
-    <ListRow
-      testID="point-entry"
-      title={entry.label ?? look.title}
-      leading={<IconCircle icon={look.icon} tone={look.tone} />}
-      subtitle={
-        <>
-          {note ? (
-            <Text variant="caption" tone="ink">
-              {quoted(note)}
-            </Text>
-          ) : null}
-          <Text variant="caption">
-            {`${look.verb} ${who}${forAnotherDay ? `, for ${formatDate(date)}` : ''}`}
+    <View accessible testID="point-entry" className="flex-row items-center gap-3 px-4 py-3">
+      <IconCircle icon={look.icon} tone={look.tone} />
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row gap-3">
+          <Text variant="strong" className="flex-1">
+            {entry.label ?? look.title}
           </Text>
-          <Text variant="caption">{when}</Text>
-          <PendingMark id={entry.id} />
-        </>
-      }
-      trailing={
-        <View className="items-end">
           <Text variant="strong" weight="heavy" tone={delta > 0 ? 'brand' : 'ink'}>
             {formatSigned(delta)}
           </Text>
+        </View>
+        {note ? (
+          <Text variant="caption" tone="ink">
+            {quoted(note)}
+          </Text>
+        ) : null}
+        <Text variant="caption">{`${look.verb} ${who}${forAnotherDay ? `, for ${formatDate(date)}` : ''}`}</Text>
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text variant="caption">{when}</Text>
+          <PendingMark id={entry.id} />
           {balance !== null && (
             <Text variant="tiny" tone="muted">{`Balance ${formatNumber(balance)}`}</Text>
           )}
         </View>
-      }
-    />
+      </View>
+    </View>
   );
 });

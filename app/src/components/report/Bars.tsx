@@ -21,7 +21,7 @@ export interface Column {
   /** All that the column shows, for screen readers. */
   spoken: string;
   highlighted?: boolean;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 const totalOf = ({ parts }: Column) => parts.reduce((sum, { value }) => sum + value, 0);
@@ -93,7 +93,7 @@ export function Bars({ label, columns, max }: { label: string; columns: Column[]
           <Touchable
             key={column.key}
             aria-label={column.spoken}
-            disabled={!column.onPress}
+
             onPress={column.onPress}
             className="flex-1 items-center gap-1.5"
           >

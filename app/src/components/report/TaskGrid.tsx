@@ -3,12 +3,15 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button, ListCard, Section, Text, Touchable } from '@/components/common';
 import { useColumnWidth } from '@/hooks/useColumnWidth';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { formatDate } from '@/utils/dates';
 import type { PartProps } from './details';
 import { Legend, Mark } from './Mark';
 import { doneOf, type Outcome, outcomeOf, OUTCOMES } from './wording';
 
 const ROWS_AT_FIRST = 8;
+/** A title of more letters gets a line of its own. */
+const ROOM_BESIDE_DAYS = 24;
 
 function Cell({ children }: { children: ReactNode }) {
   const width = Math.floor(useColumnWidth() / 14.5);
@@ -19,35 +22,41 @@ function Cell({ children }: { children: ReactNode }) {
   );
 }
 
+const notCounted = ({ cells }: TaskWeek, today: string) =>
+  OUTCOMES[cells.some((cell) => cell && cell.date > today) ? 'later' : 'excused'].label;
+
 function TaskLine({ task, report, show }: PartProps & { task: TaskWeek }) {
   const { taskId, title, cells } = task;
-  const summary = task.assigned > 0 ? `${doneOf(task)} done` : 'Not counted';
+  const summary = task.assigned > 0 ? `${doneOf(task)} done` : notCounted(task, report.today);
   const days = cells.flatMap((cell) =>
     cell ? `${formatDate(cell.date, 'EEEE')} ${OUTCOMES[outcomeOf(cell, report.today)].label}` : [],
   );
+  const stacked = useIsNarrow() || title.length > ROOM_BESIDE_DAYS;
+  const heading = <Text variant="label">{title}</Text>;
   return (
     <Touchable
       aria-label={`${title}: ${summary}. ${days.join(', ')}`}
       onPress={() => show({ of: 'work', title, taskId, matches: (one) => one.taskId === taskId })}
-      className="min-h-[52px] flex-row items-center py-2 pl-3 pr-2"
+      className="min-h-[52px] justify-center gap-0.5 py-2 pl-3 pr-2"
     >
-      <View className="flex-1 pr-1">
-        <Text variant="label" numberOfLines={3}>
-          {title}
-        </Text>
-        <Text variant="tiny" weight="regular" tone="muted">
-          {summary}
-        </Text>
+      {stacked && heading}
+      <View className="flex-row items-center">
+        <View className="flex-1 pr-1">
+          {!stacked && heading}
+          <Text variant="tiny" weight="regular" tone="muted">
+            {summary}
+          </Text>
+        </View>
+        {cells.map((cell, index) => (
+          <Cell key={index}>
+            {cell ? (
+              <Mark outcome={outcomeOf(cell, report.today)} />
+            ) : (
+              <View className="h-1 w-1 rounded-full bg-edge" />
+            )}
+          </Cell>
+        ))}
       </View>
-      {cells.map((cell, index) => (
-        <Cell key={index}>
-          {cell ? (
-            <Mark outcome={outcomeOf(cell, report.today)} />
-          ) : (
-            <View className="h-1 w-1 rounded-full bg-edge" />
-          )}
-        </Cell>
-      ))}
     </Touchable>
   );
 }

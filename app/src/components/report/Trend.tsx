@@ -1,5 +1,6 @@
 import { TREND_WEEKS, type WeeklyReport } from '@chores/core';
 import { Card, Section, Text, useShades } from '@/components/common';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { formatDate } from '@/utils/dates';
 import { plural } from '@/utils/text';
 import { Bars, Cap, type Column } from './Bars';
@@ -17,9 +18,11 @@ export function Trend({
   color: string;
 }) {
   const { bright } = useShades('brand', color);
+  const narrow = useIsNarrow();
   if (report.trend.filter(({ rate }) => rate !== null).length < 2) return null;
 
-  const columns = report.trend.map((one): Column => {
+  const weeks = report.trend.filter(({ weekStart }) => weekStart >= week.first);
+  const columns = weeks.map((one): Column => {
     const { weekStart, rate, points } = one;
     const shown = weekStart === report.weekStart;
     const words =
@@ -29,11 +32,11 @@ export function Trend({
     return {
       key: weekStart,
       parts: [{ value: rate ?? 0, color: shown ? bright : `${bright}77` }],
-      cap: <Cap text={percent(rate)} />,
+      cap: <Cap text={narrow ? String(rate ?? '–') : percent(rate)} />,
       label: formatDate(weekStart, 'd MMM').replace(' ', '\n'),
       spoken: `Week of ${weekDates(weekStart, report.today)}: ${words}`,
       highlighted: shown,
-      onPress: weekStart < week.first ? undefined : () => week.show(weekStart),
+      onPress: () => week.show(weekStart),
     };
   });
 
@@ -42,7 +45,7 @@ export function Trend({
       <Card padded={false} className="gap-2 px-2 py-3">
         <Bars label="Tasks done in each week" columns={columns} max={100} />
         <Text variant="caption" center>
-          The share of tasks done. Tap a week to open it.
+          % of tasks done. Tap a week to open it.
         </Text>
       </Card>
     </Section>

@@ -10,8 +10,7 @@ import {
   type WeeklyReport,
   type WorkCounts,
 } from '@chores/core';
-import type { IconName } from '@/components/common';
-import type { Tone } from '@/constants/tokens';
+import { STATUS_LOOKS } from '@/components/chores/statusLooks';
 import { formatDate, formatDateRange } from '@/utils/dates';
 import { formatNumber } from '@/utils/text';
 
@@ -20,14 +19,10 @@ import { formatNumber } from '@/utils/text';
 /** `later` is work whose date has not come, and which counts nowhere yet. */
 export type Outcome = keyof WorkCounts | 'later';
 
-export const OUTCOMES: Record<Outcome, { label: string; tone: Tone; icon: IconName }> = {
-  done: { label: 'Approved', tone: 'brand', icon: 'checkmark' },
-  waiting: { label: 'Waiting', tone: 'info', icon: 'time' },
-  missed: { label: 'Missed', tone: 'danger', icon: 'close' },
-  open: { label: 'Open', tone: 'neutral', icon: 'ellipse-outline' },
-  excused: { label: 'Excused', tone: 'neutral', icon: 'remove' },
+export const OUTCOMES = {
+  ...STATUS_LOOKS,
   later: { label: 'Due later', tone: 'neutral', icon: 'arrow-forward' },
-};
+} as const;
 
 /** What `assigned` is made of, from the foot of a bar up. */
 export const ASSIGNED = ['done', 'waiting', 'missed', 'open'] as const;

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { edit } from '@/api';
 import { Button, celebrate, Sheet, toast } from '@/components/common';
 import { useSchemaForm } from '@/components/form';
+import { formatNumber } from '@/utils/text';
 
 const ROUND_AMOUNTS = [5, 10, 25];
 const NO_AMOUNT = { points: null as number | null };
@@ -40,7 +41,7 @@ function DepositSheet({ child, bank, onClose }: DepositProps & { onClose: () => 
           <field.NumberField
             label="Points"
             icon="star"
-            hint={`${plural(child.points, 'point')} to spend. The goal needs ${lacking} more.`}
+            hint={`${plural(child.points, 'point')} to spend. The goal needs ${formatNumber(lacking)} more.`}
             quickPicks={[...ROUND_AMOUNTS.filter((amount) => amount < most), most]}
           />
         )}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { IconCircle, ListRow, Pill, PointsPill, ProgressBar, Text } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { LOOKS } from '@/constants/looks';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { formatNumber, plural } from '@/utils/text';
 import { redeemFor } from './actions';
 
@@ -23,6 +24,7 @@ function stockOf(reward: Reward): string {
 /** One reward in the store of either app. A child also sees how far off it is. */
 export const RewardRow = memo(function RewardRow({ reward, child, onEdit }: RewardRowProps) {
   const { id, name, cost } = reward;
+  const narrow = useIsNarrow();
   const byChild = !onEdit;
   const buyer = isSoldOut(reward) ? null : child;
   const short = buyer ? cost - buyer.points : 0;
@@ -30,7 +32,9 @@ export const RewardRow = memo(function RewardRow({ reward, child, onEdit }: Rewa
     <ListRow
       testID="reward"
       title={name}
-      leading={<IconCircle {...LOOKS.reward} {...(isSoldOut(reward) && { tone: 'neutral' })} />}
+      leading={
+        !narrow && <IconCircle {...LOOKS.reward} {...(isSoldOut(reward) && { tone: 'neutral' })} />
+      }
       subtitle={
         <View className="gap-1.5 pt-0.5">
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">

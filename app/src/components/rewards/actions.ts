@@ -10,6 +10,7 @@ import {
 import { edit } from '@/api';
 import { celebrate, toast } from '@/components/common';
 import { announced, confirmed } from '@/components/editor/confirmed';
+import { formatNumber } from '@/utils/text';
 
 const points = (count: number) => plural(count, 'point');
 
@@ -26,7 +27,7 @@ export async function redeemFor(child: Child, { id, name, cost }: Reward, byChil
   const redeemed = await confirmed(
     {
       title: byChild ? `Get ${quoted(name)}?` : `Redeem ${quoted(name)} for ${child.name}?`,
-      message: `It costs ${points(cost)}, which leaves ${left}.`,
+      message: `It costs ${points(cost)}, which leaves ${formatNumber(left)}.`,
       confirmLabel: `Spend ${points(cost)}`,
     },
     () => edit('redeemReward', { body: { rewardId: id, childId: child.id, maxCost: cost } }),

@@ -26,6 +26,7 @@ export function WhatFields({ form }: FieldsProps) {
         {(field) => (
           <field.NumberField
             label="Points"
+            icon="star"
             min={1}
             max={LIMITS.taskPoints}
             quickPicks={[5, 10, 20, 50]}

@@ -30,7 +30,7 @@ function NoTasks({ type = 'recurring', ...props }: NoTasksProps) {
     <EmptyState
       {...props}
       action={{
-        label: 'Create a task',
+        label: 'Add a task',
         onPress: () => navigation.navigate('TaskEditor', { type }),
       }}
       secondaryAction={{

@@ -6,14 +6,11 @@ import { TaskLayout } from '@/components/chores/TaskLayout';
 import { type Action, IconButton, Pill } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { useFamily } from '@/hooks/data';
-import { useColumnWidth } from '@/hooks/useColumnWidth';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 import { formatDay, formatTime, formatWeekdays } from '@/utils/dates';
 import { dotted } from '@/utils/text';
 import { askToReschedule, pauseOrResume } from './taskActions';
 import type { TaskEntry } from './taskEntries';
-
-/** Below this width a worded button would squeeze the title. */
-const ROOM_FOR_WORDS = 360;
 
 function shortcutFor(
   { task, outcome }: TaskEntry,
@@ -32,7 +29,7 @@ function shortcutFor(
 
 function Shortcut({ label, icon, onPress, title }: Required<Action> & { title: string }) {
   const spoken = `${label} ${title}`;
-  return useColumnWidth() < ROOM_FOR_WORDS ? (
+  return useIsNarrow() ? (
     <IconButton icon={icon} label={spoken} tone="brand" variant="tint" onPress={onPress} />
   ) : (
     <Pill label={label} aria-label={spoken} onPress={onPress} />

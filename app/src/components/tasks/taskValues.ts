@@ -1,15 +1,16 @@
-import { isPast, laterOf, MINUTE_MS, plusMs, type Task, type TaskFields } from '@chores/core';
+import { isPast, laterOf, type Task, type TaskFields } from '@chores/core';
+import { plusMinutes } from '@/utils/dates';
 
 /** A task as the editor holds it. A switched-off reminder keeps its time until the task is saved. */
 export type TaskValues = Omit<TaskFields, 'points'> & { points: number | null; remind: boolean };
 
 const USUAL_REMINDER = '17:00';
-const WARNING_MS = 30 * MINUTE_MS;
+const WARNING_MINUTES = 30;
 
 /** Half an hour before the due time, unless a time was chosen already. */
 export function suggestedReminder({ dueTime, reminderTime }: TaskValues): string | null {
   if (dueTime === null || reminderTime !== USUAL_REMINDER) return reminderTime;
-  return plusMs(`2000-01-01T${laterOf(dueTime, '00:30')}Z`, -WARNING_MS).slice(11, 16);
+  return plusMinutes(laterOf(dueTime, '00:30'), -WARNING_MINUTES);
 }
 
 export const blankValues = (childId: string, today: string): TaskValues => ({

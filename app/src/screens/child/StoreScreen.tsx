@@ -7,7 +7,7 @@ import {
 } from '@chores/core';
 import { useState } from 'react';
 import { refresh } from '@/api';
-import { EmptyState, Screen, SegmentedControl, Text } from '@/components/common';
+import { Card, EmptyState, Screen, SegmentedControl, Text } from '@/components/common';
 import { PagedList } from '@/components/common/PagedList';
 import { Deposit } from '@/components/rewards/Deposit';
 import { RequestRow } from '@/components/rewards/RequestRow';
@@ -80,7 +80,11 @@ export function StoreScreen() {
             <RewardRow reward={item} child={child} />
           )
         }
-        empty={<EmptyState compact {...EMPTY[shown]} />}
+        empty={
+          <Card>
+            <EmptyState compact {...EMPTY[shown]} />
+          </Card>
+        }
         onRefresh={refresh}
       />
     </Screen>

@@ -6,7 +6,7 @@ import { ChildTaskRow } from '@/components/child/ChildTaskRow';
 import { DaySummary } from '@/components/child/DaySummary';
 import { MyBadges, MyNewBadge } from '@/components/child/MyBadges';
 import { TickSheet } from '@/components/child/TickSheet';
-import { Banner, EmptyState, ListCard, Screen, Section } from '@/components/common';
+import { Banner, Card, EmptyState, ListCard, Screen, Section } from '@/components/common';
 import { FamilyTimeNote } from '@/components/family/FamilyTimeNote';
 import { TodaysLessons } from '@/components/lessons/TodaysLessons';
 import { useFamily } from '@/hooks/data';
@@ -47,12 +47,14 @@ export function TodayScreen() {
       {list('Try again', sentBack)}
       {list('Your tasks', todays)}
       {todays.length + sentBack.length === 0 && (
-        <EmptyState
-          compact
-          icon="sunny"
-          title="Nothing to do today"
-          text="New tasks from your parents show up here."
-        />
+        <Card>
+          <EmptyState
+            compact
+            icon="sunny"
+            title="Nothing to do today"
+            text="New tasks from your parents show up here."
+          />
+        </Card>
       )}
       {list('From earlier', earlier)}
       <TodaysLessons />

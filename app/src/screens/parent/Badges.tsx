@@ -9,7 +9,7 @@ export default function Badges() {
   const child = useChild(useParams<'Badges'>().childId);
   if (!child) return <ChildGone title="Badges" />;
   return (
-    <Screen title={`${child.name}’s badges`} onRefresh={refresh}>
+    <Screen title="Badges" subtitle={child.name} onRefresh={refresh}>
       <BadgeShelf child={child} />
     </Screen>
   );

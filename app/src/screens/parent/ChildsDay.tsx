@@ -26,7 +26,8 @@ export default function ChildsDay() {
   const show = (day: string) => navigation.dispatch(CommonActions.setParams({ date: day }));
   return (
     <Screen
-      title={`${child.name}’s days`}
+      title="Days"
+      subtitle={child.name}
       top={<DayStrip childId={childId} chosen={date} onChoose={show} />}
       onRefresh={refresh}
     >

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { refresh } from '@/api';
 import { useChild } from '@/components/chores/useChild';
-import { Banner, Button, EmptyState, Screen, Section } from '@/components/common';
+import { Banner, Button, Card, EmptyState, Screen, Section } from '@/components/common';
 import { PagedList } from '@/components/common/PagedList';
 import { FamilyTimeNote } from '@/components/family/FamilyTimeNote';
 import { AdjustSheet, type Way } from '@/components/points/AdjustSheet';
@@ -51,7 +51,7 @@ function ChildsPoints({ child }: { child: Child }) {
   );
 
   return (
-    <Screen title={`${child.name}’s points`} scroll={false} footer={footer}>
+    <Screen title="Points" subtitle={child.name} scroll={false} footer={footer}>
       <PagedList
         // A fresh list starts at the top, where the new entry is.
         key={adjustments}
@@ -64,13 +64,15 @@ function ChildsPoints({ child }: { child: Child }) {
         onEndReached={loadMore}
         onRefresh={refresh}
         empty={
-          <EmptyState
-            compact
-            icon="star"
-            tone="points"
-            title="No points yet"
-            text="Approve a task, or add a few points to get started."
-          />
+          <Card>
+            <EmptyState
+              compact
+              icon="star"
+              tone="points"
+              title="No points yet"
+              text="Approve a task, or add a few points to get started."
+            />
+          </Card>
         }
       />
       {adjusting && (

@@ -29,7 +29,7 @@ function Ideas({ child, category }: { child: Child; category: Category }) {
         icon="bulb"
         title={`${child.name} has all of these`}
         text="Try another category, or write your own."
-        action={{ label: 'Create a task', onPress: () => navigation.navigate('TaskEditor') }}
+        action={{ label: 'Add a task', onPress: () => navigation.navigate('TaskEditor') }}
       />
     );
   }

@@ -2,7 +2,7 @@ import type { Reward } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { refresh } from '@/api';
-import { EmptyState, Fab, IconButton, Screen, Section } from '@/components/common';
+import { Card, EmptyState, Fab, IconButton, Screen, Section } from '@/components/common';
 import { PagedList } from '@/components/common/PagedList';
 import { ChildSwitcher } from '@/components/family/ChildSwitcher';
 import { RewardRow } from '@/components/rewards/RewardRow';
@@ -55,13 +55,15 @@ export function RewardsScreen() {
         keyOf={({ id }) => id}
         renderItem={(reward) => <RewardRow reward={reward} child={child} onEdit={open} />}
         empty={
-          <EmptyState
-            compact
-            {...LOOKS.reward}
-            title="The store is empty"
-            text="Add something worth earning, such as a film night or an ice cream."
-            action={{ label: 'Add the first reward', onPress: add }}
-          />
+          <Card>
+            <EmptyState
+              compact
+              {...LOOKS.reward}
+              title="The store is empty"
+              text="Add something worth earning, such as a film night or an ice cream."
+              action={{ label: 'Add the first reward', onPress: add }}
+            />
+          </Card>
         }
         onRefresh={refresh}
       />
