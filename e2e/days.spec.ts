@@ -165,6 +165,7 @@ test('the point history pages back, and shows an adjustment made offline once', 
 
 test('Home fits a small phone, and leads on from an empty day', async ({ family, openParent }) => {
   await family.addChild('Maximiliana-Josephine Augusta');
+  for (const name of ['Konstantin', 'Wilhelmina', 'Noor']) await family.addChild(name);
   const page = await openParent(family.owner, { viewport: { width: 320, height: 640 } });
   for (const name of ['Alerts', 'Weekly report', 'Settings']) {
     await expect(button(page, name)).toBeInViewport({ ratio: 1 });
@@ -181,4 +182,10 @@ test('Home fits a small phone, and leads on from an empty day', async ({ family,
     await expect(page).toHaveURL(path);
     await button(page, 'Back').click();
   }
+
+  const noor = page.getByRole('radio', { name: 'Noor' });
+  await noor.click();
+  await page.getByRole('tab', { name: 'Tasks' }).click();
+  await expect(page.getByText('Noor has no tasks today')).toBeVisible();
+  await expect(noor).toBeInViewport({ ratio: 1 });
 });
