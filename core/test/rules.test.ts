@@ -6,6 +6,7 @@ import {
   FIRST_STANDING,
   instantAt,
   patchBetween,
+  plural,
   standingAfter,
   weekStartOf,
 } from '../src';
@@ -53,4 +54,9 @@ test.each([
   ['１２３–４５６', '123456'],
 ])('the code %j reads as %s', (typed, meant) => {
   expect(code.parse(typed)).toBe(meant);
+});
+
+test('counts are worded with their thousands grouped', () => {
+  const points = [1, -1, 999, 1820].map((count) => plural(count, 'point'));
+  expect(points).toEqual(['1 point', '-1 point', '999 points', '1,820 points']);
 });

@@ -71,6 +71,7 @@ test('rough, late, repeated and future points move no zone', async () => {
 
   await phone.report(AWAY, ago(-10), { accuracy: 100 });
   expect(await crossings()).toEqual(['Mia left Home']);
+  expect((await snapshot()).alerts[0].body).toBe('');
 });
 
 test('points that arrive at once, twice and out of order leave a zone as the newest says', async () => {

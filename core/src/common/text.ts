@@ -30,7 +30,13 @@ export const comparable = (text: string): string =>
     .trim()
     .toLowerCase();
 
+const NUMBER = new Intl.NumberFormat('en');
+
+/** 1820 as "1,820". */
+export const grouped = (count: number): string =>
+  Math.abs(count) < 1000 ? String(count) : NUMBER.format(count);
+
 export const plural = (count: number, one: string, many = `${one}s`): string =>
-  `${count} ${Math.abs(count) === 1 ? one : many}`;
+  `${grouped(count)} ${Math.abs(count) === 1 ? one : many}`;
 
 export const quoted = (text: string): string => `“${text}”`;

@@ -3,7 +3,7 @@ import type { TaskInstance } from '../chores/schemas';
 import { derivedId } from '../common/ids';
 import type { Moment } from '../common/moment';
 import { refused } from '../common/refusal';
-import { plural } from '../common/text';
+import { grouped, plural } from '../common/text';
 import type { Child } from '../family/schemas';
 import type { AdjustmentInput, PointEntry, PointMove } from './schemas';
 
@@ -36,7 +36,7 @@ export function entryFor(child: Child, move: PointMove, moment: Moment): PointEn
   if (balance < 0) {
     throw refused(
       'not_enough_points',
-      `${child.name} has ${plural(child.points, 'point')}, which is ${-balance} too few for this.`,
+      `${child.name} has ${plural(child.points, 'point')}, which is ${grouped(-balance)} too few for this.`,
     );
   }
   return {

@@ -1,7 +1,7 @@
 import { LIMITS } from '../common/limits';
 import type { ActorMoment, Moment } from '../common/moment';
 import { conflict, invalid, refused } from '../common/refusal';
-import { plural, quoted } from '../common/text';
+import { grouped, plural, quoted } from '../common/text';
 import type { PointMove } from '../points/schemas';
 import { whenInWords } from '../time/wallClock';
 import type { Proposal, ProposalInput, Redemption, RedemptionInput, Reward } from './schemas';
@@ -96,7 +96,7 @@ export function redeem(
   if (input.maxCost !== undefined && cost > input.maxCost) {
     throw refused(
       'price_raised',
-      `${quoted(name)} now costs ${plural(cost, 'point')}, not ${input.maxCost}. No points were taken.`,
+      `${quoted(name)} now costs ${plural(cost, 'point')}, not ${grouped(input.maxCost)}. No points were taken.`,
     );
   }
   assertRoomToWait(waiting, LIMITS.openRedemptionsPerChild, 'rewards');

@@ -2,7 +2,7 @@ import { derivedId, earlierOf, type LocationPoint, zoneMoves } from '@chores/cor
 import { zones } from '../../db/schema';
 import type { Change } from '../../write/change';
 import { raiseAlert } from '../alerts/raise';
-import { atClockTime } from '../alerts/wording';
+import { arrivedLate, atClockTime } from '../alerts/wording';
 import { insertPoint, lastGoodPoint, zonesOf } from './queries';
 
 /** Stores a point and applies the zone rules. The caller holds the child's points. */
@@ -24,7 +24,7 @@ export async function recordPoint(change: Change, childId: string, point: Locati
       refId: zone.id,
       childId,
       title: `${change.nameOf(childId)} ${zone.inside ? 'arrived at' : 'left'} ${zone.name}`,
-      body: `Seen by the care app ${atClockTime(change, at)}.`,
+      body: arrivedLate(change, at) ? `Seen by the care app ${atClockTime(change, at)}.` : '',
       at,
     });
   }

@@ -5,7 +5,6 @@ import {
   ALARM_REPEAT_MS,
   found,
   isUnanswered,
-  MINUTE_MS,
   newSos,
   plusMs,
   type SosEvent,
@@ -14,7 +13,7 @@ import {
 import { pushes, sosEvents } from '../../db/schema';
 import type { Change, Write } from '../../write/change';
 import { pushRow, pushToChild, raiseAlert } from '../alerts/raise';
-import { atClockTime } from '../alerts/wording';
+import { arrivedLate, atClockTime } from '../alerts/wording';
 import { recordActivity } from '../family/activity';
 import { lastPosition } from '../location/queries';
 import { findSos, stopAlarm } from './queries';
@@ -34,9 +33,9 @@ const alarmDeliveries = (now: string) =>
   });
 
 const alertBody = (change: Change, { at }: SosEvent): string =>
-  plusMs(at, MINUTE_MS) > change.now
-    ? 'The SOS button was pressed.'
-    : `The SOS button was pressed ${atClockTime(change, at)}. It arrived late.`;
+  arrivedLate(change, at)
+    ? `The SOS button was pressed ${atClockTime(change, at)}. It arrived late.`
+    : 'The SOS button was pressed.';
 
 /**
  * Stores an SOS and starts its alarm. Without a position it takes the last known one. An `id` that
