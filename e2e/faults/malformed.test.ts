@@ -103,11 +103,12 @@ async function send({ method, path }, { token }, input, { id = input.id, search 
 
 test.each(Object.entries(endpoints))('%s refuses malformed input', async (name, endpoint) => {
   const sample = sampleOf(name);
+  const countsGuesses = ['public', 'account'].includes(endpoint.access);
   const wrong = [];
   let scene = sample.ends ? await createScene(stage) : shared;
   let input;
   for (const { label, refused, spoil } of spoilers(endpoint)) {
-    await server.sql('delete from guesses');
+    if (countsGuesses) await server.sql('delete from guesses');
     input ??= await sample.input(scene);
     const { status, error } = await send(endpoint, scene[sample.by], input, spoil(input));
     const isFine = status === 200 ? !refused : status < 500 && error?.message;

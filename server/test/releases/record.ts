@@ -5,6 +5,7 @@ import assert from 'node:assert';
 import { execFileSync } from 'node:child_process';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { gzipSync } from 'node:zlib';
 import { tableNames } from '../../src/backup/tables';
 import { ROOT } from '../../src/paths';
 import { version } from '../../src/version';
@@ -32,7 +33,7 @@ try {
 
   // This fails for a version that is already recorded, which must never be written again.
   mkdirSync(folder);
-  writeFileSync(join(folder, 'known.json'), `${JSON.stringify(known)}\n`);
+  writeFileSync(join(folder, 'known.json.gz'), gzipSync(JSON.stringify(known)));
   const command = [join(ROOT, 'server/src/cli/main.ts'), 'backup', join(folder, 'backup.gz')];
   await server.restart(() =>
     execFileSync(process.execPath, ['--import', 'tsx', ...command], {
