@@ -32,7 +32,7 @@ const image = (name: string) => `./src/assets/icons/${variant}/${name}.png`;
 const mapsKey = process.env.GOOGLE_MAPS_API_KEY || undefined;
 
 // Expo would also put the web's base path in front of the assets inside a phone build.
-const isPhoneBuild = process.argv.includes('export:embed');
+const isPhoneBuild = ['export:embed', 'android', 'ios'].some((arg) => process.argv.includes(arg));
 
 const config: ExpoConfig = {
   name: app.name,

@@ -1,7 +1,7 @@
-import DataLoader from 'dataloader';
 import { fillPlaceholders, type SQL, sql } from 'drizzle-orm';
 import { PgDialect } from 'drizzle-orm/pg-core';
-import type { Db } from './database';
+import type { Database, Db } from './database';
+import { gathered } from './gathered';
 
 type Values = Record<string, unknown>;
 
@@ -39,18 +39,15 @@ export const anyOf = (name: string, type: 'uuid' | 'text' = 'uuid'): SQL =>
  */
 export function lookup<Row>(name: string, query: SQL) {
   const run = statement<{ key: string; row: Row }>(name, query);
-  const loaders = new WeakMap<Db, DataLoader<string, Row | undefined>>();
-  const loaderFor = (db: Db) =>
-    new DataLoader<string, Row | undefined>(
-      async (keys) => {
-        const rows = new Map((await run(db, { keys })).map(({ key, row }) => [key, row]));
-        return keys.map((key) => rows.get(key));
-      },
-      { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
-    );
-  return (db: Db, key: string) => {
-    const loader = loaders.get(db) ?? loaderFor(db);
-    loaders.set(db, loader);
-    return loader.load(key);
+  const finders = new WeakMap<Database, (key: string) => Promise<Row | undefined>>();
+  const finderFor = (database: Database) =>
+    gathered(database, async (keys: readonly string[]) => {
+      const rows = new Map((await run(database.db, { keys })).map(({ key, row }) => [key, row]));
+      return keys.map((key) => rows.get(key));
+    });
+  return (database: Database, key: string) => {
+    const find = finders.get(database) ?? finderFor(database);
+    finders.set(database, find);
+    return find(key);
   };
 }

@@ -27,7 +27,7 @@ export async function authenticate(
   { database, clock }: Services,
   token: string | undefined,
 ): Promise<Session> {
-  const row = token && (await findSession(database.db, digest(token)));
+  const row = token && (await findSession(database, digest(token)));
   if (!row) throw notSignedIn();
   const { sessionId, accountId, actor, family, lastSeenAt } = row;
   const now = clock.now();

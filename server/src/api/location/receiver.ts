@@ -37,7 +37,7 @@ export class Receiver {
 
   async receive({ secret, point: sent, sosAt }: CareReport): Promise<void> {
     const { services } = this;
-    const link = secret ? await findLink(services.database.db, digest(secret)) : undefined;
+    const link = secret ? await findLink(services.database, digest(secret)) : undefined;
     if (!link) throw unknownSecret();
 
     const now = services.clock.now();

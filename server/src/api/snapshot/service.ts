@@ -8,6 +8,7 @@ import { caregiverSnapshot, childSnapshot } from './queries';
 export function snapshotReader({ config, pushGateway, database }: Services) {
   const capabilities = JSON.stringify({
     billing: config.billing,
+    publicUrl: config.publicUrl,
     reachesClosedApps: pushGateway.reachesClosedApps,
   } satisfies Capabilities);
   /** A release or a setting that changes the snapshot also changes its tag. */
