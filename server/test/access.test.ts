@@ -136,14 +136,16 @@ const familyRows = statement(
 /** All that is stored about a family, in the tables that its export reads. */
 const recordsOf = async ({ family }) => (await familyRows(stage.db, { id: family.id }))[0].json;
 
-/** Makes the call, and checks that it neither changes nor shows anything of the family's. */
-async function expectNoReach(scene, client, name, input) {
+/** Makes each client's call, and checks that none changes or shows anything of the family's. */
+async function expectNoReach(scene, clients, name, input) {
   const before = await recordsOf(scene);
-  const answer = await client.send(name, input);
+  const answers = [];
+  for (const client of clients) answers.push(await client.send(name, input));
   expect(await recordsOf(scene)).toBe(before);
   const given = idsIn(input);
-  expect(idsIn(answer.body).filter((id) => !given.includes(id) && before.includes(id))).toEqual([]);
-  return answer.status;
+  const shown = idsIn(answers.map(({ body }) => body)).filter((id) => !given.includes(id));
+  expect(shown.filter((id) => before.includes(id))).toEqual([]);
+  return answers.map(({ status }) => status);
 }
 
 const shared = { ours: await createScene(stage), theirs: await createScene(stage) };
@@ -170,24 +172,25 @@ test.each(Object.entries(OTHER_ROUTES))('%s ignores members’ tokens', async (r
 
 test.each(Object.entries(ACCESS))('who may call %s', async (name, expected) => {
   const sample = sampleOf(name);
-  let ours = sample.ends ? await createScene(stage) : shared.ours;
-  const theirs = sample.ends ? await createFamily(stage) : shared.theirs;
-  const statuses = [];
-  let input;
-  for (const [at, caller] of CALLERS.entries()) {
+  const ours = sample.ends ? await createScene(stage) : shared.ours;
+  const { owner: stranger } = sample.ends ? await createFamily(stage) : shared.theirs;
+  const clientOf = (caller) => ours[caller] ?? stranger;
+  const allowed = CALLERS.filter((_, at) => expected[at] === 200);
+  const refused = CALLERS.filter((caller) => !allowed.includes(caller));
+
+  // Refusals come first. They use nothing up, so one input and one scene serve them all.
+  let input = await sample.input(ours);
+  const statuses = await expectNoReach(ours, refused.map(clientOf), name, input);
+  expect(statuses).toEqual(expected.filter((status) => status !== 200));
+  for (const caller of allowed) {
     input ??= await sample.input(ours);
-    const isOutsider = endpoints[name].access !== 'public' && !ours[caller]?.id;
-    const client = ours[caller] ?? theirs.owner;
-    const status =
-      isOutsider || expected[at] === 403 || expected[at] === 404
-        ? await expectNoReach(ours, client, name, input)
-        : (await client.send(name, input)).status;
-    statuses.push(status);
-    if (status !== 200) continue;
+    const [status] =
+      caller === 'stranger' && endpoints[name].access !== 'public'
+        ? await expectNoReach(ours, [stranger], name, input)
+        : [(await clientOf(caller).send(name, input)).status];
+    expect(status, caller).toBe(200);
     input = undefined;
-    if (sample.ends) ours = await createScene(stage);
   }
-  expect(statuses).toEqual(expected);
 });
 
 test.each(Object.keys(ACCESS))('%s reaches no other family’s record by id', async (name) => {
@@ -200,7 +203,8 @@ test.each(Object.keys(ACCESS))('%s reaches no other family’s record by id', as
   for (const [at, foreignId] of foreignIds.entries()) {
     const own = await sample.input(theirs);
     const mixed = JSON.parse(JSON.stringify(own).replace(idsIn(own)[at], foreignId));
-    expect(await expectNoReach(ours, theirs[sample.by], name, mixed)).toBeLessThan(500);
+    const [status] = await expectNoReach(ours, [theirs[sample.by]], name, mixed);
+    expect(status).toBeLessThan(500);
   }
 });
 
