@@ -44,7 +44,13 @@ test('each alert opens its subject, and is then read for that caregiver only', a
 
   const page = await openParent(family.owner, { timezoneId: 'America/New_York' });
   await button(page, 'Alerts, 5 new').click();
-  await expect(rows(page)).toHaveText([/report/, /SOS from Mia/, /zoo/, /Make bed/, /Alex joined/]);
+  await expect(rows(page)).toHaveText([
+    /report/,
+    /SOS from Mia.*Alex answered/,
+    /zoo/,
+    /Make bed/,
+    /Alex joined/,
+  ]);
   await expect(rows(page).last()).toContainText('Berlin time');
   await check(page, 'alerts');
 

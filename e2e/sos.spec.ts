@@ -111,6 +111,7 @@ test('offline, an SOS is not called sent, and an acknowledgement silences at onc
   await button(parent, 'Stop the test').click();
   await expectSound(parent, false);
   await shot(parent, 'sos-settings');
+  await button(parent, /Sam Owner/).click();
 
   await expect(child.getByRole('heading', { name: 'Need help?' })).toBeVisible();
   cutApi(child);
@@ -126,6 +127,7 @@ test('offline, an SOS is not called sent, and an acknowledgement silences at onc
   await button(alarm(parent), 'Show on map').click();
   const [sos] = (await family.snapshot()).sosEvents;
   await expect(parent).toHaveURL(new RegExp(`/map.*sosId=${sos.id}`));
+  await expect(parent.getByRole('dialog')).toBeHidden();
   await expectSound(parent, true);
   await moveClock(after(725));
   await expectSound(parent, false);

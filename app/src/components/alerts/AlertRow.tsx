@@ -1,17 +1,24 @@
-import type { Alert } from '@chores/core';
+import { type Alert, memberName, type Snapshot } from '@chores/core';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { IconCircle, ListRow, Text } from '@/components/common';
+import { useFamily } from '@/hooks/data';
 import { useFamilyMoment, useZoneLabel } from '@/hooks/useFamilyTime';
 import { ALERT_LOOKS } from './kinds';
 import { openAlert } from './open';
+
+function sosStatus(view: Snapshot, { refId, undecided }: Alert): string | null {
+  if (undecided) return 'Nobody has answered';
+  const ackBy = view.sosEvents.find(({ id }) => id === refId)?.ackBy;
+  return ackBy ? `${memberName(view, ackBy)} answered` : null;
+}
 
 export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }) {
   const { type, title, body, at, read, undecided } = alert;
   const { icon, tone } = ALERT_LOOKS[type];
   const when = [useFamilyMoment(at), useZoneLabel(at)].filter(Boolean).join(' ');
   const unanswered = type === 'sos' && undecided;
-  const status = unanswered ? 'Nobody has answered' : null;
+  const status = useFamily((view) => (type === 'sos' ? sosStatus(view, alert) : null));
   return (
     <ListRow
       testID="alert"
@@ -20,7 +27,7 @@ export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }) {
       subtitle={
         <>
           {body ? (
-            <Text variant="caption" tone={read ? 'muted' : 'ink'} numberOfLines={2}>
+            <Text variant="caption" tone={read ? 'muted' : 'ink'} numberOfLines={3}>
               {body}
             </Text>
           ) : null}

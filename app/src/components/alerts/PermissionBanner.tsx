@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { Linking, Platform, View } from 'react-native';
 import { z } from 'zod';
@@ -8,7 +9,7 @@ import { useNotificationPermission } from '@/hooks/usePushes';
 import { activeClient } from '@/offline/activeClient';
 import { bestEffort } from '@/offline/storage/rows';
 
-const WARNING = 'SOS alarms will not sound while the app is in the background.';
+const WARNING = 'SOS alarms will not sound in the background';
 
 const offerAnswer = z.enum(['open', 'later', 'asked']);
 type OfferAnswer = z.infer<typeof offerAnswer>;
@@ -25,27 +26,39 @@ function useOfferAnswer() {
   return { answer, give };
 }
 
+/** Null where only the browser's own settings can turn notifications on. */
+function useTurnOn(): (() => void) | null {
+  const { permission, request } = useNotificationPermission();
+  if (permission === 'undecided') return request;
+  return Platform.OS === 'web' ? null : () => bestEffort(Linking.openSettings());
+}
+
+const LOOK = { tone: 'points', icon: 'notifications-off' } as const;
+
 /** Says that notifications are off on this device, and how to turn them on. */
 export function PermissionWarning() {
-  const { permission, request } = useNotificationPermission();
-  const warning = {
-    tone: 'points',
-    icon: 'notifications-off',
-    title: 'Notifications are off',
-  } as const;
+  const { permission } = useNotificationPermission();
+  const turnOn = useTurnOn();
   if (permission === null || permission === 'granted') return null;
-  if (permission === 'undecided') {
-    return <Banner {...warning} text={WARNING} action={{ label: 'Turn on', onPress: request }} />;
-  }
-  if (Platform.OS !== 'web') {
-    const onPress = () => bestEffort(Linking.openSettings());
-    return <Banner {...warning} text={WARNING} action={{ label: 'Turn on', onPress }} />;
-  }
   const remedy =
     permission === 'denied'
       ? 'Allow them in the browser’s site settings.'
       : 'This browser has none for this address.';
-  return <Banner {...warning} text={`${WARNING} ${remedy}`} />;
+  return (
+    <Banner
+      {...LOOK}
+      title="Notifications are off"
+      text={turnOn ? `${WARNING}.` : `${WARNING}. ${remedy}`}
+      action={turnOn ? { label: 'Turn on', onPress: turnOn } : undefined}
+    />
+  );
+}
+
+/** Short, as it stands above the work that waits. */
+function BriefWarning() {
+  const navigation = useNavigation();
+  const onPress = useTurnOn() ?? (() => navigation.navigate('NotificationSettings'));
+  return <Banner {...LOOK} text={WARNING} action={{ label: 'Turn on', onPress }} />;
 }
 
 function Offer({ onAllow, onLater }: { onAllow: () => void; onLater: () => void }) {
@@ -68,9 +81,9 @@ export function PermissionBanner() {
   const hasChildren = useFamily(({ children }) => children.length > 0);
   const { answer, give } = useOfferAnswer();
   // Nothing is sent while locked, and the lock has a banner of its own.
-  if (useLocked()) return null;
+  if (useLocked() || permission === null || permission === 'granted') return null;
   // After a first refusal, Android and browsers still report the question as open.
-  if (permission === 'denied' || answer === 'asked') return <PermissionWarning />;
+  if (permission === 'denied' || answer === 'asked') return <BriefWarning />;
   if (permission !== 'undecided' || answer !== 'open' || !hasChildren) return null;
   const allow = () => {
     request();

@@ -47,7 +47,7 @@ export function InvitationCard({
             />
           ) : (
             <Text variant="caption" center>
-              There is no link, as this address works only on this computer. Start the server with
+              A link to this address would work only on this computer. Start the server with
               PUBLIC_URL set to get one.
             </Text>
           )}
