@@ -68,15 +68,33 @@ test('while locked, writes and location reads answer 402, and other reads and si
   await again.call('signOut');
 });
 
-test('subscribing, removal, deletion and acknowledging are never locked', () => {
-  const names = [
-    'verifySubscription',
-    'removeCaregiver',
+test('the lock spares only the ways to subscribe, to get out and to answer, and of reads closes only location', () => {
+  const inFamily = Object.entries(endpoints).filter(
+    ([, { access }]) => !['public', 'account'].includes(access),
+  );
+  const namesOf = (applies) =>
+    inFamily
+      .filter(([, endpoint]) => applies(endpoint))
+      .map(([name]) => name)
+      .sort();
+  expect(namesOf((one) => one.method !== 'GET' && worksWhenExpired(one))).toEqual([
+    'acknowledgeSos',
+    'cancelInvitation',
+    'clearLocationHistory',
     'deleteChild',
     'deleteFamily',
-    'acknowledgeSos',
-  ];
-  expect(names.filter((name) => !worksWhenExpired(endpoints[name]))).toEqual([]);
+    'handOverOwnership',
+    'markAlertsRead',
+    'registerPushToken',
+    'removeCaregiver',
+    'revokeCareLink',
+    'unpairChild',
+    'verifySubscription',
+  ]);
+  expect(namesOf((one) => one.method === 'GET' && !worksWhenExpired(one))).toEqual([
+    'getPosition',
+    'getRoute',
+  ]);
 });
 
 test('a streak survives the locked days, and unlocking creates only today’s work', async () => {

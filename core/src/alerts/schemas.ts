@@ -43,7 +43,6 @@ const mutableType = alertType.exclude(
   ['sos', 'care_link_ended'],
   'An SOS, or a disconnected care app, cannot be muted.',
 );
-export type MutableType = z.infer<typeof mutableType>;
 
 const types = z.array(mutableType).max(LIMITS.batchItems);
 const childIds = z.array(id).max(LIMITS.batchItems);

@@ -14,7 +14,10 @@ export const accountSamples = {
     prepare: ({ caregiver }) => ({ body: { email: caregiver.email, password: PASSWORD } }),
   },
   signOut: { ends: true },
-  changePassword: { ends: true, prepare: () => ({ body: { password: PASSWORD, newPassword: PASSWORD } }) },
+  changePassword: {
+    ends: true,
+    prepare: () => ({ body: { password: PASSWORD, newPassword: PASSWORD } }),
+  },
   getResetMethod: { by: 'nobody' },
   requestResetCode: {
     by: 'nobody',
