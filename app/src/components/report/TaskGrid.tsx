@@ -10,6 +10,8 @@ import { Legend, Mark } from './Mark';
 import { doneOf, type Outcome, outcomeOf, OUTCOMES } from './wording';
 
 const ROWS_AT_FIRST = 8;
+/** The days are named again before their names have scrolled out of sight. */
+const ROWS_PER_HEADING = 9;
 /** A title of more letters gets a line of its own. */
 const ROOM_BESIDE_DAYS = 24;
 
@@ -61,10 +63,24 @@ function TaskLine({ task, report, show }: PartProps & { task: TaskWeek }) {
   );
 }
 
+function DayNames({ report: { days, today } }: Pick<PartProps, 'report'>) {
+  return (
+    <View aria-hidden className="flex-row justify-end py-2 pr-2">
+      {days.map(({ date }) => (
+        <Cell key={date}>
+          <Text variant="tiny" weight="heavy" tone={date === today ? 'brand' : 'muted'}>
+            {formatDate(date, 'EEEEEE')}
+          </Text>
+        </Cell>
+      ))}
+    </View>
+  );
+}
+
 /** Tasks by day, like a chart on the fridge. */
 export function TaskGrid({ report, show }: PartProps) {
   const [expanded, setExpanded] = useState(false);
-  const { tasks, days, work, today } = report;
+  const { tasks, work, today } = report;
   const folded = !expanded && tasks.length > ROWS_AT_FIRST + 1;
   const used = (Object.keys(OUTCOMES) as Outcome[]).filter((outcome) =>
     work.some((one) => outcomeOf(one, today) === outcome),
@@ -72,18 +88,10 @@ export function TaskGrid({ report, show }: PartProps) {
   return (
     <Section title="Task by task">
       <ListCard>
-        <View aria-hidden className="flex-row justify-end py-2 pr-2">
-          {days.map(({ date }) => (
-            <Cell key={date}>
-              <Text variant="tiny" weight="heavy" tone={date === today ? 'brand' : 'muted'}>
-                {formatDate(date, 'EEEEEE')}
-              </Text>
-            </Cell>
-          ))}
-        </View>
-        {(folded ? tasks.slice(0, ROWS_AT_FIRST) : tasks).map((task) => (
-          <TaskLine key={task.taskId} task={task} report={report} show={show} />
-        ))}
+        {(folded ? tasks.slice(0, ROWS_AT_FIRST) : tasks).flatMap((task, index) => [
+          index % ROWS_PER_HEADING === 0 && <DayNames key={index} report={report} />,
+          <TaskLine key={task.taskId} task={task} report={report} show={show} />,
+        ])}
         {folded && (
           <Button
             label={`Show all ${tasks.length} tasks`}
