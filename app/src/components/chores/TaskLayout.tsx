@@ -2,6 +2,7 @@ import type { TaskFields } from '@chores/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { CategoryIcon, ListRow, type ListRowProps, PointsPill, Text } from '@/components/common';
+import { useIsNarrow } from '@/hooks/useIsNarrow';
 
 interface TaskLayoutProps extends Pick<ListRowProps, 'action' | 'onPress' | 'testID'> {
   task: Pick<TaskFields, 'title' | 'category' | 'points'>;
@@ -22,9 +23,11 @@ export function TaskLayout({
   footnote,
   ...row
 }: TaskLayoutProps) {
+  const narrow = useIsNarrow();
   return (
     <ListRow
       {...row}
+      chevron={narrow ? false : undefined}
       title={task.title}
       leading={<CategoryIcon category={task.category} />}
       subtitle={

@@ -24,7 +24,7 @@ export function OtherLessons({ childId, weekday, except }: OtherLessonsProps) {
       </Text>
       {others.map((lesson) => (
         <View key={lesson.id} className="flex-row items-center gap-3">
-          <Text variant="label" className="flex-1">
+          <Text variant="label" className="min-w-0 flex-1">
             {lesson.subject}
           </Text>
           <Text variant="caption">{hoursOf(lesson)}</Text>

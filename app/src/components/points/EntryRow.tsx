@@ -49,7 +49,7 @@ export const EntryRow = memo(function EntryRow({ entry }: { entry: HistoryEntry 
       <IconCircle icon={look.icon} tone={look.tone} />
       <View className="flex-1 gap-0.5">
         <View className="flex-row gap-3">
-          <Text variant="strong" className="flex-1">
+          <Text variant="strong" className="min-w-0 flex-1">
             {entry.label ?? look.title}
           </Text>
           <Text variant="strong" weight="heavy" tone={delta > 0 ? 'brand' : 'ink'}>
