@@ -77,7 +77,7 @@ test('approving more than a batch holds sends two batches', async () => {
   const { queued, view } = await open(Approvals, { snapshot: withWaiting(104) });
   await press('Approve all 105');
 
-  expect(await screen.findByText('Approved 105 tasks: 1050 points')).toBeTruthy();
+  expect(await screen.findByText('Approved 105 tasks: 1,050 points')).toBeTruthy();
   expect(queued().map(({ input }) => input.body.items.length)).toEqual([100, 5]);
   expect(view().children[0].points).toBe(1050);
 });

@@ -1,8 +1,6 @@
-export { plural } from '@chores/core';
+import { grouped } from '@chores/core';
 
-const numbers = new Intl.NumberFormat('en');
-
-export const formatNumber = (value: number): string => numbers.format(value);
+export { grouped as formatNumber, plural } from '@chores/core';
 
 /** Facts on one line, without those that are absent. */
 export const dotted = (...parts: (string | false | null | undefined)[]): string =>
@@ -10,4 +8,4 @@ export const dotted = (...parts: (string | false | null | undefined)[]): string 
 
 /** "+5" or "−5", with a real minus sign. */
 export const formatSigned = (value: number): string =>
-  `${value < 0 ? '−' : '+'}${formatNumber(Math.abs(value))}`;
+  `${value < 0 ? '−' : '+'}${grouped(Math.abs(value))}`;
