@@ -12,3 +12,6 @@ export const sosEvent = z.object({
   ackAt: instant.nullable(),
 });
 export type SosEvent = z.infer<typeof sosEvent>;
+
+/** An SOS as a child's device gets it: that token never reads a position. */
+export const NO_POSITION = { lat: null, lng: null, positionAt: null };

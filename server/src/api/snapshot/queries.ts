@@ -17,6 +17,9 @@ const since = sql`${placeholder('since')}::date`;
 const onePage = sql`limit ${sql.raw(String(core.LIMITS.pageSize))}`;
 const latest = sql`order by seq desc ${onePage}`;
 const NONE = sql`'[]'::json`;
+const HIDDEN_POSITION = Object.fromEntries(
+  Object.keys(core.NO_POSITION).map((field) => [field, sql`null`]),
+);
 
 const list = (table: PgTable, record: RecordSchema, rest: SQL) =>
   jsonArray(selectRecords(table, record, sql`where ${rest}`));
@@ -96,7 +99,13 @@ function parts(forChild: boolean): Parts {
     piggyBanks: list(tables.piggyBanks, core.piggyBank, ofChildren),
     lessons: list(tables.lessons, core.lesson, sql`${ofChildren} order by weekday, start`),
     zones: forChild ? NONE : list(tables.zones, core.zone, sql`${ofChildren} order by seq`),
-    sosEvents: recent(tables.sosEvents, core.sosEvent, visible, sql`"ackAt" is null`),
+    sosEvents: recent(
+      tables.sosEvents,
+      core.sosEvent,
+      visible,
+      sql`"ackAt" is null`,
+      forChild ? HIDDEN_POSITION : {},
+    ),
     alerts: forChild
       ? NONE
       : recent(tables.alerts, core.alert, inFamily, sql`undecided`, {
