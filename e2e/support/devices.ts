@@ -17,7 +17,7 @@ const NETWORK_NOISE = /^(Failed to load resource|WebSocket (connection to|is alr
 /** Playwright's clock is a script, which the sandboxed frame of a printed report refuses. */
 const CLOCK_NOISE = /^Blocked script execution in 'about:srcdoc'/;
 
-function storedSession(app: AppName, person: Person) {
+export function storedSession(app: AppName, person: Person) {
   const owner =
     'accountId' in person
       ? { ownerId: person.accountId, email: person.email }
