@@ -23,7 +23,10 @@ const overHttp = axios.getAdapter('http');
 const SPEED_UP = 25;
 
 /** The app's real data client, on a disk that outlives it and a network that a test controls. */
-export async function openDevice(server: TestServer, { app = 'parent', disk = memoryDisk() } = {}) {
+export async function openDevice(
+  server: TestServer,
+  { app = 'parent', disk = memoryDisk(), network = working } = {},
+) {
   const makeClient = () =>
     createDataClient({
       app,
@@ -43,7 +46,7 @@ export async function openDevice(server: TestServer, { app = 'parent', disk = me
 
   const device = {
     disk,
-    network: working,
+    network,
     clockErrorMs: 0,
     client: makeClient(),
     state: () => device.client.family.getState(),

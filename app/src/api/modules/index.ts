@@ -30,8 +30,10 @@ const rules = {
 /** The endpoints whose writes can be queued. */
 export type EditName = keyof typeof rules;
 
+export const EDIT_NAMES: readonly string[] = Object.keys(rules);
+
 export const isEditName = (name: unknown): name is EditName =>
-  typeof name === 'string' && Object.keys(rules).includes(name);
+  typeof name === 'string' && EDIT_NAMES.includes(name);
 
 /** The caller vouches that the input was parsed with the same endpoint's schema. */
 export const ruleFor = (name: EditName) => rules[name] as EditRule<unknown, unknown>;
