@@ -54,3 +54,9 @@ jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => {}),
   createAudioPlayer: jest.fn(() => ({ play: jest.fn(), pause: jest.fn(), release: jest.fn() })),
 }));
+
+// The mock of Reanimated makes no worklets, which gesture-handler reports for every swipeable row.
+const logError = console.error;
+console.error = (message, ...rest) => {
+  if (!String(message).includes('are worklets and some are not')) logError(message, ...rest);
+};

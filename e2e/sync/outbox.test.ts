@@ -2,7 +2,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { ruleFor } from '../../app/src/api/modules';
 import { createFamily } from '../../server/test/support';
 import { serverForFile } from '../../server/test/support/vitest';
-import { caregiverDevice, down, eventually, isWrite, openDevice } from './devices';
+import { caregiverDevice, down, eventually, isWrite, openDevice, working } from './devices';
 
 const server = await serverForFile();
 const MONDAY = '2027-01-04';
@@ -198,6 +198,21 @@ test('a full disk is reported, and the edit is not shown', async () => {
   sam.disk.full = true;
   await expect(bonus()).rejects.toThrow('could not be saved on this device');
   expect([sam.points(), sam.state().queued]).toEqual([0, []]);
+});
+
+test('a disk that fills up says so, and what was queued goes once there is room', async () => {
+  const { sam, bonus, balance } = await waitingWork();
+  sam.network = down;
+  await bonus(1);
+  await bonus(2);
+  sam.disk.full = true;
+  sam.network = working;
+  await sam.restart();
+  await eventually(() => expect(sam.state().storageFull).toBe(true));
+  expect([sam.points(), sam.state().queued.length]).toEqual([3, 2]);
+  sam.disk.full = false;
+  await sam.sync();
+  expect([await balance(), sam.state().storageFull]).toEqual([3, false]);
 });
 
 test('a damaged cache is fetched again, a damaged edit is shown, and the rest are sent', async () => {

@@ -14,10 +14,6 @@ export const TIMEOUT_MS = 15_000;
 
 export const createHttp = (): AxiosInstance => axios.create({ timeout: TIMEOUT_MS });
 
-/** A query string has no null, which is what an absent cursor becomes once it has been stored. */
-const withoutNulls = (query: object) =>
-  Object.fromEntries(Object.entries(query).filter(([, value]) => value !== null));
-
 /** Validates an input as the server will, and refuses it in the same words. */
 export function parseRequest<Name extends EndpointName>(name: Name, input: unknown) {
   const endpoint: Endpoint = endpoints[name];
@@ -25,7 +21,7 @@ export function parseRequest<Name extends EndpointName>(name: Name, input: unkno
   return {
     ...(endpoint.path.includes(':id') && { id }),
     ...(endpoint.body && { body: parseInput(endpoint.body, body ?? {}) }),
-    ...(endpoint.query && { query: parseInput(endpoint.query, withoutNulls(query ?? {})) }),
+    ...(endpoint.query && { query: parseInput(endpoint.query, query ?? {}) }),
   } as ParsedOf<Name>;
 }
 

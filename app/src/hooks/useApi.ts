@@ -40,12 +40,14 @@ export function usePagedQuery<Name extends PagedName>(
   const { data, error, isPending, hasNextPage, isFetching, isFetchingNextPage, ...actions } =
     useInfiniteQuery({
       queryKey: queryKeyOf(name, input, true),
-      queryFn: async ({ pageParam: cursor }) => {
+      queryFn: async ({ pageParam }) => {
+        const cursor = pageParam ?? undefined;
         const { query, ...rest } = input as AnyInput;
         const paged = { ...rest, query: { ...query, cursor } } as InputOf<Name>;
         return (await activeClient().call(name, paged)) as Page<ItemOf<Name>>;
       },
-      initialPageParam: undefined as string | undefined,
+      // Null, since undefined would not come back from storage as itself.
+      initialPageParam: null as string | null,
       getNextPageParam: ({ next }) => next,
       ...options,
     });

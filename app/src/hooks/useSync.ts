@@ -1,11 +1,11 @@
 import { useState } from 'react';
-import { useStore } from 'zustand';
 import { refresh } from '../api';
 import { activeClient } from '../offline/activeClient';
 import type { FamilyState } from '../offline/familyState';
+import { useScreenStore } from './useScreenStore';
 
 const useSyncState = <Selected>(selector: (state: FamilyState) => Selected) =>
-  useStore(activeClient().family, selector);
+  useScreenStore(activeClient().family, selector);
 
 /** Whether the server still lacks an edit to any of these records. */
 export const usePending = (...ids: (string | null | undefined)[]): boolean =>
@@ -22,6 +22,8 @@ export const useRefusal = (id: string | null | undefined) =>
   useSyncState(({ refused }) => refused.find(({ subjects }) => id && subjects.includes(id)));
 
 export const useConnection = () => useSyncState(({ connection }) => connection);
+
+export const useStorageFull = () => useSyncState(({ storageFull }) => storageFull);
 
 /** The props of a pull-to-refresh control. */
 export function useRefresh() {

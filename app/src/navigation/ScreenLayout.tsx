@@ -1,14 +1,16 @@
 import { Suspense, type ReactNode } from 'react';
 import { Screen, SkeletonList } from '@/components/common';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
+import { type Focus, FocusContext } from '@/hooks/useScreenStore';
 
 interface LayoutProps {
   options: { title?: string };
+  navigation: Focus;
   children: ReactNode;
 }
 
 /** Wraps every screen: a skeleton while its code loads, and a way back if it crashes. */
-export function screenLayout({ options: { title = '' }, children }: LayoutProps) {
+export function screenLayout({ options: { title = '' }, navigation, children }: LayoutProps) {
   // On the web each frame of a pulse is a render, which would restart a large screen's first one.
   const loading = (
     <Screen title={title}>
@@ -16,8 +18,10 @@ export function screenLayout({ options: { title = '' }, children }: LayoutProps)
     </Screen>
   );
   return (
-    <ErrorBoundary title={title}>
-      <Suspense fallback={loading}>{children}</Suspense>
-    </ErrorBoundary>
+    <FocusContext value={navigation}>
+      <ErrorBoundary title={title}>
+        <Suspense fallback={loading}>{children}</Suspense>
+      </ErrorBoundary>
+    </FocusContext>
   );
 }

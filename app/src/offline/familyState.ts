@@ -15,6 +15,8 @@ export interface FamilyState {
   refused: RefusedEdit[];
   pendingIds: ReadonlySet<string>;
   connection: Connection;
+  /** Nothing can be stored, so nothing is sent or received either. */
+  storageFull: boolean;
   /** Why the latest fetch of the snapshot failed. */
   loadError: string | null;
 }
@@ -25,6 +27,7 @@ export const NO_FAMILY_STATE: FamilyState = {
   refused: [],
   pendingIds: new Set(),
   connection: 'online',
+  storageFull: false,
   loadError: null,
 };
 
@@ -53,6 +56,7 @@ export function createPresenter(journal: Journal) {
         : null,
       pendingIds: new Set(unsent.flatMap(({ subjects }) => subjects)),
       connection: reachable ? (paused ? 'paused' : 'online') : 'offline',
+      storageFull: journal.isFull(),
     };
   };
 }

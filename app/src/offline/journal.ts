@@ -5,6 +5,7 @@ import { takingTurns } from './inTurn';
 import { inOrderMade, type OutboxRow, readRow } from './outbox';
 import { decode, encode } from './storage/rows';
 import type { DeviceStorage, Rows, Writes } from './storage/types';
+import { shareRecords } from './view/share';
 
 /** Names the stored snapshot, so that a tap can tell whether another tab has replaced it. */
 const stampRow = z.object({ id: z.string(), version: z.int() });
@@ -38,6 +39,7 @@ export function createJournal(storage: DeviceStorage, ownerId: string, onChange:
     stamp: null,
     rows: [],
   };
+  let full = false;
   let stampText: string | undefined;
   let parsed = new Map<string, OutboxRow>();
 
@@ -58,6 +60,10 @@ export function createJournal(storage: DeviceStorage, ownerId: string, onChange:
       stored = await storage.read(ALL);
       cache = decode(cacheRow, stored.get(CACHE));
     }
+    if (cache && state.cache && cache !== state.cache) {
+      // Unchanged records keep their objects, so that each later comparison of them is instant.
+      cache = { ...cache, snapshot: shareRecords(state.cache.snapshot, cache.snapshot) };
+    }
     stampText = stored.get(STAMP);
     state = { cache, stamp: decode(stampRow, stampText), rows: outboxIn(stored) };
     onChange();
@@ -76,6 +82,8 @@ export function createJournal(storage: DeviceStorage, ownerId: string, onChange:
 
   return {
     state: () => state,
+    /** Whether the latest attempt to store something failed. */
+    isFull: () => full,
 
     load: () => inTurn(async () => adopt(await storage.read(SMALL))),
 
@@ -84,11 +92,13 @@ export function createJournal(storage: DeviceStorage, ownerId: string, onChange:
       inTurn(async () => {
         let after: Rows = new Map();
         let cache: Cache | null | undefined;
+        let stores = false;
         await storage
           .update(SMALL, (stored) => {
             const change = decide(outboxIn(stored), decode(stampRow, stored.get(STAMP)));
             const writes = writesFor(change);
             cache = change.cache;
+            stores = Object.values(writes).some((text) => text !== null);
             after = new Map(stored);
             for (const [key, text] of Object.entries(writes)) {
               if (text === null) after.delete(key);
@@ -96,7 +106,12 @@ export function createJournal(storage: DeviceStorage, ownerId: string, onChange:
             }
             return writes;
           })
-          .catch((error: unknown) => Promise.reject(new NotSaved(error)));
+          .catch((error: unknown) => {
+            full = true;
+            onChange();
+            throw new NotSaved(error);
+          });
+        if (stores) full = false;
         await adopt(after, cache);
       }),
   };

@@ -1,12 +1,12 @@
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useColorScheme, View } from 'react-native';
 import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { Overlays } from '@/components/common/Overlays';
-import { COLUMN_WIDTH } from '@/constants/tokens';
-import { useColors } from '@/hooks/useColors';
+import { COLUMN_WIDTH, THEMES } from '@/constants/tokens';
+import { ThemeContext } from '@/hooks/useColors';
 import { GestureRoot } from './GestureRoot';
 import { useAppFonts } from './useAppFonts';
 
@@ -21,7 +21,7 @@ interface UiProviderProps {
 /** What both apps' screens stand on: fonts, safe areas, the centred column and the overlays. */
 export function UiProvider({ ready = true, children }: UiProviderProps) {
   const shown = useAppFonts() && ready;
-  const { line } = useColors();
+  const theme = useColorScheme() === 'dark' ? THEMES.dark : THEMES.light;
   useEffect(() => {
     if (shown) SplashScreen.hide();
   }, [shown]);
@@ -33,13 +33,13 @@ export function UiProvider({ ready = true, children }: UiProviderProps) {
         <View className="flex-1 items-center bg-well">
           <View
             className="w-full flex-1 bg-page"
-            style={{ maxWidth: COLUMN_WIDTH, boxShadow: `0 0 0 1px ${line}` }}
+            style={{ maxWidth: COLUMN_WIDTH, boxShadow: `0 0 0 1px ${theme.line}` }}
           >
             {shown && (
-              <>
+              <ThemeContext value={theme}>
                 <ErrorBoundary title="Sorry">{children}</ErrorBoundary>
                 <Overlays />
-              </>
+              </ThemeContext>
             )}
           </View>
         </View>

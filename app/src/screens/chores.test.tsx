@@ -1,21 +1,17 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '@test/renderScreen';
 import { after, IDS, instanceOf, renderWithData, sampleFamily, seenBy } from '@test/renderWithData';
+import { StackActions } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { BadgeCelebration } from '@/components/badges/BadgeCelebration';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { TodayScreen } from './child/TodayScreen';
+import { navigationRef } from '@/navigation/params';
 import Approvals from './parent/Approvals';
 import Approve from './parent/Approve';
 import ChildsDay from './parent/ChildsDay';
 import Points from './parent/Points';
 import Home from './tabs/Home';
-
-// The mock of Reanimated makes no worklets, which gesture-handler reports for every swipeable row.
-const logError = console.error;
-jest.spyOn(console, 'error').mockImplementation((message, ...rest) => {
-  if (!String(message).includes('are worklets and some are not')) logError(message, ...rest);
-});
 
 const mockDrawn = [];
 jest.mock('@/components/common/ListRow', () => {
@@ -71,6 +67,31 @@ test('one approval in the queue draws none of the other rows', async () => {
 
   expect(screen.getAllByTestId('waiting-row')).toHaveLength(2);
   expect(mockDrawn).toEqual([]);
+});
+
+test('on a full device an approval is refused in sight, and its praise stays', async () => {
+  const { disk, queued } = await open(Approve, { params: { instanceId: miasBed.id } });
+  disk.full = true;
+  fireEvent.changeText(screen.getByLabelText('Praise (optional)'), 'So neat');
+  await press('Approve');
+
+  expect(await screen.findByText(/could not be saved on this device/)).toBeTruthy();
+  expect(screen.getByDisplayValue('So neat')).toBeTruthy();
+  expect(queued()).toEqual([]);
+});
+
+test('a covered screen costs a tap nothing, and is up to date when it comes back', async () => {
+  const { client } = await open(Home);
+  await act(async () => navigationRef.dispatch(StackActions.push('Start')));
+  mockDrawn.length = 0;
+  jest.useFakeTimers();
+  await act(() => client.edit('approveInstance', { id: miasBed.id, body: {} }));
+  const drawnWhileCovered = [...mockDrawn];
+  await act(async () => navigationRef.goBack());
+  jest.useRealTimers();
+
+  expect(drawnWhileCovered).toEqual([]);
+  expect(screen.getByText('by you')).toBeTruthy();
 });
 
 test('approving more than a batch holds sends two batches', async () => {

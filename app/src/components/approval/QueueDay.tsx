@@ -1,4 +1,5 @@
 import { plural, type TaskInstance, wallClock } from '@chores/core';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Avatar, ListCard, Pill, PointsPill, Text } from '@/components/common';
 import { useFamily } from '@/hooks/data';
@@ -36,7 +37,7 @@ function ChildHeading({ child, work }: ChildsQueue) {
 }
 
 /** A child's waiting work from one day. Their first day carries their heading. */
-export function QueueDay({ queue, date }: QueueDayProps) {
+export const QueueDay = memo(function QueueDay({ queue, date }: QueueDayProps) {
   const { today, offsets } = useFamily(({ today, offsets }) => ({ today, offsets }));
   const captionOf = ({ points, doneAt }: TaskInstance) =>
     [formatSigned(points), doneAt && formatTime(wallClock(offsets, doneAt).time)].join(' · ');
@@ -60,4 +61,4 @@ export function QueueDay({ queue, date }: QueueDayProps) {
       </ListCard>
     </View>
   );
-}
+});

@@ -21,7 +21,7 @@ export function QueueList({ queues }: { queues: ChildsQueue[] }) {
   return (
     <FlatList
       data={days}
-      keyExtractor={({ queue, date }) => `${queue.child.id} ${date}`}
+      keyExtractor={({ queue, date }) => `${queue.id} ${date}`}
       renderItem={({ item }) => <QueueDay {...item} />}
       initialNumToRender={4}
       refreshControl={refreshControl}

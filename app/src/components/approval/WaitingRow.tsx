@@ -30,7 +30,7 @@ export const WaitingRow = memo(function WaitingRow(props: WaitingRowProps) {
         subtitle={
           <>
             <View className="flex-row flex-wrap items-center gap-x-1.5 gap-y-1">
-              <Text variant="caption" className="shrink">
+              <Text variant="caption" numberOfLines={2} className="shrink">
                 {caption}
               </Text>
               {attempt && <AttemptFlags attempt={attempt} />}

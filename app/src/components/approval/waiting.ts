@@ -8,20 +8,25 @@ const waitingIn = ({ instances }: Snapshot) =>
 export const useWaitingCount = () => useFamily((family) => waitingIn(family).length);
 
 export interface ChildsQueue {
-  child: Pick<Child, 'id' | 'name' | 'color'>;
+  /** The child's. */
+  id: string;
+  child: Pick<Child, 'name' | 'color'>;
   work: TaskInstance[];
 }
 
 /** The family's one queue: child by child, and each child's work from the oldest day on. */
-export function queueOf(family: Snapshot): ChildsQueue[] {
+function queueOf(family: Snapshot): ChildsQueue[] {
   const waiting = waitingIn(family).sort(inDueOrder);
   return family.children
     .map(({ id, name, color }) => ({
-      child: { id, name, color },
+      id,
+      child: { name, color },
       work: waiting.filter(({ childId }) => childId === id),
     }))
     .filter(({ work }) => work.length > 0);
 }
+
+export const useQueue = (): ChildsQueue[] => useFamily(queueOf);
 
 /** What else is waiting, in the order of the queue from an instance on, and round to the start. */
 export function queueAfter(family: Snapshot, current: TaskInstance): string[] {

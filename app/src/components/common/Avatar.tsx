@@ -1,4 +1,5 @@
 import { firstCharacter } from '@chores/core';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useShades } from '@/hooks/useColors';
 import { Text } from './Text';
@@ -11,7 +12,7 @@ interface AvatarProps {
 }
 
 /** A person's initial in a circle. Screen readers skip it, so show the name beside it. */
-export function Avatar({ name, color, size = 40 }: AvatarProps) {
+export const Avatar = memo(function Avatar({ name, color, size = 40 }: AvatarProps) {
   const shades = useShades('info', color);
   const initial = firstCharacter(name.trim());
   return (
@@ -30,4 +31,4 @@ export function Avatar({ name, color, size = 40 }: AvatarProps) {
       </Text>
     </View>
   );
-}
+});

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import { toneColor, type TextTone } from './Text';
@@ -14,7 +15,7 @@ interface IconProps {
 }
 
 /** An Ionicons glyph, in a box that keeps its size while the font loads. */
-export function Icon({ name, size = 22, tone = 'ink', color, label }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 22, tone = 'ink', color, label }: IconProps) {
   const theme = useColors();
   return (
     <View
@@ -27,4 +28,4 @@ export function Icon({ name, size = 22, tone = 'ink', color, label }: IconProps)
       <Ionicons name={name} size={size} color={color ?? toneColor(theme, tone)} />
     </View>
   );
-}
+});

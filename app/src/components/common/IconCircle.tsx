@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/constants/tokens';
 import { useShades } from '@/hooks/useColors';
@@ -15,7 +16,7 @@ interface IconCircleProps {
 }
 
 /** An icon in a tinted circle. */
-export function IconCircle({
+export const IconCircle = memo(function IconCircle({
   icon,
   tone = 'brand',
   color,
@@ -34,4 +35,4 @@ export function IconCircle({
       <Icon name={icon} size={Math.round(size / 2)} color={solid ? shades.on : ink} label={label} />
     </View>
   );
-}
+});

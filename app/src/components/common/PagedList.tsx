@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { GUTTER } from '@/constants/tokens';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { ErrorState } from './ErrorState';
+import { LongList } from './LongList';
 import { BottomClearanceContext } from './screenContext';
 import { SkeletonList } from './Skeleton';
 import { Spinner } from './Spinner';
@@ -46,7 +46,7 @@ export function PagedList<T>({
   const waiting = loading && (hasItems ? <Spinner /> : <SkeletonList />);
   const failure = onRetry && <ErrorState onRetry={onRetry} compact={hasItems} />;
   return (
-    <FlashList
+    <LongList
       data={items}
       keyExtractor={keyOf}
       renderItem={({ item, index }) => (
@@ -57,10 +57,6 @@ export function PagedList<T>({
       ListHeaderComponent={header ? <View className="gap-4 pb-3">{header}</View> : null}
       ListFooterComponent={waiting || failure || (hasItems ? null : empty)}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom }}
-      // Otherwise a new first item would arrive out of sight.
-      maintainVisibleContentPosition={{ disabled: true }}
-      // Lets a keyboard scroll a list that holds only text.
-      tabIndex={Platform.OS === 'web' ? 0 : undefined}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
       onEndReached={loading || onRetry ? undefined : onEndReached}

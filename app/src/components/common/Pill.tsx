@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/constants/tokens';
 import { useShades } from '@/hooks/useColors';
@@ -19,7 +20,7 @@ export interface PillProps {
 }
 
 /** A count or a status, or with `onPress` a small action inside a 44 px target. */
-export function Pill({
+export const Pill = memo(function Pill({
   label,
   tone = 'brand',
   color,
@@ -65,4 +66,4 @@ export function Pill({
       {pill}
     </Touchable>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { formatNumber, formatSigned, plural } from '@/utils/text';
 import { Pill } from './Pill';
 
@@ -10,7 +11,7 @@ interface PointsPillProps {
 }
 
 /** A star and an amount, read aloud as "5 points". */
-export function PointsPill({ points, signed, ...props }: PointsPillProps) {
+export const PointsPill = memo(function PointsPill({ points, signed, ...props }: PointsPillProps) {
   return (
     <Pill
       icon="star"
@@ -20,4 +21,4 @@ export function PointsPill({ points, signed, ...props }: PointsPillProps) {
       {...props}
     />
   );
-}
+});

@@ -1,4 +1,5 @@
 import { useEffect, useId } from 'react';
+import { useScreenInView } from '@/hooks/useScreenInView';
 import { useSheetStore } from '@/stores/sheetStore';
 import { Overlays } from './Overlays';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';
@@ -15,5 +16,7 @@ function OpenSheet(props: SheetFrameProps) {
 
 /** A bottom sheet. Its cross, the backdrop, Escape and Android's back all call `onClose`. */
 export function Sheet({ visible = true, ...props }: SheetFrameProps & { visible?: boolean }) {
-  return visible ? <OpenSheet {...props} /> : null;
+  // A sheet is drawn over the whole app, so it steps aside while its own screen is covered.
+  const inView = useScreenInView();
+  return visible && inView ? <OpenSheet {...props} /> : null;
 }

@@ -1,4 +1,4 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { THEMES, type Theme } from '@/constants/tokens';
 import { useColors } from '@/hooks/useColors';
 
@@ -80,8 +80,11 @@ export function Text({
       {...(headingLevel ? { role: 'heading', 'aria-level': headingLevel } : null)}
       maxFontSizeMultiplier={look.maxScale ?? 2}
       className={classes.filter(Boolean).join(' ')}
-      style={[!SETS_COLOR.test(className) && { color: ink }, style]}
+      style={[styles.english, !SETS_COLOR.test(className) && { color: ink }, style]}
       {...props}
     />
   );
 }
+
+// Otherwise a name in a right-to-left script would turn round the sentence that it begins.
+const styles = StyleSheet.create({ english: { writingDirection: 'ltr' } });

@@ -1,4 +1,3 @@
-// PagedList is imported from its own file, so that FlashList loads only with screens that use it.
 export { useColors, useShades } from '@/hooks/useColors';
 export { choose, confirm } from '@/stores/sheetStore';
 export { celebrate, toast } from '@/stores/toastStore';
@@ -31,6 +30,7 @@ export * from './Spinner';
 export * from './StatTile';
 export * from './SwipeRow';
 export * from './SwitchRow';
+export * from './TapGuard';
 export * from './Text';
 export * from './Touchable';
 export type * from './types';

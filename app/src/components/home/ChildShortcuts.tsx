@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { IconCircle, Text, Touchable } from '@/components/common';
 import { LOOKS } from '@/constants/looks';
@@ -10,7 +11,7 @@ const SHORTCUTS = [
   { screen: 'LessonPlan', label: 'Lessons', ...LOOKS.lesson },
 ] as const;
 
-export function ChildShortcuts({ childId }: { childId: string }) {
+export const ChildShortcuts = memo(function ChildShortcuts({ childId }: { childId: string }) {
   const navigation = useNavigation();
   return (
     <View className="flex-row">
@@ -29,4 +30,4 @@ export function ChildShortcuts({ childId }: { childId: string }) {
       ))}
     </View>
   );
-}
+});

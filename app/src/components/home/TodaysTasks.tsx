@@ -1,5 +1,6 @@
-import { type Child, plural, plusDays } from '@chores/core';
+import { memberName, plural, plusDays } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { progressOf, workOn } from '@/components/chores/work';
 import { WorkList } from '@/components/chores/WorkList';
 import { Banner, Card, EmptyState, Section } from '@/components/common';
@@ -24,8 +25,9 @@ function MissedYesterday({ childId }: { childId: string }) {
   );
 }
 
-export function TodaysTasks({ child: { id: childId, name } }: { child: Child }) {
+export const TodaysTasks = memo(function TodaysTasks({ childId }: { childId: string }) {
   const navigation = useNavigation();
+  const name = useFamily((family) => memberName(family, childId));
   const today = useFamily((family) => family.today);
   const work = useFamily((family) => workOn(family, childId, today));
   return (
@@ -49,4 +51,4 @@ export function TodaysTasks({ child: { id: childId, name } }: { child: Child }) 
       <MissedYesterday childId={childId} />
     </Section>
   );
-}
+});

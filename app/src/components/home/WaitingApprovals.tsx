@@ -1,8 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
-import { TapGuard } from '@/components/approval/TapGuard';
-import { queueOf } from '@/components/approval/waiting';
+import { useQueue } from '@/components/approval/waiting';
 import { WaitingRow } from '@/components/approval/WaitingRow';
-import { Button, IconCircle, ListCard, ListRow, Section } from '@/components/common';
+import { Button, IconCircle, ListCard, ListRow, Section, TapGuard } from '@/components/common';
 import { useFamily, useNow } from '@/hooks/data';
 import { formatDay, timeAgo } from '@/utils/dates';
 
@@ -13,7 +12,7 @@ export function WaitingApprovals() {
   const navigation = useNavigation();
   const now = Date.parse(useNow('minute'));
   const today = useFamily((family) => family.today);
-  const waiting = useFamily(queueOf).flatMap(({ child, work }) =>
+  const waiting = useQueue().flatMap(({ child, work }) =>
     work.map((instance) => ({ child, instance })),
   );
 

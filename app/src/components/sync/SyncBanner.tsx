@@ -1,7 +1,7 @@
 import { ScrollView, View } from 'react-native';
 import { Banner } from '@/components/common';
 import { openSubscription } from '@/components/subscription/UnlockProvider';
-import { useConnection, useFamily, useRefusedEdits, useUnsentCount } from '@/hooks/data';
+import { useConnection, useFamily, useRefusedEdits, useStorageFull, useUnsentCount } from '@/hooks/data';
 import { useSession } from '@/stores/session';
 import { RefusedBanner } from './RefusedBanner';
 
@@ -24,10 +24,11 @@ function FamilyStatus() {
   const connection = useConnection();
   const unsent = useUnsentCount();
   const refused = useRefusedEdits();
+  const full = useStorageFull();
   const expired = useFamily(({ family }) => family.subStatus === 'expired');
   const offline = connection === 'offline';
   const readOnly = expired || connection === 'paused';
-  if (!offline && !readOnly && refused.length === 0) return null;
+  if (!offline && !full && !readOnly && refused.length === 0) return null;
 
   return (
     <View className="my-2 gap-2">
@@ -36,6 +37,12 @@ function FamilyStatus() {
           tone="points"
           icon="cloud-offline"
           text={unsent > 0 ? 'Offline – will send when connected' : 'Offline – showing saved data'}
+        />
+      )}
+      {full && (
+        <Banner
+          tone="danger"
+          text="This device is out of space. Free some up to save, send and receive changes."
         />
       )}
       {readOnly && <ReadOnlyBanner />}

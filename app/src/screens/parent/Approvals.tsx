@@ -1,13 +1,11 @@
 import { plural } from '@chores/core';
 import { approveAll, pointsIn } from '@/components/approval/decisions';
 import { QueueList } from '@/components/approval/QueueList';
-import { TapGuard } from '@/components/approval/TapGuard';
-import { queueOf } from '@/components/approval/waiting';
-import { Button, Screen } from '@/components/common';
-import { useFamily } from '@/hooks/data';
+import { useQueue } from '@/components/approval/waiting';
+import { Button, Screen, TapGuard } from '@/components/common';
 
 export default function Approvals() {
-  const queues = useFamily(queueOf);
+  const queues = useQueue();
   const work = queues.flatMap((queue) => queue.work);
   const summary = `${work.length} waiting · ${plural(pointsIn(work), 'point')}`;
   return (

@@ -5,11 +5,10 @@ import { View } from 'react-native';
 import { EarlierAttempts, Outcome } from '@/components/approval/Outcome';
 import { PraiseField } from '@/components/approval/PraiseField';
 import { RejectSheet } from '@/components/approval/RejectSheet';
-import { TapGuard } from '@/components/approval/TapGuard';
 import { useReview } from '@/components/approval/useReview';
 import { WorkCard } from '@/components/approval/WorkCard';
 import { useChild } from '@/components/chores/useChild';
-import { Banner, Button, EmptyState, Pill, Screen } from '@/components/common';
+import { Banner, Button, EmptyState, Pill, Screen, TapGuard } from '@/components/common';
 import { useFamily } from '@/hooks/data';
 import { useParams } from '@/navigation/params';
 

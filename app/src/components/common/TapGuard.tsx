@@ -4,13 +4,13 @@ import { StyleSheet, View } from 'react-native';
 const DOUBLE_TAP_MS = 350;
 
 interface TapGuardProps {
-  /** Changes when other work takes the place of what was on show. */
+  /** Changes when something else takes the place of what was on show. */
   showing: string | number;
   className?: string;
   children: ReactNode;
 }
 
-/** Keeps the second half of a double tap from approving whatever has just moved under the thumb. */
+/** Keeps the second half of a double tap from hitting whatever has just moved under the thumb. */
 export function TapGuard({ showing, className, children }: TapGuardProps) {
   const [seen, setSeen] = useState(showing);
   useEffect(() => {
