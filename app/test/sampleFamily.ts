@@ -6,7 +6,7 @@ import { applyEdit } from '../src/offline/view/replay';
 
 /** Monday 2 March 2026, 16:00 in Berlin. */
 export const NOW = '2026-03-02T15:00:00.000Z';
-export const TODAY = '2026-03-02';
+const TODAY = '2026-03-02';
 
 const idOf = (name: string) => derivedId('sample', name);
 export const IDS = {
@@ -26,7 +26,7 @@ const BERLIN = [
 ];
 
 /** Sam, the owner and viewer, and Alex, with no children yet. */
-export function emptyFamily(): Snapshot {
+function emptyFamily(): Snapshot {
   const adult = { familyId: IDS.family, joinedAt: NOW };
   return {
     version: 1,

@@ -4,7 +4,7 @@ import { activeClient } from '../offline/activeClient';
 import type { EditName } from './modules';
 import type { InputArgs, InputOf } from './types';
 
-export { fieldErrorsOf, hasCode, messageOf, NoConnection } from './errors';
+export { fieldErrorsOf, hasCode, messageOf } from './errors';
 export type { QueuedEdit, RefusedEdit } from '../offline/outbox';
 export type { EditName } from './modules';
 export type { AnswerOf, InputOf } from './types';
@@ -18,7 +18,7 @@ export type { AnswerOf, InputOf } from './types';
 export const edit = async <Name extends EditName>(name: Name, ...[input]: InputArgs<Name>) =>
   (await settlingClashes(input as InputOf<EditName>, (settled) =>
     activeClient().edit(name, settled as InputOf<Name>),
-  )) ?? newId();
+  )) ?? activeClient().newId();
 
 /** One request, now. It needs a connection. */
 export const call = <Name extends EndpointName>(name: Name, ...[input]: InputArgs<Name>) =>
@@ -42,5 +42,3 @@ export async function resendRefused(key: string, input: InputOf<EditName>): Prom
 export const currentFamily = () => activeClient().family.getState().view;
 
 export const currentTime = () => activeClient().now();
-
-export const newId = () => activeClient().newId();

@@ -17,10 +17,6 @@ export const useUnsentCount = () => useSyncState(({ queued }) => queued.length);
 
 export const useRefusedEdits = () => useSyncState(({ refused }) => refused);
 
-/** The oldest refused edit about a record. */
-export const useRefusal = (id: string | null | undefined) =>
-  useSyncState(({ refused }) => refused.find(({ subjects }) => id && subjects.includes(id)));
-
 export const useConnection = () => useSyncState(({ connection }) => connection);
 
 export const useStorageFull = () => useSyncState(({ storageFull }) => storageFull);

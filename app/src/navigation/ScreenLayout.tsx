@@ -11,10 +11,9 @@ interface LayoutProps {
 
 /** Wraps every screen: a skeleton while its code loads, and a way back if it crashes. */
 export function screenLayout({ options: { title = '' }, navigation, children }: LayoutProps) {
-  // On the web each frame of a pulse is a render, which would restart a large screen's first one.
   const loading = (
     <Screen title={title}>
-      <SkeletonList still />
+      <SkeletonList />
     </Screen>
   );
   return (

@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { Device } from './device';
 import { createEngine, type Engine } from './engine';
 import { type FamilyState, NO_FAMILY_STATE } from './familyState';
+import { forgetLocations } from './forgetLocations';
 import type { ReceivedPush } from './live';
 import { createQueryClient, persistQueries, queriesPrefix } from './queries';
 import { bestEffort, decode, encode, removeAll, setting } from './storage/rows';
@@ -58,7 +59,9 @@ export function createSession(device: Device, clock: Clock, onPush: (push: Recei
     if (!view && session.getState().stage === 'family') bestEffort(followOtherTab());
     const reconnected = old.connection === 'offline' && connection !== 'offline';
     const changed = view?.version !== old.view?.version || view?.today !== old.view?.today;
-    if (view && old.view && (changed || reconnected)) void queries.invalidateQueries();
+    if (!view || !old.view || !(changed || reconnected)) return;
+    forgetLocations(queries, old.view, view);
+    void queries.invalidateQueries();
   });
 
   const isTokenStored = async (token?: string) =>

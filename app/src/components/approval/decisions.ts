@@ -14,7 +14,7 @@ export async function decide(action: () => Promise<void>): Promise<boolean> {
   }
 }
 
-export const offerUndo = (message: string, undo: () => Promise<unknown>): void =>
+const offerUndo = (message: string, undo: () => Promise<unknown>): void =>
   toast({ message, action: { label: 'Undo', onPress: () => void undo() } });
 
 export function childNameOf({ childId }: TaskInstance): string {

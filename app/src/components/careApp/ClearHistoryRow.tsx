@@ -1,22 +1,9 @@
 import type { Child } from '@chores/core';
-import { type QueryClient, useQueryClient } from '@tanstack/react-query';
 import { IconCircle, ListRow } from '@/components/common';
 import { confirmed } from '@/components/editor/confirmed';
 import { useApiCall } from '@/hooks/data';
 
-const EMPTY_ANSWERS = { getRoute: { points: [] }, getPosition: { position: null } };
-
-/** Set on each query: the client's `setQueryData` would leave the copy stored on the device. */
-async function forgetStoredPoints(queries: QueryClient, id: string) {
-  for (const [name, empty] of Object.entries(EMPTY_ANSWERS)) {
-    const ofChild = { queryKey: [name, { id }] };
-    await queries.cancelQueries(ofChild);
-    for (const query of queries.getQueryCache().findAll(ofChild)) query.setData(empty);
-  }
-}
-
 export function ClearHistoryRow({ child: { id, name } }: { child: Child }) {
-  const queries = useQueryClient();
   const { run } = useApiCall('clearLocationHistory');
 
   const clear = () =>
@@ -28,7 +15,7 @@ export function ClearHistoryRow({ child: { id, name } }: { child: Child }) {
         confirmLabel: 'Clear history',
         danger: true,
       },
-      () => run({ id }).then(() => forgetStoredPoints(queries, id)),
+      () => run({ id }),
       'Location history cleared',
     );
 

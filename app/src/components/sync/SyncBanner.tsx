@@ -1,7 +1,13 @@
 import { ScrollView, View } from 'react-native';
 import { Banner } from '@/components/common';
 import { openSubscription } from '@/components/subscription/UnlockProvider';
-import { useConnection, useFamily, useRefusedEdits, useStorageFull, useUnsentCount } from '@/hooks/data';
+import {
+  useConnection,
+  useFamily,
+  useRefusedEdits,
+  useStorageFull,
+  useUnsentCount,
+} from '@/hooks/data';
 import { useSession } from '@/stores/session';
 import { RefusedBanner } from './RefusedBanner';
 
