@@ -54,6 +54,8 @@ jest.mock('expo-audio', () => ({
   setAudioModeAsync: jest.fn(async () => {}),
   createAudioPlayer: jest.fn(() => ({ play: jest.fn(), pause: jest.fn(), release: jest.fn() })),
 }));
+// Nothing is painted here.
+jest.mock('@/hooks/useAfterPaint', () => ({ useAfterPaint: (value: unknown) => value }));
 
 // The mock of Reanimated makes no worklets, which gesture-handler reports for every swipeable row.
 const logError = console.error;

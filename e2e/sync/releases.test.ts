@@ -1,5 +1,6 @@
 // What each release stored on a device is kept in releases/, and is never rewritten. To add the
 // present release's: KEEP_DEVICES=1 npm run test:unit -- e2e/sync/releases.test.ts
+import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { changeId } from '@chores/core';
 import { expect, test } from 'vitest';
@@ -25,7 +26,8 @@ const editsIn = ({ rows }) =>
 function movedTo(ids, file) {
   const old = JSON.parse(textOf(file));
   const renamed = Object.keys(old.ids).map((name) => [old.ids[name], ids[name]]);
-  for (const { key } of editsIn(old.parent)) {
+  for (const { key, name, input } of editsIn(old.parent)) {
+    if (name.startsWith('create')) renamed.push([input.body.id, randomUUID()]);
     renamed.push([changeId(old.ids.sam, key), changeId(ids.sam, key)]);
   }
   return JSON.parse(renamed.reduce((text, [from, to]) => text.replaceAll(from, to), textOf(file)));
