@@ -101,18 +101,18 @@ test('an alarm that could not be delivered is tried again, even after its two mi
   expect((await family.snapshot()).alerts[0]).toMatchObject({ type: 'sos', undecided: true });
 });
 
-test('an SOS takes the last known position with its time, which only caregivers can read', async () => {
+test('an SOS takes the last known position with its time, which no push or later read by the child carries', async () => {
   const { sam, mia, press } = await household();
   const { secret } = await sam.call('createCareLink', { id: mia.id });
   const taken = after(-1500);
   await fetch(`${server.url}/care/traccar?id=${secret}&lat=52.52&lon=13.405&timestamp=${taken}`);
 
-  const answer = await press();
-  const { sosEvents } = await sam.call('getSnapshot');
-  expect(sosEvents).toMatchObject([{ lat: 52.52, lng: 13.405, positionAt: taken, at: START }]);
-  expect(JSON.stringify([answer, await mia.call('getSnapshot'), server.pushes])).not.toMatch(
-    /52\.52|13\.405/,
-  );
+  const sos = await press();
+  expect(sos).toMatchObject({ lat: 52.52, lng: 13.405, positionAt: taken, at: START });
+  expect((await sam.call('getSnapshot')).sosEvents).toEqual([sos]);
+  expect(
+    JSON.stringify([await press({ id: sos.id }), await mia.call('getSnapshot'), server.pushes]),
+  ).not.toMatch(/52\.52|13\.405/);
 });
 
 test('one that waited offline keeps the time it was pressed, and still gets its whole alarm', async () => {

@@ -13,5 +13,5 @@ export const sosEvent = z.object({
 });
 export type SosEvent = z.infer<typeof sosEvent>;
 
-/** An SOS as a child's device gets it: that token never reads a position. */
+/** A child's token gets a position only by sounding a new alarm, so it cannot follow a child unseen. */
 export const NO_POSITION = { lat: null, lng: null, positionAt: null };

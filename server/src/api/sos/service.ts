@@ -6,6 +6,7 @@ import {
   found,
   isUnanswered,
   newSos,
+  NO_POSITION,
   plusMs,
   type SosEvent,
   type SosReport,
@@ -48,7 +49,7 @@ export async function raiseSos(
   const child = change.child(childId);
   await change.batch.flush(change.db);
   const earlier = await findSos(change, id);
-  if (earlier?.childId === childId) return earlier;
+  if (earlier?.childId === childId) return { ...earlier, ...NO_POSITION };
 
   const known = position ?? (await lastPosition(change.db, childId));
   const sos = newSos({ id, childId, at, position: known }, change.now);
