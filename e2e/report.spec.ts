@@ -117,7 +117,6 @@ test('a crowded week prints on one page, and exports as a spreadsheet of plain t
   server,
   family,
   openParent,
-  devices,
 }) => {
   const child = await family.addChild(NAME);
   const note = '+1 for kindness\nand “patience”';
@@ -152,9 +151,7 @@ test('a crowded week prints on one page, and exports as a spreadsheet of plain t
 
   await button(page, 'Share').click();
   await page.getByText('Print or save as PDF').click();
-  // The frame runs no script, not even the one that sets the test's clock.
-  await expect.poll(() => devices.errors).toEqual([expect.stringContaining('is sandboxed')]);
-  devices.errors.length = 0;
+  await expect(page.locator('#printed-page')).toHaveAttribute('sandbox', /^(?!.*allow-scripts)/);
   const paper = await page.context().newPage();
   await paper.setContent((await page.locator('#printed-page').getAttribute('srcdoc'))!);
   await expect(paper.getByRole('heading', { level: 1 })).toHaveText(`${NAME}’s week`);
