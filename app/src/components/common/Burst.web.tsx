@@ -1,27 +1,34 @@
-import { BURST_MS, FADE, MOMENTS, PIECES } from './burstPieces';
+import { BURST_MS, FADE_FROM, PIECES } from './burstPieces';
 
-const flights = PIECES.map(({ x, y, spin }) =>
-  MOMENTS.map((offset, step) => ({
-    offset,
-    transform: `translate(${x[step]}px, ${y[step]}px) rotate(${spin * offset}deg)`,
-  })),
-);
+function play(canvas: HTMLCanvasElement | null) {
+  const pen = canvas?.getContext('2d');
+  if (!canvas || !pen) return;
+  let started: number | undefined;
 
-function play(stage: HTMLDivElement | null): void {
-  const timing = { duration: BURST_MS, fill: 'forwards' } as const;
-  [...(stage?.children ?? [])].forEach((piece, index) => {
-    piece.animate(flights[index] ?? [], timing);
-    piece.animate({ offset: FADE.inputRange, opacity: FADE.outputRange }, timing);
-  });
+  const draw = (now: number) => {
+    const time = (now - (started ??= now)) / BURST_MS;
+    // Setting the size also clears the canvas.
+    const width = (canvas.width = canvas.clientWidth);
+    const height = (canvas.height = canvas.clientHeight);
+    if (time >= 1) return;
+    pen.globalAlpha = Math.min(1, (1 - time) / (1 - FADE_FROM));
+    for (const { x, y, spin, look } of PIECES) {
+      pen.setTransform(1, 0, 0, 1, width / 2 + x(time), height * 0.38 + y(time));
+      pen.rotate((spin * time * Math.PI) / 180);
+      pen.fillStyle = look.backgroundColor ?? '';
+      pen.beginPath();
+      pen.roundRect(-look.width / 2, -look.height / 2, look.width, look.height, look.borderRadius);
+      pen.fill();
+    }
+    frame = requestAnimationFrame(draw);
+  };
+  let frame = requestAnimationFrame(draw);
+  return () => cancelAnimationFrame(frame);
 }
 
-/** The browser's own animations: Animated would render every piece again for every frame. */
+/** One canvas: an element for each piece costs so much per frame that it slows the next tap. */
 export function Burst() {
   return (
-    <div ref={play} aria-hidden className="pointer-events-none absolute inset-0 overflow-hidden">
-      {PIECES.map(({ look }, index) => (
-        <div key={index} style={look} />
-      ))}
-    </div>
+    <canvas ref={play} aria-hidden className="pointer-events-none absolute inset-0 h-full w-full" />
   );
 }

@@ -1,8 +1,8 @@
 import { CHILD_COLORS } from '@/constants/tokens';
 
 export const BURST_MS = 1200;
-export const MOMENTS = [0, 0.1, 0.2, 0.35, 0.5, 0.75, 1];
-export const FADE = { inputRange: [0, 0.7, 1], outputRange: [1, 1, 0] };
+/** Times run from 0 to 1. */
+export const FADE_FROM = 0.7;
 const GOLDEN_ANGLE = 2.39996;
 
 /** Pieces thrown out evenly like a sunflower's seeds, then slowed by the air as they fall. */
@@ -11,17 +11,14 @@ export const PIECES = Array.from({ length: 36 }, (_, index) => {
   const angle = index * GOLDEN_ANGLE;
   const thrown = (time: number) => reach * (1 - (1 - time) ** 4);
   return {
-    x: MOMENTS.map((time) => Math.cos(angle) * thrown(time)),
-    y: MOMENTS.map((time) => Math.sin(angle) * thrown(time) + 220 * time ** 2),
+    x: (time: number) => Math.cos(angle) * thrown(time),
+    y: (time: number) => Math.sin(angle) * thrown(time) + 220 * time ** 2,
     spin: (index % 2 ? 1 : -1) * (240 + index * 15),
     look: {
-      position: 'absolute',
-      left: '50%',
-      top: '38%',
       backgroundColor: CHILD_COLORS[index % CHILD_COLORS.length]?.value,
       width: 9,
       height: index % 3 ? 14 : 9,
       borderRadius: index % 3 ? 2 : 5,
-    } as const,
+    },
   };
 });
