@@ -26,9 +26,18 @@ export const claimDuePushes = prepared('claim pushes', (db) => {
     .returning();
 });
 
-export const deletePushes = prepared('delete pushes', (db) =>
-  db.delete(pushes).where(eq(pushes.id, anyOf('ids'))),
-);
+/**
+ * A push that is locked is being withdrawn by a change to its family. Waiting for it while holding
+ * others of that family would be a deadlock.
+ */
+export const deletePushes = prepared('delete pushes', (db) => {
+  const free = db
+    .select({ id: pushes.id })
+    .from(pushes)
+    .where(eq(pushes.id, anyOf('ids')))
+    .for('update', { skipLocked: true });
+  return db.delete(pushes).where(eq(pushes.id, sql`any(array(${free}))`));
+});
 
 export const pushRecipients = prepared('push recipients', (db) =>
   db
