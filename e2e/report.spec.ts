@@ -48,6 +48,9 @@ test('a parent reads the weeks, sees what each figure is made of, and follows an
   await expect(button(page, /^Alex 2 approvals/)).toBeVisible();
   await expectAccessible(page);
   await shot(page, 'report-family');
+  await button(page, /^All together/).click();
+  await expect(sheet(page)).toContainText('Make bed');
+  await button(page, 'Close').click();
   await button(page, /^Leo Nothing due/).click();
   await expect(page.getByText('Leo had no tasks that week.')).toBeVisible();
   await shot(page, 'report-empty');

@@ -67,6 +67,7 @@ test('8: an SOS to a closed app repeats on the alarm channel, and acknowledging 
   await expect.poll(() => other.evaluate(() => vibrations)).toBeGreaterThan(0);
   await expect(button(alarm(other), 'Acknowledge')).not.toBeFocused();
   await button(alarm(other), 'Acknowledge').click({ trial: true });
+  await check(other, 'sos-over-sheet');
 
   let parent = await openParent(family.owner);
   await expect(alarm(parent)).toBeVisible();

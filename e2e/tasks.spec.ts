@@ -129,8 +129,8 @@ async function scrollTo(page: Page, name: string) {
   await page.mouse.move(200, 500);
   await expect(async () => {
     await page.mouse.wheel(0, 50_000);
-    await expect(row(page, name)).toBeInViewport({ timeout: 300 });
-  }).toPass();
+    await expect(row(page, name)).toBeInViewport({ timeout: 100 });
+  }).toPass({ intervals: [0] });
 }
 
 test('among 500 tasks only those in sight are drawn, and an old missed one is rescheduled', async ({

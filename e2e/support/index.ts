@@ -4,5 +4,5 @@ export { expectAccessible } from './axe';
 export { reopen } from './devices';
 export { test } from './fixtures';
 export { button } from './locators';
-export { cutApi, goOffline, goOnline, loseReplies, slowServer } from './network';
+export { cutApi, goOffline, goOnline } from './network';
 export { shot } from './shot';

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 import type { Duplex } from 'node:stream';
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { FastifyInstance } from 'fastify';
 import { APP_PATHS } from '../../server/src/web/apps';
 
@@ -13,8 +12,6 @@ export class Link {
   readonly cookie = { name: COOKIE, value: randomUUID() };
   readonly webSockets = new Set<Duplex>();
   isCut = false;
-  losesReplies = false;
-  delayMs = 0;
 
   constructor() {
     links.set(this.cookie.value, this);
@@ -27,7 +24,7 @@ export class Link {
   }
 
   mend(): void {
-    Object.assign(this, { isCut: false, losesReplies: false, delayMs: 0 });
+    this.isCut = false;
   }
 }
 
@@ -42,13 +39,8 @@ export function obeyLinks(fastify: FastifyInstance): void {
     linkOf(request)?.webSockets.add(socket),
   );
   fastify.addHook('onRequest', async ({ raw }, reply) => {
-    const link = linkOf(raw);
-    if (link?.delayMs) await sleep(link.delayMs);
-    if (!link?.isCut) return;
+    if (!linkOf(raw)?.isCut) return;
     reply.hijack();
     raw.socket.destroy();
-  });
-  fastify.addHook('onSend', async ({ raw, method }) => {
-    if (method !== 'GET' && linkOf(raw)?.losesReplies) raw.socket.destroy();
   });
 }

@@ -19,17 +19,7 @@ export async function goOffline(page: Page): Promise<void> {
 /** Only the API is unreachable. The app can still be reloaded, as a phone's app can be reopened. */
 export const cutApi = (page: Page): void => linkOf(page).cut();
 
-/** The server takes this long to start on each of the device's API requests. */
-export function slowServer(page: Page, delayMs = 2000): void {
-  linkOf(page).delayMs = delayMs;
-}
-
-/** The server applies the device's writes, but its answers never arrive. */
-export function loseReplies(page: Page): void {
-  linkOf(page).losesReplies = true;
-}
-
-/** Ends all of the above. The page hears `online`, so no test waits out a back-off. */
+/** Ends either of the above. The page hears `online`, so no test waits out a back-off. */
 export async function goOnline(page: Page): Promise<void> {
   linkOf(page).mend();
   await page.context().setOffline(false);

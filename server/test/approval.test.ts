@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { deletePushes } from '../src/api/alerts/pushQueries';
 import { createFamily } from './support';
 import { serverForFile } from './support/vitest';
 
@@ -84,3 +85,23 @@ test('days off leave ticked work be, and cancelling them keeps an excuse of its 
   await owner.call('cancelDaysOff', days);
   expect(await statuses()).toEqual(['done_pending', 'open', 'excused']);
 });
+
+test.runIf(server.databaseEnv.DATABASE_URL)(
+  'the push job never waits for an approval that is withdrawing a push, which would deadlock',
+  async () => {
+    await createFamily(server);
+    await createFamily(server);
+    const held = await server.sql(`insert into pushes
+        (id, "familyId", audience, push, alarm, "sendAt", "expiresAt", tries)
+      select gen_random_uuid(), id, 'caregivers', '{}', false, '2100-01-01', '2100-01-01', 0
+      from families limit 2 returning id`);
+    const { database } = server.services;
+
+    await database.transaction(async (db) => {
+      await db.$client.query('select from pushes where id = $1 for update', [held[0].id]);
+      await deletePushes(database.db, { ids: held.map(({ id }) => id) });
+    });
+
+    expect(await server.sql('select id from pushes')).toEqual([held[0]]);
+  },
+);

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { Animated, KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '@/constants/tokens';
 import { useEntrance } from '@/hooks/useEntrance';
 import { IconButton } from './IconButton';
 import { Scroller } from './Scroller';
 import { Text } from './Text';
+import { Window } from './Window';
 
 export interface SheetFrameProps {
   title: string;
@@ -27,13 +28,7 @@ export function SheetFrame({
   const entrance = useEntrance();
   const translateY = entrance.interpolate({ inputRange: [0, 1], outputRange: [320, 0] });
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Window transparent aria-label={title} onRequestClose={onClose}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, { opacity: entrance }]} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View className="flex-1 items-center justify-end" style={{ paddingTop: insets.top + 24 }}>
@@ -67,7 +62,7 @@ export function SheetFrame({
         </View>
       </KeyboardAvoidingView>
       {overlay}
-    </Modal>
+    </Window>
   );
 }
 

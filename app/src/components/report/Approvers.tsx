@@ -3,14 +3,13 @@ import { useState } from 'react';
 import { Avatar, IconCircle, ListCard, ListRow, Section, Sheet } from '@/components/common';
 import { useFamily } from '@/hooks/data';
 import { plural } from '@/utils/text';
-import { WorkBehind } from './WorkBehind';
+import { WorkBehind, workOf } from './WorkBehind';
 
 /** Who approved the week's work. The lines add up to the tasks done. */
 export function Approvers({ reports }: { reports: WeeklyReport[] }) {
   const family = useFamily((view) => view);
   const [opened, setOpened] = useState<{ id: string | null } | null>(null);
-  const work = reports.flatMap(({ childId, work }) => work.map((one) => ({ ...one, childId })));
-  const approved = byApprover(work, family.today);
+  const approved = byApprover(workOf(reports), family.today);
   if (approved.size === 0) return null;
 
   const ids = new Set([...family.caregivers.map(({ id }) => id), ...approved.keys()]);

@@ -7,7 +7,7 @@ import { plural } from '@/utils/text';
 import { BadgeList, EntryList, StreakList } from './DetailLists';
 import type { Detail } from './details';
 import { changeBy, countsInWords, headlineOf, sumLabel } from './wording';
-import { WorkBehind } from './WorkBehind';
+import { WorkBehind, workOf } from './WorkBehind';
 
 interface DetailSheetProps {
   report: WeeklyReport;
@@ -32,9 +32,7 @@ function daySummary({ days, daysOff, today }: WeeklyReport, date: string): strin
 
 /** Shows what a figure is made of. */
 export function DetailSheet({ report, detail, onClose }: DetailSheetProps) {
-  const { childId } = report;
-  const workThat = (matches: (work: ReportWork) => boolean) =>
-    report.work.filter(matches).map((one) => ({ ...one, childId }));
+  const workThat = (matches: (work: ReportWork) => boolean) => workOf([report]).filter(matches);
 
   switch (detail.of) {
     case 'day': {

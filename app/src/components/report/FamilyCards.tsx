@@ -1,33 +1,57 @@
 import { type Child, rateOf, type WeeklyReport } from '@chores/core';
+import { useState } from 'react';
 import { View } from 'react-native';
-import { Avatar, Card, Icon, Pill, PointsPill, ProgressBar, Text } from '@/components/common';
+import {
+  Avatar,
+  Card,
+  Icon,
+  Pill,
+  PointsPill,
+  ProgressBar,
+  Sheet,
+  Text,
+} from '@/components/common';
 import { LOOKS } from '@/constants/looks';
 import { plural } from '@/utils/text';
 import { Change } from './Change';
 import { comparedWith, doneOf, percent } from './wording';
+import { WorkBehind, workOf } from './WorkBehind';
 
 /** What the children did together. */
 export function FamilyTotal({ reports }: { reports: WeeklyReport[] }) {
+  const [opened, setOpened] = useState(false);
+  const close = () => setOpened(false);
   const sum = (of: (report: WeeklyReport) => number) =>
     reports.reduce((total, report) => total + of(report), 0);
   const total = { done: sum(({ done }) => done), assigned: sum(({ assigned }) => assigned) };
   if (total.assigned === 0) return null;
   return (
-    <Card tone="brand" className="gap-1.5">
-      <Text variant="label" tone="brand">
-        All together
-      </Text>
-      <Text variant="number">{doneOf(total)} done</Text>
-      <ProgressBar value={total.done} max={total.assigned} label="Tasks done by all the children" />
-      <Text variant="caption" tone="neutral">
-        {percent(rateOf(total))} of tasks, and{' '}
-        {plural(
-          sum(({ points }) => points.earned),
-          'point',
-        )}{' '}
-        earned.
-      </Text>
-    </Card>
+    <>
+      <Card tone="brand" className="gap-1.5" onPress={() => setOpened(true)}>
+        <Text variant="label" tone="brand">
+          All together
+        </Text>
+        <Text variant="number">{doneOf(total)} done</Text>
+        <ProgressBar
+          value={total.done}
+          max={total.assigned}
+          label="Tasks done by all the children"
+        />
+        <Text variant="caption" tone="neutral">
+          {percent(rateOf(total))} of tasks, and{' '}
+          {plural(
+            sum(({ points }) => points.earned),
+            'point',
+          )}{' '}
+          earned.
+        </Text>
+      </Card>
+      {opened && (
+        <Sheet title="All together" onClose={close}>
+          <WorkBehind work={workOf(reports)} groupBy="childId" onLeave={close} />
+        </Sheet>
+      )}
+    </>
   );
 }
 

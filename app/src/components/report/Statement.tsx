@@ -14,18 +14,17 @@ const signed = (change: number) => (change === 0 ? '0' : formatSigned(change));
 export function Statement({ report, show, unlisted }: PartProps & { unlisted: number }) {
   const navigation = useNavigation();
   const { childId, points, inProgress } = report;
+  // A balance is made of the whole history before it.
+  const openHistory = () => navigation.navigate('Points', { childId });
   return (
-    <Section
-      title="Points"
-      action={{ label: 'History', onPress: () => navigation.navigate('Points', { childId }) }}
-    >
+    <Section title="Points" action={{ label: 'History', onPress: openHistory }}>
       <ListCard>
-        <View className={LINE}>
+        <Touchable onPress={openHistory} className={LINE}>
           <Text tone="muted" className="flex-1">
             Opening balance
           </Text>
           <Text variant="strong">{formatNumber(points.opening)}</Text>
-        </View>
+        </Touchable>
         {statementLines(report).map(({ sum, label, change, entries }) => (
           <Touchable key={sum} onPress={() => show({ of: sum })} className={LINE}>
             <View className="flex-1">
@@ -50,12 +49,12 @@ export function Statement({ report, show, unlisted }: PartProps & { unlisted: nu
             <Text variant="strong">{signed(unlisted)}</Text>
           </View>
         )}
-        <View testID="report-closing" className={LINE}>
+        <Touchable testID="report-closing" onPress={openHistory} className={LINE}>
           <Text variant="strong" className="flex-1">
             {inProgress ? 'Balance so far' : 'Closing balance'}
           </Text>
           <PointsPill points={points.closing + unlisted} solid />
-        </View>
+        </Touchable>
       </ListCard>
     </Section>
   );

@@ -1,4 +1,10 @@
-import { COUNTED_AS, memberName, type ReportWork, type TaskInstance } from '@chores/core';
+import {
+  COUNTED_AS,
+  memberName,
+  type ReportWork,
+  type TaskInstance,
+  type WeeklyReport,
+} from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { View } from 'react-native';
@@ -12,6 +18,9 @@ import { formatDate } from '@/utils/dates';
 import { OUTCOMES } from './wording';
 
 type ChildWork = ReportWork & { childId: string };
+
+export const workOf = (reports: WeeklyReport[]): ChildWork[] =>
+  reports.flatMap(({ childId, work }) => work.map((one) => ({ ...one, childId })));
 
 const keyOf = ({ taskId, childId, date }: ChildWork) => taskId + childId + date;
 

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Modal, Platform } from 'react-native';
+import { Platform } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
+import { Window } from '@/components/common/Window';
 import { useSheetStore } from '@/stores/sheetStore';
 
 interface AlarmWindowProps {
@@ -24,14 +25,8 @@ export function AlarmWindow({ title, onClose, children }: AlarmWindowProps) {
     );
   }
   return (
-    <Modal
-      key={sheets}
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
+    <Window key={sheets} aria-label={title} onRequestClose={onClose}>
       {children}
-    </Modal>
+    </Window>
   );
 }
