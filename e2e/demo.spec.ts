@@ -3,12 +3,17 @@ import { ApiClient } from '../server/src/client/apiClient';
 import { DEMO_OWNER, DEMO_PASSWORD, seedDemo } from '../server/src/demo/seedDemo';
 import { expect, test } from './support';
 
-const TRANSITION_MS = 800;
+const LOADING_MS = 3000;
 
 /** `npm run screenshots` keeps these for the README. */
 async function picture(page: Page, name: string) {
   if (!process.env.README_PICTURES) return;
-  await page.waitForTimeout(TRANSITION_MS);
+  // Headless Chromium refuses notifications, which the app would warn of.
+  await page.addInitScript(() =>
+    Object.defineProperty(Notification, 'permission', { value: 'granted' }),
+  );
+  await page.reload();
+  await page.waitForTimeout(LOADING_MS);
   await page.screenshot({ path: `docs/screenshots/${name}.png` });
 }
 
@@ -36,9 +41,16 @@ test('the demo family fills both apps', async ({ server, openParent, openChild }
   await expect(parent.getByText('All done!').last()).toBeVisible();
   await picture(parent, 'approve');
 
-  const tasks = await openParent(person, { ...device, path: '/tasks', colorScheme: 'dark' });
-  await expect(tasks.getByText('Feed the cat').last()).toBeVisible();
-  await picture(tasks, 'tasks');
+  await parent.goto('/app/report?week=2026-12-28');
+  await expect(parent.getByTestId('report-done')).toHaveText(/^\d+ of 26$/);
+  await picture(parent, 'report');
+
+  const rewards = await openParent(person, { ...device, path: '/rewards', colorScheme: 'dark' });
+  await expect(rewards.getByText('Camping in the garden').last()).toBeVisible();
+  await picture(rewards, 'rewards');
+  await rewards.getByRole('tab', { name: 'Map' }).click();
+  await expect(rewards.getByText('School').last()).toBeVisible();
+  await picture(rewards, 'map');
 
   const id = children[0]!.id;
   const { code } = await sam.call('createPairingCode', { body: { kind: 'child', childId: id } });

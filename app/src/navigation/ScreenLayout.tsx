@@ -1,7 +1,7 @@
-import { Suspense, type ReactNode } from 'react';
-import { Screen, SkeletonList } from '@/components/common';
+import type { ReactNode } from 'react';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { type Focus, FocusContext } from '@/hooks/useScreenStore';
+import { ScreenTitleContext } from './lazyScreen';
 
 interface LayoutProps {
   options: { title?: string };
@@ -9,17 +9,12 @@ interface LayoutProps {
   children: ReactNode;
 }
 
-/** Wraps every screen: a skeleton while its code loads, and a way back if it crashes. */
+/** Wraps every screen, so that there is a way back if it crashes. */
 export function screenLayout({ options: { title = '' }, navigation, children }: LayoutProps) {
-  const loading = (
-    <Screen title={title}>
-      <SkeletonList />
-    </Screen>
-  );
   return (
     <FocusContext value={navigation}>
       <ErrorBoundary title={title}>
-        <Suspense fallback={loading}>{children}</Suspense>
+        <ScreenTitleContext value={title}>{children}</ScreenTitleContext>
       </ErrorBoundary>
     </FocusContext>
   );

@@ -1,4 +1,3 @@
-import { lazy } from 'react';
 import { JoinScreen } from '@/screens/auth/JoinScreen';
 import { ChildEditorScreen } from '@/screens/parent/ChildEditorScreen';
 import { PairChildScreen } from '@/screens/parent/PairChildScreen';
@@ -6,6 +5,7 @@ import { FamilyEditorScreen } from '@/screens/settings/FamilyEditorScreen';
 import { InviteScreen } from '@/screens/settings/InviteScreen';
 import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { YourNameScreen } from '@/screens/settings/YourNameScreen';
+import { lazyScreen } from '../lazyScreen';
 import type { RouteEntry } from '../types';
 
 export type FamilyParams = {
@@ -44,6 +44,6 @@ export const familyRoutes: RouteEntry[] = [
     name: 'Activity',
     path: 'activity',
     title: 'Activity',
-    component: lazy(() => import('@/screens/settings/ActivityScreen')),
+    component: lazyScreen(() => import('@/screens/settings/ActivityScreen')),
   },
 ] satisfies RouteEntry<FamilyParams>[];

@@ -1,6 +1,6 @@
-import { lazy } from 'react';
 import { CareAppScreen } from '@/screens/parent/CareAppScreen';
 import { ZonesScreen } from '@/screens/parent/ZonesScreen';
+import { lazyScreen } from '../lazyScreen';
 import type { RouteEntry } from '../types';
 
 export type LocationParams = {
@@ -15,7 +15,7 @@ export const locationRoutes: RouteEntry<LocationParams>[] = [
     name: 'Map',
     path: 'map',
     title: 'Map',
-    component: lazy(() => import('@/screens/tabs/MapScreen')),
+    component: lazyScreen(() => import('@/screens/tabs/MapScreen')),
     tab: { icon: 'map', order: 4 },
   },
   {
@@ -29,6 +29,6 @@ export const locationRoutes: RouteEntry<LocationParams>[] = [
     name: 'ZoneEditor',
     path: 'children/:childId/zones/edit',
     title: 'Zone',
-    component: lazy(() => import('@/screens/parent/ZoneEditorScreen')),
+    component: lazyScreen(() => import('@/screens/parent/ZoneEditorScreen')),
   },
 ];

@@ -1,4 +1,4 @@
-import { lazy } from 'react';
+import { lazyScreen } from '../lazyScreen';
 import type { RouteEntry } from '../types';
 
 type WeekParams = { week?: string } | undefined;
@@ -10,12 +10,12 @@ export const reportRoutes: RouteEntry<ReportParams>[] = [
     name: 'Report',
     path: 'report',
     title: 'Weekly report',
-    component: lazy(() => import('@/screens/parent/ReportScreen')),
+    component: lazyScreen(() => import('@/screens/parent/ReportScreen')),
   },
   {
     name: 'FamilyReport',
     path: 'report/family',
     title: 'The family’s week',
-    component: lazy(() => import('@/screens/parent/FamilyReportScreen')),
+    component: lazyScreen(() => import('@/screens/parent/FamilyReportScreen')),
   },
 ];
