@@ -1,4 +1,6 @@
 import fs from 'node:fs';
+import { setFlagsFromString } from 'node:v8';
+import { runInNewContext } from 'node:vm';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { readConfig } from '../src/config';
 import { openDatabase } from '../src/db/open';
@@ -51,3 +53,19 @@ async function scratch() {
   onTestFinished(drop);
   return env;
 }
+
+test('the embedded database keeps none of its replies in memory', async () => {
+  const { env, drop } = await freshDatabase('');
+  const database = await openDatabase({ dataDir: env.DATA_DIR, databaseUrl: undefined });
+  setFlagsFromString('--expose-gc');
+  const collect = runInNewContext('gc');
+  const heapMb = () => (collect(), process.memoryUsage().heapUsed / 2 ** 20);
+
+  const before = heapMb();
+  for (let n = 0; n < 1000; n++) await database.pool.query("select repeat('x', 100000)");
+  const grown = heapMb() - before;
+  await database.close();
+  await drop();
+
+  expect(grown).toBeLessThan(30);
+});
