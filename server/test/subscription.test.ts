@@ -127,6 +127,32 @@ test('unlocking on the day of the lock reopens that day’s work', async () => {
   expect(await family.instance(today)).toMatchObject({ status: 'open' });
 });
 
+test('ticks that were queued at the lock count once it is lifted, days later', async () => {
+  const { family, sam, mia } = await trialFamily();
+  const ticked = (await family.addTask(mia)).on('2027-01-11');
+  const marked = (await family.addTask(mia)).on('2027-01-11');
+  const doneAt = plusMs(inDays(7), -1000);
+  server.clock.set(inDays(9));
+  await verify(sam, 'active');
+
+  const afterItsDay = await mia.send('tickInstance', { id: ticked, body: {} });
+  expect(afterItsDay.error?.code).toBe('day_ended');
+  expect(await family.instance(ticked)).toMatchObject({ status: 'excused' });
+
+  expect(await mia.call('tickInstance', { id: ticked, body: { doneAt } })).toMatchObject({
+    status: 'done_pending',
+    excusedFor: null,
+    attempts: [{ sentLate: true }],
+  });
+  await sam.call('approveInstance', { id: ticked, body: {} });
+  await sam.call('tickInstance', { id: marked, body: {} });
+  expect(await family.child(mia)).toMatchObject({ points: 20 });
+  expect(await sam.call('getReport', { id: mia.id, query: { week: '2027-01-11' } })).toMatchObject({
+    done: 2,
+    excused: 0,
+  });
+});
+
 test('a receipt that cannot be verified, or comes from a child, changes nothing', async () => {
   const { sam, mia, status } = await trialFamily();
   const send = (from, receipt) => from.send('verifySubscription', { body: { receipt } });

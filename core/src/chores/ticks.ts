@@ -3,7 +3,7 @@ import type { ActorMoment } from '../common/moment';
 import { conflict, refused } from '../common/refusal';
 import { earlierOf, plusDays } from '../time/dates';
 import { wallClock } from '../time/wallClock';
-import { assertUnclaimed, withApproval } from './decisions';
+import { assertUnclaimed, reopened, withApproval } from './decisions';
 import { isClaimed } from './schedule';
 import type { Attempt, TaskInstance, TickInput } from './schemas';
 
@@ -37,11 +37,13 @@ function assertTickable(
  * `siblings` must hold the other instances of a one-time task, which pays each child only once.
  */
 export function tick(
-  instance: TaskInstance,
+  stored: TaskInstance,
   input: TickInput,
   siblings: readonly TaskInstance[],
   moment: ActorMoment,
 ): TaskInstance {
+  // A tick that waited out an expired subscription must not lose to the excuse that the lock gave.
+  const instance = stored.excusedFor === 'expired' ? reopened(stored, moment) : stored;
   assertTickable(instance, siblings, moment);
   const byChild = moment.actor.role === 'child';
   const doneAt = earlierOf((byChild && input.doneAt) || moment.now, moment.now);
