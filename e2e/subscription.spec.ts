@@ -21,7 +21,8 @@ test('10: after the trial the Map is the Subscription screen and tasks are read-
 }) => {
   const family = await createFamily(server, { trial: true });
   const mia = await family.addChild();
-  await family.addTask(mia, { title: 'Feed the cat' });
+  const task = await family.addTask(mia, { title: 'Feed the cat' });
+  await mia.call('tickInstance', { id: task.on('2027-01-04'), body: {} });
   const page = await openParent(family.owner);
   const heading = (name: string) => page.getByRole('heading', { name, exact: true });
   const tab = (name: string) => page.getByRole('tab', { name }).click();
@@ -39,6 +40,10 @@ test('10: after the trial the Map is the Subscription screen and tasks are read-
 
   await moveClock(inDays(7));
   await expect(page.getByText('Read-only, and SOS is off')).toBeVisible();
+  await shot(page, 'subscription-home');
+  await button(page, 'Approve Feed the cat for Mia, needs a subscription').click();
+  await expect(heading('Subscription needed')).toBeVisible();
+  await button(page, 'Back').click();
   await button(page, 'Settings').click();
   await button(page, 'Invite caregiver').click();
   await expect(heading('Subscription needed')).toBeVisible();
@@ -54,9 +59,11 @@ test('10: after the trial the Map is the Subscription screen and tasks are read-
   await page.getByRole('button', { name: 'Feed the cat' }).click();
   await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Feed the cat');
   await page.getByRole('textbox', { name: 'Title' }).fill('Feed the dog');
-  await button(page, 'Save').click();
-  await expect(page.getByTestId('toast')).toContainText('read-only');
   await shot(page, 'subscription-task');
+  await button(page, 'Save, needs a subscription').click();
+  await expect(heading('Subscription needed')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('textbox', { name: 'Title' })).toHaveValue('Feed the dog');
   await button(page, 'Back').click();
   await button(page, 'Discard').click();
   await button(page, 'Add task, needs a subscription').click();
@@ -67,6 +74,11 @@ test('10: after the trial the Map is the Subscription screen and tasks are read-
   await expect(button(child, 'SOS is off')).toBeDisabled();
   await expectAccessible(child);
   await shot(child, 'child-sos-off');
+  await child.getByRole('tab', { name: 'Store' }).click();
+  await button(child, 'Suggest a reward, needs a subscription').click();
+  await expect(child.getByTestId('toast')).toContainText('Ask a parent to subscribe');
+  await shot(child, 'child-store-locked');
+  await child.getByRole('tab', { name: 'SOS' }).click();
 
   await tab('Map');
   cutApi(page);

@@ -1,4 +1,5 @@
 import { toast } from '@/components/common';
+import { UnlockProvider } from '@/components/subscription/UnlockProvider';
 import { FamilyGate } from '@/components/sync/FamilyGate';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { usePushReceived } from '@/hooks/usePushes';
@@ -6,6 +7,8 @@ import { ChildNavigator } from '@/navigation/ChildNavigator';
 import { DataProvider } from '@/providers/DataProvider';
 import { UiProvider } from '@/providers/UiProvider';
 import { useSession } from '@/stores/session';
+
+const askForParent = () => toast({ message: 'Ask a parent to subscribe first.', tone: 'info' });
 
 function ChildScreens() {
   const paired = useSession(({ stage }) => stage === 'family');
@@ -20,7 +23,9 @@ export default function ChildApp() {
     <DataProvider app="child">
       <UiProvider>
         <FamilyGate>
-          <ChildScreens />
+          <UnlockProvider unlock={askForParent}>
+            <ChildScreens />
+          </UnlockProvider>
         </FamilyGate>
       </UiProvider>
     </DataProvider>

@@ -3,7 +3,7 @@ import { BadgeCelebration } from '@/components/badges/BadgeCelebration';
 import { ResumeInvitation } from '@/components/caregivers/ResumeInvitation';
 import { OfflineReports } from '@/components/report/OfflineReports';
 import { SosAlarm } from '@/components/sos/SosAlarm';
-import { UnlockProvider } from '@/components/subscription/UnlockProvider';
+import { openSubscription, UnlockProvider } from '@/components/subscription/UnlockProvider';
 import { FamilyGate } from '@/components/sync/FamilyGate';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { ParentNavigator } from '@/navigation/ParentNavigator';
@@ -34,7 +34,7 @@ export default function ParentApp() {
     <DataProvider app="parent">
       <UiProvider>
         <FamilyGate>
-          <UnlockProvider>
+          <UnlockProvider unlock={openSubscription}>
             <ParentScreens />
           </UnlockProvider>
         </FamilyGate>

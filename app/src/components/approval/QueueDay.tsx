@@ -28,6 +28,7 @@ function ChildHeading({ child, work }: ChildsQueue) {
       {work.length > 1 && (
         <Pill
           label="Approve all"
+          edits
           aria-label={`Approve all for ${child.name}`}
           onPress={() => void approveAll(work)}
         />

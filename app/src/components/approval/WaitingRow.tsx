@@ -51,7 +51,9 @@ export const WaitingRow = memo(function WaitingRow(props: WaitingRowProps) {
         }
         aria-label={`Review ${subject}`}
         onPress={review}
-        action={<Pill label="Approve" solid aria-label={`Approve ${subject}`} onPress={approve} />}
+        action={
+          <Pill label="Approve" edits solid aria-label={`Approve ${subject}`} onPress={approve} />
+        }
       />
     </SwipeRow>
   );

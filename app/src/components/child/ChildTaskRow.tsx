@@ -50,6 +50,7 @@ export const ChildTaskRow = memo(function ChildTaskRow(props: ChildTaskRowProps)
             <Pill
               solid
               label="Tick off"
+              edits
               aria-label={`Tick off ${title}`}
               onPress={() => onTick(instance)}
             />

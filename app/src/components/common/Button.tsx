@@ -5,9 +5,9 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 import type { IconName } from './types';
+import { type Lockable, useLockable } from './useLockable';
 
-export interface ButtonProps extends Omit<TouchableProps, 'children' | 'style'> {
-  label: string;
+export interface ButtonProps extends Omit<TouchableProps, 'children' | 'style'>, Lockable {
   variant?: 'primary' | 'secondary' | 'danger' | 'ghost';
   /** Recolours any variant: a `secondary` in `danger` is a quiet Delete. */
   tone?: Tone;
@@ -17,17 +17,18 @@ export interface ButtonProps extends Omit<TouchableProps, 'children' | 'style'> 
 }
 
 /** A labelled button. It takes no presses while it is loading. */
-export function Button({
-  label,
-  variant = 'primary',
-  tone = variant === 'danger' ? 'danger' : 'brand',
-  size = 'regular',
-  icon,
-  loading = false,
-  disabled,
-  className = '',
-  ...props
-}: ButtonProps) {
+export function Button(given: ButtonProps) {
+  const {
+    label,
+    variant = 'primary',
+    tone = variant === 'danger' ? 'danger' : 'brand',
+    size = 'regular',
+    icon,
+    loading = false,
+    disabled,
+    className = '',
+    ...props
+  } = useLockable(given, { variant: 'secondary', tone: 'neutral' });
   const shades = useShades(disabled ? 'neutral' : tone);
   const solid = !disabled && (variant === 'primary' || variant === 'danger');
   const ground = variant === 'ghost' ? 'transparent' : solid ? shades.fill : shades.tint;

@@ -1,22 +1,21 @@
-import { useContext } from 'react';
 import { SHADOWS } from '@/constants/tokens';
 import { useColors } from '@/hooks/useColors';
 import { Icon } from './Icon';
-import { UnlockContext } from './screenContext';
 import { Touchable } from './Touchable';
 import type { Action } from './types';
+import { useLockable } from './useLockable';
 
 /** A screen's main action as a floating round button. Pass it to Screen's `fab`. */
-export function Fab({ label, icon = 'add', onPress }: Action) {
-  const unlock = useContext(UnlockContext);
+export function Fab(action: Action) {
+  const { label, icon = 'add', ...press } = useLockable({ ...action, edits: true });
   return (
     <Touchable
-      aria-label={unlock ? `${label}, needs a subscription` : label}
-      onPress={unlock ?? onPress}
+      aria-label={label}
+      {...press}
       className="h-[58px] w-[58px] items-center justify-center rounded-full bg-brand-fill"
       style={SHADOWS.floating}
     >
-      <Icon name={unlock ? 'lock-closed' : icon} size={30} color={useColors().brand.on} />
+      <Icon name={icon} size={30} color={useColors().brand.on} />
     </Touchable>
   );
 }

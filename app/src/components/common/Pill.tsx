@@ -6,31 +6,31 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import type { IconName } from './types';
+import { type Lockable, useLockable } from './useLockable';
 
-export interface PillProps {
-  label: string;
+export interface PillProps extends Lockable {
   tone?: Tone;
   color?: string;
   solid?: boolean;
   icon?: IconName;
   onPress?: () => void;
   disabled?: boolean;
-  'aria-label'?: string;
   className?: string;
 }
 
 /** A count or a status, or with `onPress` a small action inside a 44 px target. */
-export const Pill = memo(function Pill({
-  label,
-  tone = 'brand',
-  color,
-  solid,
-  icon,
-  onPress,
-  disabled,
-  'aria-label': spoken,
-  className = '',
-}: PillProps) {
+export const Pill = memo(function Pill(given: PillProps) {
+  const {
+    label,
+    tone = 'brand',
+    color,
+    solid,
+    icon,
+    onPress,
+    disabled,
+    'aria-label': spoken,
+    className = '',
+  } = useLockable(given, { solid: false, tone: 'neutral' });
   const shades = useShades(tone, color);
   const ink = solid ? shades.on : shades.text;
   const pill = (

@@ -9,5 +9,5 @@ export const TabBarHeightContext = createContext(0);
 /** The padding that a screen's own list needs at its end, to clear what floats over it. */
 export const BottomClearanceContext = createContext(0);
 
-/** While nothing can be added, the way to lift the lock. */
+/** While the family is read-only, the way to lift the lock. */
 export const UnlockContext = createContext<(() => void) | null>(null);

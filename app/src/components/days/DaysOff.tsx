@@ -21,6 +21,7 @@ export function DaysOff({ childId, date }: { childId: string; date: string }) {
             action={
               <Pill
                 label="Cancel"
+                edits
                 tone="neutral"
                 aria-label={`Cancel ${formatBreak(days)}`}
                 onPress={() => void cancelBreak(days, childId)}

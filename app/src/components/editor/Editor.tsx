@@ -26,12 +26,12 @@ export function Editor<Values>({
       {...header}
       footer={
         <form.AppForm>
-          <form.SubmitButton label={saveLabel} />
+          <form.SubmitButton label={saveLabel} edits />
         </form.AppForm>
       }
     >
       {children}
-      {remove && <Button {...remove} icon="trash" variant="secondary" tone="danger" />}
+      {remove && <Button {...remove} edits icon="trash" variant="secondary" tone="danger" />}
     </Screen>
   );
 }

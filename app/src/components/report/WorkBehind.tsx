@@ -29,6 +29,7 @@ function CurrentWorkRow({ instance }: { instance: TaskInstance }) {
   const approve = instance.status === 'done_pending' && (
     <Pill
       label="Approve"
+      edits
       solid
       aria-label={`Approve ${instance.title}`}
       onPress={() => void approveWork(instance)}

@@ -58,6 +58,7 @@ export function Deposit({ child, bank }: DepositProps) {
     <>
       <Button
         label={broke ? 'No points to save yet' : 'Save points'}
+        edits
         icon={broke ? undefined : 'add-circle'}
         size="small"
         disabled={broke}

@@ -64,6 +64,7 @@ export const RewardRow = memo(function RewardRow({ reward, child, onEdit }: Rewa
         buyer && (
           <Pill
             label={byChild ? 'Get' : 'Redeem'}
+            edits
             tone={short > 0 ? 'neutral' : 'brand'}
             solid={byChild && short <= 0}
             aria-label={byChild ? `Get ${name}` : `Redeem ${name} for ${buyer.name}`}

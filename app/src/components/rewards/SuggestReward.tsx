@@ -24,6 +24,7 @@ export function SuggestReward({ onSent }: { onSent: () => void }) {
     <>
       <Button
         label="Suggest"
+        edits
         aria-label="Suggest a reward"
         icon="bulb"
         size="small"

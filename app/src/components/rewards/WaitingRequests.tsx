@@ -31,6 +31,7 @@ function WaitingRequest({ request }: { request: ChildRequest }) {
       <View className="flex-row gap-2 px-4 pb-3">
         <Button
           label="Decline"
+          edits
           aria-label={`Decline: ${about}`}
           size="small"
           variant="secondary"
@@ -39,6 +40,7 @@ function WaitingRequest({ request }: { request: ChildRequest }) {
         />
         <Button
           label={label}
+          edits
           aria-label={`${label}: ${about}`}
           size="small"
           className="flex-1"

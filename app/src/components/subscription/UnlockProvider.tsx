@@ -5,9 +5,9 @@ import { navigationRef } from '@/navigation/params';
 
 export const openSubscription = () => navigationRef.navigate('Subscription');
 
-/** While locked, an Add button leads to the subscription and not to a form that cannot be saved. */
-export function UnlockProvider({ children }: { children: ReactNode }) {
-  return <UnlockContext value={useLocked() ? openSubscription : null}>{children}</UnlockContext>;
+/** While locked, a control that edits calls `unlock`, and opens no form that cannot be saved. */
+export function UnlockProvider({ unlock, children }: { unlock: () => void; children: ReactNode }) {
+  return <UnlockContext value={useLocked() ? unlock : null}>{children}</UnlockContext>;
 }
 
 /** The handler of a control that adds something: `add`, or the way to unlock. */

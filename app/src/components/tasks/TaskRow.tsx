@@ -32,7 +32,7 @@ function Shortcut({ label, icon, onPress, title }: Required<Action> & { title: s
   return useIsNarrow() ? (
     <IconButton icon={icon} label={spoken} tone="brand" variant="tint" onPress={onPress} />
   ) : (
-    <Pill label={label} aria-label={spoken} onPress={onPress} />
+    <Pill label={label} edits aria-label={spoken} onPress={onPress} />
   );
 }
 

@@ -18,6 +18,7 @@ export default function Approvals() {
           work.length > 1 && (
             <Button
               label={`Approve all ${work.length}`}
+              edits
               icon="checkmark-done"
               onPress={() => void approveAll(work)}
             />

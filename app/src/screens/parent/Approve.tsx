@@ -38,13 +38,14 @@ function Review({ instance, child }: { instance: TaskInstance; child: Child }) {
     <View className="flex-row gap-3">
       <Button
         label="Reject"
+        edits
         variant="secondary"
         tone="danger"
         className="flex-1"
         onPress={() => setRejecting(true)}
       />
       <form.AppForm>
-        <form.SubmitButton label="Approve" className="flex-1" />
+        <form.SubmitButton label="Approve" edits className="flex-1" />
       </form.AppForm>
     </View>
   );

@@ -45,6 +45,7 @@ function Goal({ child }: { child: Child }) {
         {isGoalReached(bank) ? (
           <Button
             label="Mark as bought"
+            edits
             icon="bag-check"
             size="small"
             onPress={() => void buyGoal(child, goal)}

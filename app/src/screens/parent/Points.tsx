@@ -40,13 +40,14 @@ function ChildsPoints({ child }: { child: Child }) {
     <View className="flex-row gap-3">
       <Button
         label="Take away"
+        edits
         variant="secondary"
         tone="neutral"
         className="flex-1"
         disabled={child.points === 0}
         onPress={() => setAdjusting('take')}
       />
-      <Button label="Add points" className="flex-1" onPress={() => setAdjusting('add')} />
+      <Button label="Add points" edits className="flex-1" onPress={() => setAdjusting('add')} />
     </View>
   );
 

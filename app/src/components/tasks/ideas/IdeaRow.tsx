@@ -15,6 +15,7 @@ export function IdeaRow({ idea }: { idea: Idea }) {
       action={
         <Pill
           label="Add"
+          edits
           aria-label={`Add ${title}`}
           solid
           onPress={() => navigation.navigate('TaskEditor', { idea: title })}
