@@ -19,7 +19,7 @@ test('a parent reads the weeks, sees what each figure is made of, and follows an
   await button(page, 'Weekly report').click();
   await expect(done(page)).toHaveText('4 of 6');
   await expect(page.getByText('Compared with Mon–Wed last week')).toBeVisible();
-  await expect(page.getByText('Down from 83% (5 of 6)')).toBeVisible();
+  await expect(page.getByText('Can still match 83% (5 of 6)')).toBeVisible();
   await expect(button(page, 'Next week')).toBeDisabled();
   await expectAccessible(page);
   await shot(page, 'report');

@@ -1,10 +1,9 @@
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/common';
-import { changeInWords } from './wording';
+import { changeInWords, type Comparison, directionOf } from './comparison';
 
 interface ChangeProps {
-  now: number;
-  before: number;
+  of: Comparison | null;
   /** Follows the earlier figure. */
   unit?: string;
   /** More is neither better nor worse. */
@@ -12,17 +11,19 @@ interface ChangeProps {
 }
 
 /** A figure against the week before. A fall is grey: the report encourages, and never scolds. */
-export function Change({ now, before, unit, neutral }: ChangeProps) {
-  const tone = now > before && !neutral ? 'brand' : 'muted';
+export function Change({ of: comparison, unit, neutral }: ChangeProps) {
+  if (!comparison) return null;
+  const direction = directionOf(comparison);
+  const tone = direction === 'up' && !neutral ? 'brand' : 'muted';
   return (
     <View className="flex-row items-start gap-0.5">
-      {now !== before && (
+      {direction && (
         <View className="pt-0.5">
-          <Icon name={now > before ? 'arrow-up' : 'arrow-down'} size={14} tone={tone} />
+          <Icon name={`arrow-${direction}`} size={14} tone={tone} />
         </View>
       )}
       <Text variant="caption" tone={tone} className="shrink">
-        {changeInWords(now, before, unit)}
+        {changeInWords(comparison, unit)}
       </Text>
     </View>
   );

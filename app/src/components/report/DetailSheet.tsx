@@ -4,9 +4,10 @@ import { Button, Sheet, Text } from '@/components/common';
 import { useFamily } from '@/hooks/data';
 import { formatDate } from '@/utils/dates';
 import { plural } from '@/utils/text';
+import { headlineOf } from './comparison';
 import { BadgeList, EntryList, StreakList } from './DetailLists';
 import type { Detail } from './details';
-import { changeBy, countsInWords, headlineOf, sumLabel } from './wording';
+import { changeBy, countsInWords, sumLabel } from './wording';
 import { WorkBehind, workOf } from './WorkBehind';
 
 interface DetailSheetProps {

@@ -14,7 +14,8 @@ import {
 import { LOOKS } from '@/constants/looks';
 import { plural } from '@/utils/text';
 import { Change } from './Change';
-import { comparedWith, doneOf, percent } from './wording';
+import { comparedWith, rateChange } from './comparison';
+import { doneOf, percent } from './wording';
 import { WorkBehind, workOf } from './WorkBehind';
 
 /** What the children did together. */
@@ -62,7 +63,7 @@ interface ChildSummaryProps {
 }
 
 export function ChildSummary({ child: { name, color }, report, onPress }: ChildSummaryProps) {
-  const { done, assigned, waiting, excused, rate, previous, streakDays, newBadges } = report;
+  const { done, assigned, waiting, excused, rate, streakDays, newBadges } = report;
   const quiet = excused + report.daysOff.length > 0 ? 'Time off' : 'Nothing due';
   return (
     <Card onPress={onPress} className={assigned > 0 ? 'gap-3' : ''}>
@@ -73,9 +74,7 @@ export function ChildSummary({ child: { name, color }, report, onPress }: ChildS
           <Text variant="caption">
             {assigned > 0 ? `${doneOf(report)} done · ${percent(rate)}` : quiet}
           </Text>
-          {rate !== null && previous && previous.rate !== null && (
-            <Change now={rate} before={previous.rate} unit={`% ${comparedWith(report)}`} />
-          )}
+          <Change of={rateChange(report)} unit={`% ${comparedWith(report)}`} />
         </View>
         <Icon name="chevron-forward" size={18} tone="muted" />
       </View>

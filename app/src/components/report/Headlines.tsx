@@ -3,8 +3,8 @@ import { Card, IconCircle, Text } from '@/components/common';
 import { LOOKS } from '@/constants/looks';
 import { formatNumber } from '@/utils/text';
 import { Change } from './Change';
+import { type HeadlineName, headlineOf } from './comparison';
 import type { PartProps } from './details';
-import { type HeadlineName, headlineOf } from './wording';
 
 const ICONS = {
   earned: { icon: 'star', tone: 'points' },
@@ -14,7 +14,7 @@ const ICONS = {
 } as const;
 
 function Headline({ name, report, show }: PartProps & { name: HeadlineName }) {
-  const { label, now, before } = headlineOf(name, report);
+  const { label, now, change } = headlineOf(name, report);
   return (
     <Card
       padded={false}
@@ -31,7 +31,7 @@ function Headline({ name, report, show }: PartProps & { name: HeadlineName }) {
       <Text variant="label" tone="neutral">
         {label}
       </Text>
-      {before !== null && <Change now={now} before={before} neutral={name === 'spent'} />}
+      <Change of={change} neutral={name === 'spent'} />
     </Card>
   );
 }

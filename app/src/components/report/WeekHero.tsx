@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import { Card, ProgressRing, Text, Touchable, useShades } from '@/components/common';
 import { formatDate } from '@/utils/dates';
 import { Change } from './Change';
+import { comparedWith, rateChange } from './comparison';
 import type { PartProps } from './details';
 import { QuietWeek } from './QuietWeek';
-import { ASSIGNED, comparedWith, doneOf, outcomeOf, OUTCOMES, percent } from './wording';
+import { ASSIGNED, doneOf, outcomeOf, OUTCOMES, percent } from './wording';
 
 function standingOf(report: WeeklyReport): string {
   if (report.previous) return `Compared with ${comparedWith(report)}`;
@@ -73,9 +74,7 @@ function Completion({ report, show, color }: PartProps & { color: string }) {
         <Text variant="label" tone="neutral">
           {report.inProgress ? 'Tasks done so far' : 'Tasks done'}
         </Text>
-        {rate !== null && previous && previous.rate !== null && (
-          <Change now={rate} before={previous.rate} unit={`% (${doneOf(previous)})`} />
-        )}
+        {previous && <Change of={rateChange(report)} unit={`% (${doneOf(previous)})`} />}
       </View>
     </Touchable>
   );

@@ -1,6 +1,7 @@
 import { childView, standInSource, weeklyReport, withView } from '@chores/core';
 import { IDS, sampleFamily } from '@test/sampleFamily';
-import { headlineOf, statementLines } from './wording';
+import { headlineOf } from './comparison';
+import { statementLines } from './wording';
 
 function weekWith(points) {
   const family = sampleFamily();

@@ -6,13 +6,11 @@ import {
   type ReportWork,
   SUMMED_AS,
   weekEndOf,
-  type WeekFigures,
   type WeeklyReport,
   type WorkCounts,
 } from '@chores/core';
 import { STATUS_LOOKS } from '@/components/chores/statusLooks';
-import { formatDate, formatDateRange } from '@/utils/dates';
-import { formatNumber } from '@/utils/text';
+import { formatDateRange } from '@/utils/dates';
 
 // The words and looks that the screen, the printed page and the spreadsheet share.
 
@@ -47,36 +45,6 @@ export function weekDates(weekStart: string, near = ''): string {
   const end = weekEndOf(weekStart);
   const year = end.slice(0, 4);
   return formatDateRange(weekStart, end) + (near.startsWith(year) ? '' : ` ${year}`);
-}
-
-/** What the figures are held against: "Mon–Wed last week" or "the week before". */
-export function comparedWith({ inProgress, today, weekStart, weekEnd }: WeeklyReport): string {
-  if (!inProgress) return 'the week before';
-  if (today === weekEnd) return 'last week';
-  return today === weekStart ? 'last Monday' : `Mon–${formatDate(today, 'EEE')} last week`;
-}
-
-const HEADLINES = {
-  earned: { label: 'Points earned', of: (week) => week.points.earned },
-  spent: { label: 'Points spent', of: (week) => week.points.spent },
-  streak: { label: 'Day streak', of: (week) => week.streakDays },
-  badges: { label: 'New badges', of: (week) => week.newBadges.length },
-} satisfies Record<string, { label: string; of: (week: WeekFigures) => number }>;
-
-export type HeadlineName = keyof typeof HEADLINES;
-export const HEADLINE_NAMES = Object.keys(HEADLINES) as HeadlineName[];
-
-/** A figure for the top of the page. Refunds of earlier weeks' rewards can outweigh the spending. */
-export function headlineOf(name: HeadlineName, report: WeeklyReport) {
-  const { label, of } = HEADLINES[name];
-  const now = of(report);
-  if (name === 'spent' && now < 0) return { label: 'Points refunded', now: -now, before: null };
-  return { label, now, before: report.previous && Math.max(0, of(report.previous)) };
-}
-
-export function changeInWords(now: number, before: number, unit = ''): string {
-  if (now === before) return unit ? `Level with ${formatNumber(before)}${unit}` : 'No change';
-  return `${now > before ? 'Up' : 'Down'} from ${formatNumber(before)}${unit}`;
 }
 
 const SUM_LABELS: Record<keyof PointSums, string> = {

@@ -3,14 +3,18 @@ import { CATEGORY_LOOKS } from '@/components/common';
 import { formatDate } from '@/utils/dates';
 import { formatNumber, formatSigned, plural } from '@/utils/text';
 import {
-  ASSIGNED,
   changeInWords,
   comparedWith,
+  type Comparison,
+  HEADLINE_NAMES,
+  headlineOf,
+  rateChange,
+} from '../comparison';
+import {
+  ASSIGNED,
   countsInWords,
   doneOf,
   entryTitle,
-  HEADLINE_NAMES,
-  headlineOf,
   type Outcome,
   outcomeOf,
   OUTCOMES,
@@ -39,13 +43,15 @@ const SIGNS: Record<Outcome, string> = {
 const mark = (outcome: Outcome) => html`<span class="mark ${outcome}">${SIGNS[outcome]}</span>`;
 
 function headlines(report: WeeklyReport) {
-  const { previous, rate } = report;
-  const box = (value: string, label: string, change: string | null) =>
-    html`<div class="box"><b class="figure">${value}</b>${label}<small>${change}</small></div>`;
-  const rateBefore = previous?.rate ?? null;
+  const box = (value: string, label: string, change: Comparison | null, unit?: string) => {
+    const words = change && changeInWords(change, unit);
+    return html`<div class="box">
+      <b class="figure">${value}</b>${label}<small>${words}</small>
+    </div>`;
+  };
   return html`<section>
-    ${box(doneOf(report), `Done: ${percent(rate)}`, rate === null || rateBefore === null ? null : changeInWords(rate, rateBefore, '%'))}
-    ${HEADLINE_NAMES.map((name) => headlineOf(name, report)).map(({ label, now, before }) => box(formatNumber(now), label, before === null ? null : changeInWords(now, before)))}
+    ${box(doneOf(report), `Done: ${percent(report.rate)}`, rateChange(report), '%')}
+    ${HEADLINE_NAMES.map((name) => headlineOf(name, report)).map(({ label, now, change }) => box(formatNumber(now), label, change))}
   </section>`;
 }
 
