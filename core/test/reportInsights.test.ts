@@ -44,6 +44,9 @@ test('a task that is always done is praised, whatever is excused or still open',
   expect(sentence('alwaysDone', { Bed: 'DDEDDDO' }, { over: false })).toBe(
     'Mia did “Bed” every time, on 5 days.',
   );
+  expect(sentence('alwaysDone', { Bed: 'DDDDD--', Cat: 'DDDDDDD' })).toBe(
+    'Mia did “Cat” and 1 other task every time.',
+  );
   expect(kinds({ Bed: 'DDDDDDM' })).toEqual([]);
   expect(kinds({ Bed: 'DDDDDDW' })).toEqual([]);
 });

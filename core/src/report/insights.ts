@@ -57,12 +57,11 @@ const PRAISE = {
       (one) => one.done >= HABIT_DAYS && one.done === settled(one),
     );
     if (!task) return null;
-    const rest =
-      others.length > 0 ? `, and never missed ${plural(others.length, 'other task')}` : '';
-    return {
-      text: `${name} did ${quoted(task.title)} every time, on ${task.done} days${rest}.`,
-      action: { to: 'points' },
-    };
+    const how =
+      others.length > 0
+        ? `and ${plural(others.length, 'other task')} every time`
+        : `every time, on ${task.done} days`;
+    return { text: `${name} did ${quoted(task.title)} ${how}.`, action: { to: 'points' } };
   },
 
   readyForMore({ inProgress, trend }, { name }) {
