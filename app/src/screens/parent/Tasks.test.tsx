@@ -64,14 +64,16 @@ test('a missed one-time task moves to tomorrow in two taps, offline', async () =
   expect(screen.getByText('Coming up')).toBeTruthy();
 });
 
-test('ideas leave out what this child has, however it was typed', async () => {
+const BED_TITLES = [' MAKE  yóur bed', 'Make the bed!', 'Make bed 🛏️'];
+
+test.each(BED_TITLES)('ideas leave out what this child has as "%s"', async (title) => {
   const family = sampleFamily();
   const [task] = family.tasks;
   const snapshot = {
     ...family,
     children: family.children.map((child) => ({ ...child, birthYear: 2019 })),
     tasks: [
-      { ...task, title: ' MAKE  yóur bed', childIds: [IDS.mia] },
+      { ...task, title, childIds: [IDS.mia] },
       { ...task, id: IDS.read, title: 'Set the table', childIds: [IDS.leo] },
     ],
   };

@@ -41,7 +41,16 @@ export function ideasByAge(child: Child, today: string): Idea[] {
 export const currentTasksOf = ({ tasks, today }: Snapshot, childId: string) =>
   tasks.filter((task) => task.childIds.includes(childId) && !isPast(task, today));
 
+const FILLERS = new Set(['', 'a', 'an', 'the', 'my', 'your', 'his', 'her', 'their', 'our']);
+
+/** The same for "Make your bed", "make the bed!" and "Make bed 🛏️". */
+const gistOf = (title: string): string =>
+  comparable(title)
+    .split(/\W+/)
+    .filter((word) => !FILLERS.has(word))
+    .join(' ');
+
 export function newIdeasFor(family: Snapshot, child: Child): Idea[] {
-  const taken = new Set(currentTasksOf(family, child.id).map(({ title }) => comparable(title)));
-  return ideasByAge(child, family.today).filter(({ title }) => !taken.has(comparable(title)));
+  const taken = new Set(currentTasksOf(family, child.id).map(({ title }) => gistOf(title)));
+  return ideasByAge(child, family.today).filter(({ title }) => !taken.has(gistOf(title)));
 }
