@@ -186,6 +186,6 @@ test('Home fits a small phone, and leads on from an empty day', async ({ family,
   const noor = page.getByRole('radio', { name: 'Noor' });
   await noor.click();
   await page.getByRole('tab', { name: 'Tasks' }).click();
-  await expect(page.getByText('Noor has no tasks today')).toBeVisible();
+  await expect(page.getByText('Noor has no tasks yet')).toBeVisible();
   await expect(noor).toBeInViewport({ ratio: 1 });
 });

@@ -12,9 +12,12 @@ export function WaitingApprovals() {
   const navigation = useNavigation();
   const now = Date.parse(useNow('minute'));
   const today = useFamily((family) => family.today);
+  const hasTasks = useFamily(({ tasks }) => tasks.length > 0);
   const waiting = useQueue().flatMap(({ child, work }) =>
     work.map((instance) => ({ child, instance })),
   );
+  // A new family's next step, adding a task, takes this place.
+  if (!hasTasks && waiting.length === 0) return null;
 
   return (
     <Section title="Waiting for approval" count={waiting.length} countTone="points">

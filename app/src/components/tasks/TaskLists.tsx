@@ -70,7 +70,12 @@ export function TodayList({ child }: ListProps) {
   const navigation = useNavigation();
   const act = useInstanceActions();
   const work = useFamily((family) => workOn(family, child.id, family.today));
-  const text = `${child.name} has no tasks today. Those for other days are under Recurring and One-time.`;
+  const hasOthers = useFamily(({ tasks }) =>
+    tasks.some((task) => task.childIds.includes(child.id)),
+  );
+  const text = hasOthers
+    ? `${child.name} has no tasks today. Those for other days are under Recurring and One-time.`
+    : `${child.name} has no tasks yet.`;
   return (
     <PagedList
       items={work}
