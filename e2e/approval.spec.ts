@@ -61,6 +61,7 @@ test('Acceptance check 5: two caregivers approve, points are added once, the sec
   await goOnline(alex);
 
   await expect(alex.getByText(/Already approved by Sam/).last()).toBeVisible();
+  expect(await alex.getByTestId('toast').textContent()).not.toContain('Approved: 10 points');
   for (const page of [sam, alex]) await expect(page.getByTestId('balance')).toHaveText('10');
   expect((await family.child(mia)).points).toBe(10);
 });

@@ -34,6 +34,12 @@ export function toast(options: Toast): void {
 
 export const dismissToast = (): void => useToastStore.setState({ current: null });
 
+/** Success is reported before the server has the edit, so a refusal has to take the report back. */
+export function retractSuccess(): void {
+  const { tone = 'brand' } = useToastStore.getState().current ?? {};
+  if (tone === 'brand') useToastStore.setState({ current: null, celebration: null });
+}
+
 /** A short burst of confetti that takes no touches. */
 export function celebrate(): void {
   haptic('success');
