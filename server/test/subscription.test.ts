@@ -32,6 +32,19 @@ test('the trial lasts seven days, with one warning two days before that location
   ]);
 });
 
+test('paying takes back the warning, and the news of a lapse', async () => {
+  const { family, sam } = await trialFamily();
+  const titles = async () => (await family.snapshot()).alerts.map(({ title }) => title);
+  server.clock.set(inDays(8));
+
+  await verify(sam, 'active');
+  expect(await titles()).toEqual([]);
+  await verify(sam, 'expired');
+  expect(await titles()).toEqual(['The subscription has ended']);
+  await verify(sam, 'grace');
+  expect(await titles()).toEqual([]);
+});
+
 test("the status is the best of the trial and each caregiver's latest receipt, and grace is full access", async () => {
   const { family, sam, mia } = await trialFamily();
   const alex = await family.addCaregiver();

@@ -1,4 +1,4 @@
-import type { ReadMark } from '@chores/core';
+import type { AlertType, ReadMark } from '@chores/core';
 import { and, desc, eq, getTableColumns, lte, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { beforeCursor, PAGE_FETCH, toPage } from '../../db/records';
@@ -27,6 +27,9 @@ export async function alertPage(db: Db, familyId: string, viewerId: string, curs
   const rows = await newest(true).unionAll(newest(false));
   return toPage(rows.sort((a, b) => b.seq - a.seq));
 }
+
+export const deleteAlertsOfType = (db: Db, familyId: string, type: AlertType) =>
+  db.delete(alerts).where(and(eq(alerts.familyId, familyId), eq(alerts.type, type)));
 
 export async function markRead(db: Db, familyId: string, viewerId: string, { id, upTo }: ReadMark) {
   await db

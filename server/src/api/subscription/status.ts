@@ -1,5 +1,6 @@
 import { alertId, bestStatus, excuseDaysOff, excuseOnExpiry, reopenOnRenewal } from '@chores/core';
 import type { Change } from '../../write/change';
+import { deleteAlertsOfType } from '../alerts/queries';
 import { raiseAlert } from '../alerts/raise';
 import { saveInstances } from '../chores/instances';
 import { planToday } from '../chores/planning';
@@ -35,7 +36,11 @@ export async function refreshSubscription(change: Change): Promise<void> {
   if (subStatus === before) return;
   change.updateFamily({ subStatus });
   if (before === 'expired') await reopen(change);
-  if (subStatus !== 'expired') return;
-  saveInstances(change, excuseOnExpiry(await currentInstances(change, change.today), change));
-  if (before !== 'trial') tellOfLapse(change);
+  if (subStatus === 'expired') {
+    saveInstances(change, excuseOnExpiry(await currentInstances(change, change.today), change));
+    if (before !== 'trial') tellOfLapse(change);
+  } else if (subStatus !== 'trial') {
+    // They say that SOS will stop or is off, which no longer holds.
+    await deleteAlertsOfType(change.db, change.family.id, 'trial_ending');
+  }
 }
