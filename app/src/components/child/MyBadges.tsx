@@ -1,5 +1,6 @@
 import type { Child } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { BadgeNews } from '@/components/badges/BadgeNews';
 import { Medal } from '@/components/badges/Medal';
@@ -22,7 +23,7 @@ export function MyNewBadge() {
   );
 }
 
-export function MyBadges({ child }: { child: Child }) {
+export const MyBadges = memo(function MyBadges({ child }: { child: Child }) {
   const navigation = useNavigation();
   const shelf = useFamily((family) => shelfOf(family, child));
   return (
@@ -36,4 +37,4 @@ export function MyBadges({ child }: { child: Child }) {
       </Card>
     </Section>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/constants/tokens';
 import { formatNumber } from '@/utils/text';
@@ -17,7 +18,8 @@ interface StatTileProps {
 }
 
 /** One figure on a card. Tiles share the width of a `flex-row gap-3`. */
-export function StatTile({ label, value, icon, tone, hint, ...props }: StatTileProps) {
+export const StatTile = memo(function StatTile(given: StatTileProps) {
+  const { label, value, icon, tone, hint, ...props } = given;
   return (
     <Card className="flex-1 gap-1.5" {...props}>
       <IconCircle icon={icon} tone={tone} size={34} />
@@ -30,4 +32,4 @@ export function StatTile({ label, value, icon, tone, hint, ...props }: StatTileP
       </View>
     </Card>
   );
-}
+});

@@ -10,7 +10,10 @@ interface TapGuardProps {
   children: ReactNode;
 }
 
-/** Keeps the second half of a double tap from hitting whatever has just moved under the thumb. */
+/**
+ * Keeps the second half of a double tap from hitting whatever has just moved under the thumb. It
+ * lays a cover over the content, as changing `pointerEvents` makes a browser restyle all of it.
+ */
 export function TapGuard({ showing, className, children }: TapGuardProps) {
   const [seen, setSeen] = useState(showing);
   useEffect(() => {
@@ -18,10 +21,9 @@ export function TapGuard({ showing, className, children }: TapGuardProps) {
     return () => clearTimeout(timer);
   }, [showing]);
   return (
-    <View className={className} style={seen === showing ? undefined : styles.untouchable}>
+    <View className={className}>
       {children}
+      {seen !== showing && <View collapsable={false} style={StyleSheet.absoluteFill} />}
     </View>
   );
 }
-
-const styles = StyleSheet.create({ untouchable: { pointerEvents: 'none' } });

@@ -1,5 +1,5 @@
 import type { TaskInstance } from '@chores/core';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { refresh } from '@/api';
 import { childDay } from '@/components/child/childDay';
 import { ChildTaskRow } from '@/components/child/ChildTaskRow';
@@ -24,16 +24,15 @@ function ReminderOffer() {
   );
 }
 
-export function TodayScreen() {
+const Day = memo(function Day({ onTick }: { onTick: (instance: TaskInstance) => void }) {
   const { child, today, progress, sentBack, todays, earlier, upcoming } = useFamily(childDay);
-  const [ticking, setTicking] = useState<TaskInstance | null>(null);
 
   const list = (title: string, instances: TaskInstance[]) =>
     instances.length > 0 && (
       <Section title={title}>
         <ListCard>
           {instances.map((instance) => (
-            <ChildTaskRow key={instance.id} instance={instance} today={today} onTick={setTicking} />
+            <ChildTaskRow key={instance.id} instance={instance} today={today} onTick={onTick} />
           ))}
         </ListCard>
       </Section>
@@ -61,7 +60,16 @@ export function TodayScreen() {
       {list('Coming up', upcoming)}
       {child && <MyBadges child={child} />}
       <ReminderOffer />
-      {ticking && <TickSheet instance={ticking} onClose={() => setTicking(null)} />}
     </Screen>
+  );
+});
+
+export function TodayScreen() {
+  const [ticking, setTicking] = useState<TaskInstance | null>(null);
+  return (
+    <>
+      <Day onTick={setTicking} />
+      {ticking && <TickSheet instance={ticking} onClose={() => setTicking(null)} />}
+    </>
   );
 }
