@@ -40,3 +40,6 @@ export const plural = (count: number, one: string, many = `${one}s`): string =>
   `${grouped(count)} ${Math.abs(count) === 1 ? one : many}`;
 
 export const quoted = (text: string): string => `“${text}”`;
+
+/** The order of titles and names, in which "Page 5" comes before "Page 10". */
+export const alphabetically = new Intl.Collator(undefined, { numeric: true }).compare;

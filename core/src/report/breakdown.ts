@@ -1,4 +1,5 @@
 import { type Category, category } from '../chores/schemas';
+import { alphabetically } from '../common/text';
 import { COUNTED_AS, emptyTally } from '../points/tally';
 import { countsOf, rateOf } from './history';
 import type { ReportCounts, ReportWork } from './schemas';
@@ -38,7 +39,7 @@ export function byTask(work: readonly ReportWork[], dates: string[], today: stri
       const cells = dates.map((date) => own.find((one) => one.date === date) ?? null);
       return { days: own.length, row: { taskId, title, category, cells, ...shareOf(own, today) } };
     })
-    .sort((a, b) => b.days - a.days || a.row.title.localeCompare(b.row.title))
+    .sort((a, b) => b.days - a.days || alphabetically(a.row.title, b.row.title))
     .map(({ row }) => row);
 }
 

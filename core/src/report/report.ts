@@ -1,3 +1,4 @@
+import { alphabetically } from '../common/text';
 import { earlierOf, plusDays, weekStartOf } from '../time/dates';
 import type { Offset } from '../time/wallClock';
 import { byCategory, byTask, type CategoryWeek, type TaskWeek } from './breakdown';
@@ -46,7 +47,7 @@ export function weeklyReport(source: ReportSource, offsets: readonly Offset[]): 
     before !== null || Object.keys(history).some((date) => date < day);
   const work = source.work
     .filter(({ date }) => date >= weekStart && date <= weekEnd)
-    .sort((a, b) => a.date.localeCompare(b.date) || a.title.localeCompare(b.title));
+    .sort((a, b) => a.date.localeCompare(b.date) || alphabetically(a.title, b.title));
 
   return {
     ...figures,

@@ -1,4 +1,10 @@
-import { type ChildRequest, isUndecided, type Redemption, type Snapshot } from '@chores/core';
+import {
+  alphabetically,
+  type ChildRequest,
+  isUndecided,
+  type Redemption,
+  type Snapshot,
+} from '@chores/core';
 import { useFamily } from '@/hooks/data';
 
 export const isRedemption = (request: ChildRequest): request is Redemption => 'cost' in request;
@@ -20,5 +26,5 @@ export const useWaitingRequestCount = (): number =>
 /** The store, cheapest first. */
 export const useRewards = () =>
   useFamily(({ rewards }) =>
-    [...rewards].sort((a, b) => a.cost - b.cost || a.name.localeCompare(b.name)),
+    [...rewards].sort((a, b) => a.cost - b.cost || alphabetically(a.name, b.name)),
   );

@@ -1,4 +1,5 @@
 import {
+  alphabetically,
   isClaimed,
   isPast,
   type PastTask,
@@ -19,7 +20,7 @@ export interface TaskEntry {
 const byDateAndTime = (a: Task, b: Task) =>
   (a.dueDate ?? '').localeCompare(b.dueDate ?? '') ||
   (a.dueTime ?? '24:00').localeCompare(b.dueTime ?? '24:00') ||
-  a.title.localeCompare(b.title);
+  alphabetically(a.title, b.title);
 
 const group = (heading: string, entries: TaskEntry[]) =>
   entries.map((entry, index) => (index === 0 ? { ...entry, heading } : entry));
