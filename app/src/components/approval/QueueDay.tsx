@@ -1,11 +1,12 @@
 import { plural, type TaskInstance, wallClock } from '@chores/core';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { pointsIn } from '@/components/chores/work';
 import { Avatar, ListCard, Pill, PointsPill, Text } from '@/components/common';
 import { useFamily } from '@/hooks/data';
 import { formatDay, formatTime } from '@/utils/dates';
 import { formatSigned } from '@/utils/text';
-import { approveAll, pointsIn } from './decisions';
+import { approveAll } from './decisions';
 import type { ChildsQueue } from './waiting';
 import { WaitingRow } from './WaitingRow';
 

@@ -1,5 +1,6 @@
 import { LIMITS, memberName, plural, quoted, type TaskInstance } from '@chores/core';
 import { currentFamily, edit, hasCode, messageOf } from '@/api';
+import { pointsIn } from '@/components/chores/work';
 import { celebrate, toast } from '@/components/common';
 
 /** Resolves to whether the decision was taken. Somebody else being first is news, not a fault. */
@@ -54,9 +55,6 @@ export const excuseWork = (instance: TaskInstance) =>
     const decisionId = await edit('excuseInstance', { id: instance.id });
     offerUndo(`Excused: ${quoted(instance.title)}`, () => undoDecision(instance, decisionId));
   });
-
-export const pointsIn = (work: readonly TaskInstance[]): number =>
-  work.reduce((sum, { points }) => sum + points, 0);
 
 /** Undoes what these batches approved, leaving alone whatever somebody else decided first. */
 async function undoBatches(decisionIds: string[]): Promise<void> {

@@ -34,3 +34,6 @@ export function progressOf(work: readonly TaskInstance[]): DayProgress {
   for (const { status } of work) counts[COUNTED_AS[status]] += 1;
   return { ...counts, due: work.length - counts.excused };
 }
+
+export const pointsIn = (work: readonly Pick<TaskInstance, 'points'>[]): number =>
+  work.reduce((sum, { points }) => sum + points, 0);

@@ -1,4 +1,5 @@
 import { rateOf, type WeekFigures, type WeeklyReport } from '@chores/core';
+import { pointsIn } from '@/components/chores/work';
 import { formatDate } from '@/utils/dates';
 import { formatNumber } from '@/utils/text';
 import { outcomeOf } from './wording';
@@ -39,9 +40,7 @@ export function rateChange({ rate, assigned, missed, previous }: WeeklyReport): 
 }
 
 const undecidedPoints = ({ work, today }: WeeklyReport): number =>
-  work
-    .filter((one) => ['waiting', 'open'].includes(outcomeOf(one, today)))
-    .reduce((sum, { points }) => sum + points, 0);
+  pointsIn(work.filter((one) => ['waiting', 'open'].includes(outcomeOf(one, today))));
 
 const HEADLINES = {
   earned: { label: 'Points earned', of: (week) => week.points.earned },

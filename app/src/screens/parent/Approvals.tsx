@@ -1,7 +1,8 @@
 import { plural } from '@chores/core';
-import { approveAll, pointsIn } from '@/components/approval/decisions';
+import { approveAll } from '@/components/approval/decisions';
 import { QueueList } from '@/components/approval/QueueList';
 import { useQueue } from '@/components/approval/waiting';
+import { pointsIn } from '@/components/chores/work';
 import { Button, Screen, TapGuard } from '@/components/common';
 
 export default function Approvals() {
