@@ -1,4 +1,3 @@
-const { availableParallelism } = require('node:os');
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
@@ -6,7 +5,7 @@ const config = getDefaultConfig(__dirname);
 const root = process.env.APP_VARIANT === 'child' ? './src/ChildApp' : './src/ParentApp';
 
 // Metro would leave one core idle, which is half of a small machine.
-config.maxWorkers = Math.min(availableParallelism(), 4);
+config.maxWorkers = Math.max(config.maxWorkers, 2);
 
 // zod's index pulls in its messages in some fifty languages. It imports English separately.
 const isZodLocales = ({ originModulePath }, name) =>
