@@ -12,3 +12,6 @@ export type LiveMessage = z.infer<typeof liveMessage>;
 
 /** The close code for a token that is not, or is no longer, a member's. */
 export const LIVE_NOT_A_MEMBER = 4401;
+
+/** The server repeats the version this often, so that a device can tell a quiet socket from a dead one. */
+export const LIVE_BEAT_MS = 7000;

@@ -1,4 +1,10 @@
-import { LIVE_NOT_A_MEMBER, liveHello, type LiveMessage, Refusal } from '@chores/core';
+import {
+  LIVE_BEAT_MS,
+  LIVE_NOT_A_MEMBER,
+  liveHello,
+  type LiveMessage,
+  Refusal,
+} from '@chores/core';
 import type { WebSocket } from 'ws';
 import { asMember, authenticate } from '../middleware/session';
 import type { Services } from '../services';
@@ -14,9 +20,16 @@ interface Device {
   memberId: string;
   familyId: string;
   answeredPing: boolean;
+  /** The highest that it has been told. */
+  version?: number;
 }
 
 const send = ({ socket }: Device, message: LiveMessage) => socket.send(JSON.stringify(message));
+
+function tell(device: Device, version: number): void {
+  device.version = Math.max(version, device.version ?? version);
+  send(device, { type: 'changed', version });
+}
 
 const hangUp = (socket: WebSocket) => (error: unknown) =>
   socket.close(error instanceof Refusal ? LIVE_NOT_A_MEMBER : TRY_AGAIN);
@@ -33,6 +46,7 @@ function tokenIn(message: string): string | undefined {
 export class Hub {
   private readonly families = new Map<string, Set<Device>>();
   private readonly pinger = setInterval(() => this.ping(), PING_MS).unref();
+  private readonly beater = setInterval(() => this.beat(), LIVE_BEAT_MS).unref();
 
   constructor(private readonly services: Services) {
     services.bus.on('event', (event) => this.deliver(event));
@@ -50,6 +64,7 @@ export class Hub {
 
   close(): void {
     clearInterval(this.pinger);
+    clearInterval(this.beater);
   }
 
   private async join(socket: WebSocket, token: string): Promise<void> {
@@ -73,7 +88,7 @@ export class Hub {
       .then((session) => {
         const { actor, family } = asMember(session);
         if (actor.id !== device.memberId) device.socket.close(LIVE_NOT_A_MEMBER);
-        else send(device, { type: 'changed', version: family.version });
+        else tell(device, family.version);
       })
       .catch(hangUp(device.socket));
   }
@@ -81,7 +96,7 @@ export class Hub {
   private deliver(event: FamilyEvent): void {
     for (const device of this.families.get(event.familyId) ?? []) {
       if (event.type === 'revoked') this.refresh(device);
-      else if (event.type === 'changed') send(device, { type: 'changed', version: event.version });
+      else if (event.type === 'changed') tell(device, event.version);
       else if (event.recipientIds.includes(device.memberId)) {
         send(device, { type: 'push', ...event.push, alarm: event.alarm });
       }
@@ -90,6 +105,13 @@ export class Hub {
 
   private devices(): Device[] {
     return [...this.families.values()].flatMap((devices) => [...devices]);
+  }
+
+  /** A page cannot see pings, so it gets a message. */
+  private beat(): void {
+    for (const device of this.devices()) {
+      if (device.version !== undefined) tell(device, device.version);
+    }
   }
 
   private ping(): void {
