@@ -2,20 +2,19 @@ import type { FastifyInstance } from 'fastify';
 import { createApp, serveApi } from './app';
 import { type Clock, systemClock } from './clock';
 import type { Config } from './config';
-import { openDatabase } from './db/open';
+import { type DatabaseOptions, openDatabase } from './db/open';
 import { localPushGateway, type PushGateway } from './gateways/push';
 import { createJobs } from './jobs';
 import { Bus } from './live/bus';
 import type { Services } from './services';
 import { StartupError } from './startupError';
 
-export interface ServerOptions {
+export interface ServerOptions extends DatabaseOptions {
   clock?: Clock;
   /** Wraps or replaces the local gateway. */
   pushGateway?: (local: PushGateway) => PushGateway;
   /** Adds routes before the server listens. */
   extend?: (app: FastifyInstance) => Promise<void> | void;
-  migrationsDir?: string;
   /** False leaves timed work to `sweep`. */
   timers?: boolean;
 }
@@ -43,7 +42,7 @@ export async function startServer(
 ): Promise<RunningServer> {
   const app = createApp(config);
   const { log } = app;
-  const database = await openDatabase(config, options.migrationsDir);
+  const database = await openDatabase(config, options);
   const bus = new Bus(database, log);
   const local = localPushGateway(bus, log);
   const services: Services = {

@@ -54,14 +54,20 @@ async function migrateOnce(db: Db, migrationsFolder: string): Promise<void> {
   }
 }
 
+export interface DatabaseOptions {
+  migrationsDir?: string;
+  /** False keeps the embedded database from syncing to disk, which only a test can afford. */
+  durable?: boolean;
+}
+
 /** Opens the configured database and brings its tables up to date. */
 export async function openDatabase(
   { databaseUrl, dataDir }: Pick<Config, 'databaseUrl' | 'dataDir'>,
-  migrationsDir = findMigrations(),
+  { migrationsDir = findMigrations(), durable }: DatabaseOptions = {},
 ): Promise<Database> {
   const database = databaseUrl
     ? await openPostgres(databaseUrl)
-    : await (await import('./embedded')).openEmbedded(dataDir);
+    : await (await import('./embedded')).openEmbedded(dataDir, durable);
   try {
     await database.withConnection((db) => migrateOnce(db, migrationsDir));
     return database;

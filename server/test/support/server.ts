@@ -92,6 +92,7 @@ export async function startTestServer({
     startServer(readConfig({ PORT, BILLING: 'local', ...database.env, ...env }), {
       clock,
       timers: false,
+      durable: false,
       ...options,
       pushGateway: recording,
     });
