@@ -1,4 +1,6 @@
+const { readdirSync, readFileSync } = require('node:fs');
 const { availableParallelism } = require('node:os');
+const { dirname, join, parse } = require('node:path');
 
 const ES_MODULES = [
   'react-native',
@@ -15,6 +17,25 @@ const ES_MODULES = [
   'uqr',
 ];
 
+/** The tests that tell iOS from Android, or that import or lie beside a file that does. */
+function testsThatDifferByPhone() {
+  const source = join(__dirname, 'src');
+  const files = readdirSync(source, { recursive: true })
+    .filter((name) => /\.tsx?$/.test(name))
+    .map((name) => join(source, name))
+    .map((path) => ({ path, code: readFileSync(path, 'utf8') }));
+  const differing = files.filter(
+    ({ path, code }) =>
+      /\.(ios|android)\./.test(path) || /'ios'|'android'|Platform\.select/.test(code),
+  );
+  const reaches = (test, { path }) =>
+    dirname(path) === dirname(test.path) ||
+    test.code.includes(`/${parse(path).name.split('.')[0]}'`);
+  return files
+    .filter((file) => /\.test\./.test(file.path) && differing.some((one) => reaches(file, one)))
+    .map(({ path }) => path);
+}
+
 const project = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src'],
@@ -29,7 +50,7 @@ const project = (platform) => ({
 });
 
 module.exports = {
-  projects: [project('ios'), project('android')],
+  projects: [project('ios'), { ...project('android'), testMatch: testsThatDifferByPhone() }],
   testTimeout: 30_000,
   maxWorkers: Math.min(availableParallelism(), 4),
 };

@@ -6,6 +6,12 @@ import { startPostgres } from './lib/postgres';
 import { run, runAloud, script, step, StepFailed } from './lib/run';
 
 const TYPED_PROJECTS = ['core', 'server', 'app', '.'];
+/** TypeScript 7 checks types. The linter needs the API of 6, whose command has the same name. */
+const NATIVE_TSC = 'node_modules/@typescript/native/bin/tsc';
+/** The cache does not see that a change in one file breaks a rule in another, so CI goes without. */
+const LINT_CACHE = process.env.CI
+  ? []
+  : ['--cache', '--cache-location=node_modules/.cache/eslint/'];
 const testEnv = { NODE_ENV: 'test' };
 
 const vitest = (projects: string[], args: string[], env = {}) =>
@@ -14,11 +20,11 @@ const vitest = (projects: string[], args: string[], env = {}) =>
   });
 
 const PARTS = {
-  lint: (files) => run('eslint', ['--max-warnings=0', ...files]),
+  lint: (files) => run('eslint', ['--max-warnings=0', ...LINT_CACHE, ...files]),
   format: (files) => run('prettier', ['--check', '--cache', ...(files.length ? files : ['.'])]),
   async types(projects) {
     for (const project of projects.length ? projects : TYPED_PROJECTS) {
-      await run('tsc', ['--project', project]);
+      await run(process.execPath, [NATIVE_TSC, '--incremental', '--project', project]);
     }
   },
   unit: (args) => vitest(['unit', 'api'], args),
