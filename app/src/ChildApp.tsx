@@ -1,12 +1,12 @@
-import { toast } from '@/components/common';
-import { UnlockProvider } from '@/components/subscription/UnlockProvider';
 import { FamilyGate } from '@/components/sync/FamilyGate';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { usePushReceived } from '@/hooks/usePushes';
 import { ChildNavigator } from '@/navigation/ChildNavigator';
 import { DataProvider } from '@/providers/DataProvider';
 import { UiProvider } from '@/providers/UiProvider';
+import { UnlockProvider } from '@/providers/UnlockProvider';
 import { useSession } from '@/stores/session';
+import { toast } from '@/stores/toastStore';
 
 const askForParent = () => toast({ message: 'Ask a parent to subscribe first.', tone: 'info' });
 

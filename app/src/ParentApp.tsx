@@ -3,12 +3,13 @@ import { BadgeCelebration } from '@/components/badges/BadgeCelebration';
 import { ResumeInvitation } from '@/components/caregivers/ResumeInvitation';
 import { OfflineReports } from '@/components/report/OfflineReports';
 import { SosAlarm } from '@/components/sos/SosAlarm';
-import { openSubscription, UnlockProvider } from '@/components/subscription/UnlockProvider';
 import { FamilyGate } from '@/components/sync/FamilyGate';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import { ParentNavigator } from '@/navigation/ParentNavigator';
 import { DataProvider } from '@/providers/DataProvider';
 import { UiProvider } from '@/providers/UiProvider';
+import { UnlockProvider } from '@/providers/UnlockProvider';
+import { openSubscription } from '@/stores/navigation';
 import { useSession } from '@/stores/session';
 
 function ParentScreens() {

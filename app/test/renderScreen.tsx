@@ -1,10 +1,10 @@
-import { act, render } from '@testing-library/react-native';
 import type { ComponentType, ReactNode } from 'react';
 import { Text } from 'react-native';
+import { act, render } from '@testing-library/react-native';
 import { AppNavigator } from '@/navigation/AppNavigator';
-import { navigationRef } from '@/navigation/params';
 import type { RouteEntry } from '@/navigation/types';
 import { UiProvider } from '@/providers/UiProvider';
+import { navigationRef } from '@/stores/navigation';
 import { useSheetStore } from '@/stores/sheetStore';
 import { useToastStore } from '@/stores/toastStore';
 

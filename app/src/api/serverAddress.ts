@@ -16,3 +16,7 @@ export const serverAddress = z
   .overwrite((text) => text.replace(/^\w+/, (scheme) => scheme.toLowerCase()))
   .regex(/^https?:\/\/(\[[\da-fA-F:]+\]|[^\s/?#@:]+)(:\d{1,5})?(\/[^\s?#]*)?$/, ADDRESS_ERROR)
   .overwrite((text) => text.replace(/([^/])(\/(app|child))?\/*$/, '$1'));
+
+/** On a phone, such an address means the phone itself. */
+export const isLoopback = (url: string): boolean =>
+  /^https?:\/\/(([^/:]+\.)?localhost|127(\.\d+){3}|0\.0\.0\.0|\[::1?\])(:|$)/i.test(url);

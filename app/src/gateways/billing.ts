@@ -1,15 +1,15 @@
 import {
   localReceipt,
-  type ReceiptStatus,
   receiptStatus,
+  type ReceiptStatus,
   refused,
   type SubStatus,
 } from '@chores/core';
 import { openURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import { z } from 'zod';
-import { call, currentFamily, refresh } from '@/api';
 import { activeClient } from '@/offline/activeClient';
+import { call, currentFamily, refresh } from '@/stores/family';
 import { choose } from '@/stores/sheetStore';
 
 /**

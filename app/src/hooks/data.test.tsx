@@ -1,17 +1,12 @@
 import { conflict } from '@chores/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { after, IDS, instanceOf, renderWithData, sampleFamily } from '@test/renderWithData';
 import { Pressable, Text } from 'react-native';
-import { edit, refresh } from '@/api';
+import { after, IDS, instanceOf, renderWithData, sampleFamily } from '@test/renderWithData';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { edit, refresh } from '@/stores/family';
 import { session } from '@/stores/session';
-import {
-  selectChild,
-  useApiCall,
-  useFamily,
-  usePagedQuery,
-  usePending,
-  useSelectedChild,
-} from './data';
+import { useApiCall, usePagedQuery } from './useApi';
+import { selectChild, useFamily, useSelectedChild } from './useFamily';
+import { usePending } from './useSync';
 
 const bed = instanceOf(sampleFamily(), IDS.makeBed, IDS.mia);
 

@@ -1,7 +1,7 @@
 import type { EndpointName, Page } from '@chores/core';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { useMemo, useRef, useState } from 'react';
-import { isTemporary, messageOf } from '../api/errors';
+import { isTemporary, messageOf } from '@/api/errors';
 import type {
   AnswerOf,
   AnyInput,
@@ -10,9 +10,9 @@ import type {
   ItemOf,
   PagedName,
   ReadName,
-} from '../api/types';
-import { activeClient } from '../offline/activeClient';
-import { queryKeyOf } from '../offline/queries';
+} from '@/api/types';
+import { activeClient } from '@/offline/activeClient';
+import { queryKeyOf } from '@/offline/queries';
 
 interface QueryOptions {
   enabled?: boolean;
@@ -106,3 +106,7 @@ export function useApiCall<Name extends EndpointName>(name: Name) {
     attempt: (...input: InputArgs<Name>) => run(...input).catch(() => undefined),
   };
 }
+
+/** `weekStart` is always a Monday, so that a week has one stored answer. */
+export const reportQuery = (childId: string, weekStart: string) =>
+  apiQuery('getReport', { id: childId, query: { week: weekStart } });

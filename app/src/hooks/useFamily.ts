@@ -1,7 +1,9 @@
-import type { Snapshot } from '@chores/core';
+import type { Child, Snapshot } from '@chores/core';
 import { useRef } from 'react';
-import { activeClient } from '../offline/activeClient';
-import { share } from '../offline/view/share';
+import { useStore } from 'zustand';
+import { activeClient } from '@/offline/activeClient';
+import { share } from '@/offline/view/share';
+import { useSession } from '@/stores/session';
 import { useScreenStore } from './useScreenStore';
 
 /**
@@ -21,4 +23,27 @@ export function useFamily<Selected>(selector: (view: Snapshot) => Selected): Sel
     }
     return last.current.selected;
   });
+}
+
+export const useChild = (childId: string | undefined): Child | undefined =>
+  useFamily(({ children }) => children.find(({ id }) => id === childId));
+
+export const selectChild = (childId: string): void => activeClient().selectChild(childId);
+
+/** The child that every tab is showing: the one last chosen, or else the first. */
+export function useSelectedChild(): Child | null {
+  const chosenId = useScreenStore(activeClient().session, (state) => state.selectedChildId);
+  return useFamily(
+    ({ children }) => children.find(({ id }) => id === chosenId) ?? children[0] ?? null,
+  );
+}
+
+/** Whether the subscription has expired, which makes the family read-only. False outside a family. */
+export const useLocked = (): boolean =>
+  useStore(activeClient().family, ({ view }) => view?.family.subStatus === 'expired');
+
+/** The server's address as it is given to other devices. */
+export function usePublicAddress(): string {
+  const own = useSession((state) => state.serverAddress);
+  return useFamily(({ capabilities }) => capabilities.publicUrl) ?? own;
 }

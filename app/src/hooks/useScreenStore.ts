@@ -1,4 +1,4 @@
-import { createContext, useContext } from 'react';
+import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
 import { type StoreApi, useStore } from 'zustand';
 
 /** Long enough for the frames that answer a tap to be drawn first. */
@@ -76,4 +76,17 @@ export function useScreenStore<State, Selected>(
 ): Selected {
   const screen = useContext(FocusContext);
   return useStore(screen ? seenFrom(screen, source) : source, selector);
+}
+
+/** False while another screen covers this one. Unlike `useIsFocused`, it works outside a screen. */
+export function useScreenInView(): boolean {
+  const screen = useContext(FocusContext);
+  const subscribe = useCallback(
+    (changed: () => void) => {
+      const stops = [screen?.addListener('focus', changed), screen?.addListener('blur', changed)];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [screen],
+  );
+  return useSyncExternalStore(subscribe, () => screen?.isFocused() ?? true);
 }

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { refresh } from '../api';
-import { activeClient } from '../offline/activeClient';
-import type { FamilyState } from '../offline/familyState';
+import { activeClient } from '@/offline/activeClient';
+import type { FamilyState } from '@/offline/familyState';
+import { refresh } from '@/stores/family';
 import { useScreenStore } from './useScreenStore';
 
 const useSyncState = <Selected>(selector: (state: FamilyState) => Selected) =>

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { Linking } from 'react-native';
-import { Button, confirm, Screen, Text } from '@/components/common';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { Button, Screen, Text } from '@/components/common';
 import { UiProvider } from '@/providers/UiProvider';
+import { useParams } from '@/stores/navigation';
+import { confirm } from '@/stores/sheetStore';
 import { AppNavigator } from './AppNavigator';
-import { useParams } from './params';
 
 function Detail() {
   const navigation = useNavigation();

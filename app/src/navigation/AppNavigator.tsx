@@ -1,18 +1,57 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  CommonActions,
+  DarkTheme,
+  DefaultTheme,
+  type LinkingOptions,
+  type NavigationAction,
+  NavigationContainer,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import Constants from 'expo-constants';
-import { useMemo, type ReactNode } from 'react';
+import { createURL } from 'expo-linking';
+import { type ReactNode, useMemo } from 'react';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
-import { StatusBannerContext } from '@/components/common/screenContext';
 import { THEMES } from '@/constants/tokens';
 import { useColors } from '@/hooks/useColors';
-import { linkingFor } from './linking';
-import { openTabFor } from './openTab';
-import { navigationRef } from './params';
+import { StatusBannerContext } from '@/hooks/useLayout';
+import { navigationRef, type RootParams } from '@/stores/navigation';
 import { screenLayout } from './ScreenLayout';
 import { Tabs } from './Tabs';
 import type { RouteEntry } from './types';
+
+const paths = (routes: RouteEntry[]) =>
+  Object.fromEntries(routes.map(({ name, path }) => [name, path]));
+
+/** Addresses for every screen. A link opens its screen above `first`, so that Back works. */
+function linkingFor(routes: RouteEntry[], first: string): LinkingOptions<RootParams> {
+  const isWeb = Platform.OS === 'web';
+  return {
+    prefixes: isWeb ? [] : [createURL('/')],
+    config: {
+      // The development server ignores the base URL.
+      path: isWeb && !__DEV__ ? process.env.EXPO_BASE_URL : undefined,
+      initialRouteName: first as keyof RootParams,
+      screens: {
+        Tabs: { screens: paths(routes.filter((route) => route.tab)) },
+        ...paths(routes.filter((route) => !route.tab)),
+      },
+    },
+  };
+}
+
+/**
+ * Takes the actions that no navigator would. A stack screen cannot reach a tab by its name, so
+ * this closes the screens above the tabs and shows it, and `navigate` works from anywhere.
+ */
+function openTabFor(action: NavigationAction, tabs: { name: string }[]): void {
+  const { name, params } = (action.payload ?? {}) as { name?: string; params?: object };
+  if (tabs.some((tab) => tab.name === name)) {
+    navigationRef.dispatch(CommonActions.navigate('Tabs', { screen: name, params }, { pop: true }));
+  } else if (__DEV__) {
+    console.error(`No navigator handled ${action.type} ${name ?? ''}`);
+  }
+}
 
 // Off by default on the web, where hidden tabs would then stay in the keyboard's reach.
 if (Platform.OS === 'web') enableScreens();
@@ -34,7 +73,7 @@ export interface NavigatorProps<Stage> {
 }
 
 interface AppNavigatorProps<Stage> extends NavigatorProps<Stage> {
-  routes: RouteEntry<never, Stage>[];
+  routes: RouteEntry<Stage>[];
   /** The stage that has the tabs. */
   mainStage: Stage;
 }

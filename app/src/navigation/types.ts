@@ -1,12 +1,8 @@
 import type { ComponentType } from 'react';
-import type { IconName } from '@/components/common';
+import type { IconName } from '@/constants/types';
 
-export type ParentStage = 'signedOut' | 'noFamily' | 'family';
-export type ChildStage = 'unpaired' | 'paired';
-
-/** One screen. `Params` maps each screen's name to its params, which must all be strings. */
-export interface RouteEntry<Params = never, Stage = ParentStage> {
-  name: keyof Params & string;
+export interface RouteEntry<Stage = string, Name = string> {
+  name: Name;
   /** Unique and not empty, such as `approvals/:instanceId`. Other params go in the query. */
   path: string;
   /** For the browser's tab, the tab bar, and the header while the screen loads. */

@@ -1,14 +1,33 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { Nunito_500Medium } from '@expo-google-fonts/nunito/500Medium';
+import { Nunito_700Bold } from '@expo-google-fonts/nunito/700Bold';
+import { Nunito_800ExtraBold } from '@expo-google-fonts/nunito/800ExtraBold';
+import { FontDisplay, useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactNode } from 'react';
-import { useColorScheme, View } from 'react-native';
-import { SafeAreaProvider, initialWindowMetrics } from 'react-native-safe-area-context';
+import { type ReactNode, useEffect } from 'react';
+import { Platform, useColorScheme, View } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from '@/components/common/ErrorBoundary';
 import { Overlays } from '@/components/common/Overlays';
-import { COLUMN_WIDTH, THEMES } from '@/constants/tokens';
+import { COLUMN_WIDTH, FONTS, THEMES } from '@/constants/tokens';
 import { ThemeContext } from '@/hooks/useColors';
 import { GestureRoot } from './GestureRoot';
-import { useAppFonts } from './useAppFonts';
+
+const swapped = (uri: number) => ({ uri, display: FontDisplay.SWAP });
+
+const SOURCES = {
+  [FONTS.regular]: swapped(Nunito_500Medium),
+  [FONTS.bold]: swapped(Nunito_700Bold),
+  [FONTS.heavy]: swapped(Nunito_800ExtraBold),
+  ...Ionicons.font,
+};
+
+/** Whether text can be drawn. A browser draws at once, and swaps the font in when it arrives. */
+function useAppFonts(): boolean {
+  const [loaded, error] = useFonts(SOURCES);
+  return loaded || error !== null || Platform.OS === 'web';
+}
 
 void SplashScreen.preventAutoHideAsync();
 

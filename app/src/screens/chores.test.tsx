@@ -1,17 +1,17 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderScreen } from '@test/renderScreen';
-import { after, IDS, instanceOf, renderWithData, sampleFamily, seenBy } from '@test/renderWithData';
 import { StackActions } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
+import { renderScreen } from '@test/renderScreen';
+import { after, IDS, instanceOf, renderWithData, sampleFamily, seenBy } from '@test/renderWithData';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BadgeCelebration } from '@/components/badges/BadgeCelebration';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import { TodayScreen } from './child/TodayScreen';
-import { navigationRef } from '@/navigation/params';
-import Approvals from './parent/Approvals';
-import Approve from './parent/Approve';
-import ChildsDay from './parent/ChildsDay';
-import Points from './parent/Points';
-import Home from './tabs/Home';
+import { TodayScreen } from '@/screens/child/TodayScreen';
+import { ApprovalsScreen } from '@/screens/parent/ApprovalsScreen';
+import { ApproveScreen } from '@/screens/parent/ApproveScreen';
+import { ChildsDayScreen } from '@/screens/parent/ChildsDayScreen';
+import { PointsScreen } from '@/screens/parent/PointsScreen';
+import { HomeScreen } from '@/screens/tabs/HomeScreen';
+import { navigationRef } from '@/stores/navigation';
 
 const mockDrawn = [];
 jest.mock('@/components/common/ListRow', () => {
@@ -50,7 +50,7 @@ function withWaiting(count) {
 }
 
 test('one approval on Home draws only the row of the approved task', async () => {
-  await open(Home, { snapshot: withWaiting(2) });
+  await open(HomeScreen, { snapshot: withWaiting(2) });
   expect(screen.getAllByTestId(/^(waiting|instance)-row$/)).toHaveLength(5);
   mockDrawn.length = 0;
   await press('Approve Make bed for Mia');
@@ -61,7 +61,7 @@ test('one approval on Home draws only the row of the approved task', async () =>
 });
 
 test('one approval in the queue draws none of the other rows', async () => {
-  await open(Approvals, { snapshot: withWaiting(2) });
+  await open(ApprovalsScreen, { snapshot: withWaiting(2) });
   mockDrawn.length = 0;
   await press('Approve Make bed for Mia');
 
@@ -70,7 +70,7 @@ test('one approval in the queue draws none of the other rows', async () => {
 });
 
 test('on a full device an approval is refused in sight, and its praise stays', async () => {
-  const { disk, queued } = await open(Approve, { params: { instanceId: miasBed.id } });
+  const { disk, queued } = await open(ApproveScreen, { params: { instanceId: miasBed.id } });
   disk.full = true;
   fireEvent.changeText(screen.getByLabelText('Praise (optional)'), 'So neat');
   await press('Approve');
@@ -81,7 +81,7 @@ test('on a full device an approval is refused in sight, and its praise stays', a
 });
 
 test('a covered screen costs a tap nothing, and is up to date when it comes back', async () => {
-  const { client } = await open(Home);
+  const { client } = await open(HomeScreen);
   await act(async () => navigationRef.dispatch(StackActions.push('Start')));
   mockDrawn.length = 0;
   jest.useFakeTimers();
@@ -95,7 +95,7 @@ test('a covered screen costs a tap nothing, and is up to date when it comes back
 });
 
 test('approving more than a batch holds sends two batches', async () => {
-  const { queued, view } = await open(Approvals, { snapshot: withWaiting(104) });
+  const { queued, view } = await open(ApprovalsScreen, { snapshot: withWaiting(104) });
   await press('Approve all 105');
 
   expect(await screen.findByText('Approved 105 tasks: 1,050 points')).toBeTruthy();
@@ -104,7 +104,7 @@ test('approving more than a batch holds sends two batches', async () => {
 });
 
 test('undoing a batch takes back what the balance allows, and says what is left', async () => {
-  const { client, view } = await open(Approvals, { snapshot: withWaiting(2) });
+  const { client, view } = await open(ApprovalsScreen, { snapshot: withWaiting(2) });
   await press('Approve all 3');
   const body = { delta: -15, note: 'Spent' };
   await act(() => client.edit('adjustPoints', { id: IDS.mia, body }));
@@ -119,7 +119,7 @@ test('skipping decides nothing, and work that was sent late says so', async () =
   const snapshot = withWaiting(1);
   const older = snapshot.instances.at(-1);
   older.attempts = [{ ...older.attempts[0], sentLate: true }];
-  const { queued } = await open(Approve, { snapshot, params: { instanceId: miasBed.id } });
+  const { queued } = await open(ApproveScreen, { snapshot, params: { instanceId: miasBed.id } });
   await press('Skip');
 
   expect(screen.getByText('Task 0')).toBeTruthy();
@@ -134,7 +134,7 @@ test('an approval carries its praise and the attempt on screen, then shows the n
     { id: leosBed.id, body: {} },
     { by: IDS.leo },
   );
-  const { queued } = await open(Approve, { snapshot, params: { instanceId: miasBed.id } });
+  const { queued } = await open(ApproveScreen, { snapshot, params: { instanceId: miasBed.id } });
   fireEvent.changeText(screen.getByLabelText('Praise (optional)'), 'So neat');
   await press('Approve');
 
@@ -160,7 +160,7 @@ test('a badge is celebrated once on a device, and not again after a restart', as
 });
 
 test('a link to a day that can no longer be changed opens today', async () => {
-  await open(ChildsDay, { params: { childId: IDS.mia, date: '2020-01-01' } });
+  await open(ChildsDayScreen, { params: { childId: IDS.mia, date: '2020-01-01' } });
   expect(screen.getByRole('radio', { name: 'Today, waiting for approval' })).toBeChecked();
   expect(screen.getAllByRole('radio')).toHaveLength(8);
 });
@@ -180,7 +180,7 @@ test('the history says what each kind of entry was, and who made it', async () =
     ...{ reason, delta, authorId, balance: 40, label: null, note: null, at: family.createdAt },
   }));
   const answers = { listPoints: () => ({ items, next: null }) };
-  await open(Points, { params: { childId: IDS.mia }, answers });
+  await open(PointsScreen, { params: { childId: IDS.mia }, answers });
 
   for (const [, , , words] of kinds) expect(await screen.findByText(words)).toBeTruthy();
 });

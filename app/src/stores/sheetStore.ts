@@ -1,6 +1,7 @@
 import { Keyboard } from 'react-native';
 import { create } from 'zustand';
-import type { IconName } from '@/components/common/types';
+import type { IconName } from '@/constants/types';
+import { announced } from './toastStore';
 
 export interface Confirmation {
   title: string;
@@ -58,3 +59,10 @@ export async function choose<const T>(choice: Choice<T>): Promise<T | null> {
   const index = await ask(choice);
   return index === null ? null : (choice.options[index]?.value ?? null);
 }
+
+/** The same, after asking. */
+export const confirmed = async (
+  question: Confirmation,
+  change: () => Promise<unknown>,
+  message: string,
+) => (await confirm(question)) && announced(change, message);

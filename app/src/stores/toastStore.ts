@@ -1,6 +1,7 @@
 import { AccessibilityInfo, Platform } from 'react-native';
 import { create } from 'zustand';
-import type { Action } from '@/components/common/types';
+import { messageOf } from '@/api/errors';
+import type { Action } from '@/constants/types';
 import { haptic } from '@/utils/haptics';
 
 export interface Toast {
@@ -44,4 +45,19 @@ export function retractSuccess(): void {
 export function celebrate(): void {
   haptic('success');
   useToastStore.setState({ celebration: ++lastId });
+}
+
+export const showError = (error: unknown): void =>
+  toast({ message: messageOf(error), tone: 'danger' });
+
+/** Makes an edit and says how it went. Resolves to whether it was made. */
+export async function announced(change: () => Promise<unknown>, message: string): Promise<boolean> {
+  try {
+    await change();
+    toast({ message });
+    return true;
+  } catch (error) {
+    showError(error);
+    return false;
+  }
 }

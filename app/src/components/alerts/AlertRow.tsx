@@ -2,10 +2,10 @@ import { type Alert, memberName, type Snapshot } from '@chores/core';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { IconCircle, ListRow, Text } from '@/components/common';
-import { useFamily } from '@/hooks/data';
-import { useFamilyMoment, useZoneLabel } from '@/hooks/useFamilyTime';
-import { ALERT_LOOKS } from './kinds';
-import { openAlert } from './open';
+import { ALERT_LOOKS } from '@/constants/looks';
+import { openAlert } from '@/hooks/useAlerts';
+import { useFamily } from '@/hooks/useFamily';
+import { useFamilyMoment, useZoneLabel } from '@/hooks/useTime';
 
 function sosStatus(view: Snapshot, { refId, undecided }: Alert): string | null {
   if (undecided) return 'Nobody has answered';

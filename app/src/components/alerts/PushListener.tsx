@@ -1,7 +1,7 @@
 import { useRef } from 'react';
+import { openPush } from '@/hooks/useAlerts';
 import { usePushOpened, usePushReceived, usePushWithdrawn } from '@/hooks/usePushes';
 import { dismissToast, toast, useToastStore } from '@/stores/toastStore';
-import { openPush } from './open';
 
 /** Shows pushes while the app is open, and opens the subject of a tapped notification. */
 export function PushListener() {

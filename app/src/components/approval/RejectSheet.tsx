@@ -1,8 +1,9 @@
 import { quoted, rejectInput, type TaskInstance } from '@chores/core';
-import { edit } from '@/api';
-import { Sheet, toast } from '@/components/common';
-import { useSchemaForm } from '@/components/form';
-import { QuickPhrases } from './QuickPhrases';
+import { Sheet } from '@/components/common';
+import { useSchemaForm } from '@/components/form/Form';
+import { QuickPhrases } from '@/components/form/QuickPhrases';
+import { edit } from '@/stores/family';
+import { toast } from '@/stores/toastStore';
 
 const COMMON_REASONS = [
   'Not finished yet',

@@ -1,10 +1,19 @@
-import { quoted, type TaskInstance } from '@chores/core';
+import { type Attempt, quoted, type TaskInstance } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { Avatar, CategoryIcon, ListRow, Pill, SwipeRow, Text } from '@/components/common';
-import { AttemptFlags } from './AttemptFlags';
-import { approveWork } from './decisions';
+import { approveWork } from '@/hooks/useDecisions';
+
+/** What is unusual about a tick, as pills for a wrapping row. */
+export function AttemptFlags({ attempt }: { attempt: Attempt }) {
+  return [
+    attempt.late && 'Late',
+    attempt.sentLate && 'Sent late',
+    attempt.early && 'Done early',
+    attempt.number > 1 && `Attempt ${attempt.number}`,
+  ].map((flag) => flag && <Pill key={flag} label={flag} tone="routine" />);
+}
 
 interface WaitingRowProps {
   instance: TaskInstance;

@@ -3,9 +3,9 @@ import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, SHADOWS } from '@/constants/tokens';
-import { useFamily } from '@/hooks/data';
+import { useFamily } from '@/hooks/useFamily';
+import { keyOfBadge, useNewBadge } from '@/hooks/useNewBadge';
 import { BadgeNews } from './BadgeNews';
-import { keyOfBadge, useNewBadge } from './useNewBadge';
 
 const SHOWN_MS = 3500;
 

@@ -2,7 +2,7 @@ import { type Badge, BADGES } from '@chores/core';
 import type { ReactNode } from 'react';
 import { Animated, Easing, View } from 'react-native';
 import { Card, Text } from '@/components/common';
-import { useEntrance } from '@/hooks/useEntrance';
+import { useEntrance } from '@/hooks/useMotion';
 import { Medal } from './Medal';
 
 interface BadgeNewsProps {

@@ -1,11 +1,13 @@
 import { BADGES, type Child } from '@chores/core';
 import { View } from 'react-native';
-import { Card, Icon, ProgressBar, Section, Text, useShades } from '@/components/common';
-import { useFamily } from '@/hooks/data';
+import { Card, Icon, ProgressBar, Section, Text } from '@/components/common';
+import { MEDALS } from '@/constants/looks';
+import { useShades } from '@/hooks/useColors';
+import { useFamily } from '@/hooks/useFamily';
+import { earnedOf, type ShelfBadge, shelfOf } from '@/utils/badges';
 import { formatDate } from '@/utils/dates';
 import { formatNumber } from '@/utils/text';
-import { Medal, MEDALS } from './Medal';
-import { earnedOf, type ShelfBadge, shelfOf } from './shelf';
+import { Medal } from './Medal';
 
 function StreakCard({ streakDays }: Child) {
   const { bright } = useShades('routine');

@@ -1,18 +1,10 @@
 import type { BadgeType } from '@chores/core';
 import { View } from 'react-native';
 import Svg, { Circle, Polygon } from 'react-native-svg';
-import { Icon, type IconName, useColors } from '@/components/common';
-import { LOOKS } from '@/constants/looks';
-import { THEMES, type Tone } from '@/constants/tokens';
-
-export const MEDALS: Record<BadgeType, { icon: IconName; tone: Tone }> = {
-  first_task: { icon: 'checkmark-done', tone: 'brand' },
-  streak_3: { icon: 'flame', tone: 'routine' },
-  streak_7: { icon: 'flash', tone: 'danger' },
-  streak_30: { icon: 'rocket', tone: 'chore' },
-  tasks_50: { icon: 'trophy', tone: 'points' },
-  first_goal: LOOKS.piggyBank,
-};
+import { Icon } from '@/components/common';
+import { MEDALS } from '@/constants/looks';
+import { THEMES } from '@/constants/tokens';
+import { useColors } from '@/hooks/useColors';
 
 const CORNERS = 24;
 const ROSETTE = Array.from({ length: CORNERS }, (_, index) => {

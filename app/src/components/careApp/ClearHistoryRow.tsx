@@ -1,7 +1,7 @@
 import type { Child } from '@chores/core';
 import { IconCircle, ListRow } from '@/components/common';
-import { confirmed } from '@/components/editor/confirmed';
-import { useApiCall } from '@/hooks/data';
+import { useApiCall } from '@/hooks/useApi';
+import { confirmed } from '@/stores/sheetStore';
 
 export function ClearHistoryRow({ child: { id, name } }: { child: Child }) {
   const { run } = useApiCall('clearLocationHistory');

@@ -1,8 +1,87 @@
+import type { NewCareLink } from '@chores/core';
 import { openURL } from 'expo-linking';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useMemo, useState } from 'react';
 import { View } from 'react-native';
-import { ListCard, Pill, SegmentedControl, Text, toast } from '@/components/common';
-import { CARE_APPS, type CareApp } from './careApps';
+import Svg, { Path } from 'react-native-svg';
+import { encode } from 'uqr';
+import {
+  Button,
+  copyText,
+  IconButton,
+  ListCard,
+  Pill,
+  SegmentedControl,
+  Text,
+} from '@/components/common';
+import { CARE_APPS, type CareApp } from '@/constants/careApps';
+import { THEMES } from '@/constants/tokens';
+import { toast } from '@/stores/toastStore';
+
+const SIDE = 232;
+
+/** Dark on white in both themes, since many scanners read no other. */
+function QrCode({ text, label }: { text: string; label: string }) {
+  const { size, path } = useMemo(() => {
+    const { size, data } = encode(text, { border: 4 });
+    const squares = data.flatMap((row, y) =>
+      row.map((dark, x) => (dark ? `M${x} ${y}h1v1h-1z` : '')),
+    );
+    return { size, path: squares.join('') };
+  }, [text]);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={label}
+      className="self-center rounded-2xl border border-line bg-white"
+    >
+      <Svg width={SIDE} height={SIDE} viewBox={`0 0 ${size} ${size}`}>
+        <Path d={path} fill={THEMES.light.ink} />
+      </Svg>
+    </View>
+  );
+}
+
+interface SetupCodeProps {
+  app: CareApp;
+  link: NewCareLink;
+  serverUrl: string;
+}
+
+export function SetupCode({ app, link, serverUrl }: SetupCodeProps) {
+  const setupLink = app.setupLink(link);
+  return (
+    <>
+      <QrCode text={setupLink} label={`Set-up code for ${app.name}`} />
+      <Button
+        label="Copy set-up link"
+        icon="copy-outline"
+        variant="ghost"
+        size="small"
+        onPress={() => void copyText(setupLink, 'Link copied')}
+      />
+      <View className="gap-1 rounded-xl bg-well py-3 pl-3 pr-1">
+        <Text variant="caption">Or enter these in the app’s settings:</Text>
+        {Object.entries(app.settings(link, serverUrl)).map(([name, value]) => (
+          <View key={name} className="flex-row items-center">
+            <View className="flex-1">
+              <Text variant="label">{name}</Text>
+              <Text variant="caption" testID={name} selectable>
+                {value}
+              </Text>
+            </View>
+            <IconButton
+              icon="copy-outline"
+              tone="brand"
+              label={`Copy ${name}`}
+              onPress={() => void copyText(value)}
+            />
+          </View>
+        ))}
+      </View>
+    </>
+  );
+}
 
 const CHOICES = [
   { value: 'traccar', label: CARE_APPS.traccar.name },

@@ -1,10 +1,26 @@
 import type { Invitation } from '@chores/core';
-import { View } from 'react-native';
+import Constants from 'expo-constants';
+import { Share, View } from 'react-native';
+import { isLoopback } from '@/api/serverAddress';
 import { Banner, Button, Card, CodeDisplay, copyText, IconCircle, Text } from '@/components/common';
-import { useFamily } from '@/hooks/data';
-import { useCountdown } from '@/hooks/useCountdown';
-import { usePublicAddress } from '@/hooks/usePublicAddress';
-import { shareInvitation, webLink } from './invitationLinks';
+import { useFamily, usePublicAddress } from '@/hooks/useFamily';
+import { useCountdown } from '@/hooks/useTime';
+
+/** Opens the parent app in any browser. Null where the address would lead nobody else there. */
+const webLink = (server: string, code: string): string | null =>
+  isLoopback(server) ? null : `${server}/app/join?code=${code}`;
+
+async function shareInvitation(familyName: string, link: string | null, code: string) {
+  const way = link ? `${link}\nOr enter` : 'enter';
+  const message = `Join ${familyName} on ${Constants.expoConfig?.name}: ${way} the code ${code}. It works once.`;
+  try {
+    await Share.share({ message });
+  } catch (error) {
+    // Many browsers have no share sheet, and those that do report closing it as an error.
+    const closed = error instanceof Error && error.name === 'AbortError';
+    if (!closed) await copyText(message, 'Invitation copied. Paste it into a message.');
+  }
+}
 
 export function InvitationCard({
   code,

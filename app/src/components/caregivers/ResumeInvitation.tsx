@@ -1,8 +1,8 @@
 import { useEffect } from 'react';
 import { z } from 'zod';
-import { navigationRef } from '@/navigation/params';
 import { activeClient } from '@/offline/activeClient';
 import { bestEffort } from '@/offline/storage/rows';
+import { navigationRef } from '@/stores/navigation';
 
 /** On the device, since the app may be closed while a password is looked up or reset. */
 const heldCode = () => activeClient().deviceSetting('invitation', z.string().nullable());

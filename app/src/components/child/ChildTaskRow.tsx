@@ -1,14 +1,13 @@
 import { memberName, type TaskInstance } from '@chores/core';
 import { memo } from 'react';
 import { View } from 'react-native';
-import { StatusPill } from '@/components/chores/StatusPill';
-import { TaskLayout } from '@/components/chores/TaskLayout';
-import { isSentBack } from '@/components/chores/work';
+import { StatusPill, TaskLayout } from '@/components/chores/TaskLayout';
 import { Banner, Pill } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
-import { useFamily } from '@/hooks/data';
+import { useFamily } from '@/hooks/useFamily';
 import { formatDay, formatTime } from '@/utils/dates';
 import { dotted } from '@/utils/text';
+import { isSentBack } from '@/utils/work';
 
 interface ChildTaskRowProps {
   instance: TaskInstance;

@@ -1,8 +1,9 @@
 import { type TaskInstance, tickInput } from '@chores/core';
-import { edit } from '@/api';
-import { celebrate, Sheet, Text } from '@/components/common';
-import { useSchemaForm } from '@/components/form';
-import { useSheetGuard } from '@/components/form/useSheetGuard';
+import { Sheet, Text } from '@/components/common';
+import { useSchemaForm } from '@/components/form/Form';
+import { useSheetGuard } from '@/hooks/useEditing';
+import { edit } from '@/stores/family';
+import { celebrate } from '@/stores/toastStore';
 import { plural } from '@/utils/text';
 
 const NO_NOTE = { note: '' };

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
-import { ProgressRing, RING_OPACITY, Text, useShades } from '@/components/common';
-import type { DayProgress } from './work';
+import { ProgressRing, RING_OPACITY, Text } from '@/components/common';
+import { useShades } from '@/hooks/useColors';
+import type { DayProgress } from '@/utils/work';
 
 interface DayProps {
   progress: DayProgress;

@@ -1,8 +1,18 @@
-import type { TaskFields } from '@chores/core';
+import { COUNTED_AS, type TaskFields, type TaskInstance } from '@chores/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { CategoryIcon, ListRow, type ListRowProps, PointsPill, Text } from '@/components/common';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
+import {
+  CategoryIcon,
+  ListRow,
+  type ListRowProps,
+  Pill,
+  type PillProps,
+  PointsPill,
+  Text,
+} from '@/components/common';
+import { STATUS_LOOKS } from '@/constants/looks';
+import { useIsNarrow } from '@/hooks/useLayout';
+import { isSentBack } from '@/utils/work';
 
 interface TaskLayoutProps extends Pick<ListRowProps, 'action' | 'onPress' | 'testID'> {
   task: Pick<TaskFields, 'title' | 'category' | 'points'>;
@@ -46,5 +56,13 @@ export function TaskLayout({
         </>
       }
     />
+  );
+}
+
+const SENT_BACK: PillProps = { label: 'Sent back', tone: 'routine', icon: 'arrow-undo' };
+
+export function StatusPill({ instance }: { instance: TaskInstance }) {
+  return (
+    <Pill {...(isSentBack(instance) ? SENT_BACK : STATUS_LOOKS[COUNTED_AS[instance.status]])} />
   );
 }

@@ -1,10 +1,40 @@
-import { isNotDone, type TaskInstance } from '@chores/core';
-import { memo } from 'react';
-import { approveWork, excuseWork, markDone } from '@/components/approval/decisions';
-import { useInstanceActions } from '@/components/approval/useInstanceActions';
+import { isNotDone, quoted, type TaskInstance } from '@chores/core';
+import { memo, type ReactNode } from 'react';
 import { IconButton, ListCard, SwipeRow } from '@/components/common';
-import { formatDay } from '@/utils/dates';
-import { InstanceRow } from './InstanceRow';
+import { PendingMark } from '@/components/sync/PendingMark';
+import { approveWork, excuseWork, markDone, useInstanceActions } from '@/hooks/useDecisions';
+import { useFamily } from '@/hooks/useFamily';
+import { formatDay, formatTime } from '@/utils/dates';
+import { dotted } from '@/utils/text';
+import { decidedHow, isSentBack } from '@/utils/work';
+import { StatusPill, TaskLayout } from './TaskLayout';
+
+interface InstanceRowProps {
+  instance: TaskInstance;
+  onPress?: () => void;
+  /** Names the day, for a row among another day's. */
+  dayLabel?: string;
+  action?: ReactNode;
+}
+
+/** One child's task on one day, for use inside a ListCard. */
+export function InstanceRow({ instance, onPress, dayLabel, action }: InstanceRowProps) {
+  const { id, taskId, dueTime, rejectReason } = instance;
+  const decided = useFamily((family) => decidedHow(family, instance));
+  const due = dueTime && isNotDone(instance) && `Due ${formatTime(dueTime)}`;
+  return (
+    <TaskLayout
+      testID="instance-row"
+      task={instance}
+      status={<StatusPill instance={instance} />}
+      details={dotted(decided, dayLabel ?? due)}
+      pendingMark={<PendingMark id={[id, taskId]} />}
+      footnote={isSentBack(instance) && rejectReason ? quoted(rejectReason) : null}
+      action={action}
+      onPress={onPress}
+    />
+  );
+}
 
 interface WorkRowProps {
   instance: TaskInstance;

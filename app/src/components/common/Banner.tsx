@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/constants/tokens';
+import type { Action, IconName } from '@/constants/types';
 import { useShades } from '@/hooks/useColors';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import type { Action, IconName } from './types';
 
 const ICONS: Partial<Record<Tone, IconName>> = {
   brand: 'checkmark-circle',

@@ -1,6 +1,6 @@
 import { Animated, Easing, StyleSheet, View } from 'react-native';
-import { useEntrance } from '@/hooks/useEntrance';
-import { BURST_MS, FADE_FROM, PIECES } from './burstPieces';
+import { useEntrance } from '@/hooks/useMotion';
+import { BURST_MS, FADE_FROM, PIECES } from '@/utils/confetti';
 
 const MOMENTS = [0, 0.1, 0.2, 0.35, 0.5, 0.75, 1];
 

@@ -1,4 +1,4 @@
-import { BURST_MS, FADE_FROM, PIECES } from './burstPieces';
+import { BURST_MS, FADE_FROM, PIECES } from '@/utils/confetti';
 
 function play(canvas: HTMLCanvasElement | null) {
   const pen = canvas?.getContext('2d');

@@ -1,11 +1,11 @@
 import { ActivityIndicator, View } from 'react-native';
-import type { Tone } from '@/constants/tokens';
-import { useShades } from '@/hooks/useColors';
+import { SHADOWS, type Tone } from '@/constants/tokens';
+import type { Action, IconName } from '@/constants/types';
+import { useColors, useShades } from '@/hooks/useColors';
+import { type Lockable, useLockable } from '@/hooks/useLockable';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
-import type { IconName } from './types';
-import { type Lockable, useLockable } from './useLockable';
 
 export interface ButtonProps extends Omit<TouchableProps, 'children' | 'style'>, Lockable {
   variant?: 'primary' | 'secondary' | 'danger' | 'ghost';
@@ -60,6 +60,21 @@ export function Button(given: ButtonProps) {
       >
         {label}
       </Text>
+    </Touchable>
+  );
+}
+
+/** A screen's main action as a floating round button. Pass it to Screen's `fab`. */
+export function Fab(action: Action) {
+  const { label, icon = 'add', ...press } = useLockable({ ...action, edits: true });
+  return (
+    <Touchable
+      aria-label={label}
+      {...press}
+      className="h-[58px] w-[58px] items-center justify-center rounded-full bg-brand-fill"
+      style={SHADOWS.floating}
+    >
+      <Icon name={icon} size={30} color={useColors().brand.on} />
     </Touchable>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { Tone } from '@/constants/tokens';
+import type { IconName } from '@/constants/types';
 import { useColors, useShades } from '@/hooks/useColors';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import type { IconName } from './types';
 
 export interface ChipProps {
   label: string;

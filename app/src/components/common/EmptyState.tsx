@@ -2,12 +2,12 @@ import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
 import { SPARK } from '@/assets/logo';
 import type { Tone } from '@/constants/tokens';
+import type { Action, IconName } from '@/constants/types';
 import { useColors } from '@/hooks/useColors';
 import { Button } from './Button';
 import { Icon } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
-import type { Action, IconName } from './types';
 
 interface EmptyStateProps {
   icon: IconName;
@@ -72,6 +72,34 @@ export function EmptyState({
           {secondaryAction && <Button {...secondaryAction} size={size} variant="ghost" />}
         </View>
       )}
+    </View>
+  );
+}
+
+interface ErrorStateProps {
+  title?: string;
+  text?: string;
+  onRetry: () => void;
+  compact?: boolean;
+}
+
+/** Shown in place of something that could not be loaded. */
+export function ErrorState({
+  title = 'This did not load',
+  text = 'Check your connection, then try again.',
+  onRetry,
+  compact,
+}: ErrorStateProps) {
+  return (
+    <View role="alert">
+      <EmptyState
+        icon="cloud-offline"
+        tone="routine"
+        title={title}
+        text={text}
+        compact={compact}
+        action={{ label: 'Retry', icon: 'refresh', onPress: onRetry }}
+      />
     </View>
   );
 }

@@ -1,9 +1,9 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
 import { View } from 'react-native';
+import type { IconName } from '@/constants/types';
 import { useColors } from '@/hooks/useColors';
-import { toneColor, type TextTone } from './Text';
-import type { IconName } from './types';
+import { type TextTone, toneColor } from './Text';
 
 interface IconProps {
   name: IconName;

@@ -1,10 +1,12 @@
+import type { Category } from '@chores/core';
 import { memo } from 'react';
 import { View } from 'react-native';
+import { CATEGORY_LOOKS } from '@/constants/looks';
 import type { Tone } from '@/constants/tokens';
+import type { IconName } from '@/constants/types';
 import { useShades } from '@/hooks/useColors';
 import { mix } from '@/utils/color';
 import { Icon } from './Icon';
-import type { IconName } from './types';
 
 interface IconCircleProps {
   icon: IconName;
@@ -36,3 +38,13 @@ export const IconCircle = memo(function IconCircle({
     </View>
   );
 });
+
+interface CategoryIconProps {
+  category: Category;
+  size?: number;
+}
+
+export function CategoryIcon({ category, size }: CategoryIconProps) {
+  const { icon, tone } = CATEGORY_LOOKS[category];
+  return <IconCircle icon={icon} tone={tone} size={size} />;
+}

@@ -1,12 +1,11 @@
-import { useContext, type ReactElement, type ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useContext } from 'react';
 import { View } from 'react-native';
 import { GUTTER } from '@/constants/tokens';
+import { BottomClearanceContext } from '@/hooks/useLayout';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
-import { ErrorState } from './ErrorState';
+import { ErrorState } from './EmptyState';
 import { LongList } from './LongList';
-import { BottomClearanceContext } from './screenContext';
-import { SkeletonList } from './Skeleton';
-import { Spinner } from './Spinner';
+import { SkeletonList, Spinner } from './Skeleton';
 
 interface PagedListProps<T> {
   items: readonly T[];

@@ -1,12 +1,13 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/constants/tokens';
+import type { IconName } from '@/constants/types';
 import { useShades } from '@/hooks/useColors';
+import { type Lockable, useLockable } from '@/hooks/useLockable';
+import { formatNumber, formatSigned, plural } from '@/utils/text';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import type { IconName } from './types';
-import { type Lockable, useLockable } from './useLockable';
 
 export interface PillProps extends Lockable {
   tone?: Tone;
@@ -65,5 +66,26 @@ export const Pill = memo(function Pill(given: PillProps) {
     >
       {pill}
     </Touchable>
+  );
+});
+
+interface PointsPillProps {
+  points: number;
+  /** Shows the amount as a change: "+5" or "−5". */
+  signed?: boolean;
+  solid?: boolean;
+  className?: string;
+}
+
+/** A star and an amount, read aloud as "5 points". */
+export const PointsPill = memo(function PointsPill({ points, signed, ...props }: PointsPillProps) {
+  return (
+    <Pill
+      icon="star"
+      tone={points < 0 ? 'neutral' : 'points'}
+      label={signed ? formatSigned(points) : formatNumber(points)}
+      aria-label={plural(points, 'point')}
+      {...props}
+    />
   );
 });

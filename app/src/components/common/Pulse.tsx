@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { Animated } from 'react-native';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useReducedMotion } from '@/hooks/useMotion';
 
 export function Pulse({ children }: { children: ReactNode }) {
   const reduced = useReducedMotion();

@@ -1,11 +1,9 @@
-import { createContext, useCallback, useRef } from 'react';
-import { Platform, ScrollView, View, type ScrollViewProps } from 'react-native';
+import { useCallback, useRef } from 'react';
+import { Platform, ScrollView, type ScrollViewProps, View } from 'react-native';
+import { RevealContext } from '@/hooks/useLayout';
 
 const MARGIN = 16;
 const isWeb = Platform.OS === 'web';
-
-/** Scrolls a view into sight, and keeps it there while the keyboard opens. Null lets it go. */
-export const RevealContext = createContext<(view: View | null) => void>(() => undefined);
 
 /** The scrolling body of a screen or a sheet. */
 export function Scroller({ grow = true, ...props }: ScrollViewProps & { grow?: boolean }) {

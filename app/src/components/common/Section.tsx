@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/constants/tokens';
+import type { Action } from '@/constants/types';
 import { Icon } from './Icon';
 import { Pill } from './Pill';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import type { Action } from './types';
 
 interface SectionProps {
   title: string;

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
+import type { Option } from '@/constants/types';
 import { useColors } from '@/hooks/useColors';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-import type { Option } from './types';
 
 interface SegmentedControlProps<T> {
   label: string;

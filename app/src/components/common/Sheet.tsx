@@ -1,5 +1,5 @@
 import { useEffect, useId } from 'react';
-import { useScreenInView } from '@/hooks/useScreenInView';
+import { useScreenInView } from '@/hooks/useScreenStore';
 import { useSheetStore } from '@/stores/sheetStore';
 import { Overlays } from './Overlays';
 import { SheetFrame, type SheetFrameProps } from './SheetFrame';

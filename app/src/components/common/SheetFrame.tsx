@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '@/constants/tokens';
-import { useEntrance } from '@/hooks/useEntrance';
+import { useEntrance } from '@/hooks/useMotion';
 import { IconButton } from './IconButton';
 import { Scroller } from './Scroller';
 import { Text } from './Text';

@@ -1,5 +1,6 @@
-import { View } from 'react-native';
-import { ListCard } from './ListCard';
+import { ActivityIndicator, View } from 'react-native';
+import { useColors } from '@/hooks/useColors';
+import { ListCard } from './Card';
 import { Pulse } from './Pulse';
 
 /** A pulsing block in the shape that its classes give it, such as `h-32 rounded-2xl`. */
@@ -26,6 +27,15 @@ export function SkeletonList({ rows = 4 }: { rows?: number }) {
           </View>
         ))}
       </ListCard>
+    </View>
+  );
+}
+
+/** A centred wait, for when the coming content has no shape for a skeleton. */
+export function Spinner({ label = 'Loading' }: { label?: string }) {
+  return (
+    <View className="items-center justify-center p-6">
+      <ActivityIndicator aria-label={label} color={useColors().brand.text} />
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/constants/tokens';
+import type { Action } from '@/constants/types';
 import { useShades } from '@/hooks/useColors';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import type { Action } from './types';
 
 export const SWIPE_DISTANCE = 96;
 

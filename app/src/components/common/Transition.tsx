@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useReducedMotion } from '@/hooks/useMotion';
 
 export interface TransitionProps {
   property: 'width' | 'marginLeft';

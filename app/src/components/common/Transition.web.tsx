@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
+import { useReducedMotion } from '@/hooks/useMotion';
 import type { TransitionProps } from './Transition';
 
 /** The browser's own transitions, which keep Reanimated out of the web bundle. */

@@ -1,8 +1,8 @@
 import { Avatar, Chip, ChipRow } from '@/components/common';
 import { toggled } from '@/components/form/ChoiceField';
 import { FieldFrame } from '@/components/form/FieldFrame';
-import { useField } from '@/components/form/useField';
-import { useFamily } from '@/hooks/data';
+import { useFamily } from '@/hooks/useFamily';
+import { useField } from '@/hooks/useField';
 
 /** Some of the family's children, or all of them in one tap. */
 export function ChildrenField() {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { Button, Screen } from '@/components/common';
-import type { Action } from '@/components/common/types';
-import type { SchemaForm } from '@/components/form';
+import type { SchemaForm } from '@/components/form/Form';
+import type { Action } from '@/constants/types';
 import { Gone } from './Gone';
 
 interface EditorProps<Values> {

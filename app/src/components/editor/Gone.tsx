@@ -13,3 +13,14 @@ export function Gone({ screen, ...notice }: GoneProps & { screen: string }) {
     </Screen>
   );
 }
+
+export function ChildGone({ title }: { title: string }) {
+  return (
+    <Gone
+      screen={title}
+      icon="person-outline"
+      title="This child isn’t in your family"
+      text="They may have been removed, or could not be saved."
+    />
+  );
+}

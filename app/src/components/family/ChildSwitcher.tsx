@@ -1,7 +1,8 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { ScrollView, View } from 'react-native';
-import { Avatar, Chip } from '@/components/common';
-import { selectChild, useFamily, useSelectedChild } from '@/hooks/data';
+import { Avatar, Chip, EmptyState } from '@/components/common';
+import { selectChild, useFamily, useSelectedChild } from '@/hooks/useFamily';
 
 /** How much of the row stays in sight before the chosen child. */
 const LEAD_IN = 96;
@@ -50,5 +51,17 @@ export function ChildSwitcher() {
         ))}
       </View>
     </ScrollView>
+  );
+}
+
+export function NoChildren() {
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="happy"
+      title="Add a child first"
+      text="Then you can give them tasks, and see how each week goes."
+      action={{ label: 'Add child', onPress: () => navigation.navigate('ChildEditor') }}
+    />
   );
 }

@@ -1,7 +1,7 @@
 import { confirmsName, quoted } from '@chores/core';
 import { z } from 'zod';
 import { Banner, Sheet } from '@/components/common';
-import { useSchemaForm } from '@/components/form';
+import { useSchemaForm } from '@/components/form/Form';
 
 interface DeleteByNameProps {
   name: string;

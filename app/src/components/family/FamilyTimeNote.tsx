@@ -1,7 +1,6 @@
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/common';
-import { useNow } from '@/hooks/data';
-import { useFamilyMoment, useZoneLabel } from '@/hooks/useFamilyTime';
+import { useFamilyMoment, useNow, useZoneLabel } from '@/hooks/useTime';
 
 /** Tells somebody in another time zone whose days and times the screen shows. */
 export function FamilyTimeNote({ className = '' }: { className?: string }) {

@@ -2,9 +2,9 @@ import { View } from 'react-native';
 import { Icon, Touchable } from '@/components/common';
 import { CHILD_COLORS } from '@/constants/tokens';
 import { useColors } from '@/hooks/useColors';
+import { useField } from '@/hooks/useField';
 import { shadesOf } from '@/utils/color';
 import { FieldFrame, type FieldProps } from './FieldFrame';
-import { useField } from './useField';
 
 /** A child's #RRGGBB, picked from the palette. */
 export function ColorField({ label, hint }: FieldProps) {

@@ -1,8 +1,28 @@
-import { useState, type ReactNode, type Ref } from 'react';
-import { TextInput, View, type TextInputProps } from 'react-native';
-import { Icon, type IconName } from '@/components/common';
+import { type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+import { Icon } from '@/components/common';
+import type { IconName } from '@/constants/types';
 import { useColors } from '@/hooks/useColors';
-import { Outline } from './Outline';
+
+interface OutlineProps {
+  focused?: boolean;
+  invalid?: boolean;
+  children: ReactNode;
+}
+
+/** The rounded box of a text or picker field. */
+export function Outline({ focused, invalid, children }: OutlineProps) {
+  const { edge, brand, danger } = useColors();
+  const borderColor = invalid ? danger.text : focused ? brand.text : edge;
+  return (
+    <View
+      className="min-h-[52px] flex-row items-center rounded-xl border bg-card px-1"
+      style={{ borderColor, boxShadow: `0 0 0 ${focused ? 1 : 0}px ${borderColor}` }}
+    >
+      {children}
+    </View>
+  );
+}
 
 export interface InputProps extends TextInputProps {
   label: string;

@@ -1,10 +1,11 @@
 import { westernDigits } from '@chores/core';
 import { useState } from 'react';
-import { Chip, ChipRow, IconButton, type IconName } from '@/components/common';
+import { Chip, ChipRow, IconButton } from '@/components/common';
+import type { IconName } from '@/constants/types';
+import { useField } from '@/hooks/useField';
 import { formatNumber } from '@/utils/text';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Input } from './Input';
-import { useField } from './useField';
 
 interface NumberFieldProps extends FieldProps {
   placeholder?: string;

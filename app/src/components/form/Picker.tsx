@@ -3,7 +3,8 @@ import { parseISO } from 'date-fns/parseISO';
 import { getCalendars } from 'expo-localization';
 import { useState } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
-import { Button, Icon, Sheet, Text, Touchable, useColors } from '@/components/common';
+import { Button, Icon, Sheet, Text, Touchable } from '@/components/common';
+import { useColors } from '@/hooks/useColors';
 import { formatDay, formatTime, toPlainDate, toPlainTime } from '@/utils/dates';
 
 export interface PickerProps {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { IconButton } from '@/components/common';
+import { useField } from '@/hooks/useField';
 import { FieldFrame, type FieldProps } from './FieldFrame';
-import { Outline } from './Outline';
+import { Outline } from './Input';
 import { Picker, type PickerProps } from './Picker';
-import { useField } from './useField';
 
 interface PickerFieldProps extends FieldProps, Pick<PickerProps, 'placeholder' | 'min' | 'max'> {
   clearable?: boolean;

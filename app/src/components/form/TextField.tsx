@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { IconButton } from '@/components/common';
+import { useField } from '@/hooks/useField';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { Input, type InputProps } from './Input';
-import { useField } from './useField';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false } as const;
 

@@ -1,11 +1,12 @@
 import { refused } from '@chores/core';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { renderScreen } from '@test/renderScreen';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { z } from 'zod';
+import { renderScreen } from '@test/renderScreen';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Screen } from '@/components/common';
-import { useFormDirty, useLeaveGuard, useSchemaForm } from '.';
+import { useFormDirty, useLeaveGuard } from '@/hooks/useEditing';
+import { useSchemaForm } from './Form';
 import { readNumber } from './NumberField';
 
 const schema = z.object({

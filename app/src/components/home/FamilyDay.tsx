@@ -1,12 +1,121 @@
+import { memberName, plural, plusDays } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
-import { Banner } from '@/components/common';
+import { memo } from 'react';
+import { WaitingRow } from '@/components/approval/WaitingRow';
+import { WorkList } from '@/components/chores/WorkList';
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  IconCircle,
+  ListCard,
+  ListRow,
+  Section,
+  TapGuard,
+} from '@/components/common';
 import { ChildSwitcher } from '@/components/family/ChildSwitcher';
 import { FamilyTimeNote } from '@/components/family/FamilyTimeNote';
-import { useSelectedChild } from '@/hooks/data';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
+import { useFamily, useSelectedChild } from '@/hooks/useFamily';
+import { useQueue } from '@/hooks/useQueue';
+import { useNow } from '@/hooks/useTime';
+import { formatDay, timeAgo } from '@/utils/dates';
+import { progressOf, workOn } from '@/utils/work';
 import { HeroCard } from './HeroCard';
-import { TodaysTasks } from './TodaysTasks';
-import { WaitingApprovals } from './WaitingApprovals';
+
+const SHOWN = 3;
+
+/** The start of the family's queue, and the way to the rest. */
+function WaitingApprovals() {
+  const navigation = useNavigation();
+  const now = Date.parse(useNow('minute'));
+  const today = useFamily((family) => family.today);
+  const hasTasks = useFamily(({ tasks }) => tasks.length > 0);
+  const waiting = useQueue().flatMap(({ child, work }) =>
+    work.map((instance) => ({ child, instance })),
+  );
+  // A new family's next step, adding a task, takes this place.
+  if (!hasTasks && waiting.length === 0) return null;
+
+  return (
+    <Section title="Waiting for approval" count={waiting.length} countTone="points">
+      <TapGuard showing={waiting.length}>
+        <ListCard>
+          {waiting.length === 0 && (
+            <ListRow
+              title="All caught up"
+              subtitle="Ticked tasks arrive here."
+              leading={<IconCircle icon="checkmark-done" tone="brand" />}
+            />
+          )}
+          {waiting.slice(0, SHOWN).map(({ child: { name, color }, instance }) => {
+            const { id, date, doneAt } = instance;
+            const when = date === today ? timeAgo(doneAt ?? now, now) : formatDay(date, today);
+            const row = { instance, name, color, caption: `${name} · ${when}` };
+            return <WaitingRow key={id} {...row} />;
+          })}
+          {waiting.length > 1 && (
+            <Button
+              label={`See all ${waiting.length}`}
+              variant="ghost"
+              size="small"
+              icon="list"
+              onPress={() => navigation.navigate('Approvals')}
+            />
+          )}
+        </ListCard>
+      </TapGuard>
+    </Section>
+  );
+}
+
+/** A miss ends a streak, and the day after is when somebody still remembers why it happened. */
+function MissedYesterday({ childId }: { childId: string }) {
+  const navigation = useNavigation();
+  const date = useFamily(({ today }) => plusDays(today, -1));
+  const missed = useFamily((family) => progressOf(workOn(family, childId, date)).missed);
+  if (missed === 0) return null;
+  return (
+    <Banner
+      tone="neutral"
+      icon="calendar"
+      text={`${plural(missed, 'task')} missed yesterday`}
+      action={{
+        label: 'Take a look',
+        onPress: () => navigation.navigate('ChildsDay', { childId, date }),
+      }}
+    />
+  );
+}
+
+const TodaysTasks = memo(function TodaysTasks({ childId }: { childId: string }) {
+  const navigation = useNavigation();
+  const name = useFamily((family) => memberName(family, childId));
+  const today = useFamily((family) => family.today);
+  const work = useFamily((family) => workOn(family, childId, today));
+  return (
+    <Section title="Today’s tasks">
+      {work.length === 0 && (
+        <Card>
+          <EmptyState
+            compact
+            icon="sunny"
+            title={`Nothing for ${name} today`}
+            action={{ label: 'Add a task', onPress: () => navigation.navigate('TaskEditor') }}
+            secondaryAction={{
+              label: 'Get task ideas',
+              icon: 'bulb',
+              onPress: () => navigation.navigate('TaskIdeas', { childId }),
+            }}
+          />
+        </Card>
+      )}
+      <WorkList work={work} day={today} />
+      <MissedYesterday childId={childId} />
+    </Section>
+  );
+});
 
 function SelectedChild() {
   const navigation = useNavigation();

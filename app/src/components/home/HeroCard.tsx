@@ -1,24 +1,45 @@
 import { type Child, isDayOff } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { DayLegend, DayRing } from '@/components/chores/DayRing';
-import { progressOf, workOn } from '@/components/chores/work';
-import {
-  Card,
-  Divider,
-  Icon,
-  IconCircle,
-  type IconName,
-  Pill,
-  Text,
-  Touchable,
-  useShades,
-} from '@/components/common';
+import { Card, Divider, Icon, IconCircle, Pill, Text, Touchable } from '@/components/common';
+import { LOOKS } from '@/constants/looks';
 import type { Tone } from '@/constants/tokens';
-import { useFamily } from '@/hooks/data';
-import { useColumnWidth } from '@/hooks/useColumnWidth';
+import type { IconName } from '@/constants/types';
+import { useShades } from '@/hooks/useColors';
+import { useFamily } from '@/hooks/useFamily';
+import { useColumnWidth } from '@/hooks/useLayout';
 import { formatNumber } from '@/utils/text';
-import { ChildShortcuts } from './ChildShortcuts';
+import { progressOf, workOn } from '@/utils/work';
+
+const SHORTCUTS = [
+  { screen: 'ChildsDay', label: 'Days', icon: 'calendar', tone: 'brand' },
+  { screen: 'Badges', label: 'Badges', ...LOOKS.badge },
+  { screen: 'PiggyBank', label: 'Piggy bank', ...LOOKS.piggyBank },
+  { screen: 'LessonPlan', label: 'Lessons', ...LOOKS.lesson },
+] as const;
+
+const ChildShortcuts = memo(function ChildShortcuts({ childId }: { childId: string }) {
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row">
+      {SHORTCUTS.map(({ screen, label, icon, tone }) => (
+        <Touchable
+          key={screen}
+          aria-label={label}
+          className="flex-1 items-center gap-1 py-2.5"
+          onPress={() => navigation.navigate(screen, { childId })}
+        >
+          <IconCircle icon={icon} tone={tone} size={34} />
+          <Text variant="tiny" tone="neutral" center>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
+  );
+});
 
 interface FigureProps {
   icon: IconName;

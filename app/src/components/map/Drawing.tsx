@@ -2,10 +2,18 @@ import type { Place } from '@chores/core';
 import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, G, Path } from 'react-native-svg';
-import { useColors } from '@/components/common';
-import { type Camera, metresPerPixel, pixelOf, project, type Size, type Spot } from './camera';
-import { ChildMarker, SosMarker, useInks, ZoneLabel } from './markers';
-import type { Area, Scene } from './types';
+import { useColors } from '@/hooks/useColors';
+import {
+  type Area,
+  type Camera,
+  metresPerPixel,
+  pixelOf,
+  project,
+  type Scene,
+  type Size,
+  type Spot,
+} from '@/utils/map';
+import { ChildMarker, SosMarker, useInks, ZoneLabel } from './MapMarkers';
 
 const PIN_BOX = { width: 160, height: 60 };
 

@@ -2,23 +2,23 @@ import { LIMITS } from '@chores/core';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/common';
+import { useOwnView } from '@/hooks/useLocation';
+import { type Steering, useGestures } from '@/hooks/useMapGestures';
 import {
   type Camera,
   cameraOn,
+  type MapProps,
   metresPerPixel,
   MIDDLE,
   moved,
   placeAt,
   roundDistance,
   type Size,
-} from './camera';
-import { formatDistance } from './distance';
+} from '@/utils/map';
+import { formatDistance } from '@/utils/text';
 import { Drawing } from './Drawing';
-import { type Steering, useGestures } from './gestures';
 import { GestureSurface } from './GestureSurface';
 import { MapButtons } from './MapButtons';
-import type { MapProps } from './types';
-import { useOwnView } from './useOwnView';
 
 const SCALE_BAR_PIXELS = 100;
 

@@ -1,5 +1,5 @@
 import { StyleSheet, View, type ViewProps } from 'react-native';
-import type { Steering } from './gestures';
+import type { Steering } from '@/hooks/useMapGestures';
 
 export type GestureSurfaceProps = ViewProps & { label: string; steering: Steering };
 

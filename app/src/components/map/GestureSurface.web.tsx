@@ -1,6 +1,6 @@
 import { type CSSProperties, type KeyboardEvent, useEffect, useEffectEvent, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MIDDLE, type Spot } from './camera';
+import { MIDDLE, type Spot } from '@/utils/map';
 import type { GestureSurfaceProps } from './GestureSurface';
 
 const STEP = 40;

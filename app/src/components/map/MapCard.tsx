@@ -1,14 +1,62 @@
-import { type Child, placedZone, type SosEvent } from '@chores/core';
+import { type Child, isGoodPoint, placedZone, type SosEvent, type Zone } from '@chores/core';
 import { useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { ListCard } from '@/components/common';
-import { useFamily } from '@/hooks/data';
+import { IconCircle, ListCard, ListRow } from '@/components/common';
+import { useFamily } from '@/hooks/useFamily';
+import { useRoute, useZones } from '@/hooks/useLocation';
+import { useAge } from '@/hooks/useTime';
+import type { Area, Scene } from '@/utils/map';
+import { formatDistance } from '@/utils/text';
 import { AnyMap } from './AnyMap';
-import { PositionRow } from './PositionRow';
 import { RouteRow } from './RouteRow';
-import { SosRow } from './SosRow';
-import type { Area, Scene } from './types';
-import { useRoute, useZones } from './useLocation';
+
+interface PositionRowProps {
+  child: Scene['child'];
+  position: NonNullable<Scene['position']>;
+  zones: Zone[];
+}
+
+function PositionRow({ child, position, zones }: PositionRowProps) {
+  const age = useAge()(position.at);
+  const { stale, accuracyM } = position;
+  const zone = isGoodPoint(position) && zones.find((one) => placedZone(one, position).inside);
+  const details = [
+    zone && `At ${zone.name}`,
+    accuracyM === null && 'Accuracy unknown',
+    accuracyM && `Within ${formatDistance(accuracyM)}`,
+  ];
+  return (
+    <ListRow
+      testID="position"
+      title={stale ? `Last seen ${age}` : `${child.name} · ${age}`}
+      titleTone={stale ? 'muted' : undefined}
+      subtitle={details.filter(Boolean).join(' · ')}
+      leading={
+        stale ? (
+          <IconCircle icon="time" tone="neutral" />
+        ) : (
+          <IconCircle icon="location" color={child.color} />
+        )
+      }
+    />
+  );
+}
+
+/** An SOS can carry a position from long before it, which must not pass for where the child was. */
+function SosRow({ sos }: { sos: SosEvent }) {
+  const ageOf = useAge();
+  return (
+    <ListRow
+      testID="sos-position"
+      title={`SOS · ${ageOf(sos.at)}`}
+      titleTone="danger"
+      subtitle={
+        sos.positionAt ? `Position from ${ageOf(sos.positionAt)}` : 'It came without a position.'
+      }
+      leading={<IconCircle icon="alert-circle" tone="danger" />}
+    />
+  );
+}
 
 const SHARE_OF_WINDOW = 0.46;
 const LEAST_HEIGHT = 260;

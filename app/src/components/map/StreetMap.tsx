@@ -2,12 +2,11 @@ import { DEGREE_M, type Place } from '@chores/core';
 import { useEffect, useMemo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, { Circle, type LatLng, Marker, Polyline } from 'react-native-maps';
-import { useReducedMotion } from '@/hooks/useReducedMotion';
-import { regionOf } from './camera';
+import { useOwnView } from '@/hooks/useLocation';
+import { useReducedMotion } from '@/hooks/useMotion';
+import { type MapProps, regionOf } from '@/utils/map';
 import { MapButtons } from './MapButtons';
-import { ChildMarker, SosMarker, useInks, ZoneLabel } from './markers';
-import type { MapProps } from './types';
-import { useOwnView } from './useOwnView';
+import { ChildMarker, SosMarker, useInks, ZoneLabel } from './MapMarkers';
 
 const CENTRED = { x: 0.5, y: 0.5 };
 const GLIDE_MS = 300;

@@ -1,14 +1,13 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { metresBetween } from '@chores/core';
+import { QueryClientProvider } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 import { renderScreen } from '@test/renderScreen';
 import { IDS, NOW, renderWithData } from '@test/renderWithData';
-import { isLoopback } from '@/hooks/usePublicAddress';
-import { readPlace } from '@/components/zones/coordinates';
-import ZoneEditorScreen from '@/screens/parent/ZoneEditorScreen';
-import MapScreen from '@/screens/tabs/MapScreen';
-import { cameraOn, metresPerPixel, pixelOf, placeAt, project } from './camera';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { isLoopback } from '@/api/serverAddress';
+import { ZoneEditorScreen } from '@/screens/parent/ZoneEditorScreen';
+import { MapScreen } from '@/screens/tabs/MapScreen';
+import { cameraOn, metresPerPixel, pixelOf, placeAt, project, readPlace } from '@/utils/map';
 
 jest.mock('react-native-maps', () => {
   const { Component, createElement } = jest.requireActual('react');

@@ -1,9 +1,12 @@
 import { adjustmentInput, type Child, LIMITS, plural, wholeNumber } from '@chores/core';
-import { edit, hasCode, messageOf } from '@/api';
-import { QuickPhrases } from '@/components/approval/QuickPhrases';
-import { Sheet, toast } from '@/components/common';
-import { showFieldErrors, useSchemaForm } from '@/components/form';
-import { useSheetGuard } from '@/components/form/useSheetGuard';
+import { hasCode, messageOf } from '@/api/errors';
+import { Sheet } from '@/components/common';
+import { useSchemaForm } from '@/components/form/Form';
+import { QuickPhrases } from '@/components/form/QuickPhrases';
+import { useSheetGuard } from '@/hooks/useEditing';
+import { showFieldErrors } from '@/hooks/useField';
+import { edit } from '@/stores/family';
+import { toast } from '@/stores/toastStore';
 
 const WAYS = {
   add: {

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import { Icon, Text } from '@/components/common';
-import { changeInWords, type Comparison, directionOf } from './comparison';
+import { changeInWords, type Comparison, directionOf } from '@/utils/report';
 
 interface ChangeProps {
   of: Comparison | null;

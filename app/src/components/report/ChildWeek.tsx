@@ -1,20 +1,118 @@
 import type { Child, WeeklyReport } from '@chores/core';
 import { useState } from 'react';
-import { Banner } from '@/components/common';
+import { View } from 'react-native';
+import {
+  Banner,
+  Card,
+  CategoryIcon,
+  IconCircle,
+  ListCard,
+  ProgressBar,
+  Section,
+  Text,
+  Touchable,
+} from '@/components/common';
+import { CATEGORY_LOOKS, LOOKS } from '@/constants/looks';
+import type { ReportState, Week } from '@/hooks/useReports';
 import { formatDay } from '@/utils/dates';
-import { plural } from '@/utils/text';
-import { CategoryRates } from './CategoryRates';
-import { DayChart } from './DayChart';
-import type { Detail } from './details';
+import {
+  type Detail,
+  doneOf,
+  type HeadlineName,
+  headlineOf,
+  type PartProps,
+  percent,
+} from '@/utils/report';
+import { formatNumber, plural } from '@/utils/text';
+import { Change } from './Change';
+import { DayChart, Trend } from './Charts';
 import { DetailSheet } from './DetailSheet';
-import { Headlines } from './Headlines';
 import { Insights } from './Insights';
 import { Statement } from './Statement';
 import { TaskGrid } from './TaskGrid';
-import { Trend } from './Trend';
-import type { ReportState } from './useReports';
-import type { Week } from './useWeek';
 import { WeekHero } from './WeekHero';
+
+const ICONS = {
+  earned: { icon: 'star', tone: 'points' },
+  spent: LOOKS.reward,
+  streak: { icon: 'flame', tone: 'routine' },
+  badges: LOOKS.badge,
+} as const;
+
+function Headline({ name, report, show }: PartProps & { name: HeadlineName }) {
+  const { label, now, change } = headlineOf(name, report);
+  return (
+    <Card
+      padded={false}
+      className="flex-1 p-3"
+      testID={`report-${name}`}
+      onPress={() => show({ of: name })}
+    >
+      <View className="flex-row items-center gap-2 pb-1">
+        <IconCircle {...ICONS[name]} size={32} />
+        <Text variant="number" className="shrink">
+          {formatNumber(now)}
+        </Text>
+      </View>
+      <Text variant="label" tone="neutral">
+        {label}
+      </Text>
+      <Change of={change} neutral={name === 'spent'} />
+    </Card>
+  );
+}
+
+function Headlines(props: PartProps) {
+  return (
+    <View className="gap-3">
+      <View className="flex-row gap-3">
+        <Headline name="earned" {...props} />
+        <Headline name="spent" {...props} />
+      </View>
+      <View className="flex-row gap-3">
+        <Headline name="streak" {...props} />
+        <Headline name="badges" {...props} />
+      </View>
+    </View>
+  );
+}
+
+function CategoryRates({ report, show }: PartProps) {
+  return (
+    <Section title="By category">
+      <ListCard>
+        {report.categories.map((share) => {
+          const { category, done, assigned, rate } = share;
+          const { label, tone } = CATEGORY_LOOKS[category];
+          return (
+            <Touchable
+              key={category}
+              aria-label={`${label}: ${doneOf(share)} done, ${percent(rate)}`}
+              onPress={() =>
+                show({ of: 'work', title: label, matches: (one) => one.category === category })
+              }
+              className="flex-row items-center gap-3 px-4 py-3"
+            >
+              <CategoryIcon category={category} />
+              <View className="flex-1 gap-1.5">
+                <View className="flex-row flex-wrap items-baseline gap-x-2">
+                  <Text variant="strong" className="grow">
+                    {label}
+                  </Text>
+                  <Text variant="caption">{doneOf(share)}</Text>
+                  <Text variant="label" weight="heavy">
+                    {percent(rate)}
+                  </Text>
+                </View>
+                <ProgressBar value={done} max={assigned} label={label} tone={tone} height={8} />
+              </View>
+            </Touchable>
+          );
+        })}
+      </ListCard>
+    </Section>
+  );
+}
 
 interface ChildWeekProps extends Pick<ReportState, 'unlisted' | 'incompleteSince'> {
   child: Child;

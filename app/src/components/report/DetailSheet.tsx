@@ -1,14 +1,99 @@
-import type { ReportWork, WeeklyReport } from '@chores/core';
+import {
+  BADGES,
+  memberName,
+  type PointSums,
+  type ReportWork,
+  SUMMED_AS,
+  wallClock,
+  type WeeklyReport,
+} from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
-import { Button, Sheet, Text } from '@/components/common';
-import { useFamily } from '@/hooks/data';
+import { Medal } from '@/components/badges/Medal';
+import { Button, ListCard, ListRow, Pill, PointsPill, Sheet, Text } from '@/components/common';
+import { useFamily } from '@/hooks/useFamily';
 import { formatDate } from '@/utils/dates';
+import {
+  changeBy,
+  countsInWords,
+  type Detail,
+  entryTitle,
+  headlineOf,
+  sumLabel,
+} from '@/utils/report';
 import { plural } from '@/utils/text';
-import { headlineOf } from './comparison';
-import { BadgeList, EntryList, StreakList } from './DetailLists';
-import type { Detail } from './details';
-import { changeBy, countsInWords, sumLabel } from './wording';
 import { WorkBehind, workOf } from './WorkBehind';
+
+interface ListProps {
+  report: WeeklyReport;
+}
+
+function EntryList({ report, sum }: ListProps & { sum: keyof PointSums }) {
+  const entries = useFamily((family) =>
+    report.entries
+      .filter(({ reason }) => SUMMED_AS[reason] === sum)
+      .map((entry) => ({ ...entry, author: memberName(family, entry.authorId) })),
+  );
+  if (entries.length === 0) return <Text tone="muted">Nothing in this week.</Text>;
+  return (
+    <ListCard>
+      {entries.map((entry, index) => (
+        <ListRow
+          key={index}
+          title={entryTitle(entry)}
+          subtitle={`${formatDate(entry.date, 'EEEE')} · ${entry.author}`}
+          trailing={<PointsPill points={entry.delta} signed />}
+        />
+      ))}
+    </ListCard>
+  );
+}
+
+function StreakList({ report: { streaks, days } }: ListProps) {
+  return (
+    <>
+      <Text tone="muted">
+        A day with everything approved adds one, and a miss starts again from 0. Other days leave
+        the streak as it is.
+      </Text>
+      <ListCard>
+        {streaks.map((streak, index) => {
+          const day = days[index - 1];
+          return (
+            <ListRow
+              key={index}
+              title={day ? formatDate(day.date, 'EEEE') : 'Going into the week'}
+              subtitle={day && countsInWords(day)}
+              trailing={
+                <Pill
+                  icon="flame"
+                  label={String(streak)}
+                  tone={streak > 0 ? 'routine' : 'neutral'}
+                />
+              }
+            />
+          );
+        })}
+      </ListCard>
+    </>
+  );
+}
+
+function BadgeList({ report: { newBadges } }: ListProps) {
+  const offsets = useFamily((family) => family.offsets);
+  if (newBadges.length === 0) return <Text tone="muted">No new badge in this week.</Text>;
+  return (
+    <ListCard>
+      {newBadges.map(({ type, earnedAt }) => (
+        <ListRow
+          key={type}
+          title={BADGES[type].name}
+          subtitle={`${BADGES[type].howToEarn} · ${formatDate(wallClock(offsets, earnedAt).day, 'EEEE')}`}
+          leading={<Medal type={type} size={48} />}
+        />
+      ))}
+    </ListCard>
+  );
+}
 
 interface DetailSheetProps {
   report: WeeklyReport;

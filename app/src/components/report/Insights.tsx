@@ -2,9 +2,9 @@ import { type Child, type InsightAction, insightsOf } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Icon, IconCircle, ListCard, Section, Text, Touchable } from '@/components/common';
-import { useFamily } from '@/hooks/data';
+import { useFamily } from '@/hooks/useFamily';
 import { formatDate } from '@/utils/dates';
-import type { PartProps } from './details';
+import type { PartProps } from '@/utils/report';
 
 /** What to praise and what to change, each with the way to do it. */
 export function Insights({ child, report, show }: PartProps & { child: Child }) {

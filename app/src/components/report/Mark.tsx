@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { Icon, Text, useColors } from '@/components/common';
-import { THEMES, type Theme } from '@/constants/tokens';
-import { type Outcome, OUTCOMES } from './wording';
+import { Icon, Text } from '@/components/common';
+import { type Theme, THEMES } from '@/constants/tokens';
+import { useColors } from '@/hooks/useColors';
+import { type Outcome, OUTCOMES } from '@/utils/report';
 
 /** The ground and the icon of an outcome, the same in the chart, the grid and their legends. */
 export function markOf(outcome: Outcome, theme: Theme) {

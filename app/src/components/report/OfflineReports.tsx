@@ -8,10 +8,10 @@ import {
 } from '@chores/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { currentFamily } from '@/api';
-import { useFamily } from '@/hooks/data';
+import { reportQuery } from '@/hooks/useApi';
+import { useFamily } from '@/hooks/useFamily';
 import { forgetReports } from '@/offline/queries';
-import { reportQuery } from './reportQuery';
+import { currentFamily } from '@/stores/family';
 
 /**
  * The view brings ticks and approvals to a stored report by itself. So the report is fetched again

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { ErrorState, Skeleton } from '@/components/common';
-import { useConnection } from '@/hooks/data';
-import type { ReportState } from './useReports';
+import type { ReportState } from '@/hooks/useReports';
+import { useConnection } from '@/hooks/useSync';
 
 /** A week that is on its way, or that could not be fetched. */
 export function ReportPending({ failed, retry }: Pick<ReportState, 'failed' | 'retry'>) {

@@ -1,9 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
 import { Icon, ListCard, PointsPill, Section, Text, Touchable } from '@/components/common';
+import { entryTitle, type PartProps, statementLines } from '@/utils/report';
 import { formatNumber, formatSigned } from '@/utils/text';
-import type { PartProps } from './details';
-import { entryTitle, statementLines } from './wording';
 
 const LINES_OF_REWARDS = 4;
 const LINE = 'min-h-12 flex-row items-center gap-2 px-4 py-2.5';

@@ -2,12 +2,10 @@ import type { TaskWeek } from '@chores/core';
 import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { Button, ListCard, Section, Text, Touchable } from '@/components/common';
-import { useColumnWidth } from '@/hooks/useColumnWidth';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useColumnWidth, useIsNarrow } from '@/hooks/useLayout';
 import { formatDate } from '@/utils/dates';
-import type { PartProps } from './details';
+import { doneOf, type Outcome, outcomeOf, OUTCOMES, type PartProps } from '@/utils/report';
 import { Legend, Mark } from './Mark';
-import { doneOf, type Outcome, outcomeOf, OUTCOMES } from './wording';
 
 const ROWS_AT_FIRST = 8;
 /** The days are named again before their names have scrolled out of sight. */

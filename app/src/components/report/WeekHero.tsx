@@ -1,12 +1,52 @@
 import type { Child, WeeklyReport } from '@chores/core';
+import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { Card, ProgressRing, Text, Touchable, useShades } from '@/components/common';
+import { Card, EmptyState, ProgressRing, Text, Touchable } from '@/components/common';
+import { useShades } from '@/hooks/useColors';
 import { formatDate } from '@/utils/dates';
+import {
+  ASSIGNED,
+  comparedWith,
+  doneOf,
+  outcomeOf,
+  OUTCOMES,
+  type PartProps,
+  percent,
+  rateChange,
+} from '@/utils/report';
+import { plural } from '@/utils/text';
 import { Change } from './Change';
-import { comparedWith, rateChange } from './comparison';
-import type { PartProps } from './details';
-import { QuietWeek } from './QuietWeek';
-import { ASSIGNED, doneOf, outcomeOf, OUTCOMES, percent } from './wording';
+
+/** A week in which nothing counts: time off, or no tasks. */
+function QuietWeek({ report, child }: { report: WeeklyReport; child: Child }) {
+  const navigation = useNavigation();
+  const { daysOff, excused, inProgress } = report;
+  if (daysOff.length > 0 || excused > 0) {
+    return (
+      <EmptyState
+        compact
+        icon="sunny"
+        tone="routine"
+        title={daysOff.length === 7 ? 'A week off' : 'Time off'}
+        text={`${excused > 0 ? `${plural(excused, 'task')} excused. ` : ''}Nothing counts against ${child.name}, and the streak is safe.`}
+      />
+    );
+  }
+  const findTasks = () => navigation.navigate('TaskIdeas', { childId: child.id });
+  return (
+    <EmptyState
+      compact
+      icon="leaf"
+      title={inProgress ? 'Nothing due so far' : 'Nothing was due'}
+      text={
+        inProgress ? 'Each task appears here on its day.' : `${child.name} had no tasks that week.`
+      }
+      action={
+        inProgress ? { label: 'Get task ideas', icon: 'bulb', onPress: findTasks } : undefined
+      }
+    />
+  );
+}
 
 function standingOf(report: WeeklyReport): string {
   if (report.previous) return `Compared with ${comparedWith(report)}`;

@@ -8,14 +8,13 @@ import {
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { approveWork } from '@/components/approval/decisions';
-import { useInstanceActions } from '@/components/approval/useInstanceActions';
-import { InstanceRow } from '@/components/chores/InstanceRow';
 import { TaskLayout } from '@/components/chores/TaskLayout';
+import { InstanceRow } from '@/components/chores/WorkList';
 import { ListCard, Pill, Text } from '@/components/common';
-import { useFamily } from '@/hooks/data';
+import { approveWork, useInstanceActions } from '@/hooks/useDecisions';
+import { useFamily } from '@/hooks/useFamily';
 import { formatDate } from '@/utils/dates';
-import { OUTCOMES } from './wording';
+import { OUTCOMES } from '@/utils/report';
 
 type ChildWork = ReportWork & { childId: string };
 

@@ -1,8 +1,9 @@
 import { type Child, depositInput, type PiggyBank, plural, stillToSave } from '@chores/core';
 import { useState } from 'react';
-import { edit } from '@/api';
-import { Button, celebrate, Sheet, toast } from '@/components/common';
-import { useSchemaForm } from '@/components/form';
+import { Button, Sheet } from '@/components/common';
+import { useSchemaForm } from '@/components/form/Form';
+import { edit } from '@/stores/family';
+import { celebrate, toast } from '@/stores/toastStore';
 import { formatNumber } from '@/utils/text';
 
 const ROUND_AMOUNTS = [5, 10, 25];

@@ -5,9 +5,9 @@ import { Avatar, IconCircle, ListRow, PointsPill, Text } from '@/components/comm
 import { PendingMark } from '@/components/sync/PendingMark';
 import { LOOKS } from '@/constants/looks';
 import type { Tone } from '@/constants/tokens';
-import { useFamily } from '@/hooks/data';
+import { useFamily } from '@/hooks/useFamily';
+import { isRedemption, titleOf } from '@/hooks/useRewards';
 import { formatDay } from '@/utils/dates';
-import { isRedemption, titleOf } from './selectors';
 
 const STATUSES: Record<ChildRequest['status'], { label: string; tone: Tone }> = {
   requested: { label: 'Waiting to be handed over', tone: 'info' },

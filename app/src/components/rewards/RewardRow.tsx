@@ -4,9 +4,9 @@ import { View } from 'react-native';
 import { IconCircle, ListRow, Pill, PointsPill, ProgressBar, Text } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { LOOKS } from '@/constants/looks';
-import { useIsNarrow } from '@/hooks/useIsNarrow';
+import { useIsNarrow } from '@/hooks/useLayout';
+import { redeemFor } from '@/hooks/useRewards';
 import { formatNumber, plural } from '@/utils/text';
-import { redeemFor } from './actions';
 
 interface RewardRowProps {
   reward: Reward;

@@ -1,22 +1,12 @@
-import {
-  type Child,
-  goalOf,
-  isGoalReached,
-  type PiggyBank,
-  piggyBankOf,
-  stillToSave,
-} from '@chores/core';
+import { type Child, goalOf, isGoalReached, type PiggyBank, stillToSave } from '@chores/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { piggyBankKey } from '@/api/modules/piggyBank';
 import { Card, Divider, Icon, IconCircle, ProgressBar, Text, Touchable } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { LOOKS } from '@/constants/looks';
-import { useFamily } from '@/hooks/data';
+import { usePiggyBank } from '@/hooks/useRewards';
 import { formatNumber } from '@/utils/text';
-
-export const usePiggyBank = (childId: string): PiggyBank =>
-  useFamily(({ piggyBanks }) => piggyBankOf(piggyBanks, childId));
 
 function Savings({ bank, linked }: { bank: PiggyBank; linked: boolean }) {
   const goal = goalOf(bank);

@@ -1,11 +1,41 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Banner, Icon, Text, useShades } from '@/components/common';
+import { FullWindowOverlay } from 'react-native-screens';
+import { Banner, Icon, Text } from '@/components/common';
+import { Window } from '@/components/common/Window';
 import { COLUMN_WIDTH } from '@/constants/tokens';
 import type { SirenTrouble } from '@/gateways/sirenTypes';
-import { AlarmWindow } from './AlarmWindow';
+import { useShades } from '@/hooks/useColors';
+import { useSheetStore } from '@/stores/sheetStore';
+
+interface AlarmWindowProps {
+  title: string;
+  /** Android's back, and Escape. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Covers everything, sheets included. */
+function AlarmWindow({ title, onClose, children }: AlarmWindowProps) {
+  // The window that opened last is on top, so this one opens anew whenever a sheet does.
+  const sheets = useSheetStore(({ layers, question }) => [...layers, question?.title].join());
+
+  // iOS would refuse a second modal beside an open sheet.
+  if (Platform.OS === 'ios') {
+    return (
+      <FullWindowOverlay key={sheets} unstable_accessibilityContainerViewIsModal>
+        {children}
+      </FullWindowOverlay>
+    );
+  }
+  return (
+    <Window key={sheets} aria-label={title} onRequestClose={onClose}>
+      {children}
+    </Window>
+  );
+}
 
 const TROUBLES: Record<SirenTrouble, string> = {
   blocked: 'Your browser is blocking the sound. Tap anywhere to turn it on.',

@@ -2,11 +2,10 @@ import { NavigationRouteContext } from '@react-navigation/native';
 import { useContext } from 'react';
 import { View } from 'react-native';
 import { Banner, Button, Card, IconCircle, Text } from '@/components/common';
-import { useConnection, usePending } from '@/hooks/data';
-import { useLocked } from '@/hooks/useLocked';
-import { acknowledge, mapLabel, showOnMap } from './actions';
-import { SosFacts } from './SosFacts';
-import { type SosCall, useSosCalls } from './useSosCalls';
+import { useLocked } from '@/hooks/useFamily';
+import { acknowledge, mapLabel, showOnMap, type SosCall, useSosCalls } from '@/hooks/useSosCalls';
+import { useConnection, usePending } from '@/hooks/useSync';
+import { SosFacts } from './SosNotes';
 
 interface CallProps {
   call: SosCall;

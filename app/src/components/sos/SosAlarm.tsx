@@ -1,14 +1,13 @@
 import { useEffect, useState } from 'react';
-import { refresh } from '@/api';
 import { Button } from '@/components/common';
-import { useLocked } from '@/hooks/useLocked';
+import { useLocked } from '@/hooks/useFamily';
 import { usePushReceived } from '@/hooks/usePushes';
-import { navigationRef, type RootParams } from '@/navigation/params';
-import { acknowledge, mapLabel, showOnMap } from './actions';
+import { useSiren } from '@/hooks/useSiren';
+import { acknowledge, mapLabel, showOnMap, type SosCall, useSosCalls } from '@/hooks/useSosCalls';
+import { refresh } from '@/stores/family';
+import { navigationRef, type RootParams } from '@/stores/navigation';
 import { AlarmScreen } from './AlarmScreen';
-import { SosFacts } from './SosFacts';
-import { useSiren } from './useSiren';
-import { type SosCall, useSosCalls } from './useSosCalls';
+import { SosFacts } from './SosNotes';
 
 /** The SOSes that the screen has made way for: by its own buttons, or a tap on a notification. */
 function useSeen() {

@@ -1,16 +1,16 @@
 import { alertId, newSos, plusMs, subscriptionExpired } from '@chores/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { after, IDS, NOW, renderWithData, sampleFamily, seenBy } from '@test/renderWithData';
 import { createAudioPlayer } from 'expo-audio';
 import * as System from 'expo-notifications';
 import { AppState, Platform, Vibration } from 'react-native';
-import { SubscriptionScreen } from '@/screens/settings/SubscriptionScreen';
+import { after, IDS, NOW, renderWithData, sampleFamily, seenBy } from '@test/renderWithData';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { localBilling, localPurchase } from '@/gateways/billing';
 import { startPushes } from '@/gateways/push';
 import { UiProvider } from '@/providers/UiProvider';
 import { SosScreen } from '@/screens/child/SosScreen';
-import { DeliveryNote } from './DeliveryNote';
+import { SubscriptionScreen } from '@/screens/settings/SubscriptionScreen';
 import { SosAlarm } from './SosAlarm';
+import { DeliveryNote } from './SosNotes';
 
 const SOS_ID = '7b0f6c1e-55d0-4f6b-8a53-0d6f1c2a9e01';
 const ALERT_ID = alertId('sos', SOS_ID);

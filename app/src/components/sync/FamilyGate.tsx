@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { messageOf } from '@/api';
+import { messageOf } from '@/api/errors';
 import { Button, ErrorState, Screen, Skeleton, SkeletonList, Spinner } from '@/components/common';
-import { useFirstLoad } from '@/hooks/data';
+import { useFirstLoad } from '@/hooks/useSync';
 import { session, useSession } from '@/stores/session';
-import { showError } from './showError';
+import { showError } from '@/stores/toastStore';
 
 const signOut = () => void session.signOut().catch(showError);
 

@@ -1,5 +1,5 @@
 import { Pill } from '@/components/common';
-import { usePending } from '@/hooks/data';
+import { usePending } from '@/hooks/useSync';
 
 /** Marks a record while the server lacks an edit to it, or to any of several ids. */
 export function PendingMark({ id }: { id: string | null | undefined | string[] }) {

@@ -1,9 +1,10 @@
 import { ANSWER_ERASED, type Snapshot } from '@chores/core';
 import { View } from 'react-native';
-import { dismissRefused, type RefusedEdit, resendRefused } from '@/api';
-import { type Action, Banner, Text, Touchable } from '@/components/common';
-import { useFamily } from '@/hooks/data';
-import { useZoneLabel } from '@/hooks/useFamilyTime';
+import { Banner, Text, Touchable } from '@/components/common';
+import type { Action } from '@/constants/types';
+import { useFamily } from '@/hooks/useFamily';
+import { useZoneLabel } from '@/hooks/useTime';
+import type { RefusedEdit } from '@/offline/outbox';
 import {
   bodyOf,
   chooseVersions,
@@ -11,9 +12,10 @@ import {
   clashIn,
   versionsOf,
   withBody,
-} from './chooseVersions';
-import { enteredIn } from './editDetails';
-import { showError } from './showError';
+} from '@/stores/clashes';
+import { dismissRefused, resendRefused } from '@/stores/family';
+import { showError } from '@/stores/toastStore';
+import { enteredIn } from '@/utils/editDetails';
 
 /** Somebody else was first, or the record has gone: sending it again would change nothing. */
 const isFinal = ({ name, error: { code } }: RefusedEdit) =>

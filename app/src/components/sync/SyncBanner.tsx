@@ -1,13 +1,8 @@
 import { ScrollView, View } from 'react-native';
 import { Banner } from '@/components/common';
-import { openSubscription } from '@/components/subscription/UnlockProvider';
-import {
-  useConnection,
-  useFamily,
-  useRefusedEdits,
-  useStorageFull,
-  useUnsentCount,
-} from '@/hooks/data';
+import { useFamily } from '@/hooks/useFamily';
+import { useConnection, useRefusedEdits, useStorageFull, useUnsentCount } from '@/hooks/useSync';
+import { openSubscription } from '@/stores/navigation';
 import { useSession } from '@/stores/session';
 import { RefusedBanner } from './RefusedBanner';
 

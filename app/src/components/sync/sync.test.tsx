@@ -1,12 +1,12 @@
 import { conflict, endpoints, refused } from '@chores/core';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Text } from 'react-native';
 import { renderScreen } from '@test/renderScreen';
 import { after, IDS, sampleFamily, seenBy } from '@test/sampleFamily';
 import { testClient } from '@test/testClient';
-import { Text } from 'react-native';
-import { edit } from '@/api';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setActiveClient } from '@/offline/activeClient';
-import { detailsOf } from './editDetails';
+import { edit } from '@/stores/family';
+import { detailsOf } from '@/utils/editDetails';
 import { SyncBanner } from './SyncBanner';
 
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));

@@ -8,10 +8,10 @@ import {
 } from '@chores/core';
 import { View } from 'react-native';
 import { Card, Text } from '@/components/common';
-import { useFormValues, type SchemaForm } from '@/components/form';
-import { useFamily } from '@/hooks/data';
+import { type SchemaForm, useFormValues } from '@/components/form/Form';
+import { useFamily } from '@/hooks/useFamily';
 import { formatDay } from '@/utils/dates';
-import { inputOf, type TaskValues } from './taskValues';
+import { inputOf, type TaskValues } from '@/utils/taskValues';
 
 const SHOWN = 4;
 

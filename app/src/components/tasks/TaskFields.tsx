@@ -1,8 +1,8 @@
 import { LIMITS } from '@chores/core';
-import { CATEGORY_LOOKS } from '@/components/common';
-import { useFormValues, type SchemaForm } from '@/components/form';
-import { useFamily } from '@/hooks/data';
-import { canTakeTurns, suggestedReminder, type TaskValues } from './taskValues';
+import { type SchemaForm, useFormValues } from '@/components/form/Form';
+import { CATEGORY_LOOKS } from '@/constants/looks';
+import { useFamily } from '@/hooks/useFamily';
+import { canTakeTurns, suggestedReminder, type TaskValues } from '@/utils/taskValues';
 
 interface FieldsProps {
   form: SchemaForm<TaskValues>;

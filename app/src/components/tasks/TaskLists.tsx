@@ -1,17 +1,76 @@
-import type { Child, Task } from '@chores/core';
+import { type Child, isClaimed, isPast, memberName, type Task } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
-import type { ComponentProps } from 'react';
-import { refresh } from '@/api';
+import { type ComponentProps, memo } from 'react';
 import { mayBeOutOfView } from '@/api/modules/tasks';
-import { useInstanceActions } from '@/components/approval/useInstanceActions';
-import { InstanceRow } from '@/components/chores/InstanceRow';
-import { workOn } from '@/components/chores/work';
-import { EmptyState, type IconName, Text } from '@/components/common';
+import { StatusPill, TaskLayout } from '@/components/chores/TaskLayout';
+import { InstanceRow } from '@/components/chores/WorkList';
+import { EmptyState, IconButton, Pill, Text } from '@/components/common';
 import { PagedList } from '@/components/common/PagedList';
-import { useFamily } from '@/hooks/data';
-import { oneTimeEntries, recurringEntries, type TaskEntry } from './taskEntries';
-import { TaskRow } from './TaskRow';
-import { usePastTasks } from './usePastTasks';
+import { PendingMark } from '@/components/sync/PendingMark';
+import type { Action, IconName } from '@/constants/types';
+import { useInstanceActions } from '@/hooks/useDecisions';
+import { useFamily } from '@/hooks/useFamily';
+import { useIsNarrow } from '@/hooks/useLayout';
+import {
+  askToReschedule,
+  oneTimeEntries,
+  pauseOrResume,
+  recurringEntries,
+  type TaskEntry,
+  usePastTasks,
+} from '@/hooks/useTasks';
+import { refresh } from '@/stores/family';
+import { formatDay, formatTime, formatWeekdays } from '@/utils/dates';
+import { dotted } from '@/utils/text';
+import { workOn } from '@/utils/work';
+
+function shortcutFor(
+  { task, outcome }: TaskEntry,
+  today: string,
+  openEditor: () => void,
+): Required<Action> | null {
+  if (!isPast(task, today)) {
+    return task.active
+      ? null
+      : { label: 'Resume', icon: 'play', onPress: () => void pauseOrResume(task) };
+  }
+  if (!task.active || !outcome || isClaimed(outcome)) return null;
+  const onPress = () => void askToReschedule(task, today, openEditor);
+  return { label: 'Reschedule', icon: 'calendar', onPress };
+}
+
+function Shortcut({ label, icon, onPress, title }: Required<Action> & { title: string }) {
+  const spoken = `${label} ${title}`;
+  return useIsNarrow() ? (
+    <IconButton icon={icon} label={spoken} tone="brand" variant="tint" onPress={onPress} />
+  ) : (
+    <Pill label={label} edits aria-label={spoken} onPress={onPress} />
+  );
+}
+
+/** A task with its schedule. It opens the editor. */
+const TaskRow = memo(function TaskRow({ task, outcome }: TaskEntry) {
+  const navigation = useNavigation();
+  const { today, author } = useFamily((family) => ({
+    today: family.today,
+    author: task.createdBy !== family.me.id && memberName(family, task.createdBy),
+  }));
+  const openEditor = () => navigation.navigate('TaskEditor', { taskId: task.id });
+  const shortcut = shortcutFor({ task, outcome }, today, openEditor);
+  const days = task.dueDate ? formatDay(task.dueDate, today) : formatWeekdays(task.weekdays);
+  return (
+    <TaskLayout
+      testID="task-row"
+      task={task}
+      status={outcome && outcome.status !== 'open' && <StatusPill instance={outcome} />}
+      details={dotted(days, task.dueTime && formatTime(task.dueTime))}
+      pendingMark={<PendingMark id={task.id} />}
+      footnote={dotted(task.takeTurns && 'Takes turns', author && `Added by ${author}`)}
+      action={shortcut && <Shortcut {...shortcut} title={task.title} />}
+      onPress={openEditor}
+    />
+  );
+});
 
 interface ListProps {
   child: Child;

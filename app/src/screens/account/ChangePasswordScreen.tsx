@@ -1,8 +1,10 @@
 import { passwordChange } from '@chores/core';
-import { call, refresh } from '@/api';
-import { PasswordField } from '@/components/account/PasswordField';
-import { Screen, Text, toast } from '@/components/common';
-import { useFormDirty, useLeaveGuard, useSchemaForm } from '@/components/form';
+import { PasswordField } from '@/components/account/AccountFields';
+import { Screen, Text } from '@/components/common';
+import { useSchemaForm } from '@/components/form/Form';
+import { useFormDirty, useLeaveGuard } from '@/hooks/useEditing';
+import { call, refresh } from '@/stores/family';
+import { toast } from '@/stores/toastStore';
 
 export function ChangePasswordScreen() {
   const form = useSchemaForm({

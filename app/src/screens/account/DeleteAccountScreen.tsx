@@ -1,13 +1,14 @@
 import { accountDeletion } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { call } from '@/api';
+import { PasswordField } from '@/components/account/AccountFields';
 import { ExportRow } from '@/components/account/ExportRow';
-import { PasswordField } from '@/components/account/PasswordField';
-import { Banner, confirm, EmptyState, ListCard, Screen } from '@/components/common';
-import { useSchemaForm } from '@/components/form';
-import { useFamily } from '@/hooks/data';
+import { Banner, EmptyState, ListCard, Screen } from '@/components/common';
+import { useSchemaForm } from '@/components/form/Form';
+import { useFamily } from '@/hooks/useFamily';
+import { call } from '@/stores/family';
 import { session, useSession } from '@/stores/session';
+import { confirm } from '@/stores/sheetStore';
 
 const TITLE = 'Delete account';
 const STORE_NOTE = 'A store subscription has to be cancelled in the store.';

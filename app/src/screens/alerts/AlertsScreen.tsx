@@ -1,12 +1,11 @@
 import type { Alert } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { refresh } from '@/api';
 import { AlertRow } from '@/components/alerts/AlertRow';
-import { markRead } from '@/components/alerts/open';
-import { useAlerts } from '@/components/alerts/useAlerts';
 import { Button, EmptyState, IconButton, Screen, Text } from '@/components/common';
 import { PagedList } from '@/components/common/PagedList';
+import { markRead, useAlerts } from '@/hooks/useAlerts';
+import { refresh } from '@/stores/family';
 
 function UnreadBar({ alerts }: { alerts: Alert[] }) {
   const unread = alerts.filter(({ read }) => !read).length;

@@ -1,22 +1,96 @@
-import type { Topics } from '@chores/core';
-import { ALERT_LOOKS, ALERT_TYPES } from '@/components/alerts/kinds';
+import { type QuietHours, quietHours as quietHoursSchema, type Topics } from '@chores/core';
+import { useState } from 'react';
 import { PermissionWarning } from '@/components/alerts/PermissionBanner';
-import { QuietHoursSection } from '@/components/alerts/QuietHoursSection';
-import {
-  changeNotifications,
-  useNotificationSettings,
-} from '@/components/alerts/useNotificationSettings';
 import {
   Avatar,
+  Banner,
   IconCircle,
   ListCard,
   ListRow,
   Screen,
   Section,
+  Sheet,
   SwitchRow,
   Text,
 } from '@/components/common';
-import { useFamily } from '@/hooks/data';
+import { useSchemaForm } from '@/components/form/Form';
+import { ALERT_LOOKS } from '@/constants/looks';
+import {
+  ALERT_TYPES,
+  changeNotifications,
+  formatQuietHours,
+  useNotificationSettings,
+} from '@/hooks/useAlerts';
+import { useFamily } from '@/hooks/useFamily';
+import { edit } from '@/stores/family';
+import { deviceTimeZone, zoneCity } from '@/utils/timeZones';
+
+const NIGHT = { from: '22:00', to: '07:00' };
+
+const here = (hours: typeof NIGHT): QuietHours => ({ ...hours, timeZone: deviceTimeZone() });
+
+function HoursSheet({ hours, onClose }: { hours: QuietHours; onClose: () => void }) {
+  const form = useSchemaForm({
+    schema: quietHoursSchema,
+    defaultValues: hours,
+    onSubmit: async (quietHours) => {
+      await edit('changeNotifications', { body: { quietHours } });
+      onClose();
+    },
+  });
+  return (
+    <Sheet
+      title="Quiet hours"
+      onClose={onClose}
+      footer={
+        <form.AppForm>
+          <form.SubmitButton label="Save" />
+        </form.AppForm>
+      }
+    >
+      <form.AppField name="from">{(field) => <field.TimeField label="From" />}</form.AppField>
+      <form.AppField name="to">{(field) => <field.TimeField label="Until" />}</form.AppField>
+    </Sheet>
+  );
+}
+
+function QuietHoursSection() {
+  const { quietHours: hours } = useNotificationSettings();
+  const [editing, setEditing] = useState(false);
+  const city = zoneCity(deviceTimeZone());
+  return (
+    <Section title="When">
+      <ListCard>
+        <SwitchRow
+          title="Quiet hours"
+          subtitle="Only an SOS gets through"
+          leading={<IconCircle icon="moon" tone="info" />}
+          value={hours !== null}
+          onChange={(on) => changeNotifications({ quietHours: on ? here(NIGHT) : null })}
+        />
+        {hours && (
+          <ListRow
+            title={formatQuietHours(hours)}
+            subtitle={`Every day, ${zoneCity(hours.timeZone)} time`}
+            leading={<IconCircle icon="time" tone="info" />}
+            onPress={() => setEditing(true)}
+          />
+        )}
+      </ListCard>
+      {hours && hours.timeZone !== deviceTimeZone() && (
+        <Banner
+          icon="globe"
+          text={`This device is on ${city} time.`}
+          action={{
+            label: 'Use it',
+            onPress: () => changeNotifications({ quietHours: here(hours) }),
+          }}
+        />
+      )}
+      {hours && editing && <HoursSheet hours={hours} onClose={() => setEditing(false)} />}
+    </Section>
+  );
+}
 
 const toggle = (topics: Topics) => (on: boolean) =>
   changeNotifications(on ? { unmute: topics } : { mute: topics });

@@ -1,21 +1,21 @@
 import { alertId } from '@chores/core';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { renderScreen } from '@test/renderScreen';
-import { IDS, NOW, sampleFamily } from '@test/sampleFamily';
-import { testClient } from '@test/testClient';
 import * as System from 'expo-notifications';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
+import { renderScreen } from '@test/renderScreen';
+import { IDS, NOW, sampleFamily } from '@test/sampleFamily';
+import { testClient } from '@test/testClient';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { PermissionBanner } from '@/components/alerts/PermissionBanner';
 import { PushListener } from '@/components/alerts/PushListener';
 import { startPushes } from '@/gateways/push';
 import { AppNavigator } from '@/navigation/AppNavigator';
-import { navigationRef } from '@/navigation/params';
 import { setActiveClient } from '@/offline/activeClient';
 import { UiProvider } from '@/providers/UiProvider';
+import { AccountScreen } from '@/screens/account/AccountScreen';
+import { navigationRef } from '@/stores/navigation';
 import { toast, useToastStore } from '@/stores/toastStore';
-import { AccountScreen } from '../account/AccountScreen';
 import { AlertsScreen } from './AlertsScreen';
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 

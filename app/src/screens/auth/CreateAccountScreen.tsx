@@ -1,6 +1,6 @@
+import { CredentialsForm } from '@/components/account/CredentialsForm';
+import { Intro } from '@/components/account/Intro';
 import { Screen } from '@/components/common';
-import { CredentialsForm } from './CredentialsForm';
-import { Intro } from './Intro';
 
 export function CreateAccountScreen() {
   return (

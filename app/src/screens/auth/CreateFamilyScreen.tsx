@@ -1,15 +1,15 @@
 import { familyInput } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { YourNameField } from '@/components/caregivers/YourNameField';
+import { YourNameField } from '@/components/account/AccountFields';
+import { Intro } from '@/components/account/Intro';
+import { SignOutButton } from '@/components/account/SignOutButton';
 import { Banner, Button, IconCircle, ListCard, ListRow } from '@/components/common';
 import { Editor } from '@/components/editor/Editor';
 import { TimeZoneField } from '@/components/family/TimeZoneField';
-import { useSchemaForm } from '@/components/form';
+import { useSchemaForm } from '@/components/form/Form';
 import { session, useSession } from '@/stores/session';
 import { deviceTimeZone } from '@/utils/timeZones';
-import { SignOutButton } from '../settings/SignOutButton';
-import { Intro } from './Intro';
 
 export function CreateFamilyScreen() {
   const navigation = useNavigation();

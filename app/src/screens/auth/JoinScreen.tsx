@@ -1,14 +1,118 @@
-import { isEmptyFamily } from '@chores/core';
-import { useNavigation } from '@react-navigation/native';
+import { isEmptyFamily, joinInput, quoted } from '@chores/core';
+import { StackActions, useNavigation } from '@react-navigation/native';
+import Constants from 'expo-constants';
+import { openURL } from 'expo-linking';
 import { type ReactNode, useEffect, useState } from 'react';
-import { currentFamily } from '@/api';
-import { InvitationSource } from '@/components/caregivers/InvitationSource';
-import { JoinForm } from '@/components/caregivers/JoinForm';
+import { hasCode } from '@/api/errors';
+import { serverAddress } from '@/api/serverAddress';
+import { YourNameField } from '@/components/account/AccountFields';
+import { Intro } from '@/components/account/Intro';
 import { holdInvitation } from '@/components/caregivers/ResumeInvitation';
-import { Button, EmptyState, Screen } from '@/components/common';
-import { useParams } from '@/navigation/params';
-import { useSession } from '@/stores/session';
-import { Intro } from './Intro';
+import { Banner, Button, EmptyState, Screen } from '@/components/common';
+import { useSchemaForm } from '@/components/form/Form';
+import { showFieldErrors } from '@/hooks/useField';
+import { currentFamily } from '@/stores/family';
+import { useParams } from '@/stores/navigation';
+import { canChooseServer, session, useSession } from '@/stores/session';
+import { showError, toast } from '@/stores/toastStore';
+
+/** A family's own server cannot be registered with the phone app, so its page hands over by this. */
+const appLink = (server: string, code: string): string =>
+  `${String(Constants.expoConfig?.scheme)}://join?code=${encodeURIComponent(code)}&server=${encodeURIComponent(server)}`;
+
+/** In a browser, offers the phone app. On a phone, says when the link is from another server. */
+function InvitationSource({ code, server }: { code: string; server?: string }) {
+  const address = useSession((state) => state.serverAddress);
+  const signedOut = useSession(({ stage }) => stage === 'signedOut');
+
+  if (!canChooseServer) {
+    return code ? (
+      <Button
+        label="Open in the phone app"
+        icon="phone-portrait-outline"
+        variant="ghost"
+        size="small"
+        onPress={() => void openURL(appLink(address, code)).catch(showError)}
+      />
+    ) : null;
+  }
+
+  const source = serverAddress.safeParse(server).data;
+  if (!source || source === address) return null;
+  // Never switched unasked: the next thing that the person types is their password.
+  const action = {
+    label: 'Use that server',
+    onPress: () => void session.setServerAddress(source).catch(showError),
+  };
+  return (
+    <Banner
+      tone="points"
+      title={`This invitation is from ${source}`}
+      text={
+        signedOut
+          ? 'Switch to it only if you know who sent the link.'
+          : `You are signed in to ${address}. Sign out, then open the link again.`
+      }
+      action={signedOut ? action : undefined}
+    />
+  );
+}
+
+const EXPIRED = 'Code expired. Check it for a typing slip, or ask for a new one.';
+
+function JoinForm({ code, children }: { code: string; children: ReactNode }) {
+  const navigation = useNavigation();
+  const [before] = useState(currentFamily);
+  const form = useSchemaForm({
+    schema: joinInput,
+    defaultValues: { code, displayName: before?.me.displayName ?? '' },
+    onSubmit: async (input) => {
+      try {
+        await session.joinFamily(input);
+      } catch (error) {
+        if (!hasCode(error, 'code_expired')) throw error;
+        showFieldErrors(form, { code: EXPIRED });
+        return;
+      }
+      toast({ message: `You joined ${currentFamily()?.family.name ?? 'the family'}` });
+      // From one family to another the stage stays the same, so nothing else closes this screen.
+      if (before) navigation.dispatch(StackActions.popToTop());
+    },
+  });
+
+  return (
+    <Screen
+      title="Join a family"
+      hideStatus
+      footer={
+        <form.AppForm>
+          <form.SubmitButton label="Join family" />
+        </form.AppForm>
+      }
+    >
+      {children}
+      {before && (
+        <Banner
+          tone="points"
+          text={`Joining deletes ${quoted(before.family.name)}, which has only you in it.`}
+        />
+      )}
+      <form.AppField name="code">
+        {(field) => (
+          <field.TextField
+            label="Code"
+            kind="code"
+            icon="key-outline"
+            hint="Six letters and digits."
+            inputMode="text"
+            autoCapitalize="characters"
+          />
+        )}
+      </form.AppField>
+      <form.AppField name="displayName">{() => <YourNameField />}</form.AppField>
+    </Screen>
+  );
+}
 
 function SignInFirst({ code, children }: { code: string; children: ReactNode }) {
   const navigation = useNavigation();

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import { serverAddress } from '@/api/serverAddress';
 import { Editor } from '@/components/editor/Editor';
-import { useFormDirty, useLeaveGuard, useSchemaForm } from '@/components/form';
+import { useSchemaForm } from '@/components/form/Form';
+import { useFormDirty, useLeaveGuard } from '@/hooks/useEditing';
 import { session, useSession } from '@/stores/session';
 
 const schema = z.object({ serverAddress });

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
+import { CredentialsForm } from '@/components/account/CredentialsForm';
+import { Intro } from '@/components/account/Intro';
 import { Banner, Button, Screen, Text } from '@/components/common';
 import { canChooseServer, useSession } from '@/stores/session';
-import { CredentialsForm } from './CredentialsForm';
-import { Intro } from './Intro';
 
 export function WelcomeScreen() {
   const navigation = useNavigation();

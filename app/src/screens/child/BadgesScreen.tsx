@@ -1,7 +1,7 @@
-import { refresh } from '@/api';
 import { BadgeShelf } from '@/components/badges/BadgeShelf';
 import { Screen } from '@/components/common';
-import { useSelectedChild } from '@/hooks/data';
+import { useSelectedChild } from '@/hooks/useFamily';
+import { refresh } from '@/stores/family';
 
 export function BadgesScreen() {
   const child = useSelectedChild();

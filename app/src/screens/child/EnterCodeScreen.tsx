@@ -2,10 +2,11 @@ import { code } from '@chores/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { hasCode, messageOf } from '@/api';
+import { hasCode, messageOf } from '@/api/errors';
 import { serverAddress } from '@/api/serverAddress';
 import { Banner, Logo, Screen, Text } from '@/components/common';
-import { showFieldErrors, useSchemaForm } from '@/components/form';
+import { useSchemaForm } from '@/components/form/Form';
+import { showFieldErrors } from '@/hooks/useField';
 import { canChooseServer, session, useSession } from '@/stores/session';
 
 const pairing = z.object({ code, serverAddress: serverAddress.optional() });

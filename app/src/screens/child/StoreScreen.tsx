@@ -2,21 +2,84 @@ import {
   type Child,
   type ChildRequest,
   isGoalReached,
+  proposalInput,
   type Reward,
   stillToSave,
 } from '@chores/core';
 import { useState } from 'react';
-import { refresh } from '@/api';
-import { Card, EmptyState, Screen, SegmentedControl, Text } from '@/components/common';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Screen,
+  SegmentedControl,
+  Sheet,
+  Text,
+} from '@/components/common';
 import { PagedList } from '@/components/common/PagedList';
+import { useSchemaForm } from '@/components/form/Form';
 import { Deposit } from '@/components/rewards/Deposit';
 import { RequestRow } from '@/components/rewards/RequestRow';
 import { RewardRow } from '@/components/rewards/RewardRow';
-import { allRequests, useRewards } from '@/components/rewards/selectors';
-import { SuggestReward } from '@/components/rewards/SuggestReward';
-import { usePiggyBank, Wallet } from '@/components/rewards/Wallet';
+import { Wallet } from '@/components/rewards/Wallet';
 import { LOOKS } from '@/constants/looks';
-import { useFamily, useSelectedChild } from '@/hooks/data';
+import { useFamily, useSelectedChild } from '@/hooks/useFamily';
+import { allRequests, usePiggyBank, useRewards } from '@/hooks/useRewards';
+import { edit, refresh } from '@/stores/family';
+import { toast } from '@/stores/toastStore';
+
+const NO_IDEA = { text: '' };
+
+/** Lets a child propose a reward. The form outlives the sheet, so closing it keeps the words. */
+function SuggestReward({ onSent }: { onSent: () => void }) {
+  const [open, setOpen] = useState(false);
+  const form = useSchemaForm({
+    schema: proposalInput,
+    defaultValues: NO_IDEA,
+    onSubmit: async (body) => {
+      await edit('createProposal', { body });
+      setOpen(false);
+      form.reset();
+      toast({ message: 'Your parents will see your idea' });
+      onSent();
+    },
+  });
+  return (
+    <>
+      <Button
+        label="Suggest"
+        edits
+        aria-label="Suggest a reward"
+        icon="bulb"
+        size="small"
+        variant="secondary"
+        className="mr-2"
+        onPress={() => setOpen(true)}
+      />
+      <Sheet
+        visible={open}
+        title="Suggest a reward"
+        onClose={() => setOpen(false)}
+        footer={
+          <form.AppForm>
+            <form.SubmitButton label="Send idea" />
+          </form.AppForm>
+        }
+      >
+        <form.AppField name="text">
+          {(field) => (
+            <field.TextField
+              label="Your idea"
+              placeholder="A trip to the zoo"
+              hint="Your parents decide, and choose what it costs."
+              submits
+            />
+          )}
+        </form.AppField>
+      </Sheet>
+    </>
+  );
+}
 
 const LISTS = [
   { value: 'rewards', label: 'Rewards' },

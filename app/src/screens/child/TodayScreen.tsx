@@ -1,16 +1,147 @@
-import type { TaskInstance } from '@chores/core';
+import {
+  type Child,
+  lessonsOn,
+  type Snapshot,
+  type TaskInstance,
+  wallClock,
+  weekdayOf,
+} from '@chores/core';
+import { useNavigation } from '@react-navigation/native';
 import { memo, useState } from 'react';
-import { refresh } from '@/api';
-import { childDay } from '@/components/child/childDay';
+import { View } from 'react-native';
+import { BadgeNews } from '@/components/badges/BadgeNews';
+import { Medal } from '@/components/badges/Medal';
 import { ChildTaskRow } from '@/components/child/ChildTaskRow';
-import { DaySummary } from '@/components/child/DaySummary';
-import { MyBadges, MyNewBadge } from '@/components/child/MyBadges';
 import { TickSheet } from '@/components/child/TickSheet';
-import { Banner, Card, EmptyState, ListCard, Screen, Section } from '@/components/common';
+import { DayLegend, DayRing } from '@/components/chores/DayRing';
+import {
+  Banner,
+  Card,
+  EmptyState,
+  IconCircle,
+  ListCard,
+  ListRow,
+  Pill,
+  Screen,
+  Section,
+  StatTile,
+  Text,
+} from '@/components/common';
 import { FamilyTimeNote } from '@/components/family/FamilyTimeNote';
-import { TodaysLessons } from '@/components/lessons/TodaysLessons';
-import { useFamily } from '@/hooks/data';
+import { useFamily } from '@/hooks/useFamily';
+import { keyOfBadge, useNewBadge } from '@/hooks/useNewBadge';
 import { useNotificationPermission } from '@/hooks/usePushes';
+import { refresh } from '@/stores/family';
+import { earnedOf, shelfOf } from '@/utils/badges';
+import { colorOf, hoursOf } from '@/utils/lessons';
+import { plural } from '@/utils/text';
+import { type DayProgress, inDueOrder, isSentBack, progressOf, workOn } from '@/utils/work';
+
+/** What a child sees of the family's view, each list in the order that it is due. */
+function childDay(family: Snapshot) {
+  const { me, today, offsets, children, instances } = family;
+  const mine = instances.filter(({ childId }) => childId === me.id).sort(inDueOrder);
+  const rest = mine.filter((instance) => !isSentBack(instance));
+  // Older work stays for the day of its approval, or the child would never see its praise.
+  const isNews = ({ status, attempts }: TaskInstance) => {
+    const decidedAt = status === 'approved' && attempts.at(-1)?.decidedAt;
+    return decidedAt ? wallClock(offsets, decidedAt).day === today : status === 'done_pending';
+  };
+  return {
+    child: children.find(({ id }) => id === me.id),
+    today,
+    progress: progressOf(workOn(family, me.id, today)),
+    sentBack: mine.filter(isSentBack),
+    todays: rest.filter(({ date }) => date === today),
+    earlier: rest.filter((instance) => instance.date < today && isNews(instance)),
+    upcoming: rest.filter(
+      ({ date, oneTime, status }) => date > today && oneTime && status !== 'excused',
+    ),
+  };
+}
+
+function encouragement({ due, open }: DayProgress): string {
+  if (due === 0) return 'Enjoy your free day.';
+  return open === 0 ? 'All done for today!' : `${plural(open, 'task')} to go.`;
+}
+
+function DaySummary({ child, progress }: { child: Child; progress: DayProgress }) {
+  return (
+    <>
+      <Card color={child.color} className="flex-row items-center gap-3">
+        <View className="flex-1 gap-1">
+          <Text variant="heading">{`Hi, ${child.name}!`}</Text>
+          <Text>{encouragement(progress)}</Text>
+          <DayLegend progress={progress} color={child.color} />
+        </View>
+        {progress.due > 0 && <DayRing progress={progress} color={child.color} size={104} />}
+      </Card>
+      <View className="flex-row gap-3">
+        <StatTile testID="balance" label="Points" value={child.points} icon="star" tone="points" />
+        <StatTile
+          testID="streak"
+          label="Streak"
+          value={plural(child.streakDays, 'day')}
+          icon="flame"
+          tone="routine"
+        />
+      </View>
+    </>
+  );
+}
+
+/** A child's celebration stays until it is tapped, since they may be looking elsewhere. */
+function MyNewBadge() {
+  const { badge, done } = useNewBadge();
+  if (!badge) return null;
+  return (
+    <BadgeNews
+      key={keyOfBadge(badge)}
+      badge={badge}
+      headline="New badge!"
+      action={<Pill label="Yay!" tone="points" solid onPress={done} />}
+    />
+  );
+}
+
+const MyBadges = memo(function MyBadges({ child }: { child: Child }) {
+  const navigation = useNavigation();
+  const shelf = useFamily((family) => shelfOf(family, child));
+  return (
+    <Section title="My badges" count={earnedOf(shelf)}>
+      <Card aria-label="See my badges" onPress={() => navigation.navigate('ChildBadges')}>
+        <View className="flex-row justify-between">
+          {shelf.map(({ type, earnedOn }) => (
+            <Medal key={type} type={type} size={40} locked={!earnedOn} />
+          ))}
+        </View>
+      </Card>
+    </Section>
+  );
+});
+
+/** The child's own lessons, on days that have any. */
+function TodaysLessons() {
+  const lessons = useFamily(({ lessons, me, today }) =>
+    lessonsOn(lessons, me.id, weekdayOf(today)),
+  );
+  if (lessons.length === 0) return null;
+  return (
+    <Section title="Today’s lessons">
+      <ListCard>
+        {lessons.map((lesson) => (
+          <ListRow
+            key={lesson.id}
+            testID="lesson"
+            title={lesson.subject}
+            subtitle={hoursOf(lesson)}
+            leading={<IconCircle icon="school" color={colorOf(lesson)} />}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}
 
 function ReminderOffer() {
   const { permission, request } = useNotificationPermission();

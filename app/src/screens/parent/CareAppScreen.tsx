@@ -1,8 +1,8 @@
 import { CareAppSetup } from '@/components/careApp/CareAppSetup';
-import { useChild } from '@/components/chores/useChild';
 import { Screen } from '@/components/common';
-import { useParams } from '@/navigation/params';
-import { ChildGone } from './ChildGone';
+import { ChildGone } from '@/components/editor/Gone';
+import { useChild } from '@/hooks/useFamily';
+import { useParams } from '@/stores/navigation';
 
 export function CareAppScreen() {
   const { childId } = useParams<'CareApp'>();

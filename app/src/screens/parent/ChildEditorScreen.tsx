@@ -1,16 +1,68 @@
-import { childInput, patchBetween, type Child, type ChildInput } from '@chores/core';
+import { type Child, type ChildInput, childInput, patchBetween } from '@chores/core';
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { currentFamily, edit } from '@/api';
-import { useChild } from '@/components/chores/useChild';
-import { Avatar, IconCircle } from '@/components/common';
+import { Avatar, IconCircle, ListCard, ListRow } from '@/components/common';
 import { Editor } from '@/components/editor/Editor';
-import { ChildActions } from '@/components/family/ChildActions';
-import { useFormDirty, useFormValues, useLeaveGuard, useSchemaForm } from '@/components/form';
+import { ChildGone } from '@/components/editor/Gone';
+import { DeleteByNameSheet } from '@/components/family/DeleteByNameSheet';
+import { useFormValues, useSchemaForm } from '@/components/form/Form';
 import { CHILD_COLORS } from '@/constants/tokens';
-import { useParams } from '@/navigation/params';
-import { ChildGone } from './ChildGone';
+import { useApiCall } from '@/hooks/useApi';
+import { useFormDirty, useLeaveGuard } from '@/hooks/useEditing';
+import { useChild, useFamily } from '@/hooks/useFamily';
+import { currentFamily, edit } from '@/stores/family';
+import { useParams } from '@/stores/navigation';
+import { toast } from '@/stores/toastStore';
+
+/** What can be done about a child besides editing their profile. */
+function ChildActions({ child, onDeleted }: { child: Child; onDeleted: () => void }) {
+  const { id, name, pairedDeviceId } = child;
+  const navigation = useNavigation();
+  const isOwner = useFamily(({ me }) => me.role === 'owner');
+  const [asking, setAsking] = useState(false);
+  const { run } = useApiCall('deleteChild');
+
+  async function deleteChild() {
+    await run({ id });
+    toast({ message: `${name} was deleted` });
+    onDeleted();
+  }
+
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          title="Child app and care app"
+          subtitle={pairedDeviceId ? 'A device is paired' : 'Nothing paired yet'}
+          leading={<IconCircle icon="phone-portrait" tone="brand" />}
+          onPress={() => navigation.navigate('PairChild', { childId: id })}
+        />
+        <ListRow
+          title="See activity"
+          leading={<IconCircle icon="time" tone="info" />}
+          onPress={() => navigation.navigate('Activity', { childId: id })}
+        />
+        {isOwner && (
+          <ListRow
+            title="Delete child"
+            titleTone="danger"
+            leading={<IconCircle icon="trash" tone="danger" />}
+            onPress={() => setAsking(true)}
+          />
+        )}
+      </ListCard>
+      {asking && (
+        <DeleteByNameSheet
+          name={name}
+          loses={`${name}’s points, history, lessons, zones and locations are deleted, and their device is signed out. Shared tasks stay with the other children.`}
+          onDelete={deleteChild}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
 
 function unusedColor(): string {
   const taken = currentFamily()?.children.map(({ color }) => color) ?? [];

@@ -1,17 +1,144 @@
+import { byApprover, type Child, memberName, rateOf, type WeeklyReport } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
-import { refresh } from '@/api';
-import { Screen } from '@/components/common';
-import { NoChildren } from '@/components/family/NoChildren';
-import { Approvers } from '@/components/report/Approvers';
-import { ChildSummary, FamilyTotal } from '@/components/report/FamilyCards';
+import { useState } from 'react';
+import { View } from 'react-native';
+import {
+  Avatar,
+  Card,
+  Icon,
+  IconCircle,
+  ListCard,
+  ListRow,
+  Pill,
+  PointsPill,
+  ProgressBar,
+  Screen,
+  Section,
+  Sheet,
+  Text,
+} from '@/components/common';
+import { NoChildren } from '@/components/family/ChildSwitcher';
+import { Change } from '@/components/report/Change';
 import { ReportPending } from '@/components/report/ReportPending';
-import { useReports } from '@/components/report/useReports';
-import { useWeek } from '@/components/report/useWeek';
 import { WeekSwitcher } from '@/components/report/WeekSwitcher';
-import { selectChild, useFamily } from '@/hooks/data';
+import { WorkBehind, workOf } from '@/components/report/WorkBehind';
+import { LOOKS } from '@/constants/looks';
+import { selectChild, useFamily } from '@/hooks/useFamily';
+import { useReports, useWeek } from '@/hooks/useReports';
+import { refresh } from '@/stores/family';
+import { comparedWith, doneOf, percent, rateChange } from '@/utils/report';
+import { plural } from '@/utils/text';
+
+/** What the children did together. */
+function FamilyTotal({ reports }: { reports: WeeklyReport[] }) {
+  const [opened, setOpened] = useState(false);
+  const close = () => setOpened(false);
+  const sum = (of: (report: WeeklyReport) => number) =>
+    reports.reduce((total, report) => total + of(report), 0);
+  const total = { done: sum(({ done }) => done), assigned: sum(({ assigned }) => assigned) };
+  if (total.assigned === 0) return null;
+  return (
+    <>
+      <Card tone="brand" className="gap-1.5" onPress={() => setOpened(true)}>
+        <Text variant="label" tone="brand">
+          All together
+        </Text>
+        <Text variant="number">{doneOf(total)} done</Text>
+        <ProgressBar
+          value={total.done}
+          max={total.assigned}
+          label="Tasks done by all the children"
+        />
+        <Text variant="caption" tone="neutral">
+          {percent(rateOf(total))} of tasks, and{' '}
+          {plural(
+            sum(({ points }) => points.earned),
+            'point',
+          )}{' '}
+          earned.
+        </Text>
+      </Card>
+      {opened && (
+        <Sheet title="All together" onClose={close}>
+          <WorkBehind work={workOf(reports)} groupBy="childId" onLeave={close} />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+interface ChildSummaryProps {
+  child: Child;
+  report: WeeklyReport;
+  onPress: () => void;
+}
+
+function ChildSummary({ child: { name, color }, report, onPress }: ChildSummaryProps) {
+  const { done, assigned, waiting, excused, rate, streakDays, newBadges } = report;
+  const quiet = excused + report.daysOff.length > 0 ? 'Time off' : 'Nothing due';
+  return (
+    <Card onPress={onPress} className={assigned > 0 ? 'gap-3' : ''}>
+      <View className="flex-row items-center gap-3">
+        <Avatar name={name} color={color} />
+        <View className="flex-1">
+          <Text variant="strong">{name}</Text>
+          <Text variant="caption">
+            {assigned > 0 ? `${doneOf(report)} done · ${percent(rate)}` : quiet}
+          </Text>
+          <Change of={rateChange(report)} unit={`% ${comparedWith(report)}`} />
+        </View>
+        <Icon name="chevron-forward" size={18} tone="muted" />
+      </View>
+      {assigned > 0 && <ProgressBar value={done} max={assigned} color={color} label="Tasks done" />}
+      <View className="flex-row flex-wrap gap-2">
+        {report.points.earned > 0 && <PointsPill points={report.points.earned} signed />}
+        {streakDays > 0 && <Pill icon="flame" tone="routine" label={`${streakDays}-day streak`} />}
+        {newBadges.length > 0 && (
+          <Pill {...LOOKS.badge} label={plural(newBadges.length, 'new badge')} />
+        )}
+        {waiting > 0 && <Pill icon="time" tone="info" label={`${waiting} waiting`} />}
+      </View>
+    </Card>
+  );
+}
+
+/** Who approved the week's work. The lines add up to the tasks done. */
+function Approvers({ reports }: { reports: WeeklyReport[] }) {
+  const family = useFamily((view) => view);
+  const [opened, setOpened] = useState<{ id: string | null } | null>(null);
+  const approved = byApprover(workOf(reports), family.today);
+  if (approved.size === 0) return null;
+
+  const ids = new Set([...family.caregivers.map(({ id }) => id), ...approved.keys()]);
+  const nameOf = (id: string | null) => (id ? memberName(family, id) : 'Needed no approval');
+  const close = () => setOpened(null);
+  return (
+    <Section title="Who approved">
+      <ListCard>
+        {[...ids].map((id) => {
+          const count = approved.get(id)?.length ?? 0;
+          return (
+            <ListRow
+              key={id ?? ''}
+              title={nameOf(id)}
+              subtitle={plural(count, id ? 'approval' : 'task')}
+              leading={id ? <Avatar name={nameOf(id)} /> : <IconCircle icon="flash" />}
+              onPress={count > 0 ? () => setOpened({ id }) : undefined}
+            />
+          );
+        })}
+      </ListCard>
+      {opened && (
+        <Sheet title={nameOf(opened.id)} onClose={close}>
+          <WorkBehind work={approved.get(opened.id) ?? []} groupBy="childId" onLeave={close} />
+        </Sheet>
+      )}
+    </Section>
+  );
+}
 
 /** Children stay in the order they were added, so that the page never ranks them. */
-export default function FamilyReportScreen() {
+export function FamilyReportScreen() {
   const navigation = useNavigation();
   const week = useWeek();
   const children = useFamily((family) => family.children);

@@ -1,13 +1,14 @@
 import { type Child, goal, goalOf, patchBetween } from '@chores/core';
 import { useState } from 'react';
-import { edit } from '@/api';
-import { useChild } from '@/components/chores/useChild';
 import { Editor } from '@/components/editor/Editor';
-import { useFormDirty, useFormValues, useLeaveGuard, useSchemaForm } from '@/components/form';
-import { usePiggyBank } from '@/components/rewards/Wallet';
-import { useParams } from '@/navigation/params';
+import { ChildGone } from '@/components/editor/Gone';
+import { useFormValues, useSchemaForm } from '@/components/form/Form';
+import { useFormDirty, useLeaveGuard } from '@/hooks/useEditing';
+import { useChild } from '@/hooks/useFamily';
+import { usePiggyBank } from '@/hooks/useRewards';
+import { edit } from '@/stores/family';
+import { useParams } from '@/stores/navigation';
 import { plural } from '@/utils/text';
-import { ChildGone } from './ChildGone';
 
 const COMMON_TARGETS = [100, 250, 500, 1000];
 const NO_GOAL = { goalName: null, target: null };

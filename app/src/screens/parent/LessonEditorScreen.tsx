@@ -1,23 +1,54 @@
 import {
   type Lesson,
-  lessonInput,
   type LessonInput,
+  lessonInput,
   lessonsOn,
   memberName,
   patchBetween,
   quoted,
 } from '@chores/core';
 import { useState } from 'react';
-import { edit } from '@/api';
-import { confirmed } from '@/components/editor/confirmed';
+import { View } from 'react-native';
+import { Card, Text } from '@/components/common';
 import { Deleted, Editor } from '@/components/editor/Editor';
-import { useOpened } from '@/components/editor/useOpened';
-import { useFormDirty, useFormValues, useLeaveGuard, useSchemaForm } from '@/components/form';
-import { nextSlot } from '@/components/lessons/nextSlot';
-import { OtherLessons } from '@/components/lessons/OtherLessons';
-import { useFamily } from '@/hooks/data';
-import { useParams } from '@/navigation/params';
+import { useFormValues, useSchemaForm } from '@/components/form/Form';
+import { useFormDirty, useLeaveGuard, useOpened } from '@/hooks/useEditing';
+import { useFamily } from '@/hooks/useFamily';
+import { edit } from '@/stores/family';
+import { useParams } from '@/stores/navigation';
+import { confirmed } from '@/stores/sheetStore';
 import { WEEKDAYS } from '@/utils/dates';
+import { hoursOf, nextSlot } from '@/utils/lessons';
+
+interface OtherLessonsProps {
+  childId: string;
+  weekday: number;
+  /** The lesson being edited. */
+  except?: string;
+}
+
+/** The times that are taken, so that a parent can see where a lesson fits. */
+function OtherLessons({ childId, weekday, except }: OtherLessonsProps) {
+  const others = useFamily(({ lessons }) =>
+    lessonsOn(lessons, childId, weekday).filter(({ id }) => id !== except),
+  );
+  if (others.length === 0) return null;
+  return (
+    <Card testID="other-lessons" className="gap-2">
+      <Text variant="label" tone="muted">
+        Also on this day
+      </Text>
+      {others.map((lesson) => (
+        <View key={lesson.id} className="flex-row items-center gap-3">
+          <Text variant="label" className="min-w-0 flex-1">
+            {lesson.subject}
+          </Text>
+          <Text variant="caption">{hoursOf(lesson)}</Text>
+        </View>
+      ))}
+    </Card>
+  );
+}
 
 const DAYS = WEEKDAYS.map(({ value, short }) => ({ value, label: short }));
 

@@ -1,25 +1,94 @@
 import type { Child } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
+import { isLoopback } from '@/api/serverAddress';
 import { CareAppSetup } from '@/components/careApp/CareAppSetup';
-import { useChild } from '@/components/chores/useChild';
 import {
   Avatar,
   Banner,
   Button,
   Card,
   CodeDisplay,
+  copyText,
+  IconButton,
+  IconCircle,
+  ListCard,
+  ListRow,
   Pill,
   Screen,
   Section,
   Spinner,
   Text,
 } from '@/components/common';
-import { useCountdown } from '@/hooks/useCountdown';
-import { useParams } from '@/navigation/params';
-import { ChildGone } from './ChildGone';
-import { PairChildSteps } from './PairChildSteps';
-import { useChildCode, type ChildCode } from './useChildCode';
+import { ChildGone } from '@/components/editor/Gone';
+import { useApiCall } from '@/hooks/useApi';
+import { useChild, useLocked, usePublicAddress } from '@/hooks/useFamily';
+import { useConnection, useQueuedEdits } from '@/hooks/useSync';
+import { useCountdown } from '@/hooks/useTime';
+import { useParams } from '@/stores/navigation';
+
+interface ChildCode {
+  code: string;
+  expiresAt: string;
+  /** The device that the child had when the code was made. Any other has used the code. */
+  replaces: string | null;
+}
+
+/** A child with no device gets a code as soon as the server can give one. Others have to ask. */
+function useChildCode({ id, pairedDeviceId }: Child) {
+  const { attempt, busy, error } = useApiCall('createPairingCode');
+  const [issued, setIssued] = useState<ChildCode | null>(null);
+  const offline = useConnection() === 'offline';
+  const locked = useLocked();
+  const unsent = useQueuedEdits().some(
+    ({ name, subjects }) => name === 'createChild' && subjects.includes(id),
+  );
+
+  const request = () =>
+    attempt({ body: { kind: 'child', childId: id } }).then((answer) => {
+      if (answer) setIssued({ ...answer, replaces: pairedDeviceId });
+    });
+
+  const due = !issued && !pairedDeviceId && !unsent && !offline && !locked;
+  const requestFirst = useEffectEvent(request);
+  useEffect(() => {
+    if (due) void requestFirst();
+  }, [due]);
+
+  const paired = pairedDeviceId !== null && pairedDeviceId !== issued?.replaces;
+  return { issued, paired, offline, locked, unsent, busy, error, request };
+}
+
+function PairChildSteps({ name }: { name: string }) {
+  const server = usePublicAddress();
+  const address = `${server}/child`;
+
+  return (
+    <Section title={`On ${name}’s device`}>
+      <ListCard>
+        <ListRow
+          title="Open the child app"
+          subtitle={isLoopback(server) ? `${address}\nWorks only on this computer` : address}
+          leading={<IconCircle icon="phone-portrait-outline" tone="info" />}
+          action={
+            <IconButton
+              icon="copy-outline"
+              tone="brand"
+              label="Copy the child app’s address"
+              onPress={() => copyText(address, 'Address copied')}
+            />
+          }
+        />
+        <ListRow
+          title="Enter the code"
+          subtitle="It works once. No account is needed."
+          leading={<IconCircle icon="keypad-outline" tone="info" />}
+        />
+      </ListCard>
+    </Section>
+  );
+}
 
 function LiveCode({ code, expiresAt, replaces }: ChildCode) {
   const { expired, text } = useCountdown(expiresAt);

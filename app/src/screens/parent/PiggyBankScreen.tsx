@@ -1,16 +1,15 @@
 import { BADGES, type Child, goalOf, isGoalReached } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
-import { refresh } from '@/api';
 import { Medal } from '@/components/badges/Medal';
-import { useChild } from '@/components/chores/useChild';
 import { Button, EmptyState, IconCircle, ListCard, ListRow, Screen } from '@/components/common';
-import { buyGoal, clearGoal } from '@/components/rewards/actions';
+import { ChildGone } from '@/components/editor/Gone';
 import { Deposit } from '@/components/rewards/Deposit';
-import { usePiggyBank, Wallet } from '@/components/rewards/Wallet';
+import { Wallet } from '@/components/rewards/Wallet';
 import { LOOKS } from '@/constants/looks';
-import { useFamily } from '@/hooks/data';
-import { useParams } from '@/navigation/params';
-import { ChildGone } from './ChildGone';
+import { useChild, useFamily } from '@/hooks/useFamily';
+import { buyGoal, clearGoal, usePiggyBank } from '@/hooks/useRewards';
+import { refresh } from '@/stores/family';
+import { useParams } from '@/stores/navigation';
 
 export function PiggyBankScreen() {
   const { childId } = useParams<'PiggyBank'>();

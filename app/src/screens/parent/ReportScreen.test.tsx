@@ -6,8 +6,8 @@ import { shareAsync } from 'expo-sharing';
 import { renderScreen } from '@test/renderScreen';
 import { IDS, renderWithData, sampleFamily } from '@test/renderWithData';
 import { OfflineReports } from '@/components/report/OfflineReports';
-import FamilyReportScreen from './FamilyReportScreen';
-import ReportScreen from './ReportScreen';
+import { FamilyReportScreen } from './FamilyReportScreen';
+import { ReportScreen } from './ReportScreen';
 
 jest.mock('expo-print', () => ({
   printToFileAsync: jest.fn(async () => ({ uri: 'file:///print/1.pdf' })),

@@ -1,16 +1,67 @@
-import type { Child } from '@chores/core';
+import { type Child, insightsOf, memberName, type WeeklyReport } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
-import { refresh } from '@/api';
 import { IconButton, Screen } from '@/components/common';
-import { ChildSwitcher } from '@/components/family/ChildSwitcher';
-import { NoChildren } from '@/components/family/NoChildren';
+import { ChildSwitcher, NoChildren } from '@/components/family/ChildSwitcher';
 import { ChildWeek } from '@/components/report/ChildWeek';
 import { ReportPending } from '@/components/report/ReportPending';
-import { offerToShare } from '@/components/report/share/offerToShare';
-import { useReports } from '@/components/report/useReports';
-import { useWeek } from '@/components/report/useWeek';
 import { WeekSwitcher } from '@/components/report/WeekSwitcher';
-import { useSelectedChild } from '@/hooks/data';
+import { saveFile } from '@/gateways/saveFile';
+import { PDF_ACTION, sharePdf } from '@/gateways/sharePdf';
+import { useSelectedChild } from '@/hooks/useFamily';
+import { useReports, useWeek } from '@/hooks/useReports';
+import { currentFamily, refresh } from '@/stores/family';
+import { choose } from '@/stores/sheetStore';
+import { toast } from '@/stores/toastStore';
+import { reportCsv } from '@/utils/reportCsv';
+import { reportPage } from '@/utils/reportPage';
+
+/** Both files are made on the device, so sharing works offline. */
+async function offerToShare(report: WeeklyReport, child: Child): Promise<void> {
+  const format = await choose({
+    title: `Share ${child.name}’s week`,
+    options: [
+      {
+        value: 'pdf',
+        label: PDF_ACTION,
+        hint: 'One page, for the fridge or a grandparent',
+        icon: 'document-text',
+      },
+      {
+        value: 'csv',
+        label: 'Spreadsheet (CSV)',
+        hint: 'Every task and every point',
+        icon: 'grid',
+      },
+    ],
+  });
+  const family = currentFamily();
+  if (!format || !family) return;
+  const name = `${child.name} week of ${report.weekStart}`;
+  try {
+    if (format === 'csv') {
+      const text = reportCsv(report, (id) => memberName(family, id));
+      await saveFile({ name: `${name}.csv`, mimeType: 'text/csv', text });
+    } else {
+      const insights = insightsOf(report, {
+        name: child.name,
+        taskIds: family.tasks.map(({ id }) => id),
+      });
+      const html = reportPage({
+        report,
+        child,
+        insights,
+        familyName: family.family.name,
+        title: name,
+      });
+      await sharePdf({ name: `${name}.pdf`, html });
+    }
+  } catch {
+    toast({
+      message: 'The file could not be made. Free up some space and try again.',
+      tone: 'danger',
+    });
+  }
+}
 
 const TITLE = 'Weekly report';
 
@@ -49,7 +100,7 @@ function ChildReport({ child }: { child: Child }) {
   );
 }
 
-export default function ReportScreen() {
+export function ReportScreen() {
   const child = useSelectedChild();
   if (child) return <ChildReport child={child} />;
   return (

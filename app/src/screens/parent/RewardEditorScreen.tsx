@@ -5,17 +5,18 @@ import {
   type Proposal,
   quoted,
   type Reward,
-  rewardInput,
   type RewardInput,
+  rewardInput,
 } from '@chores/core';
-import { edit } from '@/api';
-import { Banner, toast } from '@/components/common';
+import { Banner } from '@/components/common';
 import { Deleted, Editor } from '@/components/editor/Editor';
-import { useOpened } from '@/components/editor/useOpened';
-import { useFormDirty, useLeaveGuard, useSchemaForm } from '@/components/form';
-import { deleteReward } from '@/components/rewards/actions';
-import { useFamily } from '@/hooks/data';
-import { useParams } from '@/navigation/params';
+import { useSchemaForm } from '@/components/form/Form';
+import { useFormDirty, useLeaveGuard, useOpened } from '@/hooks/useEditing';
+import { useFamily } from '@/hooks/useFamily';
+import { deleteReward } from '@/hooks/useRewards';
+import { edit } from '@/stores/family';
+import { useParams } from '@/stores/navigation';
+import { toast } from '@/stores/toastStore';
 
 const COMMON_COSTS = [10, 25, 50, 100];
 

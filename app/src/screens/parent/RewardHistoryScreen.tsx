@@ -1,12 +1,13 @@
 import { type ChildRequest, isUndecided, LIMITS } from '@chores/core';
 import { useState } from 'react';
-import { refresh } from '@/api';
 import { EmptyState, Screen, SegmentedControl } from '@/components/common';
 import { PagedList } from '@/components/common/PagedList';
 import { RequestRow } from '@/components/rewards/RequestRow';
-import { newestFirst } from '@/components/rewards/selectors';
 import { LOOKS } from '@/constants/looks';
-import { useFamily, usePagedQuery } from '@/hooks/data';
+import { usePagedQuery } from '@/hooks/useApi';
+import { useFamily } from '@/hooks/useFamily';
+import { newestFirst } from '@/hooks/useRewards';
+import { refresh } from '@/stores/family';
 
 const KINDS = [
   {

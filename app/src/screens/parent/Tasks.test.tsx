@@ -1,12 +1,12 @@
 import { category, comparable, plusDays, taskInput } from '@chores/core';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '@test/renderScreen';
 import { IDS, renderWithData } from '@test/renderWithData';
 import { after, sampleFamily } from '@test/sampleFamily';
-import { ageBandOf, ideasByAge } from '@/components/tasks/ideas/catalogue';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { activeClient } from '@/offline/activeClient';
-import { TasksScreen } from '../tabs/TasksScreen';
+import { TasksScreen } from '@/screens/tabs/TasksScreen';
+import { ageBandOf, ideasByAge } from '@/utils/taskIdeas';
 import { TaskEditorScreen } from './TaskEditorScreen';
 import { TaskIdeasScreen } from './TaskIdeasScreen';
 

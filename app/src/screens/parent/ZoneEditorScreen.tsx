@@ -1,13 +1,69 @@
-import { type Child, LIMITS, type Zone } from '@chores/core';
-import { useChild } from '@/components/chores/useChild';
+import { type Child, LIMITS, patchBetween, quoted, type Zone, zoneFields } from '@chores/core';
+import { useState } from 'react';
+import { z } from 'zod';
 import { Deleted, Editor } from '@/components/editor/Editor';
-import { useOpened } from '@/components/editor/useOpened';
-import { useFormValues } from '@/components/form';
-import { CentreField } from '@/components/zones/CentreField';
-import { useZoneForm } from '@/components/zones/useZoneForm';
-import { useFamily } from '@/hooks/data';
-import { useParams } from '@/navigation/params';
-import { ChildGone } from './ChildGone';
+import { ChildGone } from '@/components/editor/Gone';
+import { useFormValues, useSchemaForm } from '@/components/form/Form';
+import { CentreField } from '@/components/map/CentreField';
+import { useFormDirty, useLeaveGuard, useOpened } from '@/hooks/useEditing';
+import { useChild, useFamily } from '@/hooks/useFamily';
+import { edit } from '@/stores/family';
+import { useParams } from '@/stores/navigation';
+import { confirmed } from '@/stores/sheetStore';
+import { toast } from '@/stores/toastStore';
+import { formatPlace, readPlace } from '@/utils/map';
+
+const CENTRE_ERROR = 'Tap the map, or enter a latitude and a longitude such as 52.52, 13.405.';
+
+const schema = zoneFields.omit({ lat: true, lng: true }).extend({
+  centre: z
+    .string()
+    .transform(readPlace)
+    .pipe(z.object({ lat: z.number(), lng: z.number() }, CENTRE_ERROR)),
+});
+
+const valuesOf = (zone: Zone | undefined) => ({
+  name: zone?.name ?? '',
+  centre: zone ? formatPlace(zone) : '',
+  radiusM: (zone?.radiusM ?? 100) as number | null,
+  notifyEnter: zone?.notifyEnter ?? true,
+  notifyExit: zone?.notifyExit ?? true,
+});
+
+/** `opened` is the zone as it was on opening, so that only this person's changes are sent. */
+function useZoneForm(childId: string, opened: Zone | undefined) {
+  const [defaultValues] = useState(() => valuesOf(opened));
+  const form = useSchemaForm({
+    schema,
+    defaultValues,
+    async onSubmit({ centre, ...fields }, typed) {
+      if (opened) {
+        // The text is rounded, so an untouched centre would otherwise move by a little.
+        const { lat, lng } = typed.centre === defaultValues.centre ? opened : centre;
+        const body = patchBetween(opened, { ...fields, lat, lng });
+        if (body) await edit('updateZone', { id: opened.id, body });
+      } else {
+        await edit('createZone', { body: { ...fields, ...centre, childId } });
+      }
+      toast({ message: `${quoted(fields.name)} ${opened ? 'saved' : 'added'}` });
+      leave();
+    },
+  });
+  const leave = useLeaveGuard(useFormDirty(form));
+
+  async function remove({ id, name }: Zone) {
+    const question = {
+      title: `Delete ${quoted(name)}?`,
+      message: 'Nobody will be told of arrivals and departures there any more.',
+      confirmLabel: 'Delete',
+      danger: true,
+    };
+    const deleteIt = () => edit('deleteZone', { id });
+    if (await confirmed(question, deleteIt, `${quoted(name)} deleted`)) leave();
+  }
+
+  return { form, remove };
+}
 
 function ZoneForm({ child, opened }: { child: Child; opened?: Zone }) {
   const { form, remove } = useZoneForm(child.id, opened);
@@ -50,7 +106,7 @@ function ZoneEditor({ child, zoneId }: { child: Child; zoneId?: string }) {
   return opened || !zoneId ? <ZoneForm child={child} opened={opened} /> : <Deleted what="zone" />;
 }
 
-export default function ZoneEditorScreen() {
+export function ZoneEditorScreen() {
   const { childId, zoneId } = useParams<'ZoneEditor'>();
   const child = useChild(childId);
   return child ? (

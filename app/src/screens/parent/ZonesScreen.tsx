@@ -1,12 +1,12 @@
 import { LIMITS, type Zone } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
-import { useChild } from '@/components/chores/useChild';
 import { EmptyState, Fab, IconCircle, ListCard, ListRow, Screen, Text } from '@/components/common';
-import { formatDistance } from '@/components/map/distance';
-import { useZones } from '@/components/map/useLocation';
+import { ChildGone } from '@/components/editor/Gone';
 import { PendingMark } from '@/components/sync/PendingMark';
-import { useParams } from '@/navigation/params';
-import { ChildGone } from './ChildGone';
+import { useChild } from '@/hooks/useFamily';
+import { useZones } from '@/hooks/useLocation';
+import { useParams } from '@/stores/navigation';
+import { formatDistance } from '@/utils/text';
 
 function summaryOf({ radiusM, notifyEnter, notifyExit }: Zone): string {
   const crossings = [notifyEnter && 'entry', notifyExit && 'exit'].filter(Boolean).join(' and ');

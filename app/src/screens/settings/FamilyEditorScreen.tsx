@@ -1,11 +1,12 @@
 import { familyInput, patchBetween } from '@chores/core';
 import { useState } from 'react';
-import { edit } from '@/api';
 import { Banner } from '@/components/common';
 import { Editor } from '@/components/editor/Editor';
 import { TimeZoneField } from '@/components/family/TimeZoneField';
-import { useFormDirty, useFormValues, useLeaveGuard, useSchemaForm } from '@/components/form';
-import { useFamily } from '@/hooks/data';
+import { useFormValues, useSchemaForm } from '@/components/form/Form';
+import { useFormDirty, useLeaveGuard } from '@/hooks/useEditing';
+import { useFamily } from '@/hooks/useFamily';
+import { edit } from '@/stores/family';
 
 const schema = familyInput.pick({ name: true, timeZone: true });
 

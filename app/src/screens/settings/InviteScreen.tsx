@@ -1,10 +1,11 @@
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
-import { messageOf } from '@/api';
+import { messageOf } from '@/api/errors';
 import { InvitationCard } from '@/components/caregivers/InvitationCard';
 import { EmptyState, ErrorState, Screen, Skeleton } from '@/components/common';
-import { useApiCall, useApiQuery, useFamily } from '@/hooks/data';
-import { useParams } from '@/navigation/params';
+import { useApiCall, useApiQuery } from '@/hooks/useApi';
+import { useFamily } from '@/hooks/useFamily';
+import { useParams } from '@/stores/navigation';
 
 const Loading = () => <Skeleton className="h-72 rounded-2xl" />;
 

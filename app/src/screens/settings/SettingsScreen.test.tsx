@@ -1,10 +1,10 @@
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '@test/renderScreen';
 import { IDS } from '@test/sampleFamily';
 import { testClient } from '@test/testClient';
-import { edit } from '@/api';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setActiveClient } from '@/offline/activeClient';
+import { edit } from '@/stores/family';
 import { SettingsScreen } from './SettingsScreen';
 
 const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));

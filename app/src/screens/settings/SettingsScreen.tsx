@@ -1,15 +1,117 @@
-import { AccountRow } from '@/components/account/AccountRow';
-import { NotificationsRow } from '@/components/alerts/NotificationsRow';
-import { ListCard, Screen, Text } from '@/components/common';
-import { AlarmSection } from '@/components/sos/AlarmSection';
-import { SubscriptionRow } from '@/components/subscription/SubscriptionRow';
-import { useFamily } from '@/hooks/data';
-import { CaregiversSection } from './CaregiversSection';
-import { ChildrenSection } from './ChildrenSection';
-import { FamilyCard } from './FamilyCard';
-import { InvitationsSection } from './InvitationsSection';
-import { MembershipCard } from './MembershipCard';
-import { SignOutButton } from './SignOutButton';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { SignOutButton } from '@/components/account/SignOutButton';
+import { CaregiversSection, InvitationsSection } from '@/components/caregivers/CaregiversSection';
+import { Button, IconCircle, ListCard, ListRow, Screen, Section, Text } from '@/components/common';
+import { ChildrenSection } from '@/components/family/ChildrenSection';
+import { MembershipCard } from '@/components/family/MembershipCard';
+import { AlarmScreen } from '@/components/sos/AlarmScreen';
+import { DeliveryNote } from '@/components/sos/SosNotes';
+import { PendingMark } from '@/components/sync/PendingMark';
+import { formatQuietHours, useNotificationSettings } from '@/hooks/useAlerts';
+import { useFamily } from '@/hooks/useFamily';
+import { usePlan } from '@/hooks/usePlan';
+import { useNotificationPermission } from '@/hooks/usePushes';
+import { useSiren } from '@/hooks/useSiren';
+import { zoneCity } from '@/utils/timeZones';
+
+function FamilyCard() {
+  const navigation = useNavigation();
+  const { name, timeZone } = useFamily((view) => view.family);
+  return (
+    <ListCard>
+      <ListRow
+        title={name}
+        subtitle={`${zoneCity(timeZone)} time`}
+        leading={<IconCircle icon="home" tone="brand" />}
+        trailing={<PendingMark id="family" />}
+        chevron
+        onPress={() => navigation.navigate('FamilyEditor')}
+      />
+      <ListRow
+        title="Activity"
+        subtitle="Who did what"
+        leading={<IconCircle icon="time" tone="info" />}
+        onPress={() => navigation.navigate('Activity')}
+      />
+    </ListCard>
+  );
+}
+
+function useSummary(): string {
+  const { mutedTypes, mutedChildIds, quietHours } = useNotificationSettings();
+  const { permission } = useNotificationPermission();
+  if (permission !== null && permission !== 'granted') return 'Off on this device';
+  const what = mutedTypes.length + mutedChildIds.length > 0 ? 'Some muted' : 'Everything';
+  return quietHours ? `${what}, quiet ${formatQuietHours(quietHours)}` : what;
+}
+
+function NotificationsRow() {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title="Notifications"
+      subtitle={useSummary()}
+      leading={<IconCircle icon="notifications" tone="routine" />}
+      onPress={() => navigation.navigate('NotificationSettings')}
+    />
+  );
+}
+
+function TestAlarm({ onStop }: { onStop: () => void }) {
+  const trouble = useSiren('test');
+  return (
+    <AlarmScreen title="Test alarm" trouble={trouble} onClose={onStop}>
+      <Text>
+        This is how an SOS sounds while the app is open. If you hear nothing, turn up the volume.
+      </Text>
+      <Button label="Stop the test" variant="danger" onPress={onStop} />
+    </AlarmScreen>
+  );
+}
+
+function AlarmSection() {
+  const [testing, setTesting] = useState(false);
+  return (
+    <Section title="SOS alarm">
+      <ListCard>
+        <ListRow
+          title="Test the alarm"
+          subtitle="Loud, and only on this device"
+          leading={<IconCircle icon="volume-high" tone="danger" />}
+          onPress={() => setTesting(true)}
+        />
+      </ListCard>
+      <DeliveryNote />
+      {testing && <TestAlarm onStop={() => setTesting(false)} />}
+    </Section>
+  );
+}
+
+function SubscriptionRow() {
+  const navigation = useNavigation();
+  const { title, icon, tone } = usePlan();
+  return (
+    <ListRow
+      title="Subscription"
+      subtitle={title}
+      leading={<IconCircle icon={icon} tone={tone} />}
+      onPress={() => navigation.navigate('Subscription')}
+    />
+  );
+}
+
+function AccountRow() {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title="Account"
+      subtitle="Password, devices and your data"
+      leading={<IconCircle icon="person-circle" tone="info" />}
+      onPress={() => navigation.navigate('Account')}
+    />
+  );
+}
 
 export function SettingsScreen() {
   const email = useFamily((view) => view.me.email);

@@ -1,7 +1,10 @@
+import { memberName } from '@chores/core';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
-import { refresh } from '@/api';
+import { messageOf } from '@/api/errors';
 import {
   Banner,
+  Button,
   Card,
   IconCircle,
   ListCard,
@@ -11,9 +14,72 @@ import {
   Text,
 } from '@/components/common';
 import { PinnedSos } from '@/components/sos/PinnedSos';
-import { StoreActions } from '@/components/subscription/StoreActions';
-import { usePlan } from '@/components/subscription/usePlan';
-import { useFamily } from '@/hooks/data';
+import { type BillingGateway, localBilling } from '@/gateways/billing';
+import { useFamily } from '@/hooks/useFamily';
+import { usePlan } from '@/hooks/usePlan';
+import { bestEffort } from '@/offline/storage/rows';
+import { refresh } from '@/stores/family';
+import { toast } from '@/stores/toastStore';
+
+type Step = Exclude<keyof BillingGateway, 'getStatus'>;
+
+const SUCCESS: Partial<Record<Step, string>> = {
+  purchase: 'Subscribed. The whole family is covered.',
+  restore: 'Purchase restored',
+};
+
+/** Runs one step with the store at a time. The status on screen is always the server's. */
+function useBilling(gateway: BillingGateway) {
+  const [busy, setBusy] = useState<Step | null>(null);
+  const [error, setError] = useState<string | null>(null);
+  useEffect(() => bestEffort(gateway.getStatus()), [gateway]);
+
+  async function run(step: Step): Promise<void> {
+    if (busy) return;
+    setBusy(step);
+    setError(null);
+    try {
+      const status = await gateway[step]();
+      const message = SUCCESS[step];
+      if (message && (status === 'active' || status === 'grace')) toast({ message });
+    } catch (thrown) {
+      setError(messageOf(thrown));
+    }
+    setBusy(null);
+  }
+
+  return {
+    error,
+    /** The props of the button for a step. */
+    button: (step: Step) => ({ loading: busy === step, onPress: () => void run(step) }),
+  };
+}
+
+function StoreActions() {
+  const { error, button } = useBilling(localBilling);
+  const { unpaid, isOwner, ownerName } = useFamily((view) => ({
+    unpaid: ['trial', 'expired'].includes(view.family.subStatus),
+    isOwner: view.me.role === 'owner',
+    ownerName: memberName(view, view.family.ownerId),
+  }));
+
+  return (
+    <View className="gap-2">
+      {error && <Banner tone="danger" text={error} />}
+      {unpaid && isOwner && <Button label="Subscribe" {...button('purchase')} />}
+      {unpaid && !isOwner && (
+        <Banner text={`Ask ${ownerName}, who owns the family, to subscribe.`} />
+      )}
+      <Text variant="caption" center>
+        This is a test purchase. It charges nothing.
+      </Text>
+      <View className="flex-row flex-wrap justify-center gap-x-2">
+        <Button label="Restore" variant="ghost" size="small" {...button('restore')} />
+        <Button label="Manage in store" variant="ghost" size="small" {...button('openManage')} />
+      </View>
+    </View>
+  );
+}
 
 const INCLUDED = [
   { title: 'Tasks, points and rewards', icon: 'star', tone: 'points' },

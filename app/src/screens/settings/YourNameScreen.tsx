@@ -1,10 +1,11 @@
 import { caregiverFields, patchBetween } from '@chores/core';
 import { useState } from 'react';
-import { edit } from '@/api';
-import { YourNameField } from '@/components/caregivers/YourNameField';
+import { YourNameField } from '@/components/account/AccountFields';
 import { Editor } from '@/components/editor/Editor';
-import { useFormDirty, useLeaveGuard, useSchemaForm } from '@/components/form';
-import { useFamily } from '@/hooks/data';
+import { useSchemaForm } from '@/components/form/Form';
+import { useFormDirty, useLeaveGuard } from '@/hooks/useEditing';
+import { useFamily } from '@/hooks/useFamily';
+import { edit } from '@/stores/family';
 
 export function YourNameScreen() {
   const { id, displayName } = useFamily(({ me }) => me);

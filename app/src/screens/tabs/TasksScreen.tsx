@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { Button, Fab, Screen, SegmentedControl } from '@/components/common';
-import { ChildSwitcher } from '@/components/family/ChildSwitcher';
+import { ChildSwitcher, NoChildren } from '@/components/family/ChildSwitcher';
 import { FamilyTimeNote } from '@/components/family/FamilyTimeNote';
-import { NoChildren } from '@/components/family/NoChildren';
 import { OneTimeList, RecurringList, TodayList } from '@/components/tasks/TaskLists';
-import { useRefresh, useSelectedChild } from '@/hooks/data';
+import { useSelectedChild } from '@/hooks/useFamily';
+import { useRefresh } from '@/hooks/useSync';
 
 const LISTS = { today: TodayList, recurring: RecurringList, once: OneTimeList };
 const FILTERS = [

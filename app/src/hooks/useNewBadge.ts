@@ -1,0 +1,44 @@
+import type { Badge } from '@chores/core';
+import { useCallback, useEffect, useState } from 'react';
+import { z } from 'zod';
+import { activeClient } from '@/offline/activeClient';
+import { takingTurns } from '@/offline/inTurn';
+import { bestEffort } from '@/offline/storage/rows';
+import { celebrate } from '@/stores/toastStore';
+import { useFamily } from './useFamily';
+
+export const keyOfBadge = ({ childId, type }: Badge): string => `${childId} ${type}`;
+
+const inTurn = takingTurns();
+
+/**
+ * Gives the badges that this device has not seen, and remembers them. Whatever was earned before
+ * the device first saw the family is no news.
+ */
+const claimUnseen = (badges: Badge[], familyId: string) =>
+  inTurn(async () => {
+    const stored = activeClient().setting(`badges/${familyId}`, z.array(z.string()));
+    const seen = await stored.load();
+    const unseen = badges.filter((badge) => !seen?.includes(keyOfBadge(badge)));
+    if (!seen || unseen.length > 0) await stored.save([...(seen ?? []), ...unseen.map(keyOfBadge)]);
+    return seen ? unseen : [];
+  });
+
+/** The badge to celebrate, newest first: each comes once on a device, and `done` moves on. */
+export function useNewBadge(): { badge: Badge | undefined; done: () => void } {
+  const badges = useFamily((family) => family.badges);
+  const familyId = useFamily(({ family }) => family.id);
+  const [fresh, setFresh] = useState<Badge[]>([]);
+  const [badge] = fresh;
+
+  useEffect(() => {
+    const add = (unseen: Badge[]) => unseen.length > 0 && setFresh((old) => [...unseen, ...old]);
+    bestEffort(claimUnseen(badges, familyId).then(add));
+  }, [badges, familyId]);
+
+  useEffect(() => {
+    if (badge) celebrate();
+  }, [badge]);
+
+  return { badge, done: useCallback(() => setFresh((old) => old.slice(1)), []) };
+}

@@ -1,9 +1,0 @@
-import { AccessibilityInfo } from 'react-native';
-import { create } from 'zustand';
-
-/** Whether the system asks for less motion. */
-export const useReducedMotion = create(() => false);
-
-const update = (reduced: boolean) => useReducedMotion.setState(reduced, true);
-void AccessibilityInfo.isReduceMotionEnabled().then(update);
-AccessibilityInfo.addEventListener('reduceMotionChanged', update);

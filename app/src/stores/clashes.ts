@@ -1,0 +1,91 @@
+import {
+  clashingFields,
+  type ErrorDetails,
+  memberName,
+  patchBetween,
+  Refusal,
+  type Snapshot,
+} from '@chores/core';
+import type { EditName } from '@/api/modules';
+import type { InputOf } from '@/api/types';
+import { activeClient } from '@/offline/activeClient';
+import { type Detail, detailsOf, type Values } from '@/utils/editDetails';
+import { choose } from './sheetStore';
+
+/** An edit's changed fields, and the record as somebody else has meanwhile left it. */
+export interface Clash {
+  patch: Values;
+  current: Values;
+}
+
+export const bodyOf = (input: unknown): Values => (Object(input) as { body?: Values }).body ?? {};
+
+export const withBody = (input: unknown, body: Values) =>
+  ({ ...Object(input), body }) as InputOf<EditName>;
+
+export const clashIn = (input: unknown, { current }: ErrorDetails): Clash | undefined =>
+  current && { patch: bodyOf(input), current };
+
+/** Both values of each detail that the two edits disagree on. */
+export const versionsOf = ({ patch, current }: Clash, view: Snapshot) =>
+  detailsOf(clashingFields(current, patch)).map((detail) => ({
+    detail,
+    mine: detail.show({ ...current, ...patch, ...detail.whole?.(patch) }, view),
+    theirs: detail.show(current, view),
+  }));
+
+/** The edit against the current record, with each clash settled. Null when nothing is left of it. */
+function settledPatch({ patch, current }: Clash, keepMine: Map<Detail, boolean>) {
+  const wanted = { ...patch };
+  for (const [detail, mine] of keepMine) {
+    if (mine) Object.assign(wanted, detail.whole?.(patch));
+    else for (const field of detail.fields) delete wanted[field];
+  }
+  return patchBetween(current, wanted);
+}
+
+function theirHint({ editedBy }: Values, view: Snapshot): string {
+  if (typeof editedBy !== 'string') return 'Their version';
+  if (editedBy === view.me.id) return 'Your earlier version';
+  return `${memberName(view, editedBy)}’s version`;
+}
+
+/** Asks which value to keep, one clash at a time. Undefined when a question is closed. */
+export async function chooseVersions(clash: Clash) {
+  const { view } = activeClient().family.getState();
+  if (!view) return undefined;
+  const versions = versionsOf(clash, view);
+  const keepMine = new Map<Detail, boolean>();
+  for (const [index, { detail, mine, theirs }] of versions.entries()) {
+    const step = versions.length > 1 ? ` (${index + 1} of ${versions.length})` : '';
+    const answer = await choose({
+      title: `${detail.label}: which one stays?${step}`,
+      message: 'You both changed this. Your other changes are saved either way.',
+      options: [
+        { value: true, label: mine, hint: 'Your version', icon: 'person' },
+        { value: false, label: theirs, hint: theirHint(clash.current, view), icon: 'people' },
+      ],
+    });
+    if (answer === null) return undefined;
+    keepMine.set(detail, answer);
+  }
+  return versions.length > 0 ? settledPatch(clash, keepMine) : undefined;
+}
+
+/**
+ * Saves an edit, first asking about each field that somebody else changed while it was being made.
+ * Resolves to null when their version stays and nothing is left to save.
+ */
+export async function settlingClashes(
+  input: InputOf<EditName>,
+  save: (input: InputOf<EditName>) => Promise<string>,
+): Promise<string | null> {
+  try {
+    return await save(input);
+  } catch (error) {
+    const clash = error instanceof Refusal && clashIn(input, error.details);
+    const body = clash ? await chooseVersions(clash) : undefined;
+    if (body === undefined) throw error;
+    return body && settlingClashes(withBody(input, body), save);
+  }
+}

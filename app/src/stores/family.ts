@@ -1,0 +1,39 @@
+import type { EndpointName } from '@chores/core';
+import type { EditName } from '@/api/modules';
+import type { InputArgs, InputOf } from '@/api/types';
+import { activeClient } from '@/offline/activeClient';
+import { settlingClashes } from './clashes';
+
+/**
+ * Saves a change on this device, shows it, and sends it when it can. Rejects, with nothing queued,
+ * when a rule refuses it or it cannot be stored. Resolves to the change's id, which is also the id
+ * of a record that it creates and the `decisionId` of an approval or excuse. Where somebody else has
+ * changed the same field, the person is first asked which value stays.
+ */
+export const edit = async <Name extends EditName>(name: Name, ...[input]: InputArgs<Name>) =>
+  (await settlingClashes(input as InputOf<EditName>, (settled) =>
+    activeClient().edit(name, settled as InputOf<Name>),
+  )) ?? activeClient().newId();
+
+/** One request, now. It needs a connection. */
+export const call = <Name extends EndpointName>(name: Name, ...[input]: InputArgs<Name>) =>
+  activeClient().call(name, input as InputOf<Name>);
+
+/** Fetches the snapshot and the queries on screen. Resolves to whether the snapshot came. */
+export async function refresh(): Promise<boolean> {
+  const client = activeClient();
+  const [fetched] = await Promise.all([client.refresh(), client.queries.invalidateQueries()]);
+  return fetched;
+}
+
+export const dismissRefused = (key: string) => activeClient().dismiss(key);
+
+export async function resendRefused(key: string, input: InputOf<EditName>): Promise<void> {
+  const sent = await settlingClashes(input, (settled) => activeClient().resend(key, settled));
+  if (sent === null) await dismissRefused(key);
+}
+
+/** The view at this instant, for event handlers. Components use `useFamily`. */
+export const currentFamily = () => activeClient().family.getState().view;
+
+export const currentTime = () => activeClient().now();

@@ -1,0 +1,55 @@
+import type { WeeklyReport } from '@chores/core';
+import { unparse } from 'papaparse';
+import { CATEGORY_LOOKS } from '@/constants/looks';
+import { entryKind, entryTitle, outcomeOf, OUTCOMES } from './report';
+
+const FIELDS = [
+  'Date',
+  'Child',
+  'Type',
+  'Name',
+  'Category',
+  'Status',
+  'By',
+  'Worth',
+  'Points',
+  'Balance',
+];
+
+/** Without it, Excel reads UTF-8 as the system's old code page. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+/** The library's own pattern lets a formula through when the cell has a second line. */
+const FORMULA = /^[=+\-@\t\r＝＋－＠]/;
+
+/** One row for each task and each other movement of points, with a running balance. */
+export function reportCsv(report: WeeklyReport, nameOf: (memberId: string) => string): string {
+  const { weekStart, weekEnd, today, points } = report;
+  const tasks = report.work.map((work) => ({
+    Date: work.date,
+    Type: 'Task',
+    Name: work.title,
+    Category: CATEGORY_LOOKS[work.category].label,
+    Status: OUTCOMES[outcomeOf(work, work.status === 'open' ? today : weekEnd)].label,
+    By: work.approvedBy && nameOf(work.approvedBy),
+    Worth: work.points,
+    Points: work.status === 'approved' ? work.points : 0,
+  }));
+  const entries = report.entries.map((entry) => ({
+    Date: entry.date,
+    Type: entryKind(entry),
+    Name: entryTitle(entry),
+    By: entry.authorId && nameOf(entry.authorId),
+    Points: entry.delta,
+  }));
+
+  let balance = points.opening;
+  const rows = [
+    { Date: weekStart, Type: 'Opening balance', Balance: points.opening },
+    ...[...tasks, ...entries]
+      .sort((a, b) => a.Date.localeCompare(b.Date))
+      .map((row) => ({ ...row, Balance: (balance += row.Points) })),
+    { Date: weekEnd, Type: 'Closing balance', Balance: points.closing },
+  ].map((row) => ({ ...row, Child: nameOf(report.childId) }));
+  return BYTE_ORDER_MARK + unparse(rows, { columns: FIELDS, escapeFormulae: FORMULA });
+}
