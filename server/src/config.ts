@@ -1,4 +1,4 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import envPaths from 'env-paths';
 import { z } from 'zod';
 import { StartupError } from './startupError';
@@ -18,6 +18,8 @@ const settings = z.object({
     .string()
     .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
     .optional(),
+  BACKUP_DIR: z.string().optional(),
+  REGISTRATION: z.enum(['open', 'invite'], 'must be open or invite').default('open'),
   BILLING: z.enum(['local', 'none'], 'must be local or none').optional(),
   TRUST_PROXY: z.string().optional(),
   PUBLIC_URL: z
@@ -49,11 +51,16 @@ export function readConfig(env: Record<string, string | undefined>) {
   }
   const { SMTP_URL: smtpUrl, MAIL_FROM: from } = data;
   if (smtpUrl && !from) throw new StartupError('MAIL_FROM must be set along with SMTP_URL.');
+  const backupDir =
+    data.BACKUP_DIR ?? (data.DATABASE_URL ? undefined : join(data.DATA_DIR, 'backups'));
   return {
     port: data.PORT,
     host: data.HOST,
     dataDir: resolve(data.DATA_DIR),
     databaseUrl: data.DATABASE_URL,
+    /** Without one, the server makes no backups by itself. */
+    backupDir: backupDir && resolve(backupDir),
+    registration: data.REGISTRATION,
     billing: data.BILLING ?? (data.DATABASE_URL ? 'none' : 'local'),
     /** The addresses or ranges of proxies whose forwarded headers count, separated by commas. */
     trustProxy: data.TRUST_PROXY,

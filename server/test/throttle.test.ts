@@ -1,9 +1,11 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { newResetCode } from '../src/api/accounts/reset';
+import { storeResetCode } from '../src/api/accounts/resetQueries';
 import { ApiClient } from '../src/client/apiClient';
 import { readConfig } from '../src/config';
 import { UNDER_PRESSURE } from '../src/middleware/throttle';
 import { startServer } from '../src/server';
-import { createAccount, createFamily, PASSWORD, startTestServer } from './support';
+import { createAccount, createFamily, PASSWORD, START, startTestServer } from './support';
 import { serverForFile } from './support/vitest';
 
 // The test plays the trusted proxy. The addresses are only ever text in a header.
@@ -35,6 +37,31 @@ test('an address gets ten tries at an account, which its holder never notices', 
   server.clock.set('2027-01-04T09:15:00Z');
   expect((await signIn(STRANGER, email, PASSWORD)).status).toBe(200);
 });
+
+test('a password reset lifts that account’s lockouts at every address, and no other’s', async () => {
+  const [{ email }, other] = [await createAccount(server), await createAccount(server)];
+  for (const address of [HOME, STRANGER]) await checked(10, () => signIn(address, email));
+  await checked(10, () => signIn(HOME, other.email));
+  const { code, issued } = newResetCode(email, START);
+  await storeResetCode(server.services.database.db, issued);
+
+  const password = 'a brand new password';
+  await server.nobody.call('resetPassword', { body: { email, code, password } }, from(HOME));
+  expect((await signIn(HOME, email, password)).status).toBe(200);
+  expect((await signIn(STRANGER, email, password)).status).toBe(200);
+  expect((await signIn(HOME, other.email, PASSWORD)).status).toBe(429);
+});
+
+test.each(['2028-01-04T09:00:00Z', '1970-01-01T00:00:00Z'])(
+  'a lockout from a clock that stood at %s ends when the clock is put right',
+  async (wrong) => {
+    const { email } = await createAccount(server);
+    server.clock.set(wrong);
+    expect(await checked(11, () => signIn(HOME, email))).toBe(10);
+    server.clock.set(START);
+    expect((await signIn(HOME, email, PASSWORD)).status).toBe(200);
+  },
+);
 
 test('an address gets fifty tries across all accounts', async () => {
   expect(await checked(53, (index) => signIn(STRANGER, `${index}@example.com`))).toBe(50);

@@ -1,13 +1,13 @@
 import { z } from 'zod';
 import { defineEndpoints } from '../common/endpoint';
 import { done, requiredText } from '../common/fields';
+import { registerInput } from './register';
 import { passwordReset, resetRequest } from './reset';
 import {
   accountDeletion,
   device,
   exportPart,
   passwordChange,
-  registerInput,
   signedIn,
   signInInput,
 } from './schemas';

@@ -1,3 +1,4 @@
 export * from './endpoints';
 export * from './schemas';
+export * from './register';
 export * from './reset';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { freeText, id, instant, storable } from '../common/fields';
+import { day, freeText, id, instant, storable } from '../common/fields';
 import { LIMITS } from '../common/limits';
 import { fitsIn } from '../common/text';
 
@@ -32,7 +32,6 @@ export const newPassword = password.refine(
 export const deviceName = freeText('The device name', 60).optional();
 
 export const signInInput = z.object({ email, password, deviceName });
-export const registerInput = signInInput.extend({ password: newPassword });
 export const signedIn = z.object({ token: z.string(), accountId: id });
 
 export const passwordChange = z.object({ password, newPassword });
@@ -55,6 +54,13 @@ export const device = z.object({
   current: z.boolean().describe('It is the one that asks.'),
 });
 export type SignedInDevice = z.infer<typeof device>;
+
+export const backupStatus = z.object({
+  automatic: z.boolean().describe('The server backs itself up once a day.'),
+  lastOn: day.nullable().describe('The date, in UTC, of the latest daily backup.'),
+  failure: z.enum(['disk_full', 'other']).nullable().describe('Why the last try failed.'),
+});
+export type BackupStatus = z.infer<typeof backupStatus>;
 
 export const exportPart = z.object({
   tables: z

@@ -11,6 +11,8 @@ const SETTINGS = {
   HOST: 'The address to listen on (127.0.0.1; 0.0.0.0 for your home network)',
   DATA_DIR: "The embedded database's folder (in your user's data folder)",
   DATABASE_URL: 'A postgres:// address, to use PostgreSQL instead',
+  BACKUP_DIR: 'Where daily backups go (backups in DATA_DIR; none with DATABASE_URL)',
+  REGISTRATION: 'open, or invite to need an invitation after the first account (open)',
   TRUST_PROXY: "Your HTTPS proxy's addresses, separated by commas",
   PUBLIC_URL: 'The address at which phones reach the server, for links',
   SMTP_URL: 'An smtp:// or smtps:// address, to mail password reset codes',

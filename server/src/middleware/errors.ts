@@ -1,3 +1,4 @@
+import { finished } from 'node:stream';
 import { invalid, LIMITS, Refusal } from '@chores/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isTemporary, rootCause } from '../db/errors';
@@ -31,10 +32,29 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
     : failure(500, 'server_error', 'Something went wrong on the server. Please try again.');
 }
 
+/**
+ * Closing a connection on which a body still arrives resets it, and the caller never reads the
+ * answer. So it is sent at once, and ended when the rest has been thrown away or has timed out.
+ */
+function answerWhileReceiving(
+  { raw: incoming }: FastifyRequest,
+  reply: FastifyReply,
+  body: string,
+) {
+  const { raw: outgoing, statusCode } = reply.hijack();
+  outgoing.writeHead(statusCode, {
+    'content-type': 'application/json; charset=utf-8',
+    'content-length': Buffer.byteLength(body),
+    connection: 'close',
+  });
+  outgoing.write(body);
+  finished(incoming.resume(), () => outgoing.end());
+}
+
 export function sendError(error: FastifyError, request: FastifyRequest, reply: FastifyReply): void {
   const { status, details } = asRefusal(error, request);
-  void reply
-    .code(status)
-    .type('application/json')
-    .send(JSON.stringify({ error: details }));
+  const body = JSON.stringify({ error: details });
+  void reply.code(status);
+  if (status === 413 && !request.raw.complete) answerWhileReceiving(request, reply, body);
+  else void reply.type('application/json').send(body);
 }

@@ -1,16 +1,21 @@
 import { MINUTE_MS, plusMs, Refusal } from '@chores/core';
 import ipaddr from 'ipaddr.js';
-import { addGuess, guessCount, refundGuess } from '../api/accounts/guessQueries';
+import { addGuess, forgetGuesses, guessCount, refundGuess } from '../api/accounts/guessQueries';
+import type { Db } from '../db/database';
 import { digest } from '../secrets';
 import type { Call } from './router';
 
 const WINDOW_MINUTES = 15;
 
-/** Wrong guesses, or mails, allowed in a window. No count is per account alone, so nobody can lock one out. */
+/**
+ * Wrong guesses, mails or registrations allowed in a window. No count is per account alone, so
+ * nobody can lock one out.
+ */
 const ALLOWED = {
   password: { address: 50, account: 10 },
   code: { address: 20, account: 5 },
   mail: { address: 10, account: 5 },
+  registration: { address: 100, account: 0 },
 };
 type Kind = keyof typeof ALLOWED;
 
@@ -26,6 +31,12 @@ function network(ip: string): string {
 
 const windowFrom = (now: string) => plusMs(now, WINDOW_MINUTES * MINUTE_MS);
 
+const accountKey = (kind: Kind, account: string) => digest(`${kind} ${account}`);
+
+/** Forgets the wrong passwords tried on an account, from every address. */
+export const liftLockouts = (db: Db, account: string) =>
+  forgetGuesses(db, accountKey('password', account));
+
 /** Uses up one of the caller's tries, or refuses. Returns the keys under which it was counted. */
 export async function spendTry(
   { database: { db }, clock, request, reply }: Call,
@@ -33,12 +44,12 @@ export async function spendTry(
   account: string | null,
 ): Promise<string[]> {
   const now = clock.now();
-  const address = `${kind} ${network(request.ip)}`;
-  const allowances = new Map([[digest(address), ALLOWED[kind].address]]);
-  if (account) allowances.set(digest(`${address} ${account}`), ALLOWED[kind].account);
+  const address = digest(`${kind} ${network(request.ip)}`);
+  const allowances = new Map([[address, ALLOWED[kind].address]]);
+  if (account) allowances.set(accountKey(kind, account) + address, ALLOWED[kind].account);
   const keys = [...allowances.keys()];
 
-  const share = (await guessCount(db, kind, now)) >= UNDER_PRESSURE ? 0.2 : 1;
+  const share = (await guessCount(db, kind, now, windowFrom(now))) >= UNDER_PRESSURE ? 0.2 : 1;
   const counts = await addGuess(db, keys, now, windowFrom(now));
   const spent = counts.find(
     ({ key, count }) => count > Math.ceil((allowances.get(key) ?? 0) * share),

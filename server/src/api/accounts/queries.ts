@@ -1,7 +1,7 @@
-import { and, desc, eq, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, isNull, ne, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { prepared } from '../../db/prepared';
-import { accounts, sessions } from '../../db/schema';
+import { accounts, pairingCodes, sessions } from '../../db/schema';
 
 const { placeholder } = sql;
 
@@ -9,6 +9,26 @@ const { placeholder } = sql;
 export async function insertAccount(db: Db, account: typeof accounts.$inferInsert) {
   const { rowCount } = await db.insert(accounts).values(account).onConflictDoNothing();
   return rowCount === 1;
+}
+
+export const hasAccounts = async (db: Db): Promise<boolean> =>
+  (await db.select({ id: accounts.id }).from(accounts).limit(1)).length > 0;
+
+/** The id of an open invitation with which nobody has registered. */
+export async function unusedInvitation(db: Db, code: string, now: string) {
+  const [row] = await db
+    .select({ id: pairingCodes.id })
+    .from(pairingCodes)
+    .leftJoin(accounts, eq(accounts.id, pairingCodes.id))
+    .where(
+      and(
+        eq(pairingCodes.code, code),
+        isNull(pairingCodes.childId),
+        gt(pairingCodes.expiresAt, now),
+        isNull(accounts.id),
+      ),
+    );
+  return row?.id;
 }
 
 export async function findAccount(db: Db, email: string) {

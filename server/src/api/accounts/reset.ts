@@ -10,15 +10,16 @@ import {
 } from '@chores/core';
 import { type MailSettings, sendMail } from '../../gateways/mail';
 import type { Call } from '../../middleware/router';
-import { spendTry, throttled } from '../../middleware/throttle';
+import { liftLockouts, spendTry, throttled } from '../../middleware/throttle';
 import { digest, newCode } from '../../secrets';
 import type { Services } from '../../services';
 import { familyOfAccount } from '../family/queries';
 import { hangUpSignedOut } from './devices';
+import { hashPassword } from './passwords';
 import { lockAccount } from './queries';
 import { collectResetNotes } from './resetNotes';
 import { countResetCodes, storeResetCode, takeResetCode } from './resetQueries';
-import { hashPassword, replacePassword, signedIn } from './service';
+import { replacePassword, signedIn } from './service';
 
 /** Past this, nothing more is mailed. The codes in the inbox still work, whoever asked for them. */
 const MOST_OPEN_CODES = 3;
@@ -82,6 +83,7 @@ export function resetPassword(call: Call, { email, code, password, deviceName }:
       await replacePassword(db, accountId, passwordHash);
       return signedIn(db, accountId, deviceName, clock.now());
     });
+    await liftLockouts(database.db, email);
     hangUpSignedOut(call, await familyOfAccount(database.db, session.accountId));
     return session;
   });

@@ -3,8 +3,9 @@ import { deleteAccount } from './deletion';
 import { listDevices, signOutDevice } from './devices';
 import { exportFamily } from './export';
 import { setPushToken } from './queries';
+import { register } from './register';
 import { requestResetCode, resetPassword } from './reset';
-import { changePassword, register, signIn } from './service';
+import { changePassword, signIn } from './service';
 
 export function accountRoutes(router: Router): void {
   router.open('register', (call, { body }) => register(call, body));

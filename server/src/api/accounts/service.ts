@@ -7,18 +7,17 @@ import {
   refused,
   type signInInput,
 } from '@chores/core';
-import { hash, verify } from '@node-rs/argon2';
 import type { z } from 'zod';
 import type { Db } from '../../db/database';
 import type { AccountCall, Call } from '../../middleware/router';
 import { throttled } from '../../middleware/throttle';
 import { digest, newToken } from '../../secrets';
 import { hangUpSignedOut } from './devices';
+import { hashPassword, isPassword } from './passwords';
 import {
   accountById,
   deleteSessionsOf,
   findAccount,
-  insertAccount,
   insertSession,
   lockAccount,
   setPasswordHash,
@@ -26,10 +25,6 @@ import {
 import { deleteResetCodes } from './resetQueries';
 
 type Credentials = z.infer<typeof signInInput>;
-
-/** Argon2id with 19 MiB and two passes. */
-export const hashPassword = (password: string): Promise<string> =>
-  hash(password, { memoryCost: 19_456, timeCost: 2, parallelism: 1 });
 
 export async function startSession(
   db: Db,
@@ -59,24 +54,6 @@ export async function signedIn(
   return { token, accountId };
 }
 
-export async function register(call: Call, { email, password, deviceName }: Credentials) {
-  const account = {
-    id: randomUUID(),
-    email,
-    passwordHash: await hashPassword(password),
-    createdAt: call.clock.now(),
-  };
-  const { db } = call.database;
-  if (await insertAccount(db, account))
-    return signedIn(db, account.id, deviceName, account.createdAt);
-
-  // This answer tells that an address has an account, so it counts as a guess.
-  const message = 'There is already an account with this e-mail address. Sign in instead.';
-  return throttled(call, 'password', null, () =>
-    Promise.reject(conflict('email_taken', message, { fields: { email: message } })),
-  );
-}
-
 const wrongCredentials = () =>
   new Refusal(401, {
     code: 'wrong_credentials',
@@ -88,7 +65,7 @@ export async function signIn(call: Call, { email, password, deviceName }: Creden
     const account = await findAccount(call.database.db, email);
     // An unknown address takes as long as a wrong password.
     if (!account) await hashPassword(password);
-    else if (await verify(account.passwordHash, password)) return account;
+    else if (await isPassword(account.passwordHash, password)) return account;
     throw wrongCredentials();
   });
   return call.database.transaction(async (db) => {
@@ -103,7 +80,7 @@ export async function confirmPassword(call: AccountCall, password: string) {
   const account = await accountById(call.database.db, call.session.accountId);
   if (!account) throw notSignedIn();
   await throttled(call, 'password', account.email, async () => {
-    if (await verify(account.passwordHash, password)) return;
+    if (await isPassword(account.passwordHash, password)) return;
     throw refused('wrong_password', 'That password is wrong.', 'password');
   });
   return account;
