@@ -4,10 +4,16 @@ import type { DeviceStorage, Vault } from '../src/offline/storage/types';
 export function memoryDisk() {
   const rows = new Map<string, string>();
   const tabs = new Map<DeviceStorage, () => void>();
-  const under = (prefix: string) => new Map([...rows].filter(([key]) => key.startsWith(prefix)));
   let secret: string | null = null;
 
   const vault: Vault = { read: async () => secret, write: async (text) => void (secret = text) };
+
+  function under(prefix: string) {
+    const found = new Map<string, string>();
+    rows.forEach((text, key) => key.startsWith(prefix) && found.set(key, text));
+    disk.rowsRead += found.size;
+    return found;
+  }
 
   function open(): DeviceStorage {
     const storage: DeviceStorage = {
@@ -18,6 +24,7 @@ export function memoryDisk() {
         for (const [key, value] of writes) {
           if (value === null) rows.delete(key);
           else rows.set(key, value);
+          disk.charactersWritten += value?.length ?? 0;
         }
         if (writes.length > 0) for (const [tab, tell] of tabs) if (tab !== storage) tell();
       },
@@ -29,6 +36,6 @@ export function memoryDisk() {
     return storage;
   }
 
-  const disk = { rows, vault, open, full: false };
+  const disk = { rows, vault, open, full: false, rowsRead: 0, charactersWritten: 0 };
   return disk;
 }

@@ -16,6 +16,22 @@ export const working: Network = (_request, send) => send();
 export const down: Network = () => Promise.reject(new Error('No network'));
 export const isWrite = ({ method }: InternalAxiosRequestConfig) => method !== 'get';
 
+/** Answers in the server's place, as a proxy or a portal does. */
+export const answering =
+  (status: number, data: unknown = '<h1>Oops</h1>'): Network =>
+  async (config) => ({ status, statusText: '', headers: {}, config, data });
+
+/** Rewrites the text of the server's answers, as a later release would have written them. */
+export const rewriting =
+  (rewrite: (text: string) => string): Network =>
+  async (_request, send) => {
+    const response = await send();
+    return { ...response, data: rewrite(response.data) };
+  };
+
+/** Passes on a live message, changes it, or with null loses it. `refused` opens no socket at all. */
+export type Sockets = ((text: string) => string | null) | 'refused';
+
 export const eventually = (check: () => unknown) =>
   vi.waitFor(check, { timeout: 20_000, interval: 5 });
 
@@ -25,7 +41,12 @@ const SPEED_UP = 25;
 /** The app's real data client, on a disk that outlives it and a network that a test controls. */
 export async function openDevice(
   server: TestServer,
-  { app = 'parent', disk = memoryDisk(), network = working } = {},
+  {
+    app = 'parent',
+    disk = memoryDisk(),
+    network = working,
+    sockets = ((text) => text) as Sockets,
+  } = {},
 ) {
   const makeClient = () =>
     createDataClient({
@@ -35,9 +56,24 @@ export async function openDevice(
       vault: disk.vault,
       http: axios.create({
         proxy: false,
-        adapter: (request) => device.network(request, () => overHttp(request)),
+        adapter(request) {
+          device.requests.push(`${request.method.toUpperCase()} ${request.url}`);
+          return device.network(request, () => overHttp(request));
+        },
       }),
-      connect: connectWith(WebSocket),
+      connect(url, hello, { onMessage, onClose }) {
+        device.socketsOpened++;
+        if (device.sockets === 'refused') return realTimers.after(0, () => onClose(1006));
+        return connectWith(WebSocket)(url, hello, {
+          onClose,
+          onMessage(sent) {
+            const text = device.sockets === 'refused' ? null : device.sockets(sent);
+            if (text === null) return;
+            device.heard++;
+            onMessage(text);
+          },
+        });
+      },
       now: () => Date.parse(server.clock.now()) + device.clockErrorMs,
       newId: randomUUID,
       random: realTimers.random,
@@ -47,6 +83,10 @@ export async function openDevice(
   const device = {
     disk,
     network,
+    sockets,
+    requests: [] as string[],
+    socketsOpened: 0,
+    heard: 0,
     clockErrorMs: 0,
     client: makeClient(),
     state: () => device.client.family.getState(),
@@ -72,6 +112,13 @@ export async function openDevice(
       await device.client.refresh();
     },
 
+    /** Waits until the live connection has spoken, and nothing is under way. */
+    async listen() {
+      await eventually(() => expect(device.heard).toBeGreaterThan(0));
+      await device.client.refresh();
+      device.requests.length = 0;
+    },
+
     /** Each balance of the first child that shows from now on. */
     watchPoints() {
       const shown = [device.points()];
@@ -88,8 +135,12 @@ export async function openDevice(
 
 export type TestDevice = Awaited<ReturnType<typeof openDevice>>;
 
-export async function caregiverDevice(server: TestServer, { email }: { email: string }) {
-  const device = await openDevice(server);
+export async function caregiverDevice(
+  server: TestServer,
+  { email }: { email: string },
+  options?: Parameters<typeof openDevice>[1],
+) {
+  const device = await openDevice(server, options);
   await device.client.signIn({ email, password: PASSWORD });
   return device;
 }

@@ -132,6 +132,59 @@ test('a clashing edit keeps what was typed, and can be sent again', async () => 
   expect((await family.snapshot()).tasks[0].title).toBe('Mine');
 });
 
+test('only a field that the other changed is asked about, once, and the rest is saved', async () => {
+  const { family, task, sam } = await waitingWork();
+  const change = (body, was) => sam.edit('updateTask', { id: task.id, body: { ...body, was } });
+  sam.network = down;
+  await change({ title: 'Mine', points: 6 }, { title: task.title, points: 10 });
+  await change({ points: 7 }, { points: 6 });
+  await change({ title: 'Mine again', dueTime: '18:00' }, { title: 'Mine', dueTime: null });
+  await family.owner.call('updateTask', { id: task.id, body: { title: 'Theirs' } });
+  await sam.sync();
+  expect(sam.state().refused.map(({ input }) => input.body)).toEqual([
+    { title: 'Mine again', was: { title: task.title } },
+  ]);
+  expect((await family.snapshot()).tasks).toMatchObject([
+    { title: 'Theirs', points: 7, dueTime: '18:00' },
+  ]);
+});
+
+test('an edit does not clash with an earlier one of its own that was refused', async () => {
+  const { family, mia, task, sam } = await waitingWork();
+  const leo = await family.addChild('Leo');
+  await sam.client.refresh();
+  sam.network = down;
+  await sam.edit('updateTask', {
+    id: task.id,
+    body: { points: 6, childIds: [mia.id, leo.id], was: { points: 10, childIds: [mia.id] } },
+  });
+  await sam.edit('updateTask', { id: task.id, body: { points: 7, was: { points: 6 } } });
+  await family.owner.call('deleteChild', { id: leo.id });
+  await sam.sync();
+  expect(sam.state().refused).toMatchObject([{ error: { code: 'not_found' } }]);
+  expect((await family.snapshot()).tasks).toMatchObject([{ points: 7 }]);
+});
+
+test('a tap reads no earlier edit, and a change rewrites only the records near it', async () => {
+  const { family, mia, sam, id, bonus } = await waitingWork();
+  for (let count = 0; count < 70; count++) await family.addTask(mia, { title: `Task ${count}` });
+  await sam.sync();
+  await sam.restart();
+  await sam.sync();
+  const stored = [...sam.disk.rows.values()].join().length;
+  sam.disk.charactersWritten = 0;
+  await family.owner.call('approveInstance', { id, body: {} });
+  await eventually(() => expect(sam.points()).toBe(10));
+  expect(sam.disk.charactersWritten).toBeLessThan(stored / 3);
+
+  sam.network = down;
+  sam.disk.rowsRead = 0;
+  for (let count = 0; count < 50; count++) await bonus();
+  expect(sam.disk.rowsRead).toBeLessThan(60);
+  await sam.restart();
+  expect([sam.points(), sam.view().tasks.length]).toEqual([60, 71]);
+});
+
 test.each([200, 401, 403, 404, 502])(
   "a portal's page with status %i drops no edit",
   async (status) => {

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@chores/core';
+import { DAY_MS, plusMs } from '@chores/core';
 import { expect, test } from 'vitest';
 import { queryKeyOf } from '../../app/src/offline/queries';
 import { createAccount, createFamily, PASSWORD, START } from '../../server/test/support';
@@ -118,7 +118,40 @@ test("a child's tick outlives a night offline and a new pairing", async () => {
   expect((await family.instance(id)).attempts).toMatchObject([{ doneAt: START, sentLate: true }]);
 });
 
-test.each([3 * DAY_MS, -3 * DAY_MS])(
+test('an SOS that meets a 401 says so, and does not ring after a new pairing', async () => {
+  const family = await createFamily(server);
+  const mia = await family.addChild();
+  const device = await childDevice(server, family, mia.id);
+  device.network = down;
+  await device.edit('sendSos', {});
+  await family.pair(mia.id);
+  device.network = working;
+  await eventually(() => expect(device.session().notice).toMatch(/SOS may not have arrived/));
+
+  await device.restart();
+  const { code } = await family.owner.call('createPairingCode', {
+    body: { kind: 'child', childId: mia.id },
+  });
+  await device.client.pair(code);
+  await device.sync();
+  expect(device.state().refused).toMatchObject([{ name: 'sendSos', error: { code: 'unpaired' } }]);
+  expect((await family.snapshot()).sosEvents).toEqual([]);
+});
+
+test('an SOS that meets a 402 is shown as refused, and does not ring on renewal', async () => {
+  const family = await createFamily(server, { trial: true });
+  const device = await childDevice(server, family, (await family.addChild()).id);
+  device.network = down;
+  await device.edit('sendSos', {});
+  server.clock.set('2027-01-12T09:00:00Z');
+  await device.sync();
+  expect(device.state().refused).toMatchObject([{ name: 'sendSos' }]);
+  await family.owner.call('verifySubscription', { body: { receipt: 'local:active' } });
+  await device.sync();
+  expect((await family.snapshot()).sosEvents).toEqual([]);
+});
+
+test.each([3 * DAY_MS, -3 * DAY_MS, 3000, -3000])(
   "a clock that is %i ms off follows the server's",
   async (error) => {
     const device = await caregiverDevice(server, (await createFamily(server)).owner);
@@ -129,6 +162,13 @@ test.each([3 * DAY_MS, -3 * DAY_MS])(
     expect([device.client.now(), device.view().today]).toEqual([START, '2027-01-04']);
   },
 );
+
+test('a clock that is within the precision of the Date header is left alone', async () => {
+  const device = await caregiverDevice(server, (await createFamily(server)).owner);
+  device.clockErrorMs = 700;
+  await device.sync();
+  expect(device.client.now()).toBe(plusMs(START, 700));
+});
 
 test("a proxy's wrong Date header does not turn the day over", async () => {
   const device = await caregiverDevice(server, (await createFamily(server)).owner);

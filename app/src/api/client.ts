@@ -7,7 +7,8 @@ import {
   Refusal,
 } from '@chores/core';
 import axios, { type AxiosInstance, type AxiosResponse } from 'axios';
-import { NoConnection } from './errors';
+import { NeedsUpdate, NoConnection, ServerDown } from './errors';
+import { readLeniently } from './lenient';
 import type { AnswerOf, AnyInput, InputOf, ParsedOf } from './types';
 
 export const TIMEOUT_MS = 15_000;
@@ -23,6 +24,21 @@ export function parseRequest<Name extends EndpointName>(name: Name, input: unkno
     ...(endpoint.body && { body: parseInput(endpoint.body, body ?? {}) }),
     ...(endpoint.query && { query: parseInput(endpoint.query, query ?? {}) }),
   } as ParsedOf<Name>;
+}
+
+/** Only our server's own error body is a refusal. A proxy's 403 says nothing about an edit. */
+function answerOf<Name extends EndpointName>(name: Name, { status, data }: AxiosResponse) {
+  if (status === 200 && typeof data === 'object') {
+    const answer = readLeniently(endpoints[name].response, data);
+    if (!answer) throw new NeedsUpdate();
+    return answer as { value: AnswerOf<Name>; hasGaps: boolean };
+  }
+  const refusal = readLeniently(errorBody, data);
+  if (status >= 400 && refusal) throw new Refusal(status, refusal.value.error);
+  if (status >= 500) throw new ServerDown();
+  throw new NoConnection(
+    'The server did not answer as expected. Check your network, or try again in a moment.',
+  );
 }
 
 export interface ApiSettings {
@@ -50,32 +66,19 @@ export function createApi({ http, address, token }: ApiSettings) {
       .catch(() => Promise.reject(new NoConnection()));
   }
 
-  /** Only our server's own error body is a refusal. A proxy's 403 says nothing about an edit. */
-  function answerOf<Name extends EndpointName>(name: Name, { status, data }: AxiosResponse) {
-    if (status === 200) {
-      const answer = endpoints[name].response.safeParse(data);
-      if (answer.success) return answer.data as AnswerOf<Name>;
-    }
-    const refusal = errorBody.safeParse(data);
-    if (status >= 400 && refusal.success) throw new Refusal(status, refusal.data.error);
-    throw new NoConnection(
-      'The server did not answer as expected. Check your network, or try again in a moment.',
-    );
-  }
-
   return {
     async call<Name extends EndpointName>(name: Name, input: InputOf<Name>, key?: string) {
       const headers: Record<string, string> = key ? { 'Idempotency-Key': key } : {};
-      return answerOf(name, await exchange(name, input, headers));
+      return answerOf(name, await exchange(name, input, headers)).value;
     },
 
-    /** `snapshot` is null when the one with that ETag is still current. */
+    /** `answer` is null when the one with that ETag is still current. */
     async snapshot(keys: string[], etag: string | null) {
       const query = keys.length > 0 ? { keys: keys.join(',') } : {};
       const headers: Record<string, string> = etag && !query.keys ? { 'If-None-Match': etag } : {};
       const response = await exchange('getSnapshot', { query }, headers);
       return {
-        snapshot: response.status === 304 ? null : answerOf('getSnapshot', response),
+        answer: response.status === 304 ? null : answerOf('getSnapshot', response),
         etag: (response.headers.etag ?? null) as string | null,
         date: String(response.headers.date),
       };

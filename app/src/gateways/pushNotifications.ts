@@ -1,8 +1,8 @@
 import { push as pushSchema } from '@chores/core';
+import { Mutex } from 'async-mutex';
 import * as System from 'expo-notifications';
 import { AppState, Platform } from 'react-native';
 import { z } from 'zod';
-import { takingTurns } from '../offline/inTurn';
 import { bestEffort } from '../offline/storage/rows';
 import type { AppName } from '../offline/storage/types';
 import type { Delivery, NotificationPermission, Notifications } from './pushTypes';
@@ -57,7 +57,7 @@ function permissionFrom(status: System.NotificationPermissionsStatus): Notificat
   return status.canAskAgain ? 'undecided' : 'denied';
 }
 
-const inTurn = takingTurns();
+const turns = new Mutex();
 /** Reminders that the system shows by itself, so that the server's push does not show them again. */
 let scheduled = new Map<string, number>();
 
@@ -73,7 +73,7 @@ async function cancelComing(now: number): Promise<void> {
 
 export const notifications: Notifications = {
   start(app, onArrive) {
-    bestEffort(inTurn(() => makeChannels(app)));
+    bestEffort(turns.runExclusive(() => makeChannels(app)));
     System.setNotificationHandler({
       async handleNotification(notification) {
         const alarm = pushIn(notification)?.alarm ?? false;
@@ -104,7 +104,7 @@ export const notifications: Notifications = {
     ),
 
   show: (push) =>
-    inTurn(async () => {
+    turns.runExclusive(async () => {
       if (scheduled.has(push.id) || (AppState.currentState === 'active' && !push.alarm)) return;
       const quiet = push.kind === 'reminder' ? CHANNELS.reminders : CHANNELS.updates;
       await System.scheduleNotificationAsync({
@@ -116,13 +116,13 @@ export const notifications: Notifications = {
     }),
 
   dismiss: (pushId) =>
-    inTurn(async () => {
+    turns.runExclusive(async () => {
       if (scheduled.delete(pushId)) await System.cancelScheduledNotificationAsync(pushId);
       await System.dismissNotificationAsync(pushId);
     }),
 
   schedule: (reminders) =>
-    inTurn(async () => {
+    turns.runExclusive(async () => {
       const now = Date.now();
       await cancelComing(now);
       for (const { push, inMs } of reminders) {

@@ -1,22 +1,22 @@
 import type { Badge } from '@chores/core';
+import { Mutex } from 'async-mutex';
 import { useCallback, useEffect, useState } from 'react';
 import { z } from 'zod';
 import { activeClient } from '@/offline/activeClient';
-import { takingTurns } from '@/offline/inTurn';
 import { bestEffort } from '@/offline/storage/rows';
 import { celebrate } from '@/stores/toastStore';
 import { useFamily } from './useFamily';
 
 export const keyOfBadge = ({ childId, type }: Badge): string => `${childId} ${type}`;
 
-const inTurn = takingTurns();
+const turns = new Mutex();
 
 /**
  * Gives the badges that this device has not seen, and remembers them. Whatever was earned before
  * the device first saw the family is no news.
  */
 const claimUnseen = (badges: Badge[], familyId: string) =>
-  inTurn(async () => {
+  turns.runExclusive(async () => {
     const stored = activeClient().setting(`badges/${familyId}`, z.array(z.string()));
     const seen = await stored.load();
     const unseen = badges.filter((badge) => !seen?.includes(keyOfBadge(badge)));

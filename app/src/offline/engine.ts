@@ -1,14 +1,14 @@
-import { changeId, MINUTE_MS, noFamily } from '@chores/core';
+import { changeId, MINUTE_MS, noFamily, type Snapshot } from '@chores/core';
+import { Mutex } from 'async-mutex';
 import type { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
 import { type Api, createApi } from '../api/client';
-import { hasCode, messageOf, NoConnection } from '../api/errors';
+import { hasCode, messageOf, NoConnection, type Trouble, troubleOf } from '../api/errors';
 import type { EditName } from '../api/modules';
 import type { Clock } from './clock';
 import type { Device } from './device';
 import { createPresenter, type FamilyState } from './familyState';
 import { fetchSnapshot } from './fetchSnapshot';
-import { takingTurns } from './inTurn';
 import { createJournal } from './journal';
 import { createLive, type ReceivedPush } from './live';
 import { makeEdit } from './makeEdit';
@@ -18,7 +18,12 @@ import { isOutOfDate } from './view/passTime';
 import { createWorker } from './worker';
 
 const POLL_MS = MINUTE_MS;
+const POLL_WITHOUT_SOCKET_MS = 2500;
 const BEAT_MS = 1000;
+
+/** The longest wait of each job before it tries again. */
+const LONGEST_WAIT_MS = { fetch: 15_000, urgent: 3000, ordinary: 30_000 };
+type Job = keyof typeof LONGEST_WAIT_MS;
 
 export interface EngineParts {
   device: Device;
@@ -31,6 +36,9 @@ export interface EngineParts {
   onSignedOut(): void;
   onNoFamily(hadFamily: boolean): void;
   onPush(push: ReceivedPush): void;
+  /** The server's own state has changed. */
+  onSnapshot(old: Snapshot, next: Snapshot): void;
+  onReconnected(): void;
 }
 
 export type Engine = ReturnType<typeof createEngine>;
@@ -39,40 +47,47 @@ export type Engine = ReturnType<typeof createEngine>;
 export function createEngine(parts: EngineParts) {
   const { device, clock, address, token, store } = parts;
   let stopped = false;
-  let reachable = true;
   let familyConfirmed = false;
   let fetchedAt = device.now();
+  let fetchedOnce = false;
   let stopBeat: (() => void) | undefined;
   let stopWatching: (() => void) | undefined;
+  /** What went wrong in the latest fetch, and in the latest tries of each lane. */
+  const troubles: Record<Job, Trouble | null> = { fetch: null, urgent: null, ordinary: null };
 
-  const journal = createJournal(device.storage, parts.ownerId, () => {
+  let snapshot: Snapshot | undefined;
+  const journal = createJournal(device, parts.ownerId, () => {
+    const old = snapshot;
+    snapshot = journal.state().cache?.snapshot;
     show();
+    if (old && snapshot && old !== snapshot && !stopped) parts.onSnapshot(old, snapshot);
     for (const lane of lanes) lane.nudge();
   });
   const present = createPresenter(journal);
   function show(): void {
-    if (!stopped) store.setState((old) => present(old, clock.now(), reachable));
+    const trouble = troubles.fetch ?? troubles.urgent ?? troubles.ordinary;
+    if (!stopped) store.setState((old) => present(old, clock.now(), trouble));
   }
 
-  function setReachable(value: boolean): void {
-    if (!value) familyConfirmed = false;
-    if (reachable === value) return;
-    reachable = value;
+  function setTrouble(job: Job, trouble: Trouble | null): void {
+    if (troubles[job] === trouble) return;
+    troubles[job] = trouble;
     show();
-    // The fetch is what retries, so it has to learn of a failure that another call has met.
-    if (value) void fetcher.run();
-    else fetcher.nudge();
   }
 
-  /** Learns from every request whether the server is there and still knows this token. */
+  /**
+   * One route's failure says little about the rest, so it only prompts a fetch, which decides
+   * whether the server is there. Otherwise a failing read would end and restore the connection,
+   * and so be made again, without end.
+   */
   async function watched<Answer>(request: Promise<Answer>): Promise<Answer> {
     try {
       const answer = await request;
-      setReachable(true);
+      if (troubles.fetch === 'offline') void fetcher.run();
       return answer;
     } catch (error) {
-      if (error instanceof NoConnection) setReachable(false);
-      if (hasCode(error, 'no_family')) setReachable(true);
+      if (error instanceof NoConnection) familyConfirmed = false;
+      if (troubleOf(error)) fetcher.nudge();
       if (!stopped && hasCode(error, 'not_signed_in')) parts.onSignedOut();
       throw error;
     }
@@ -83,47 +98,66 @@ export function createEngine(parts: EngineParts) {
     call: (name, input, key) => watched(direct.call(name, input, key)),
     async snapshot(keys, etag) {
       const correctClock = clock.timeRequest();
-      const answer = await watched(direct.snapshot(keys, etag));
-      const current = answer.snapshot ?? journal.state().cache?.snapshot;
-      if (current) correctClock(answer.date, current);
-      return stopped ? { ...answer, snapshot: null } : answer;
+      const reply = await direct.snapshot(keys, etag);
+      const current = reply.answer?.value ?? journal.state().cache?.snapshot;
+      if (current) correctClock(reply.date, current);
+      return stopped ? { ...reply, answer: null } : reply;
     },
   };
 
   const live = createLive(device, `${address.replace(/^http/, 'ws')}/live`, token, {
-    onMessage: (message) => (message.type === 'push' ? parts.onPush(message) : void fetcher.run()),
+    onMessage(message) {
+      if (message.type === 'push') parts.onPush(message);
+      else if (message.version !== snapshot?.version || troubles.fetch) void fetcher.run();
+    },
     onLost() {
       familyConfirmed = false;
       void fetcher.run();
+    },
+    onBroken(polling) {
+      if (polling !== store.getState().polling) store.setState({ polling });
     },
   });
 
   async function leaveFamily(): Promise<void> {
     const hadFamily = journal.state().cache !== null;
-    familyConfirmed = false;
     live.close();
     parts.onNoFamily(hadFamily);
     await journal.change(() => ({ cache: null }));
   }
 
-  const fetcher = createWorker(async () => {
-    fetchedAt = device.now();
-    try {
-      while (!(await fetchSnapshot(api, journal, device.newId)));
+  const fetcher = createWorker(
+    async () => {
+      fetchedAt = device.now();
+      const hadFailed = store.getState().loadError !== null;
+      try {
+        // This may be the later release that can fill the gaps.
+        const whole = !fetchedOnce && journal.state().cache?.hasGaps === true;
+        while (!(await fetchSnapshot(api, journal, whole)));
+      } catch (error) {
+        if (stopped) return;
+        familyConfirmed = false;
+        if (hasCode(error, 'not_signed_in')) return parts.onSignedOut();
+        setTrouble('fetch', troubleOf(error));
+        if (hasCode(error, 'no_family')) return leaveFamily();
+        store.setState({ loadError: messageOf(error) });
+        throw error;
+      }
       if (stopped) return;
-      familyConfirmed = true;
-      // The server is back, so the edits need not sit out their own back-off.
-      if (store.getState().loadError) for (const lane of lanes) void lane.run();
-      store.setState({ loadError: null });
-      show();
+      familyConfirmed = fetchedOnce = true;
       live.keepOpen();
-    } catch (error) {
-      if (stopped) return;
-      if (hasCode(error, 'no_family')) return leaveFamily();
-      store.setState({ loadError: messageOf(error) });
-      throw error;
-    }
-  }, device);
+      if (hadFailed) {
+        troubles.fetch = troubles.urgent = troubles.ordinary = null;
+        store.setState({ loadError: null });
+        parts.onReconnected();
+        // The edits need not sit out their own back-off.
+        for (const lane of lanes) void lane.run();
+      }
+      show();
+    },
+    device,
+    LONGEST_WAIT_MS.fetch,
+  );
 
   const drain = createSender({
     api,
@@ -131,19 +165,37 @@ export function createEngine(parts: EngineParts) {
     refresh: fetcher.run,
     isFamilyConfirmed: () => familyConfirmed,
     isStopped: () => stopped,
+    newId: device.newId,
   });
-  const lanes = [true, false].map((urgent) => createWorker(() => drain(urgent), device));
+  const lanes = (['urgent', 'ordinary'] as const).map((lane) =>
+    createWorker(
+      async (failures) => {
+        try {
+          await drain(lane === 'urgent');
+          setTrouble(lane, null);
+        } catch (error) {
+          // A single failure is mended before anybody could read about it.
+          if (failures > 0) setTrouble(lane, troubleOf(error));
+          throw error;
+        }
+      },
+      device,
+      LONGEST_WAIT_MS[lane],
+    ),
+  );
 
   /** Looks at the clock rather than setting long timers, which stand still while a phone sleeps. */
   function beat(): void {
     stopBeat = device.after(BEAT_MS, beat);
+    live.replaceIfSilent();
     const { view } = store.getState();
     const outOfDate = view !== null && isOutOfDate(view, clock.now());
     if (outOfDate) show();
-    if (outOfDate || Math.abs(device.now() - fetchedAt) >= POLL_MS) fetcher.nudge();
+    const pollMs = live.isDeaf() ? POLL_WITHOUT_SOCKET_MS : POLL_MS;
+    if (outOfDate || Math.abs(device.now() - fetchedAt) >= pollMs) fetcher.nudge();
   }
 
-  const inTurn = takingTurns();
+  const taps = new Mutex();
 
   return {
     api,
@@ -160,12 +212,12 @@ export function createEngine(parts: EngineParts) {
 
     /** Takes turns, so that a second tap is judged against the result of the first. */
     edit: (name: EditName, input: unknown, replacedKey?: string) =>
-      inTurn(async () => {
+      taps.runExclusive(async () => {
         show();
         const { view } = store.getState();
         if (!view || stopped) throw noFamily();
         const edit = makeEdit(view, { name, input, key: device.newId(), at: clock.now() });
-        await journal.change((rows) => ({
+        await journal.change(({ rows }) => ({
           put: [{ ...edit, order: (rows.at(-1)?.order ?? 0) + 1 }],
           remove: replacedKey ? [replacedKey] : [],
         }));
@@ -173,7 +225,7 @@ export function createEngine(parts: EngineParts) {
       }),
 
     dismiss: (key: string) =>
-      journal.change((rows) => ({
+      journal.change(({ rows }) => ({
         remove: rows.some((row) => row.key === key && row.state === 'refused') ? [key] : [],
       })),
 

@@ -1,4 +1,5 @@
 import type { Snapshot } from '@chores/core';
+import type { Trouble } from '../api/errors';
 import type { Journal } from './journal';
 import { isReplayed, isUnsent, type QueuedEdit, type RefusedEdit } from './outbox';
 import { isHeld } from './sender';
@@ -6,7 +7,7 @@ import { createReplayer } from './view/replay';
 import { shareRecords } from './view/share';
 
 /** `paused` means that edits are waiting for the subscription to be renewed. */
-export type Connection = 'online' | 'offline' | 'paused';
+export type Connection = 'online' | 'paused' | Trouble;
 
 export interface FamilyState {
   /** The snapshot with this device's edits and the passing of time on top. */
@@ -15,6 +16,8 @@ export interface FamilyState {
   refused: RefusedEdit[];
   pendingIds: ReadonlySet<string>;
   connection: Connection;
+  /** The live connection does not work, so the server is asked every few seconds. */
+  polling: boolean;
   /** Nothing can be stored, so nothing is sent or received either. */
   storageFull: boolean;
   /** Why the latest fetch of the snapshot failed. */
@@ -27,6 +30,7 @@ export const NO_FAMILY_STATE: FamilyState = {
   refused: [],
   pendingIds: new Set(),
   connection: 'online',
+  polling: false,
   storageFull: false,
   loadError: null,
 };
@@ -35,7 +39,7 @@ export const NO_FAMILY_STATE: FamilyState = {
 export function createPresenter(journal: Journal) {
   const replay = createReplayer();
 
-  return (old: FamilyState, now: string, reachable: boolean): FamilyState => {
+  return (old: FamilyState, now: string, trouble: Trouble | null): FamilyState => {
     const { cache, rows } = journal.state();
     const snapshot = cache?.snapshot;
     const ours = rows.filter(({ familyId }) => familyId === snapshot?.family.id);
@@ -55,7 +59,7 @@ export function createPresenter(journal: Journal) {
         ? shareRecords(old.view, replay(snapshot, ours.filter(isReplayed), now))
         : null,
       pendingIds: new Set(unsent.flatMap(({ subjects }) => subjects)),
-      connection: reachable ? (paused ? 'paused' : 'online') : 'offline',
+      connection: trouble ?? (paused ? 'paused' : 'online'),
       storageFull: journal.isFull(),
     };
   };

@@ -1,7 +1,8 @@
 import { LIMITS } from '@chores/core';
 import type { Api } from '../api/client';
 import { ruleFor } from '../api/modules';
-import type { Cache, Journal, JournalChange } from './journal';
+import type { Cache } from './cache';
+import type { Journal, JournalChange } from './journal';
 import { mayBeApplied, noticeOf, type OutboxRow } from './outbox';
 
 const OTHER_FAMILY = {
@@ -28,28 +29,28 @@ function settle(rows: OutboxRow[], cache: Cache, included: Set<string>): Journal
 }
 
 /** Fetches and stores the snapshot. False when it could not be trusted and must be asked again. */
-export async function fetchSnapshot(api: Api, journal: Journal, newId: () => string) {
-  const { cache: before, stamp: stampBefore, rows } = journal.state();
+export async function fetchSnapshot(api: Api, journal: Journal, whole: boolean) {
+  const { cache: before, rows } = journal.state();
   const asked = [...rows.filter(mayBeApplied), ...rows.filter(({ state }) => state === 'queued')]
     .slice(0, LIMITS.batchItems)
     .map(({ key }) => key);
   const accepted = rows.filter(({ state }) => state === 'sent').map(({ key }) => key);
 
-  const { snapshot: fetched, etag } = await api.snapshot(asked, before?.etag ?? null);
-  if (!fetched) return true;
+  const { answer, etag } = await api.snapshot(asked, whole ? null : (before?.etag ?? null));
+  if (!answer) return true;
 
-  const { appliedKeys, version } = fetched;
+  const { appliedKeys, version } = answer.value;
   let stored = false;
-  await journal.change((current, stamp) => {
+  await journal.change((current) => {
     // An edit that left after the question was put may or may not be in this snapshot.
-    const unsure = current.some((row) => mayBeApplied(row) && !asked.includes(row.key));
+    const unsure = current.rows.some((row) => mayBeApplied(row) && !asked.includes(row.key));
     // A lower version alone is not stale: a server restored from a backup has one too.
-    const overtaken = stamp && stamp.id !== stampBefore?.id && stamp.version > version;
+    const overtaken = current.cache !== before && (current.cache?.snapshot.version ?? 0) > version;
     if (unsure || overtaken) return {};
     stored = true;
-    const snapshot = { ...fetched, appliedKeys: [] };
-    const cache = { snapshot, etag, stamp: { id: newId(), version } };
-    return settle(current, cache, new Set([...appliedKeys, ...accepted]));
+    const snapshot = { ...answer.value, appliedKeys: [] };
+    const cache = journal.shared({ snapshot, etag, hasGaps: answer.hasGaps });
+    return settle(current.rows, cache, new Set([...appliedKeys, ...accepted]));
   });
   return stored;
 }

@@ -1,17 +1,17 @@
-import { snapshot } from '@chores/core';
-import { z } from 'zod';
+import { Mutex } from 'async-mutex';
 import { NotSaved } from '../api/errors';
-import { takingTurns } from './inTurn';
+import { type Cache, NOTHING_STORED, readCache, type StoredCache, writeCache } from './cache';
+import type { Device } from './device';
 import { inOrderMade, type OutboxRow, readRow } from './outbox';
-import { decode, encode } from './storage/rows';
-import type { DeviceStorage, Rows, Writes } from './storage/types';
+import { encode } from './storage/rows';
+import type { Rows, Writes } from './storage/types';
 import { shareRecords } from './view/share';
 
-/** Names the stored snapshot, so that a tap can tell whether another tab has replaced it. */
-const stampRow = z.object({ id: z.string(), version: z.int() });
-const cacheRow = z.object({ snapshot, etag: z.string().nullable(), stamp: stampRow });
-export type Stamp = z.infer<typeof stampRow>;
-export type Cache = z.infer<typeof cacheRow>;
+export interface JournalState {
+  cache: Cache | null;
+  /** In the order made. */
+  rows: OutboxRow[];
+}
 
 export interface JournalChange {
   put?: OutboxRow[];
@@ -20,99 +20,113 @@ export interface JournalChange {
   cache?: Cache | null;
 }
 
+/** What storage held while its head row was `head`. Without one, it has to be read again. */
+interface Known extends StoredCache, JournalState {
+  head: string | undefined;
+}
+
 export type Journal = ReturnType<typeof createJournal>;
 
 /**
  * One account's stored snapshot and outbox. Storage is the truth and `state` follows it, always
  * as a pair from one transaction, so an edit is in the snapshot or the outbox and never in both.
+ * Every write replaces one small head row, so the rest is read only after another tab has written.
  */
-export function createJournal(storage: DeviceStorage, ownerId: string, onChange: () => void) {
+export function createJournal(
+  { storage, newId }: Pick<Device, 'storage' | 'newId'>,
+  ownerId: string,
+  onChange: () => void,
+) {
   const ALL = `${ownerId}/family/`;
   const CACHE = `${ALL}snapshot`;
-  const SMALL = `${ALL}outbox/`;
-  const STAMP = `${SMALL}stamp`;
-  const EDIT = `${SMALL}edit/`;
+  const HEAD = `${ALL}outbox/stamp`;
+  const EDIT = `${ALL}outbox/edit/`;
 
-  const inTurn = takingTurns();
-  let state: { cache: Cache | null; stamp: Stamp | null; rows: OutboxRow[] } = {
-    cache: null,
-    stamp: null,
-    rows: [],
-  };
+  const turns = new Mutex();
+  const texts = new WeakMap<OutboxRow, string>();
+  let known: Known = { ...NOTHING_STORED, rows: [], head: undefined };
   let full = false;
-  let stampText: string | undefined;
-  let parsed = new Map<string, OutboxRow>();
 
-  function outboxIn(stored: Rows): OutboxRow[] {
-    const known = parsed;
-    parsed = new Map();
-    for (const [key, text] of stored) {
-      if (!key.startsWith(EDIT)) continue;
-      parsed.set(key + text, known.get(key + text) ?? readRow(key.slice(EDIT.length), text));
-    }
-    return [...parsed.values()].sort(inOrderMade);
+  const isCurrent = (stored: Rows) => known.head !== undefined && stored.get(HEAD) === known.head;
+
+  /** Unchanged records keep their objects, so that each later comparison of them is instant. */
+  const shared = (cache: Cache): Cache => ({
+    ...cache,
+    snapshot: shareRecords(known.cache?.snapshot ?? null, cache.snapshot),
+  });
+
+  function read(stored: Rows): Known {
+    const byKey = new Map(known.rows.map((row) => [EDIT + row.key, row]));
+    const rows = [...stored]
+      .filter(([key]) => key.startsWith(EDIT))
+      .map(([key, text]) => {
+        const old = byKey.get(key);
+        const row = old && texts.get(old) === text ? old : readRow(key.slice(EDIT.length), text);
+        texts.set(row, text);
+        return row;
+      });
+    const sameCache = known.root !== undefined && stored.get(CACHE) === known.root;
+    return {
+      ...(sameCache ? known : readCache(CACHE, stored, shared)),
+      rows: rows.sort(inOrderMade),
+      head: stored.get(HEAD),
+    };
   }
 
-  async function adopt(small: Rows, written?: Cache | null): Promise<void> {
-    let stored = small;
-    let cache = written === undefined ? state.cache : written;
-    if (written === undefined && small.get(STAMP) !== stampText) {
-      stored = await storage.read(ALL);
-      cache = decode(cacheRow, stored.get(CACHE));
+  function plan(from: Known, { put = [], remove = [], cache }: JournalChange) {
+    if (put.length + remove.length === 0 && cache === undefined) return { writes: {}, after: from };
+    const id = newId();
+    const { writes, stored } =
+      cache === undefined
+        ? { writes: {} as Writes, stored: from }
+        : writeCache(CACHE, from, cache, id);
+    for (const key of remove) writes[EDIT + key] = null;
+    for (const row of put) texts.set(row, (writes[EDIT + row.key] = encode(row)));
+    // A change that only removes must work on a full disk too.
+    const head = put.length > 0 || cache ? id : undefined;
+    writes[HEAD] = head ?? null;
+
+    const replaced = new Set([...remove, ...put.map(({ key }) => key)]);
+    const rows =
+      replaced.size === 0
+        ? from.rows
+        : [...from.rows.filter(({ key }) => !replaced.has(key)), ...put].sort(inOrderMade);
+    return { writes, after: { ...stored, rows, head } };
+  }
+
+  async function change(decide: (state: JournalState) => JournalChange): Promise<void> {
+    let planned: ReturnType<typeof plan> | undefined;
+    const writesFrom = (from: Known) => (planned = plan(from, decide(from))).writes;
+    try {
+      await storage.update(HEAD, (stored) => (isCurrent(stored) ? writesFrom(known) : {}));
+      if (!planned) await storage.update(ALL, (stored) => writesFrom(read(stored)));
+    } catch (error) {
+      full = true;
+      onChange();
+      throw new NotSaved(error);
     }
-    if (cache && state.cache && cache !== state.cache) {
-      // Unchanged records keep their objects, so that each later comparison of them is instant.
-      cache = { ...cache, snapshot: shareRecords(state.cache.snapshot, cache.snapshot) };
-    }
-    stampText = stored.get(STAMP);
-    state = { cache, stamp: decode(stampRow, stampText), rows: outboxIn(stored) };
+    const { writes, after } = planned!;
+    if (after === known) return;
+    if (Object.values(writes).some((text) => text !== null)) full = false;
+    known = after;
     onChange();
   }
 
-  function writesFor({ put = [], remove = [], cache }: JournalChange): Writes {
-    const writes: Writes = {};
-    for (const key of remove) writes[EDIT + key] = null;
-    for (const row of put) writes[EDIT + row.key] = encode(row);
-    if (cache !== undefined) {
-      writes[CACHE] = cache && encode(cache);
-      writes[STAMP] = cache && encode(cache.stamp);
-    }
-    return writes;
-  }
-
   return {
-    state: () => state,
+    state: (): JournalState => known,
     /** Whether the latest attempt to store something failed. */
     isFull: () => full,
+    shared,
 
-    load: () => inTurn(async () => adopt(await storage.read(SMALL))),
-
-    /** `decide` sees the stored outbox, with whatever other tabs have done to it. */
-    change: (decide: (rows: OutboxRow[], stamp: Stamp | null) => JournalChange) =>
-      inTurn(async () => {
-        let after: Rows = new Map();
-        let cache: Cache | null | undefined;
-        let stores = false;
-        await storage
-          .update(SMALL, (stored) => {
-            const change = decide(outboxIn(stored), decode(stampRow, stored.get(STAMP)));
-            const writes = writesFor(change);
-            cache = change.cache;
-            stores = Object.values(writes).some((text) => text !== null);
-            after = new Map(stored);
-            for (const [key, text] of Object.entries(writes)) {
-              if (text === null) after.delete(key);
-              else after.set(key, text);
-            }
-            return writes;
-          })
-          .catch((error: unknown) => {
-            full = true;
-            onChange();
-            throw new NotSaved(error);
-          });
-        if (stores) full = false;
-        await adopt(after, cache);
+    load: () =>
+      turns.runExclusive(async () => {
+        if (known.head !== undefined && isCurrent(await storage.read(HEAD))) return;
+        known = read(await storage.read(ALL));
+        onChange();
       }),
+
+    /** `decide` sees what is stored, with whatever other tabs have done to it. */
+    change: (decide: (state: JournalState) => JournalChange) =>
+      turns.runExclusive(() => change(decide)),
   };
 }

@@ -1,6 +1,10 @@
-import { LIVE_NOT_A_MEMBER, liveMessage, type LiveMessage } from '@chores/core';
+import { LIVE_BEAT_MS, LIVE_NOT_A_MEMBER, liveMessage, type LiveMessage } from '@chores/core';
+import { readLeniently } from '../api/lenient';
 import type { Device } from './device';
 import { backOff } from './worker';
+
+/** A socket that has missed a beat by this much, or takes as long to open, is given up. */
+const SILENCE_MS = LIVE_BEAT_MS + 2000;
 
 export type ReceivedPush = Extract<LiveMessage, { type: 'push' }>;
 
@@ -8,43 +12,53 @@ export interface LiveListener {
   onMessage(message: LiveMessage): void;
   /** The socket had worked and has closed, or the server has turned the token away. */
   onLost(): void;
+  /** Whether the latest socket has failed, with none that works since. */
+  onBroken(broken: boolean): void;
 }
 
 function read(text: string): LiveMessage | undefined {
   try {
-    return liveMessage.parse(JSON.parse(text));
+    return readLeniently(liveMessage, JSON.parse(text))?.value;
   } catch {
-    // A newer server may send kinds of message that this app does not know.
     return undefined;
   }
 }
 
 export function createLive(device: Device, url: string, token: string, listener: LiveListener) {
   let hangUp: (() => void) | null = null;
+  /** When the socket was opened or last heard. Null while there is none. */
+  let quietSince: number | null = null;
   let heard = false;
   let failures = 0;
 
   function close(): void {
     hangUp?.();
-    hangUp = null;
+    hangUp = quietSince = null;
     heard = false;
+  }
+
+  function fail(turnedAway = false): void {
+    const lost = heard || turnedAway;
+    close();
+    hangUp = device.after(backOff(failures++, device), reopen);
+    // One that had worked gets a second chance first, as after a restart of the server.
+    if (failures > 1) listener.onBroken(true);
+    if (lost) listener.onLost();
   }
 
   function reopen(): void {
     close();
+    quietSince = device.now();
     hangUp = device.connect(url, JSON.stringify({ token }), {
       onMessage(text) {
+        if (!heard) listener.onBroken(false);
         heard = true;
         failures = 0;
+        quietSince = device.now();
         const message = read(text);
         if (message) listener.onMessage(message);
       },
-      onClose(code) {
-        const lost = heard || code === LIVE_NOT_A_MEMBER;
-        heard = false;
-        hangUp = device.after(backOff(failures++, device), reopen);
-        if (lost) listener.onLost();
-      },
+      onClose: (code) => fail(code === LIVE_NOT_A_MEMBER),
     });
   }
 
@@ -54,6 +68,11 @@ export function createLive(device: Device, url: string, token: string, listener:
     reopen,
     keepOpen() {
       if (!hangUp) reopen();
+    },
+    /** Whether a change would be missed, because a socket is wanted and none has spoken. */
+    isDeaf: () => hangUp !== null && !heard,
+    replaceIfSilent() {
+      if (quietSince !== null && Math.abs(device.now() - quietSince) > SILENCE_MS) fail();
     },
   };
 }

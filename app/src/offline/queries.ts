@@ -1,6 +1,8 @@
-import { type EndpointName, endpoints, Refusal } from '@chores/core';
+import { type EndpointName, endpoints, type Snapshot } from '@chores/core';
 import { type InfiniteData, type Query, QueryClient } from '@tanstack/react-query';
 import { z } from 'zod';
+import { troubleOf } from '../api/errors';
+import { readLeniently } from '../api/lenient';
 import { bestEffort, decode, encode, removeAll } from './storage/rows';
 import type { DeviceStorage } from './storage/types';
 
@@ -20,7 +22,7 @@ export const createQueryClient = () =>
         networkMode: 'always',
         gcTime: Infinity,
         refetchOnWindowFocus: false,
-        retry: (failures, error) => failures < 2 && error instanceof Refusal && error.status >= 500,
+        retry: (failures, error) => failures < 2 && troubleOf(error) === 'failing',
       },
     },
   });
@@ -29,10 +31,12 @@ const name = z.custom<EndpointName>((value) => typeof value === 'string' && valu
 
 const queryRow = z
   .object({ key: z.tuple([name, z.unknown(), z.boolean()]), at: z.number(), data: z.unknown() })
-  .refine(({ key: [endpoint, , paged], data }) => {
+  .transform((row) => {
+    const [endpoint, , paged] = row.key;
     const answer: z.ZodType = endpoints[endpoint].response;
     const pages = z.object({ pages: z.array(answer), pageParams: z.array(z.unknown()) });
-    return (paged ? pages : answer).safeParse(data).success;
+    const read = readLeniently(paged ? pages : answer, row.data);
+    return read && { ...row, data: read.value };
   });
 
 const firstPages = ({ pages, pageParams }: InfiniteData<unknown>) => ({
@@ -48,6 +52,74 @@ function reportedChild({ queryKey: [endpoint, input] }: Pick<Query, 'queryKey'>)
 /** Takes a child's reports off this device, the stored ones too. */
 export const forgetReports = (queries: QueryClient, childId: string): void =>
   queries.removeQueries({ predicate: (query) => reportedChild(query) === childId });
+
+type List = {
+  [Key in keyof Snapshot]: Snapshot[Key] extends unknown[] ? Key : never;
+}[keyof Snapshot];
+
+/** The lists whose changes can outdate a read. Any change can outdate one that is not named here. */
+const FOLLOWS: Partial<Record<EndpointName, List[]>> = {
+  getReport: ['children', 'instances', 'daysOff', 'badges', 'redemptions', 'piggyBanks', 'offsets'],
+  listPoints: ['children'],
+  listPastTasks: ['tasks', 'instances'],
+  listRedemptions: ['redemptions'],
+  listProposals: ['proposals'],
+  listAlerts: ['alerts'],
+  listTimeZones: [],
+  // These are polled, since a new point is no change of the family.
+  getPosition: ['sosEvents'],
+  getRoute: [],
+  getCareLink: ['alerts'],
+};
+
+/** Whether a list has changed for a child: in their own records, or in those that name no child. */
+function changedFor(childId: string | undefined, list: List, old: Snapshot, next: Snapshot) {
+  if (old[list] === next[list]) return false;
+  if (!childId) return true;
+  const owner = list === 'children' ? 'id' : 'childId';
+  const [before, after] = [old, next].map((snapshot) =>
+    (snapshot[list] as Record<string, unknown>[]).filter(
+      (one) => (one[owner] ?? childId) === childId,
+    ),
+  ) as [unknown[], unknown[]];
+  return before.length !== after.length || before.some((one, index) => one !== after[index]);
+}
+
+/** Fetches again what a change on the server may have outdated. What failed waits for Retry. */
+export function followServer(queries: QueryClient, old: Snapshot, next: Snapshot): void {
+  forgetLocations(queries, old, next);
+  const inLists = (Object.keys(next) as List[]).some(
+    (key) => Array.isArray(next[key]) && next[key] !== old[key],
+  );
+  // A change that shows in no list may be to a record that is too old for the snapshot.
+  const all = !inLists || old.today !== next.today || next.version < old.version;
+  void queries.invalidateQueries({
+    predicate({ queryKey: [endpoint, input], state }) {
+      if (state.data === undefined && state.error) return false;
+      const lists = FOLLOWS[endpoint as EndpointName];
+      const { id } = Object(input) as { id?: string };
+      return all || !lists || lists.some((list) => changedFor(id, list, old, next));
+    },
+  });
+}
+
+const EMPTY_ANSWERS = { getRoute: { points: [] }, getPosition: { position: null } };
+
+/** Drops the routes and position kept of a child whom anybody has deleted, or cleared them for. */
+function forgetLocations(queries: QueryClient, old: Snapshot, next: Snapshot): void {
+  if (old.children === next.children) return;
+  for (const { id, locationClearedAt } of old.children) {
+    const child = next.children.find((one) => one.id === id);
+    if (child?.locationClearedAt === locationClearedAt) continue;
+    for (const [name, empty] of Object.entries(EMPTY_ANSWERS)) {
+      for (const query of queries.getQueryCache().findAll({ queryKey: [name, { id }] })) {
+        void query.cancel({ silent: true });
+        // The client's `setQueryData` would leave the copy that is stored on the device.
+        query.setData(empty);
+      }
+    }
+  }
+}
 
 /**
  * Loads an account's stored answers, and stores the latest ones until it is told to stop. Reports

@@ -1,10 +1,18 @@
-import { endpoints, LIMITS, Refusal, type Snapshot, worksWhenExpired } from '@chores/core';
+import {
+  endpoints,
+  type ErrorDetails,
+  LIMITS,
+  Refusal,
+  type Snapshot,
+  worksWhenExpired,
+} from '@chores/core';
 import type { Api } from '../api/client';
 import { hasCode, isTemporary } from '../api/errors';
 import { type EditName, ruleFor } from '../api/modules';
 import type { InputOf } from '../api/types';
+import { bodyOf, isAboutSameRecord, mergedPatch, splitClash, type Values } from './clashes';
 import type { Journal, JournalChange } from './journal';
-import { type EditRow, mayBeApplied, needsSending, noticeOf } from './outbox';
+import { type EditRow, mayBeApplied, needsSending, noticeOf, type OutboxRow } from './outbox';
 
 /** A snapshot can be asked about only so many edits. The rest of that room is for urgent ones. */
 const MOST_UNCONFIRMED = LIMITS.batchItems - 20;
@@ -25,14 +33,44 @@ export interface SenderParts {
   /** Whether the cached family is known to be the one that the token now belongs to. */
   isFamilyConfirmed(): boolean;
   isStopped(): boolean;
+  newId(): string;
 }
 
-export function createSender({ api, journal, refresh, isFamilyConfirmed, isStopped }: SenderParts) {
+/**
+ * Keeps a refused edit in sight. Of one that clashed, only the fields that somebody else really
+ * changed wait for an answer, as one question for the record. The rest keeps its place in the queue.
+ */
+function refuse(
+  row: EditRow,
+  error: ErrorDetails,
+  rows: OutboxRow[],
+  newKey: string,
+): JournalChange {
+  const refused = rows.filter((one) => one.state === 'refused' && isAboutSameRecord(one, row));
+  const parts = error.current && splitClash(row, error.current, refused);
+  if (!parts) return { put: [{ ...row, state: 'refused', error }] };
+
+  const withBody = (body: Values) => ({ ...row, input: { ...Object(row.input), body } });
+  const put: EditRow[] = [];
+  const remove = [row.key];
+  if (parts.agreed) put.push({ ...withBody(parts.agreed), key: newKey, state: 'queued' });
+  if (parts.disputed) {
+    const open = refused.filter((one) => one.error?.current);
+    const patches = [...open.map(({ input }) => bodyOf(input)), parts.disputed];
+    put.push({ ...withBody(patches.reduce(mergedPatch)), state: 'refused', error });
+    remove.push(...open.map(({ key }) => key));
+  }
+  return { put, remove };
+}
+
+export function createSender(parts: SenderParts) {
+  const { api, journal, refresh, isFamilyConfirmed, isStopped, newId } = parts;
+
   /** Another tab may have settled the edit meanwhile, and then it must not come back. */
-  const changeRow = (key: string, decide: (row: EditRow) => JournalChange) =>
-    journal.change((rows) => {
+  const changeRow = (key: string, decide: (row: EditRow, rows: OutboxRow[]) => JournalChange) =>
+    journal.change(({ rows }) => {
       const row = rows.filter(needsSending).find((one) => one.key === key);
-      return row ? decide(row) : {};
+      return row ? decide(row, rows) : {};
     });
 
   function accepted(row: EditRow, answer: unknown, snapshot: Snapshot): JournalChange {
@@ -59,9 +97,7 @@ export function createSender({ api, journal, refresh, isFamilyConfirmed, isStopp
       // The winner's change comes first, or the points of an approval would go and then return.
       if (error.status === 409 || pauses(error, edit)) await refresh();
       if (pauses(error, edit)) throw error;
-      await changeRow(edit.key, (row) => ({
-        put: [{ ...row, state: 'refused', error: error.details }],
-      }));
+      await changeRow(edit.key, (row, rows) => refuse(row, error.details, rows, newId()));
     }
   }
 

@@ -4,9 +4,10 @@ import type { Clock } from './clock';
 import type { Device } from './device';
 import { createEngine, type Engine } from './engine';
 import { type FamilyState, NO_FAMILY_STATE } from './familyState';
-import { forgetLocations } from './forgetLocations';
+import { createJournal } from './journal';
 import type { ReceivedPush } from './live';
-import { createQueryClient, persistQueries, queriesPrefix } from './queries';
+import { isUnsent } from './outbox';
+import { createQueryClient, followServer, persistQueries, queriesPrefix } from './queries';
 import { bestEffort, decode, encode, removeAll, setting } from './storage/rows';
 
 /** In the child app, `signedOut` is unpaired and `family` is paired. */
@@ -36,6 +37,19 @@ const SIGNED_OUT = {
 };
 const REMOVED = 'You are no longer in that family: you were removed, or it was deleted.';
 
+const SOS_LOST = 'Your SOS may not have arrived. Call a parent, or ask an adult near you.';
+
+const isSos = ({ name }: { name: string | null }) => name === 'sendSos';
+
+/** An SOS that outlived its pairing would ring days after the need has passed. */
+const abandonSos = (device: Device, childId: string) =>
+  createJournal(device, childId, () => {}).change(({ rows }) => ({
+    put: rows
+      .filter(isUnsent)
+      .filter(isSos)
+      .map((row) => ({ ...row, state: 'refused', error: { code: 'unpaired', message: SOS_LOST } })),
+  }));
+
 /** Starts and stops an engine as people sign in and out, and says which stage the app is at. */
 export function createSession(device: Device, clock: Clock, onPush: (push: ReceivedPush) => void) {
   const { storage, vault } = device;
@@ -54,14 +68,9 @@ export function createSession(device: Device, clock: Clock, onPush: (push: Recei
 
   const selection = (ownerId: string) => setting(storage, `${ownerId}/child`, z.string());
 
-  family.subscribe(({ view, connection }, old) => {
+  family.subscribe(({ view }, old) => {
     if (view && !old.view) session.setState({ stage: 'family', notice: null });
     if (!view && session.getState().stage === 'family') bestEffort(followOtherTab());
-    const reconnected = old.connection === 'offline' && connection !== 'offline';
-    const changed = view?.version !== old.view?.version || view?.today !== old.view?.today;
-    if (!view || !old.view || !(changed || reconnected)) return;
-    forgetLocations(queries, old.view, view);
-    void queries.invalidateQueries();
   });
 
   const isTokenStored = async (token?: string) =>
@@ -92,6 +101,8 @@ export function createSession(device: Device, clock: Clock, onPush: (push: Recei
       address: session.getState().serverAddress,
       store: family,
       onPush,
+      onSnapshot: (old, next) => followServer(queries, old, next),
+      onReconnected: () => void queries.invalidateQueries(),
       onSignedOut: () => bestEffort(end(SIGNED_OUT[device.app])),
       onNoFamily(hadFamily) {
         session.setState({ stage: 'noFamily', ...(hadFamily && { notice: REMOVED }) });
@@ -108,8 +119,13 @@ export function createSession(device: Device, clock: Clock, onPush: (push: Recei
   /** Drops the token and the cache. The outbox waits for the same account, unless it is erased. */
   async function end(notice: string | null, { erase = false } = {}): Promise<void> {
     const [ended, ownerId] = [active, lastOwnerId];
+    const sosUnsent = family.getState().queued.some(isSos);
     stop();
-    session.setState({ stage: 'signedOut', notice, ...((erase || !notice) && { email: null }) });
+    session.setState({
+      stage: 'signedOut',
+      notice: sosUnsent ? [SOS_LOST, notice].join(' ').trim() : notice,
+      ...((erase || !notice) && { email: null }),
+    });
     family.setState(NO_FAMILY_STATE);
     if (ended) {
       // Another tab may have signed in again since.
@@ -135,6 +151,8 @@ export function createSession(device: Device, clock: Clock, onPush: (push: Recei
 
     /** Resolves once the next stage is known, so that a form can show its spinner until then. */
     async open(given: Credentials): Promise<void> {
+      // Before the token is stored, or a crash or another tab could still send one with it.
+      if (device.app === 'child') await abandonSos(device, given.ownerId);
       await vault.write(encode(given));
       const engine = await begin(given);
       await engine.refresh();

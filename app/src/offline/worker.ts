@@ -4,15 +4,20 @@ const FIRST_DELAY_MS = 500;
 const LONGEST_DELAY_MS = 30_000;
 
 /** Jittered, so that a server that comes back is not met by every device at once. */
-export const backOff = (failures: number, timers: Timers): number =>
-  Math.min(LONGEST_DELAY_MS, FIRST_DELAY_MS * 2 ** failures) * (0.5 + timers.random() / 2);
+export const backOff = (failures: number, timers: Timers, longestMs = LONGEST_DELAY_MS): number =>
+  Math.min(longestMs, FIRST_DELAY_MS * 2 ** failures) * (0.5 + timers.random() / 2);
 
 /** Runs `job` on demand, never twice at once, and again with back-off for as long as it throws. */
-export function createWorker(job: () => Promise<void>, timers: Timers) {
+export function createWorker(
+  job: (failures: number) => Promise<void>,
+  timers: Timers,
+  longestDelayMs?: number,
+) {
   let running: Promise<boolean> = Promise.resolve(true);
   let next: Promise<boolean> | null = null;
   let cancelRetry: (() => void) | null = null;
   let failures = 0;
+  let nudged = false;
   let stopped = false;
 
   async function attempt(): Promise<boolean> {
@@ -21,11 +26,12 @@ export function createWorker(job: () => Promise<void>, timers: Timers) {
     cancelRetry = null;
     if (stopped) return false;
     try {
-      await job();
+      await job(failures);
       failures = 0;
       return true;
     } catch {
-      if (!stopped) cancelRetry = timers.after(backOff(failures++, timers), () => void run());
+      if (!stopped)
+        cancelRetry = timers.after(backOff(failures++, timers, longestDelayMs), () => void run());
       return false;
     }
   }
@@ -36,7 +42,14 @@ export function createWorker(job: () => Promise<void>, timers: Timers) {
   return {
     run,
     /** Runs, unless a failure has set the time of the next run. */
-    nudge: () => void running.then(() => cancelRetry !== null || run()),
+    nudge() {
+      if (nudged) return;
+      nudged = true;
+      void running.then(() => {
+        nudged = false;
+        if (!cancelRetry) void run();
+      });
+    },
     stop() {
       stopped = true;
       cancelRetry?.();

@@ -1,5 +1,5 @@
+import { Mutex } from 'async-mutex';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { takingTurns } from '../inTurn';
 import { type AppName, type DeviceStorage, KEY_END, type Rows } from './types';
 
 async function open(app: AppName): Promise<SQLiteDatabase> {
@@ -22,10 +22,10 @@ async function select(db: SQLiteDatabase, prefix: string): Promise<Rows> {
 
 export function openStorage(app: AppName): DeviceStorage {
   // expo-sqlite's transactions take in every other query on the connection, so ours take turns.
-  const inTurn = takingTurns();
+  const turns = new Mutex();
   let opened: SQLiteDatabase | undefined;
   const withDatabase = <Result>(job: (db: SQLiteDatabase) => Promise<Result>) =>
-    inTurn(async () => job((opened ??= await open(app))));
+    turns.runExclusive(async () => job((opened ??= await open(app))));
 
   return {
     read: (prefix) => withDatabase((db) => select(db, prefix)),
