@@ -126,7 +126,11 @@ test('a clashing edit keeps what was typed, and can be sent again', async () => 
   await sam.sync();
   const [{ key, input, error }] = sam.state().refused;
   expect([input.body.title, error.current.title]).toEqual(['Mine', 'Theirs']);
-  await sam.client.resend(key, { id: task.id, body: { title: 'Mine', was: { title: 'Theirs' } } });
+  await sam.client.edit(
+    'updateTask',
+    { id: task.id, body: { title: 'Mine', was: { title: 'Theirs' } } },
+    key,
+  );
   await sam.sync();
   expect(sam.state().refused).toEqual([]);
   expect((await family.snapshot()).tasks[0].title).toBe('Mine');

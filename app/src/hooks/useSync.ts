@@ -19,6 +19,14 @@ export const useRefusedEdits = () => useSyncState(({ refused }) => refused);
 
 export const useConnection = () => useSyncState(({ connection }) => connection);
 
+/** Whether nothing gets through, be it for the network, the server or this app's age. */
+export const useIsCutOff = () =>
+  useSyncState(({ connection }) => connection !== 'online' && connection !== 'paused');
+
+/** Whether the server answers, but only when asked. */
+export const useIsPolling = () =>
+  useSyncState(({ polling, connection }) => polling && connection === 'online');
+
 export const useStorageFull = () => useSyncState(({ storageFull }) => storageFull);
 
 /** The props of a pull-to-refresh control. */

@@ -3,9 +3,11 @@ import { clashingFields, patchBetween } from '@chores/core';
 export type Values = Record<string, unknown>;
 
 /** Fields that make sense only together, so that a clash on one is a clash on them all. */
-export const SCHEDULE_FIELDS = ['type', 'dueDate', 'weekdays'];
-export const CENTRE_FIELDS = ['lat', 'lng'];
-const LINKED = [SCHEDULE_FIELDS, CENTRE_FIELDS];
+const LINKED = [
+  ['type', 'dueDate', 'weekdays'],
+  ['lat', 'lng'],
+  ['start', 'end'],
+];
 
 interface Edit {
   name: string | null;

@@ -102,8 +102,12 @@ export function createDataClient(device: Device) {
       return view ? notBeforeToday(view, clock.now()) : clock.now();
     },
 
-    edit: async <Name extends EditName>(name: Name, input: InputOf<Name>) =>
-      engine().edit(name, input),
+    /** `replacedKey` names a refused edit, which is dismissed in the same step. */
+    edit: async <Name extends EditName>(name: Name, input: InputOf<Name>, replacedKey?: string) =>
+      engine().edit(name, input, replacedKey),
+
+    /** Whether the rules would let an edit through, as far as this device can tell. */
+    allows: (name: EditName, input: unknown) => sessions.engine()?.allows(name, input) ?? false,
 
     /** A small value that this device keeps for whoever is signed in. */
     setting: <Schema extends z.ZodType>(name: string, schema: Schema) =>
@@ -114,13 +118,6 @@ export function createDataClient(device: Device) {
       setting(device.storage, `device/${name}`, schema),
 
     dismiss: async (key: string) => engine().dismiss(key),
-
-    /** Queues a refused edit again, as a new one, and dismisses the old in the same step. */
-    async resend(key: string, input?: InputOf<EditName>): Promise<string> {
-      const old = family.getState().refused.find((one) => one.key === key);
-      if (!old?.name) throw refused('not_resendable', 'This can no longer be sent again.');
-      return engine().edit(old.name, input ?? old.input, key);
-    },
 
     onPush(listener: (push: ReceivedPush) => void): () => void {
       pushListeners.add(listener);

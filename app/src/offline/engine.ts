@@ -224,6 +224,15 @@ export function createEngine(parts: EngineParts) {
         return changeId(view.me.id, edit.key);
       }),
 
+    allows(name: EditName, input: unknown): boolean {
+      const { view } = store.getState();
+      try {
+        return !!view && !!makeEdit(view, { name, input, key: device.newId(), at: clock.now() });
+      } catch {
+        return false;
+      }
+    },
+
     dismiss: (key: string) =>
       journal.change(({ rows }) => ({
         remove: rows.some((row) => row.key === key && row.state === 'refused') ? [key] : [],

@@ -9,7 +9,8 @@ import {
 import type { EditName } from '@/api/modules';
 import type { InputOf } from '@/api/types';
 import { activeClient } from '@/offline/activeClient';
-import { type Detail, detailsOf, type Values } from '@/utils/editDetails';
+import { bodyOf, splitClash, type Values } from '@/offline/clashes';
+import { type Detail, detailsOf } from '@/utils/editDetails';
 import { choose } from './sheetStore';
 
 /** An edit's changed fields, and the record as somebody else has meanwhile left it. */
@@ -17,8 +18,6 @@ export interface Clash {
   patch: Values;
   current: Values;
 }
-
-export const bodyOf = (input: unknown): Values => (Object(input) as { body?: Values }).body ?? {};
 
 export const withBody = (input: unknown, body: Values) =>
   ({ ...Object(input), body }) as InputOf<EditName>;
@@ -73,19 +72,28 @@ export async function chooseVersions(clash: Clash) {
 }
 
 /**
- * Saves an edit, first asking about each field that somebody else changed while it was being made.
- * Resolves to null when their version stays and nothing is left to save.
+ * Saves an edit. Where somebody else changed some of its fields while it was being made, the others
+ * are saved first, and then the person is asked. Null when nothing of it was left to save.
  */
-export async function settlingClashes(
+export async function saveSettling(
+  name: EditName,
   input: InputOf<EditName>,
-  save: (input: InputOf<EditName>) => Promise<string>,
+  replacedKey?: string,
 ): Promise<string | null> {
+  const client = activeClient();
   try {
-    return await save(input);
+    return await client.edit(name, input, replacedKey);
   } catch (error) {
-    const clash = error instanceof Refusal && clashIn(input, error.details);
-    const body = clash ? await chooseVersions(clash) : undefined;
+    const current = error instanceof Refusal && error.details.current;
+    const { queued, refused } = client.family.getState();
+    const parts = current && splitClash({ name, input }, current, [...queued, ...refused]);
+    if (!parts) throw error;
+    const { agreed, disputed } = parts;
+    if (!disputed) return agreed && saveSettling(name, withBody(input, agreed), replacedKey);
+
+    const saved = agreed && (await client.edit(name, withBody(input, agreed)));
+    const body = await chooseVersions({ patch: disputed, current });
     if (body === undefined) throw error;
-    return body && settlingClashes(withBody(input, body), save);
+    return body ? saveSettling(name, withBody(input, body), replacedKey) : saved;
   }
 }

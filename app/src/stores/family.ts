@@ -2,7 +2,8 @@ import type { EndpointName } from '@chores/core';
 import type { EditName } from '@/api/modules';
 import type { InputArgs, InputOf } from '@/api/types';
 import { activeClient } from '@/offline/activeClient';
-import { settlingClashes } from './clashes';
+import type { RefusedEdit } from '@/offline/outbox';
+import { saveSettling } from './clashes';
 
 /**
  * Saves a change on this device, shows it, and sends it when it can. Rejects, with nothing queued,
@@ -11,9 +12,7 @@ import { settlingClashes } from './clashes';
  * changed the same field, the person is first asked which value stays.
  */
 export const edit = async <Name extends EditName>(name: Name, ...[input]: InputArgs<Name>) =>
-  (await settlingClashes(input as InputOf<EditName>, (settled) =>
-    activeClient().edit(name, settled as InputOf<Name>),
-  )) ?? activeClient().newId();
+  (await saveSettling(name, input as InputOf<EditName>)) ?? activeClient().newId();
 
 /** One request, now. It needs a connection. */
 export const call = <Name extends EndpointName>(name: Name, ...[input]: InputArgs<Name>) =>
@@ -28,9 +27,10 @@ export async function refresh(): Promise<boolean> {
 
 export const dismissRefused = (key: string) => activeClient().dismiss(key);
 
-export async function resendRefused(key: string, input: InputOf<EditName>): Promise<void> {
-  const sent = await settlingClashes(input, (settled) => activeClient().resend(key, settled));
-  if (sent === null) await dismissRefused(key);
+/** Queues a refused edit again, as a new one, and dismisses the old in the same step. */
+export async function resendRefused({ key, name }: RefusedEdit, input: InputOf<EditName>) {
+  if (name !== null) await saveSettling(name, input, key);
+  await dismissRefused(key);
 }
 
 /** The view at this instant, for event handlers. Components use `useFamily`. */

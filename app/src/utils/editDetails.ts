@@ -5,7 +5,7 @@ import { formatDay, formatTime, formatWeekdays, WEEKDAYS } from './dates';
 import { formatSigned } from './text';
 import { zoneCity } from './timeZones';
 
-export type Values = Record<string, unknown>;
+type Values = Record<string, unknown>;
 
 /** One thing that a person sets in an editor, in words. It may be stored as several fields. */
 export interface Detail {
@@ -29,6 +29,7 @@ const detail = <Value>(
 });
 
 const clock = (time: string) => formatTime(time);
+const date = (day: string, { today }: Snapshot) => formatDay(day, today);
 const points = (count: number) => plural(count, 'point');
 const onOff = (on: boolean) => (on ? 'On' : 'Off');
 const colorName = (color: string) =>
@@ -65,10 +66,13 @@ const DETAILS: Detail[] = [
   detail('category', 'Category', (category: Category) => CATEGORY_LOOKS[category].label),
   detail('points', 'Points', points),
   detail('delta', 'Points', (delta: number) => formatSigned(delta)),
+  detail('amount', 'Points', points),
   detail('childIds', 'Children', (ids: string[], view) =>
     ids.map((id) => memberName(view, id)).join(', '),
   ),
   schedule,
+  detail('from', 'First day', date),
+  detail('to', 'Last day', date),
   detail('dueTime', 'Due time', clock),
   detail('reminderTime', 'Reminder', clock),
   detail('needsApproval', 'Needs approval', onOff),

@@ -36,11 +36,6 @@ export function InstanceRow({ instance, onPress, dayLabel, action }: InstanceRow
   );
 }
 
-interface WorkRowProps {
-  instance: TaskInstance;
-  dayLabel?: string;
-}
-
 /** What a swipe to the right and to the left does. */
 function swipesOf(instance: TaskInstance) {
   const swipe = (decide: (instance: TaskInstance) => unknown) => () => void decide(instance);
@@ -54,7 +49,14 @@ function swipesOf(instance: TaskInstance) {
   } as const;
 }
 
-const WorkRow = memo(function WorkRow({ instance, dayLabel }: WorkRowProps) {
+/** A child's work among that of `day`, with all that a caregiver can do about it. */
+export const WorkRow = memo(function WorkRow({
+  instance,
+  day,
+}: {
+  instance: TaskInstance;
+  day: string;
+}) {
   const open = useInstanceActions();
   const tick = isNotDone(instance) && (
     <IconButton
@@ -69,7 +71,7 @@ const WorkRow = memo(function WorkRow({ instance, dayLabel }: WorkRowProps) {
     <SwipeRow {...swipesOf(instance)}>
       <InstanceRow
         instance={instance}
-        dayLabel={dayLabel}
+        dayLabel={instance.date === day ? undefined : formatDay(instance.date, day)}
         action={tick}
         onPress={() => open(instance)}
       />
@@ -77,16 +79,11 @@ const WorkRow = memo(function WorkRow({ instance, dayLabel }: WorkRowProps) {
   );
 });
 
-/** A child's work on `day`, with all that a caregiver can do about it. */
 export function WorkList({ work, day }: { work: TaskInstance[]; day: string }) {
   return (
     <ListCard>
       {work.map((instance) => (
-        <WorkRow
-          key={instance.id}
-          instance={instance}
-          dayLabel={instance.date === day ? undefined : formatDay(instance.date, day)}
-        />
+        <WorkRow key={instance.id} instance={instance} day={day} />
       ))}
     </ListCard>
   );

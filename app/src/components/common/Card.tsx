@@ -56,6 +56,16 @@ export function ListCard({ children, className }: { children: ReactNode; classNa
   );
 }
 
+/** One row's share of a card, for a list that draws only some of its rows. */
+export function CardPart(props: { first: boolean; last: boolean; children: ReactNode }) {
+  const corners = `${props.first ? 'rounded-t-2xl border-t' : ''} ${props.last ? 'rounded-b-2xl' : ''}`;
+  return (
+    <View className={`overflow-hidden border-x border-b border-line bg-card ${corners}`}>
+      {props.children}
+    </View>
+  );
+}
+
 interface StatTileProps {
   label: string;
   value: number | string;

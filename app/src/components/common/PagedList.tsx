@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { GUTTER } from '@/constants/tokens';
 import { BottomClearanceContext } from '@/hooks/useLayout';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
+import { CardPart } from './Card';
 import { ErrorState } from './EmptyState';
 import { LongList } from './LongList';
 import { SkeletonList, Spinner } from './Skeleton';
@@ -22,9 +23,6 @@ interface PagedListProps<T> {
   onEndReached?: () => void;
   onRefresh?: () => unknown;
 }
-
-const cardPart = (first: boolean, last: boolean) =>
-  `overflow-hidden border-x border-b border-line bg-card ${first ? 'rounded-t-2xl border-t' : ''} ${last ? 'rounded-b-2xl' : ''}`;
 
 /** A long list that draws only what is in sight, for a Screen with `scroll={false}`. */
 export function PagedList<T>({
@@ -48,11 +46,15 @@ export function PagedList<T>({
     <LongList
       data={items}
       keyExtractor={keyOf}
-      renderItem={({ item, index }) => (
-        <View className={grouped ? cardPart(index === 0, index === items.length - 1) : 'pb-3'}>
-          {renderItem(item, index)}
-        </View>
-      )}
+      renderItem={({ item, index }) =>
+        grouped ? (
+          <CardPart first={index === 0} last={index === items.length - 1}>
+            {renderItem(item, index)}
+          </CardPart>
+        ) : (
+          <View className="pb-3">{renderItem(item, index)}</View>
+        )
+      }
       ListHeaderComponent={header ? <View className="gap-4 pb-3">{header}</View> : null}
       ListFooterComponent={waiting || failure || (hasItems ? null : empty)}
       contentContainerStyle={{ paddingHorizontal: GUTTER, paddingTop: 12, paddingBottom }}

@@ -1,8 +1,8 @@
-import { memberName, plural, plusDays } from '@chores/core';
+import { memberName, plural, plusDays, type TaskInstance } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { memo, type ReactNode } from 'react';
 import { WaitingRow } from '@/components/approval/WaitingRow';
-import { WorkList } from '@/components/chores/WorkList';
+import { WorkRow } from '@/components/chores/WorkList';
 import {
   Banner,
   Button,
@@ -14,12 +14,14 @@ import {
   Section,
   TapGuard,
 } from '@/components/common';
+import { CardList } from '@/components/common/CardList';
 import { ChildSwitcher } from '@/components/family/ChildSwitcher';
 import { FamilyTimeNote } from '@/components/family/FamilyTimeNote';
 import { useAfterPaint } from '@/hooks/useAfterPaint';
 import { useFamily, useSelectedChild } from '@/hooks/useFamily';
 import { useQueue } from '@/hooks/useQueue';
 import { useNow } from '@/hooks/useTime';
+import { refresh } from '@/stores/family';
 import { formatDay, timeAgo } from '@/utils/dates';
 import { progressOf, workOn } from '@/utils/work';
 import { HeroCard } from './HeroCard';
@@ -89,33 +91,25 @@ function MissedYesterday({ childId }: { childId: string }) {
   );
 }
 
-const TodaysTasks = memo(function TodaysTasks({ childId }: { childId: string }) {
+function NothingToday({ childId }: { childId: string }) {
   const navigation = useNavigation();
   const name = useFamily((family) => memberName(family, childId));
-  const today = useFamily((family) => family.today);
-  const work = useFamily((family) => workOn(family, childId, today));
   return (
-    <Section title="Today’s tasks">
-      {work.length === 0 && (
-        <Card>
-          <EmptyState
-            compact
-            icon="sunny"
-            title={`Nothing for ${name} today`}
-            action={{ label: 'Add a task', onPress: () => navigation.navigate('TaskEditor') }}
-            secondaryAction={{
-              label: 'Get task ideas',
-              icon: 'bulb',
-              onPress: () => navigation.navigate('TaskIdeas', { childId }),
-            }}
-          />
-        </Card>
-      )}
-      <WorkList work={work} day={today} />
-      <MissedYesterday childId={childId} />
-    </Section>
+    <Card>
+      <EmptyState
+        compact
+        icon="sunny"
+        title={`Nothing for ${name} today`}
+        action={{ label: 'Add a task', onPress: () => navigation.navigate('TaskEditor') }}
+        secondaryAction={{
+          label: 'Get task ideas',
+          icon: 'bulb',
+          onPress: () => navigation.navigate('TaskIdeas', { childId }),
+        }}
+      />
+    </Card>
   );
-});
+}
 
 function SelectedChild() {
   const navigation = useNavigation();
@@ -136,21 +130,55 @@ function SelectedChild() {
   );
 }
 
-/** The list is below the fold, so a switch of child shows the card first. */
-function SelectedChildsTasks() {
-  const childId = useAfterPaint(useSelectedChild()?.id);
-  return childId ? <TodaysTasks childId={childId} /> : null;
-}
-
 /** Each part selects its own data, so that a change draws only the parts that show it. */
-export function FamilyDay() {
+const Overview = memo(function Overview() {
   return (
     <>
       <ChildSwitcher />
       <FamilyTimeNote />
       <SelectedChild />
       <WaitingApprovals />
-      <SelectedChildsTasks />
     </>
   );
+});
+
+interface DayProps {
+  above: ReactNode;
+  below: ReactNode;
+}
+
+const Day = memo(function Day(props: DayProps & { childId: string; work: TaskInstance[] }) {
+  const { above, below, childId, work } = props;
+  const today = useFamily((family) => family.today);
+  const heading = (
+    <Section title="Today’s tasks">
+      {work.length === 0 && <NothingToday childId={childId} />}
+    </Section>
+  );
+  return (
+    <CardList
+      header={
+        <>
+          {above}
+          <Overview />
+        </>
+      }
+      cards={[{ key: 'today', heading, data: work }]}
+      renderRow={(instance) => <WorkRow instance={instance} day={today} />}
+      footer={
+        <>
+          <MissedYesterday childId={childId} />
+          {below}
+        </>
+      }
+      onRefresh={refresh}
+    />
+  );
+});
+
+/** Home's body. The tasks are below the fold, so a switch of child shows the card first. */
+export function FamilyDay(props: DayProps) {
+  const childId = useAfterPaint(useSelectedChild()?.id) ?? '';
+  const work = useFamily((family) => workOn(family, childId, family.today));
+  return <Day {...props} childId={childId} work={work} />;
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Banner, Button, Card, IconCircle, Text } from '@/components/common';
 import { useLocked } from '@/hooks/useFamily';
 import { acknowledge, mapLabel, showOnMap, type SosCall, useSosCalls } from '@/hooks/useSosCalls';
-import { useConnection, usePending } from '@/hooks/useSync';
+import { useIsCutOff, usePending } from '@/hooks/useSync';
 import { SosFacts } from './SosNotes';
 
 interface CallProps {
@@ -47,7 +47,7 @@ function Unanswered({ call, offersMap }: CallProps) {
 
 function Answered({ call, offersMap }: CallProps) {
   const pending = usePending(call.sos.id);
-  const unsent = useConnection() === 'offline' && pending;
+  const unsent = useIsCutOff() && pending;
   return (
     <Banner
       icon={unsent ? 'cloud-offline' : 'checkmark-circle'}

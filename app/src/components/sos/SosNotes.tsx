@@ -3,6 +3,7 @@ import { Platform, View } from 'react-native';
 import { Banner, Icon, Text } from '@/components/common';
 import type { IconName } from '@/constants/types';
 import { useFamily, useLocked } from '@/hooks/useFamily';
+import { useIsPolling } from '@/hooks/useSync';
 import { useAge } from '@/hooks/useTime';
 
 function Fact({ icon, text }: { icon: IconName; text: string }) {
@@ -32,7 +33,13 @@ export function SosFacts({ sos: { at, positionAt } }: { sos: SosEvent }) {
 export function DeliveryNote() {
   const locked = useLocked();
   const reachesClosedApps = useFamily(({ capabilities }) => capabilities.reachesClosedApps);
+  const polling = useIsPolling();
   if (locked) return <Banner tone="points" text="SOS is off without a subscription." />;
+  if (polling) {
+    const text =
+      'No live connection. While this app is open, changes and SOS alarms arrive within 5 seconds, but notifications may not.';
+    return <Banner tone="points" icon="pulse" text={text} />;
+  }
   if (reachesClosedApps && Platform.OS !== 'web') return null;
   return <Banner icon="volume-medium" text="SOS alarms sound only while this app is open." />;
 }

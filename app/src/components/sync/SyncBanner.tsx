@@ -21,24 +21,41 @@ function ReadOnlyBanner() {
   );
 }
 
+const MOST_REFUSALS_SHOWN = 10;
+
+/** `waiting` is for when edits are queued. */
+const TROUBLES = {
+  offline: {
+    icon: 'cloud-offline',
+    idle: 'Offline – showing saved data',
+    waiting: 'Offline – will send when connected',
+  },
+  failing: {
+    icon: 'warning',
+    idle: 'The server is not working – showing saved data',
+    waiting: 'The server is not working – will send when it is back',
+  },
+  outdated: {
+    icon: 'arrow-up-circle',
+    idle: 'This app needs updating – showing saved data',
+    waiting: 'This app needs updating – your changes are kept until then',
+  },
+} as const;
+
 function FamilyStatus() {
   const connection = useConnection();
-  const unsent = useUnsentCount();
+  const unsent = useUnsentCount() > 0;
   const refused = useRefusedEdits();
   const full = useStorageFull();
   const expired = useFamily(({ family }) => family.subStatus === 'expired');
-  const offline = connection === 'offline';
+  const trouble = connection === 'online' || connection === 'paused' ? null : TROUBLES[connection];
   const readOnly = expired || connection === 'paused';
-  if (!offline && !full && !readOnly && refused.length === 0) return null;
+  if (!trouble && !full && !readOnly && refused.length === 0) return null;
 
   return (
     <View className="my-2 gap-2">
-      {offline && (
-        <Banner
-          tone="points"
-          icon="cloud-offline"
-          text={unsent > 0 ? 'Offline – will send when connected' : 'Offline – showing saved data'}
-        />
+      {trouble && (
+        <Banner tone="points" icon={trouble.icon} text={unsent ? trouble.waiting : trouble.idle} />
       )}
       {full && (
         <Banner
@@ -49,10 +66,17 @@ function FamilyStatus() {
       {readOnly && <ReadOnlyBanner />}
       {refused.length > 0 && (
         // Many refusals scroll, so that they never push the screen out of sight.
-        <ScrollView className="max-h-52" contentContainerClassName="gap-2">
-          {refused.map((edit) => (
+        <ScrollView
+          className="max-h-52"
+          contentContainerClassName="gap-2"
+          keyboardShouldPersistTaps="handled"
+        >
+          {refused.slice(0, MOST_REFUSALS_SHOWN).map((edit) => (
             <RefusedBanner key={edit.key} edit={edit} />
           ))}
+          {refused.length > MOST_REFUSALS_SHOWN && (
+            <Banner tone="danger" text={`${refused.length - MOST_REFUSALS_SHOWN} more not saved`} />
+          )}
         </ScrollView>
       )}
     </View>

@@ -1,4 +1,4 @@
-import { conflict, endpoints, refused } from '@chores/core';
+import { conflict, endpoints, Refusal, refused } from '@chores/core';
 import { Text } from 'react-native';
 import { renderScreen } from '@test/renderScreen';
 import { after, IDS, sampleFamily, seenBy } from '@test/sampleFamily';
@@ -66,6 +66,57 @@ test('closing the question saves nothing, and nor does keeping their only change
   await press(/8 points/);
   expect(await yielded.saving).toEqual(expect.any(String));
   expect(queued()).toEqual([]);
+});
+
+test('what does not clash is saved before the question is answered', async () => {
+  const { queued } = await open({ snapshot: alexEdited({ points: 8 }), offline: true });
+  const was = { title: 'Read for 20 minutes', points: 5 };
+  const { saving } = await save({ title: 'Read', points: 9, was });
+  expect(queued().map(({ input }) => input.body)).toEqual([
+    { title: 'Read', was: { title: was.title } },
+  ]);
+  await press('Close');
+  await saving;
+});
+
+test('one’s own queued edit is no clash', async () => {
+  const { view } = await open({ offline: true });
+  for (const points of [6, 7]) {
+    await act(() => edit('updateTask', { id: IDS.read, body: { points, was: { points: 5 } } }));
+  }
+  expect(view().tasks.find(({ id }) => id === IDS.read).points).toBe(7);
+});
+
+test('a refused edit that cannot work as it is can be corrected', async () => {
+  const tooFew = () => Promise.reject(refused('not_enough_points', 'Mia has only 3 points.'));
+  const withPoints = (delta) =>
+    after(sampleFamily(), 'adjustPoints', { id: IDS.mia, body: { delta, note: 'Kind' } });
+  const { server, client, queued } = await open({
+    snapshot: withPoints(20),
+    answers: { adjustPoints: tooFew },
+  });
+  await act(() => edit('adjustPoints', { id: IDS.mia, body: { delta: -10, note: 'Window' } }));
+  await screen.findByText('Try again');
+  server.snapshot = withPoints(3);
+  server.answers = {};
+  await act(client.refresh);
+  expect(screen.queryByText('Try again')).toBeNull();
+
+  await press('Correct');
+  fireEvent.changeText(screen.getByDisplayValue('-10'), '-3');
+  await press('Send again');
+  expect(queued()).toMatchObject([{ input: { body: { delta: -3, note: 'Window' } } }]);
+  expect(screen.queryByText(/Not saved/)).toBeNull();
+});
+
+test('a server that fails, and one that this app cannot read, are each named', async () => {
+  const { server, client } = await open();
+  server.answers.getSnapshot = () => Promise.reject(new Refusal(503, { code: 'x', message: 'x' }));
+  await act(client.refresh);
+  expect(screen.getByText(/The server is not working/)).toBeTruthy();
+  server.answers.getSnapshot = () => ({ format: 2 });
+  await act(client.refresh);
+  expect(screen.getByText(/This app needs updating/)).toBeTruthy();
 });
 
 test('a refused edit shows what was typed, and can be sent again', async () => {

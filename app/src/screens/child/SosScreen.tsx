@@ -8,7 +8,7 @@ import { useColors } from '@/hooks/useColors';
 import { useFamily, useLocked } from '@/hooks/useFamily';
 import { useNativeDriver } from '@/hooks/useMotion';
 import { useSosCalls } from '@/hooks/useSosCalls';
-import { useConnection, usePending, useRefusedEdits } from '@/hooks/useSync';
+import { useConnection, useIsCutOff, usePending, useRefusedEdits } from '@/hooks/useSync';
 import { useAge } from '@/hooks/useTime';
 import { edit } from '@/stores/family';
 import { confirm } from '@/stores/sheetStore';
@@ -105,6 +105,12 @@ const STATUSES = {
     icon: 'cloud-offline',
     tone: 'points',
   },
+  stuck: {
+    title: 'An SOS may not get through',
+    text: `This app cannot work with the server right now. ${GET_HELP}`,
+    icon: 'warning',
+    tone: 'points',
+  },
   ready: {
     title: 'Need help?',
     text: 'Hold the button to send an SOS to your family.',
@@ -125,19 +131,23 @@ function useStatus(): Status {
       .at(-1),
   );
   const offline = useConnection() === 'offline';
+  const cutOff = useIsCutOff();
   const locked = useLocked();
   const ageOf = useAge();
 
-  if (locked) return STATUSES.off;
   if (pending) return offline ? STATUSES.waiting : STATUSES.sending;
-  if (refusal && refusal.at > (lastSentAt ?? '')) return STATUSES.refused;
-  if (!call) return offline ? STATUSES.offline : STATUSES.ready;
+  if (refusal && refusal.at > (lastSentAt ?? '')) {
+    return locked ? { ...STATUSES.refused, text: STATUSES.off.text } : STATUSES.refused;
+  }
+  if (locked) return STATUSES.off;
+  if (!call && cutOff) return offline ? STATUSES.offline : STATUSES.stuck;
+  if (!call) return STATUSES.ready;
   if (call.answer) {
     return { title: call.answer, text: 'Your SOS has been seen.', icon: 'heart', tone: 'brand' };
   }
   return {
     title: `SOS sent ${ageOf(call.sos.at)}`,
-    text: `${offline ? 'You are offline, so an answer cannot reach you.' : 'Nobody has answered yet.'} ${GET_HELP}`,
+    text: `${cutOff ? 'You are not connected, so an answer cannot reach you.' : 'Nobody has answered yet.'} ${GET_HELP}`,
     icon: 'paper-plane',
     tone: 'points',
   };

@@ -1,5 +1,6 @@
 import {
   type Child,
+  type Lesson,
   lessonsOn,
   type Snapshot,
   type TaskInstance,
@@ -27,6 +28,7 @@ import {
   StatTile,
   Text,
 } from '@/components/common';
+import { CardList } from '@/components/common/CardList';
 import { FamilyTimeNote } from '@/components/family/FamilyTimeNote';
 import { useFamily } from '@/hooks/useFamily';
 import { keyOfBadge, useNewBadge } from '@/hooks/useNewBadge';
@@ -40,20 +42,23 @@ import { type DayProgress, inDueOrder, isSentBack, progressOf, workOn } from '@/
 /** What a child sees of the family's view, each list in the order that it is due. */
 function childDay(family: Snapshot) {
   const { me, today, offsets, children, instances } = family;
-  const mine = instances.filter(({ childId }) => childId === me.id).sort(inDueOrder);
-  const rest = mine.filter((instance) => !isSentBack(instance));
   // Older work stays for the day of its approval, or the child would never see its praise.
   const isNews = ({ status, attempts }: TaskInstance) => {
     const decidedAt = status === 'approved' && attempts.at(-1)?.decidedAt;
     return decidedAt ? wallClock(offsets, decidedAt).day === today : status === 'done_pending';
   };
+  const mine = instances
+    .filter((one) => one.childId === me.id && (one.date >= today || isSentBack(one) || isNews(one)))
+    .sort(inDueOrder);
+  const rest = mine.filter((instance) => !isSentBack(instance));
   return {
     child: children.find(({ id }) => id === me.id),
     today,
     progress: progressOf(workOn(family, me.id, today)),
     sentBack: mine.filter(isSentBack),
     todays: rest.filter(({ date }) => date === today),
-    earlier: rest.filter((instance) => instance.date < today && isNews(instance)),
+    earlier: rest.filter(({ date }) => date < today),
+    lessons: lessonsOn(family.lessons, me.id, weekdayOf(today)),
     upcoming: rest.filter(
       ({ date, oneTime, status }) => date > today && oneTime && status !== 'excused',
     ),
@@ -120,12 +125,7 @@ const MyBadges = memo(function MyBadges({ child }: { child: Child }) {
   );
 });
 
-/** The child's own lessons, on days that have any. */
-function TodaysLessons() {
-  const lessons = useFamily(({ lessons, me, today }) =>
-    lessonsOn(lessons, me.id, weekdayOf(today)),
-  );
-  if (lessons.length === 0) return null;
+const TodaysLessons = memo(function TodaysLessons({ lessons }: { lessons: Lesson[] }) {
   return (
     <Section title="Today’s lessons">
       <ListCard>
@@ -141,7 +141,7 @@ function TodaysLessons() {
       </ListCard>
     </Section>
   );
-}
+});
 
 function ReminderOffer() {
   const { permission, request } = useNotificationPermission();
@@ -156,41 +156,50 @@ function ReminderOffer() {
 }
 
 const Day = memo(function Day({ onTick }: { onTick: (instance: TaskInstance) => void }) {
-  const { child, today, progress, sentBack, todays, earlier, upcoming } = useFamily(childDay);
+  const { child, today, progress, sentBack, todays, earlier, lessons, upcoming } =
+    useFamily(childDay);
 
-  const list = (title: string, instances: TaskInstance[]) =>
-    instances.length > 0 && (
-      <Section title={title}>
-        <ListCard>
-          {instances.map((instance) => (
-            <ChildTaskRow key={instance.id} instance={instance} today={today} onTick={onTick} />
-          ))}
-        </ListCard>
-      </Section>
-    );
+  const card = (title: string, data: TaskInstance[]) =>
+    data.length > 0 ? [{ key: title, heading: <Section title={title} />, data }] : [];
 
   return (
-    <Screen title="Today" onRefresh={refresh}>
-      <FamilyTimeNote />
-      <MyNewBadge />
-      {child && <DaySummary child={child} progress={progress} />}
-      {list('Try again', sentBack)}
-      {list('Your tasks', todays)}
-      {todays.length + sentBack.length === 0 && (
-        <Card>
-          <EmptyState
-            compact
-            icon="sunny"
-            title="Nothing to do today"
-            text="New tasks from your parents show up here."
-          />
-        </Card>
-      )}
-      {list('From earlier', earlier)}
-      <TodaysLessons />
-      {list('Coming up', upcoming)}
-      {child && <MyBadges child={child} />}
-      <ReminderOffer />
+    <Screen title="Today" scroll={false}>
+      <CardList
+        header={
+          <>
+            <FamilyTimeNote />
+            <MyNewBadge />
+            {child && <DaySummary child={child} progress={progress} />}
+            {todays.length + sentBack.length === 0 && (
+              <Card>
+                <EmptyState
+                  compact
+                  icon="sunny"
+                  title="Nothing to do today"
+                  text="New tasks from your parents show up here."
+                />
+              </Card>
+            )}
+          </>
+        }
+        cards={[
+          ...card('Try again', sentBack),
+          ...card('Your tasks', todays),
+          ...card('From earlier', earlier),
+          ...(lessons.length > 0
+            ? [{ key: 'lessons', heading: <TodaysLessons lessons={lessons} />, data: [] }]
+            : []),
+          ...card('Coming up', upcoming),
+        ]}
+        renderRow={(instance) => <ChildTaskRow instance={instance} today={today} onTick={onTick} />}
+        footer={
+          <>
+            {child && <MyBadges child={child} />}
+            <ReminderOffer />
+          </>
+        }
+        onRefresh={refresh}
+      />
     </Screen>
   );
 });

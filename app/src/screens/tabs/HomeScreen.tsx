@@ -73,6 +73,13 @@ export function HomeScreen() {
   const navigation = useNavigation();
   const familyName = useFamily(({ family }) => family.name);
   const hasChildren = useFamily(({ children }) => children.length > 0);
+  const notices = (
+    <>
+      <PinnedSos />
+      <TrialPill />
+      <PermissionBanner />
+    </>
+  );
   return (
     <Screen
       title="Home"
@@ -93,22 +100,23 @@ export function HomeScreen() {
           />
         </>
       }
+      scroll={!hasChildren}
       onRefresh={refresh}
     >
-      <PinnedSos />
-      <TrialPill />
-      <PermissionBanner />
       {hasChildren ? (
-        <FamilyDay />
+        <FamilyDay above={notices} below={<LatestAlerts />} />
       ) : (
-        <EmptyState
-          icon="happy"
-          title="Add your first child"
-          text="Then set their tasks, approve their work and watch the points grow."
-          action={{ label: 'Add child', onPress: () => navigation.navigate('ChildEditor') }}
-        />
+        <>
+          {notices}
+          <EmptyState
+            icon="happy"
+            title="Add your first child"
+            text="Then set their tasks, approve their work and watch the points grow."
+            action={{ label: 'Add child', onPress: () => navigation.navigate('ChildEditor') }}
+          />
+          <LatestAlerts />
+        </>
       )}
-      <LatestAlerts />
     </Screen>
   );
 }
