@@ -1,5 +1,6 @@
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expo from 'eslint-config-expo/flat.js';
+import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import tseslint from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/test/**'];
@@ -33,9 +34,28 @@ const NATIVE_ALERT = {
   message: 'Alert does nothing on the web. Use confirm() or toast().',
 };
 
+/** The app's folders. A file imports from its own layer and from those after it. */
+const LAYERS = [
+  ['navigation', 'providers'],
+  ['screens'],
+  ['components'],
+  ['hooks'],
+  ['offline', 'stores', 'gateways'],
+  ['api'],
+  ['utils', 'constants', 'assets'],
+];
+
+const layersBefore = (index) => ({
+  regex: `^(@/|(\\.\\./)+)(${['\\w+App', ...LAYERS.slice(0, index).flat()].join('|')})(/|$)`,
+  message: `Imports run one way: ${LAYERS.map((layer) => layer.join(', ')).join(' → ')}.`,
+});
+
 const banImports = (options) => ({
   '@typescript-eslint/no-restricted-imports': ['error', options],
 });
+
+const banInApp = (...patterns) =>
+  banImports({ paths: [...BARRELS, NATIVE_ALERT], patterns: [workspace('server'), ...patterns] });
 
 export default defineConfig(
   globalIgnores(['**/dist/', '**/.expo/', '**/coverage/', 'playwright-report/', 'test-results/']),
@@ -71,10 +91,27 @@ export default defineConfig(
       ],
     },
   },
+  { files: ['app/src/**/*.{ts,tsx}'], ignores: TESTS, rules: banInApp() },
+  LAYERS.map((folders, index) => ({
+    files: folders.map((folder) => `app/src/${folder}/**/*.{ts,tsx}`),
+    // The edits that replay offline are declared beside the client, and use the offline view.
+    ignores: [...TESTS, 'app/src/api/modules/**'],
+    rules: banInApp(layersBefore(index)),
+  })),
   {
-    files: ['app/src/**/*.{ts,tsx}'],
+    files: ['{app,core}/src/**/*.{ts,tsx}'],
     ignores: TESTS,
-    rules: banImports({ paths: [...BARRELS, NATIVE_ALERT], patterns: [workspace('server')] }),
+    plugins: { 'import-x': importX },
+    settings: {
+      'import-x/extensions': ['.ts', '.tsx'],
+      'import-x/resolver-next': [
+        createNodeResolver({
+          extensions: ['.ts', '.tsx'],
+          alias: { '@': [`${import.meta.dirname}/app/src`] },
+        }),
+      ],
+    },
+    rules: { 'import-x/no-cycle': ['error', { includeTypes: true, ignoreExternal: true }] },
   },
   { files: ['server/**/*.ts'], rules: banImports({ patterns: [workspace('app')] }) },
   {
