@@ -7,6 +7,8 @@ import { check } from './support/screens';
 const ago = (minutes: number) => plusMs(START, -minutes * MINUTE_MS);
 const map = (page: Page) => page.getByRole('application');
 
+test.use({ hasTouch: true });
+
 test('Acceptance check 7: leaving the zone Home gives an exit notification and an alert', async ({
   family,
   server,
@@ -30,7 +32,7 @@ test('Acceptance check 7: leaving the zone Home gives an exit notification and a
   await page.getByRole('textbox', { name: 'Name' }).fill('Home');
   await button(page, 'Save').click();
   await expect(page.getByRole('alert')).toContainText('Tap the map');
-  await map(page).click();
+  await map(page).tap();
   await page.getByRole('switch', { name: 'Notify on entry' }).click();
   await check(page, 'zone-editor');
   await button(page, 'Save').click();
@@ -108,6 +110,17 @@ test('the map is to scale, goes grey, shows an SOS and past days, and can be cle
   await expect.poll(async () => (await line()).x).toBeCloseTo(fitted.x + 100, 0);
   await page.mouse.wheel(0, -250);
   await expect.poll(async () => (await line()).width).toBeCloseTo(2 * fitted.width, 0);
+  const { x: left, y: top } = (await map(page).boundingBox())!;
+  const touchScreen = await page.context().newCDPSession(page);
+  const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...xs: number[]) =>
+    touchScreen.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: xs.map((x, id) => ({ id, x: left + x, y: top + 100 })),
+    });
+  await touch('touchStart', 50, 250);
+  await touch('touchMove', 100, 200);
+  await touch('touchEnd');
+  await expect.poll(async () => (await line()).width).toBeCloseTo(fitted.width, 0);
   await button(page, 'Recentre the map').click();
   expect(await line()).toEqual(fitted);
 

@@ -237,7 +237,7 @@ const ROUTES: ParentRoute[] = [
     name: 'Map',
     path: 'map',
     title: 'Map',
-    component: lazyScreen(async () => (await import('@/screens/tabs/MapScreen')).MapScreen),
+    component: lazyScreen(async () => (await import('@/screens/mapScreens')).MapScreen),
     tab: { icon: 'map', order: 4 },
   },
   {
@@ -251,9 +251,7 @@ const ROUTES: ParentRoute[] = [
     name: 'ZoneEditor',
     path: 'children/:childId/zones/edit',
     title: 'Zone',
-    component: lazyScreen(
-      async () => (await import('@/screens/parent/ZoneEditorScreen')).ZoneEditorScreen,
-    ),
+    component: lazyScreen(async () => (await import('@/screens/mapScreens')).ZoneEditorScreen),
   },
 
   {

@@ -145,3 +145,12 @@ export function readPlace(text: string): Place | undefined {
 
 /** To about a metre. */
 export const formatPlace = ({ lat, lng }: Place): string => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
+/** What fingers, a mouse and a keyboard can do to the drawn map. Spots are pixels from its middle. */
+export interface Steering {
+  move(from: Spot, to: Spot, zoom?: number): void;
+  pick(at: Spot): void;
+}
+
+/** A press that strays by fewer pixels is still a tap. */
+export const TAP_SLOP = 6;

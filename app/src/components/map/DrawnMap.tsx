@@ -3,7 +3,6 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/common';
 import { useOwnView } from '@/hooks/useLocation';
-import { type Steering, useGestures } from '@/hooks/useMapGestures';
 import {
   type Camera,
   cameraOn,
@@ -14,6 +13,7 @@ import {
   placeAt,
   roundDistance,
   type Size,
+  type Steering,
 } from '@/utils/map';
 import { formatDistance } from '@/utils/text';
 import { Drawing } from './Drawing';
@@ -48,7 +48,6 @@ function SizedMap({ scene, focus, subject, onPick, size }: MapProps & { size: Si
       onPick(placeAt(camera, at));
     },
   };
-  const gestures = useGestures(size, steering);
   const label = onPick ? 'Map. Enter picks its middle.' : `Map of ${scene.child.name}’s location.`;
 
   return (
@@ -60,7 +59,7 @@ function SizedMap({ scene, focus, subject, onPick, size }: MapProps & { size: Si
         grid={{ origin: onFocus, step: bar.pixels }}
       />
       <ScaleBar {...bar} />
-      <GestureSurface label={label} steering={steering} {...gestures} />
+      <GestureSurface label={label} size={size} steering={steering} />
       <MapButtons
         onRecentre={() => setOwn(null)}
         onZoom={(factor) => steering.move(MIDDLE, MIDDLE, factor)}

@@ -1,6 +1,14 @@
-import { type CSSProperties, type KeyboardEvent, useEffect, useEffectEvent, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { MIDDLE, type Spot } from '@/utils/map';
+import { select } from 'd3-selection';
+import { type D3ZoomEvent, zoom, zoomIdentity, type ZoomTransform } from 'd3-zoom';
+import {
+  type CSSProperties,
+  type KeyboardEvent,
+  type MouseEvent,
+  useEffect,
+  useEffectEvent,
+  useRef,
+} from 'react';
+import { MIDDLE, type Spot, TAP_SLOP } from '@/utils/map';
 import type { GestureSurfaceProps } from './GestureSurface';
 
 const STEP = 40;
@@ -23,22 +31,34 @@ const STYLE: CSSProperties = {
   outlineOffset: -2,
 };
 
-/** In a browser the wheel zooms too, and the keyboard does all that a finger does. */
-export function GestureSurface({ label, steering, ...gestures }: GestureSurfaceProps) {
+/**
+ * In a browser the wheel zooms too, and the keyboard does all that a finger does. The phones'
+ * gesture library would bring its animation library into the web bundle.
+ */
+export function GestureSurface({ label, size, steering }: GestureSurfaceProps) {
   const surface = useRef<HTMLDivElement>(null);
+  const spotAt = ([x, y]: [number, number]) => ({ x: x - size.width / 2, y: y - size.height / 2 });
 
-  const onWheel = useEffectEvent((event: WheelEvent) => {
-    event.preventDefault();
-    const { clientWidth, clientHeight } = event.currentTarget as HTMLElement;
-    const at = { x: event.offsetX - clientWidth / 2, y: event.offsetY - clientHeight / 2 };
-    steering.move(at, at, 2 ** (-event.deltaY / WHEEL_PIXELS_TO_DOUBLE));
+  const follow = useEffectEvent((before: ZoomTransform, now: ZoomTransform) => {
+    const middle = before.invert([size.width / 2, size.height / 2]);
+    steering.move(MIDDLE, spotAt(now.apply(middle)), now.k / before.k);
   });
+
   useEffect(() => {
-    // React's own wheel listener is passive, so it could not keep the page from scrolling.
-    const stop = new AbortController();
-    surface.current?.addEventListener('wheel', onWheel, { passive: false, signal: stop.signal });
-    return () => stop.abort();
+    let last = zoomIdentity;
+    const gestures = zoom<HTMLDivElement, unknown>()
+      .clickDistance(TAP_SLOP)
+      .wheelDelta(({ deltaY }: WheelEvent) => -deltaY / WHEEL_PIXELS_TO_DOUBLE)
+      .on('zoom', ({ transform }: D3ZoomEvent<HTMLDivElement, unknown>) => {
+        follow(last, transform);
+        last = transform;
+      });
+    const element = select(surface.current!).call(gestures).on('dblclick.zoom', null);
+    return () => void element.on('.zoom', null);
   }, []);
+
+  const onClick = ({ nativeEvent: { offsetX, offsetY } }: MouseEvent) =>
+    steering.pick(spotAt([offsetX, offsetY]));
 
   function onKeyDown(event: KeyboardEvent) {
     if (event.ctrlKey || event.metaKey || event.altKey) return;
@@ -56,9 +76,8 @@ export function GestureSurface({ label, steering, ...gestures }: GestureSurfaceP
       aria-label={`${label} Arrow keys move it. Plus and minus zoom.`}
       tabIndex={0}
       style={STYLE}
+      onClick={onClick}
       onKeyDown={onKeyDown}
-    >
-      <View style={StyleSheet.absoluteFill} {...gestures} />
-    </div>
+    />
   );
 }

@@ -1,6 +1,8 @@
 import { metresBetween } from '@chores/core';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { Platform } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { renderScreen } from '@test/renderScreen';
 import { IDS, NOW, renderWithData } from '@test/renderWithData';
 import { act, fireEvent, screen } from '@testing-library/react-native';
@@ -8,6 +10,7 @@ import { isLoopback } from '@/api/serverAddress';
 import { ZoneEditorScreen } from '@/screens/parent/ZoneEditorScreen';
 import { MapScreen } from '@/screens/tabs/MapScreen';
 import { cameraOn, metresPerPixel, pixelOf, placeAt, project, readPlace } from '@/utils/map';
+import { DrawnMap } from './DrawnMap';
 
 jest.mock('react-native-maps', () => {
   const { Component, createElement } = jest.requireActual('react');
@@ -46,6 +49,16 @@ async function open(component, params?: object) {
 const layOutDrawnMap = () =>
   fireEvent(screen.getByTestId('drawn-map'), 'layout', { nativeEvent: { layout: SIZE } });
 
+/** A gesture on the drawn map that begins at its first event. */
+const make = (gesture: string, ...[start, ...rest]: object[]) =>
+  act(async () =>
+    fireGestureHandler(getByGestureTestId(`map-${gesture}`), [
+      { ...start, state: State.BEGAN },
+      { ...start, state: State.ACTIVE },
+      ...rest,
+    ]),
+  );
+
 test('the Map shows the last position, and the route on the map that the phone has', async () => {
   await open(MapScreen);
   expect(await screen.findByText('Mia · just now')).toBeTruthy();
@@ -58,16 +71,32 @@ test('the Map shows the last position, and the route on the map that the phone h
   }
 });
 
+test('the drawn map follows a drag, and zooms about the fingers', async () => {
+  const onPick = jest.fn();
+  const scene = { child: { name: 'Mia', color: '#58CC02' }, position: null, zones: [] };
+  await renderScreen(() => (
+    <DrawnMap scene={scene} focus={[position]} subject="" onPick={onPick} />
+  ));
+  layOutDrawnMap();
+  async function metresAway(x: number) {
+    await make('tap', { x, y: 150 });
+    return metresBetween(position, onPick.mock.lastCall[0]);
+  }
+  const before = await metresAway(250);
+  await make('drag', ...[0, 20, 50].map((translationX) => ({ translationX })));
+  expect(await metresAway(200)).toBeCloseTo(0);
+  await make('pinch', ...[1, 1.5, 2].map((scale) => ({ scale, focalX: 200, focalY: 150 })));
+  expect(await metresAway(200)).toBeCloseTo(0);
+  expect(await metresAway(300)).toBeCloseTo(before / 2);
+});
+
 test('a tap on the map places a new zone', async () => {
   const { queued } = await open(ZoneEditorScreen, { childId: IDS.mia });
   await screen.findByText('Use last position');
   fireEvent.changeText(screen.getByLabelText('Name'), 'Home');
   if (isDrawn) {
     layOutDrawnMap();
-    const touch = { pageX: 170, pageY: 400, locationX: 150, locationY: 150 };
-    const { onResponderGrant, onResponderRelease } = screen.getByLabelText(/^Map/).props;
-    onResponderGrant({ nativeEvent: { ...touch, touches: [touch] } });
-    act(() => onResponderRelease());
+    await make('tap', { x: 150, y: 150 });
   } else {
     const coordinate = { latitude: position.lat, longitude: position.lng };
     fireEvent(screen.getByTestId('street-map'), 'press', { nativeEvent: { coordinate } });

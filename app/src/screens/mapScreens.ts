@@ -1,0 +1,3 @@
+// Loaded as one: whatever two lazy modules share, such as the map, joins the web app's first load.
+export { ZoneEditorScreen } from './parent/ZoneEditorScreen';
+export { MapScreen } from './tabs/MapScreen';
