@@ -94,12 +94,11 @@ export default defineConfig(
   { files: ['app/src/**/*.{ts,tsx}'], ignores: TESTS, rules: banInApp() },
   LAYERS.map((folders, index) => ({
     files: folders.map((folder) => `app/src/${folder}/**/*.{ts,tsx}`),
-    // The edits that replay offline are declared beside the client, and use the offline view.
-    ignores: [...TESTS, 'app/src/api/modules/**'],
+    ignores: TESTS,
     rules: banInApp(layersBefore(index)),
   })),
   {
-    files: ['{app,core}/src/**/*.{ts,tsx}'],
+    files: ['{app,core,server}/src/**/*.{ts,tsx}'],
     ignores: TESTS,
     plugins: { 'import-x': importX },
     settings: {

@@ -12,7 +12,6 @@ const ES_MODULES = [
   'nativewind',
   '@shopify/flash-list',
   'gifted-charts-core',
-  'immer',
   'uuid',
   'uqr',
 ];

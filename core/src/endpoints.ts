@@ -1,31 +1,29 @@
 import { accountEndpoints } from './accounts/endpoints';
-import { alertEndpoints } from './alerts/endpoints';
+import { alertEndpoints } from './alerts/commands';
 import { caregiverEndpoints } from './caregivers/endpoints';
-import { choreEndpoints } from './chores/endpoints';
+import { taskEndpoints } from './chores/tasks';
+import { commands } from './commands';
 import { familyEndpoints } from './family/endpoints';
-import { lessonEndpoints } from './lessons/endpoints';
 import { locationEndpoints } from './location/endpoints';
-import { pointEndpoints } from './points/endpoints';
-import { reportEndpoints } from './report/endpoints';
-import { rewardEndpoints } from './rewards/endpoints';
-import { sosEndpoints } from './sos/endpoints';
-import { subscriptionEndpoints } from './subscription/endpoints';
+import { pointEndpoints } from './points/commands';
+import { reportEndpoints } from './report/announce';
+import { requestEndpoints } from './rewards/requests';
+import { subscriptionEndpoints } from './subscription/status';
 import { syncEndpoints } from './sync/endpoints';
 
-/** The whole API. Devices store these names with their queued edits, so a name never changes. */
+/** The whole API: the commands, and the routes that only the server can answer. */
 export const endpoints = {
   ...accountEndpoints,
   ...syncEndpoints,
   ...familyEndpoints,
-  ...choreEndpoints,
+  ...commands,
+  ...taskEndpoints,
   ...pointEndpoints,
   ...caregiverEndpoints,
   ...alertEndpoints,
   ...reportEndpoints,
-  ...rewardEndpoints,
-  ...lessonEndpoints,
+  ...requestEndpoints,
   ...locationEndpoints,
-  ...sosEndpoints,
   ...subscriptionEndpoints,
 };
 

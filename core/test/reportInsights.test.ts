@@ -1,5 +1,14 @@
 import { expect, test } from 'vitest';
-import { insightsOf, plusDays, rateOf, standInSource, weeklyReport, withView } from '../src';
+import {
+  COUNTED_AS,
+  emptyTally,
+  insightsOf,
+  plusDays,
+  rateOf,
+  standInSource,
+  weeklyReport,
+  withView,
+} from '../src';
 
 const FIRST_MONDAY = '2027-01-04';
 const STATUSES = { D: 'approved', W: 'done_pending', M: 'missed', O: 'open', E: 'excused' };
@@ -15,7 +24,21 @@ function insights(tasks: Record<string, string>, { over = true, deleted = false 
   );
   const length = Object.values(tasks)[0].replaceAll(' ', '').length;
   const today = plusDays(FIRST_MONDAY, over ? length : length - 1);
-  const view = { childId: 'mia', today, partialUntil: null, instances, daysOff: [], badges: [] };
+  const days = Array.from({ length }, (_, index) => {
+    const day = { ...emptyTally(), date: plusDays(FIRST_MONDAY, index) };
+    for (const { date, status } of instances) if (date === day.date) day[COUNTED_AS[status]] += 1;
+    return { ...day, earned: 10 * day.done };
+  });
+  const view = {
+    childId: 'mia',
+    today,
+    partialUntil: null,
+    instances,
+    days,
+    entries: [],
+    daysOff: [],
+    badges: [],
+  };
   const weekStart = plusDays(FIRST_MONDAY, 7 * Math.floor((length - 1) / 7));
   const report = weeklyReport(withView(standInSource(view, weekStart, undefined), view), []);
   return insightsOf(report, { name: 'Mia', taskIds: deleted ? [] : Object.keys(tasks) });

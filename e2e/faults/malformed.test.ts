@@ -103,7 +103,7 @@ async function send({ method, path }, { token }, input, { id = input.id, search 
 
 test.each(Object.entries(endpoints))('%s refuses malformed input', async (name, endpoint) => {
   const sample = sampleOf(name);
-  const countsGuesses = ['public', 'account'].includes(endpoint.access);
+  const countsGuesses = ['nothing', 'account'].includes(endpoint.needs);
   const wrong = [];
   let scene = sample.ends ? await createScene(stage) : shared;
   let input;

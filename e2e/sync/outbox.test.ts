@@ -1,5 +1,5 @@
+import { commandNamed } from '@chores/core';
 import { expect, onTestFinished, test } from 'vitest';
-import { ruleFor } from '../../app/src/api/modules';
 import { createFamily } from '../../server/test/support';
 import { serverForFile } from '../../server/test/support/vitest';
 import { caregiverDevice, down, eventually, isWrite, openDevice, working } from './devices';
@@ -239,8 +239,8 @@ test('edits wait while the subscription has expired, and go on renewal', async (
 });
 
 test('an urgent edit goes past one that is stuck', async () => {
-  ruleFor('adjustPoints').urgent = true;
-  onTestFinished(() => void delete ruleFor('adjustPoints').urgent);
+  commandNamed('adjustPoints').urgent = true;
+  onTestFinished(() => void delete commandNamed('adjustPoints').urgent);
   const { sam, id, bonus, balance } = await waitingWork();
   sam.network = (request, send) =>
     request.url.endsWith('/approve') ? new Promise(() => {}) : send();

@@ -2,9 +2,8 @@
 // present release's: KEEP_DEVICES=1 npm run test:unit -- e2e/sync/releases.test.ts
 import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { changeId } from '@chores/core';
+import { changeId, COMMAND_NAMES } from '@chores/core';
 import { expect, test } from 'vitest';
-import { EDIT_NAMES } from '../../app/src/api/modules';
 import { readCache } from '../../app/src/offline/cache';
 import { memoryDisk } from '../../app/test/memoryDevice';
 import { version } from '../../package.json';
@@ -73,7 +72,7 @@ test('the kept devices hold every kind of edit', () => {
   const edits = releases
     .map((file) => JSON.parse(textOf(file)))
     .flatMap(({ parent, child }) => [...editsIn(parent), ...editsIn(child)]);
-  expect(new Set(edits.map(({ name }) => name))).toEqual(new Set(EDIT_NAMES));
+  expect(new Set(edits.map(({ name }) => name))).toEqual(new Set(COMMAND_NAMES));
 });
 
 test.each(releases)('devices of %s open offline, and then send all they hold', async (file) => {

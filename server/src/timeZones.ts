@@ -1,5 +1,13 @@
-import { DAY_MS, invalid, MINUTE_MS, type Offset, TIME_ZONE_ERROR } from '@chores/core';
+import {
+  DAY_MS,
+  invalid,
+  MINUTE_MS,
+  type Offset,
+  TIME_ZONE_ERROR,
+  type TimeZoneChoice,
+} from '@chores/core';
 import { tzOffset } from '@date-fns/tz';
+import { rawTimeZones } from '@vvo/tzdb';
 
 const WEEK_MS = 7 * DAY_MS;
 const known = new Map<string, Offset[]>();
@@ -47,3 +55,15 @@ export function offsetsOf(timeZone: string, since: string, until: string): Offse
 
 export const familyOffsets = (family: { timeZone: string; firstDay: string; today: string }) =>
   offsetsOf(family.timeZone, family.firstDay, family.today);
+
+/** The zones that this Node knows, with the places by which people look for them. */
+export const timeZoneChoices = (now: string): TimeZoneChoice[] =>
+  rawTimeZones
+    .map(({ name, countryName, alternativeName, abbreviation, mainCities, group }) => ({
+      name,
+      country: countryName,
+      minutes: tzOffset(name, new Date(now)),
+      keywords: [...mainCities, alternativeName, abbreviation, ...group].join(' '),
+    }))
+    .filter(({ minutes }) => Number.isFinite(minutes))
+    .sort((a, b) => a.minutes - b.minutes || a.name.localeCompare(b.name));

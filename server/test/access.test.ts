@@ -39,6 +39,8 @@ const ACCESS = {
   verifySubscription: CAREGIVERS,
 
   getSnapshot: MEMBERS,
+  // Each edit is allowed or refused by itself.
+  sendEdits: MEMBERS,
   createFamily: [401, 409, 409, 200, 403, 403, 409],
   updateFamily: CAREGIVERS,
   deleteFamily: ITS_OWNER,
@@ -185,7 +187,7 @@ test.each(Object.entries(ACCESS))('who may call %s', async (name, expected) => {
   for (const caller of allowed) {
     input ??= await sample.input(ours);
     const [status] =
-      caller === 'stranger' && endpoints[name].access !== 'public'
+      caller === 'stranger' && endpoints[name].needs !== 'nothing'
         ? await expectNoReach(ours, [stranger], name, input)
         : [(await clientOf(caller).send(name, input)).status];
     expect(status, caller).toBe(200);

@@ -38,9 +38,13 @@ async function contents({ pool }) {
   const tables = await pool.query(`select tablename from pg_tables where schemaname = 'public'`);
   const all = {};
   for (const { tablename } of tables.rows) {
-    const { rows } = await pool.query(`select to_jsonb(t.*) r from "${tablename}" t order by 1`);
+    const { rows } = await pool.query(
+      `select to_jsonb(t.*) - 'version' r from "${tablename}" t order by 1`,
+    );
     all[tablename] = rows;
   }
+  // A restore gives each family new versions, to which no kept difference leads.
+  delete all.differences;
   return all;
 }
 
@@ -70,6 +74,25 @@ test('a restored family stays signed in, repeats nothing and carries on', async 
   await owner.call('adjustPoints', { id: mia.id, body: { delta: 5, note: 'Helped' } });
   const { items } = await owner.call('listPoints', { id: mia.id });
   expect(items.map(({ delta }) => delta)).toEqual([5, 10]);
+});
+
+test('a device whose version is the restored one, or any other, takes the whole restored state', async () => {
+  const before = await family.owner.send('getSnapshot');
+  const versions = new Set([before.body.version]);
+  for (let restores = 0; restores < 2; restores++) {
+    await target.sql('delete from families; delete from accounts');
+    await restore(saved);
+    const owner = new ApiClient(target.url, family.owner.token);
+    const query = { since: String(before.body.version) };
+    const after = await owner.send(
+      'getSnapshot',
+      { query },
+      { 'if-none-match': before.headers.get('etag') },
+    );
+    expect(after).toMatchObject({ status: 200, body: { children: [{ points: 10 }] } });
+    versions.add(after.body.version);
+  }
+  expect(versions.size).toBe(3);
 });
 
 test('a backup is private, and never replaces a file', async () => {

@@ -1,11 +1,4 @@
-import {
-  byApprover,
-  childView,
-  type ReportSource,
-  unlistedPoints,
-  weeklyReport,
-  withView,
-} from '@chores/core';
+import { byApprover, childView, type ReportSource, weeklyReport, withView } from '@chores/core';
 import { expect, test } from 'vitest';
 import { START } from './support';
 import { liveHistories, type World } from './support/history';
@@ -35,7 +28,7 @@ async function checkEveryWeek(world: World) {
       expect(figuresOf(week, expected)).toEqual(expected);
     };
     let carried = 0;
-    // One week before the family began, to two ahead, where work approved early is paid.
+    // One week before the family began, to two ahead.
     const last = dayAfter(mondayOf(today), 14);
     for (
       let monday = dayAfter(START.slice(0, 10), -7);
@@ -47,6 +40,8 @@ async function checkEveryWeek(world: World) {
       const { opening, earned, adjusted, spent, saved, closing } = answer.points;
       expect(opening + earned + adjusted - spent - saved).toBe(closing);
       expect(opening).toBe(carried);
+      expect(closing).toBeGreaterThanOrEqual(0);
+      if (dayAfter(monday, 6) >= today) expect(closing).toBe(child.points);
       carried = closing;
       if (monday > today) continue;
 
@@ -91,11 +86,12 @@ test('a stored report under a newer view reads as the server’s newer report do
       const { source } = await reportOf(world, view.childId, week);
       const old = stored.get(view.childId + week);
       stored.set(view.childId + week, source);
-      expect(unlistedPoints(withView(source, view), view)).toBe(0);
-      // The view does not list spending, so only the server can tell of that.
-      if (old?.entries.length !== source.entries.length) continue;
+      if (!old) continue;
       const shown = (one: ReportSource) => {
-        const { work, tasks, categories, ...figures } = weeklyReport(one, snapshot.offsets);
+        const { work, tasks, categories, entries, ...figures } = weeklyReport(
+          one,
+          snapshot.offsets,
+        );
         const statuses = work.map(({ taskId, date, status }) => taskId + date + status).sort();
         const badges = (some) => some && figuresOf(some, some);
         const { previous, trend } = figures;
@@ -104,6 +100,7 @@ test('a stored report under a newer view reads as the server’s newer report do
           previous: badges(previous),
           trend: trend.map(badges),
           categories,
+          entries: entries.map(({ date, delta, reason }) => [date, delta, reason]),
           statuses,
           tasks: tasks.length,
         };

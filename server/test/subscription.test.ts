@@ -101,6 +101,7 @@ test('the lock spares only the ways to subscribe, to get out and to answer, and 
     'registerPushToken',
     'removeCaregiver',
     'revokeCareLink',
+    'sendEdits',
     'unpairChild',
     'verifySubscription',
   ]);

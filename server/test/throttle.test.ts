@@ -93,8 +93,13 @@ test('guessing from many addresses tightens every allowance, and right answers s
 test('every check of a password shares one allowance, and reset codes have theirs', async () => {
   const account = await createAccount(server);
   const { email } = account;
-  const body = { email, password: 'a wrong guess', newPassword: PASSWORD, code: 'A'.repeat(12) };
-  const guess = (name) => account.send(name, { body }, from(STRANGER));
+  const more = {
+    signIn: { email },
+    changePassword: { newPassword: PASSWORD },
+    resetPassword: { email, code: 'A'.repeat(12) },
+  };
+  const guess = (name) =>
+    account.send(name, { body: { password: 'a wrong guess', ...more[name] } }, from(STRANGER));
   const names = ['signIn', 'changePassword', 'deleteAccount'];
   expect(await checked(12, (index) => guess(names[index % 3]))).toBe(10);
   expect(await checked(7, () => guess('resetPassword'))).toBe(5);

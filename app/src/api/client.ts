@@ -67,8 +67,13 @@ export function createApi({ http, address, token }: ApiSettings) {
   }
 
   return {
-    async call<Name extends EndpointName>(name: Name, input: InputOf<Name>, key?: string) {
-      const headers: Record<string, string> = key ? { 'Idempotency-Key': key } : {};
+    async call<Name extends EndpointName>(
+      name: Name,
+      input: InputOf<Name>,
+      key?: string,
+      at?: string,
+    ) {
+      const headers = { ...(key && { 'Idempotency-Key': key }), ...(at && { 'Made-At': at }) };
       return answerOf(name, await exchange(name, input, headers)).value;
     },
 

@@ -1,10 +1,15 @@
-import { type Alert, isUnanswered, reminderFor, type Snapshot } from '@chores/core';
+import {
+  type Alert,
+  comingReminders,
+  isUnanswered,
+  reminderFor,
+  type Snapshot,
+} from '@chores/core';
 import { NoConnection } from '../api/errors';
 import { activeClient } from '../offline/activeClient';
 import type { DataClient } from '../offline/dataClient';
 import type { FamilyState } from '../offline/familyState';
 import { bestEffort } from '../offline/storage/rows';
-import { comingReminders } from '../offline/view/reminders';
 import { notifications } from './pushNotifications';
 import type { Delivery, PushGateway } from './pushTypes';
 

@@ -2,7 +2,7 @@ import type { Child, Snapshot } from '@chores/core';
 import { useRef } from 'react';
 import { useStore } from 'zustand';
 import { activeClient } from '@/offline/activeClient';
-import { share } from '@/offline/view/share';
+import { share } from '@/offline/share';
 import { useSession } from '@/stores/session';
 import { useScreenStore } from './useScreenStore';
 

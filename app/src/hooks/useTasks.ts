@@ -2,6 +2,7 @@ import {
   alphabetically,
   isClaimed,
   isPast,
+  mayBeOutOfView,
   type PastTask,
   plusDays,
   quoted,
@@ -10,7 +11,6 @@ import {
   type TaskInstance,
   type TaskPatch,
 } from '@chores/core';
-import { mayBeOutOfView } from '@/api/modules/tasks';
 import { edit } from '@/stores/family';
 import { choose, confirmed } from '@/stores/sheetStore';
 import { announced } from '@/stores/toastStore';

@@ -1,6 +1,7 @@
 import { snapshot as snapshotSchema, type Snapshot } from '@chores/core';
 import { z } from 'zod';
 import { readLeniently } from '../api/lenient';
+import { fromFirstRelease } from './firstRelease';
 import { decode, encode } from './storage/rows';
 import type { Rows, Writes } from './storage/types';
 
@@ -62,7 +63,7 @@ function joined(key: string, rows: Rows): Cache | null {
     if (pieces.includes(null)) return null;
     whole[name] = pieces.flat();
   }
-  const read = readLeniently(snapshotSchema, whole);
+  const read = readLeniently(snapshotSchema, 'days' in whole ? whole : fromFirstRelease(whole));
   return read && { snapshot: read.value, etag: root.etag, hasGaps: root.hasGaps || read.hasGaps };
 }
 

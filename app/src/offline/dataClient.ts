@@ -1,14 +1,15 @@
 import {
   codeExpired,
+  type CommandName,
   type EndpointName,
   notSignedIn,
   parseInput,
   Refusal,
   refused,
+  timeIn,
 } from '@chores/core';
 import { z } from 'zod';
 import { createApi } from '../api/client';
-import type { EditName } from '../api/modules';
 import { serverAddress } from '../api/serverAddress';
 import type { AnswerOf, InputOf } from '../api/types';
 import { createClock } from './clock';
@@ -16,7 +17,6 @@ import type { Device } from './device';
 import type { ReceivedPush } from './live';
 import { createSession } from './session';
 import { bestEffort, setting } from './storage/rows';
-import { notBeforeToday } from './view/passTime';
 
 const STORAGE_ERROR =
   'The storage of this device could not be opened. Free up some space, or leave private browsing.';
@@ -99,15 +99,18 @@ export function createDataClient(device: Device) {
 
     now(): string {
       const { view } = family.getState();
-      return view ? notBeforeToday(view, clock.now()) : clock.now();
+      return view ? timeIn(view, clock.now()) : clock.now();
     },
 
     /** `replacedKey` names a refused edit, which is dismissed in the same step. */
-    edit: async <Name extends EditName>(name: Name, input: InputOf<Name>, replacedKey?: string) =>
-      engine().edit(name, input, replacedKey),
+    edit: async <Name extends CommandName>(
+      name: Name,
+      input: InputOf<Name>,
+      replacedKey?: string,
+    ) => engine().edit(name, input, replacedKey),
 
     /** Whether the rules would let an edit through, as far as this device can tell. */
-    allows: (name: EditName, input: unknown) => sessions.engine()?.allows(name, input) ?? false,
+    allows: (name: CommandName, input: unknown) => sessions.engine()?.allows(name, input) ?? false,
 
     /** A small value that this device keeps for whoever is signed in. */
     setting: <Schema extends z.ZodType>(name: string, schema: Schema) =>

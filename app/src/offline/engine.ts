@@ -1,20 +1,25 @@
-import { changeId, MINUTE_MS, noFamily, type Snapshot } from '@chores/core';
+import {
+  changeId,
+  type CommandName,
+  isOutOfDate,
+  MINUTE_MS,
+  noFamily,
+  prepareEdit,
+  type Snapshot,
+} from '@chores/core';
 import { Mutex } from 'async-mutex';
 import type { z } from 'zod';
 import type { StoreApi } from 'zustand/vanilla';
-import { type Api, createApi } from '../api/client';
+import { type Api, createApi, parseRequest } from '../api/client';
 import { hasCode, messageOf, NoConnection, type Trouble, troubleOf } from '../api/errors';
-import type { EditName } from '../api/modules';
 import type { Clock } from './clock';
 import type { Device } from './device';
 import { createPresenter, type FamilyState } from './familyState';
 import { fetchSnapshot } from './fetchSnapshot';
 import { createJournal } from './journal';
 import { createLive, type ReceivedPush } from './live';
-import { makeEdit } from './makeEdit';
 import { createSender } from './sender';
 import { bestEffort, setting } from './storage/rows';
-import { isOutOfDate } from './view/passTime';
 import { createWorker } from './worker';
 
 const POLL_MS = MINUTE_MS;
@@ -95,7 +100,7 @@ export function createEngine(parts: EngineParts) {
 
   const direct = createApi({ http: device.http, address: () => address, token });
   const api: Api = {
-    call: (name, input, key) => watched(direct.call(name, input, key)),
+    call: (name, input, key, at) => watched(direct.call(name, input, key, at)),
     async snapshot(keys, etag) {
       const correctClock = clock.timeRequest();
       const reply = await direct.snapshot(keys, etag);
@@ -211,12 +216,22 @@ export function createEngine(parts: EngineParts) {
     },
 
     /** Takes turns, so that a second tap is judged against the result of the first. */
-    edit: (name: EditName, input: unknown, replacedKey?: string) =>
+    edit: (name: CommandName, input: unknown, replacedKey?: string) =>
       taps.runExclusive(async () => {
         show();
         const { view } = store.getState();
         if (!view || stopped) throw noFamily();
-        const edit = makeEdit(view, { name, input, key: device.newId(), at: clock.now() });
+        const tapped = {
+          name,
+          input: parseRequest(name, input),
+          key: device.newId(),
+          at: clock.now(),
+        };
+        const edit = {
+          ...prepareEdit(view, tapped).edit,
+          familyId: view.family.id,
+          state: 'queued' as const,
+        };
         await journal.change(({ rows }) => ({
           put: [{ ...edit, order: (rows.at(-1)?.order ?? 0) + 1 }],
           remove: replacedKey ? [replacedKey] : [],
@@ -224,10 +239,18 @@ export function createEngine(parts: EngineParts) {
         return changeId(view.me.id, edit.key);
       }),
 
-    allows(name: EditName, input: unknown): boolean {
+    allows(name: CommandName, input: unknown): boolean {
       const { view } = store.getState();
       try {
-        return !!view && !!makeEdit(view, { name, input, key: device.newId(), at: clock.now() });
+        return (
+          !!view &&
+          !!prepareEdit(view, {
+            name,
+            input: parseRequest(name, input),
+            key: device.newId(),
+            at: clock.now(),
+          })
+        );
       } catch {
         return false;
       }

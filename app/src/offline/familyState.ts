@@ -1,10 +1,9 @@
-import type { Snapshot } from '@chores/core';
+import { createReplayer, type Snapshot } from '@chores/core';
 import type { Trouble } from '../api/errors';
 import type { Journal } from './journal';
 import { isReplayed, isUnsent, type QueuedEdit, type RefusedEdit } from './outbox';
 import { isHeld } from './sender';
-import { createReplayer } from './view/replay';
-import { shareRecords } from './view/share';
+import { shareRecords } from './share';
 
 /** `paused` means that edits are waiting for the subscription to be renewed. */
 export type Connection = 'online' | 'paused' | Trouble;

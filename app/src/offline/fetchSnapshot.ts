@@ -1,6 +1,5 @@
-import { LIMITS } from '@chores/core';
+import { commandNamed, LIMITS } from '@chores/core';
 import type { Api } from '../api/client';
-import { ruleFor } from '../api/modules';
 import type { Cache } from './cache';
 import type { Journal, JournalChange } from './journal';
 import { mayBeApplied, noticeOf, type OutboxRow } from './outbox';
@@ -20,7 +19,7 @@ function settle(rows: OutboxRow[], cache: Cache, included: Set<string>): Journal
       if (row.state === 'sent' || row.state === 'included') remove.push(row.key);
       else put.push(noticeOf(row, OTHER_FAMILY));
     } else if (included.has(row.key)) {
-      const answerUnread = row.state !== 'sent' && ruleFor(row.name).lostParts;
+      const answerUnread = row.state !== 'sent' && commandNamed(row.name).lostParts;
       if (answerUnread) put.push({ ...row, state: 'included' });
       else remove.push(row.key);
     }

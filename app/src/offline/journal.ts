@@ -5,7 +5,7 @@ import type { Device } from './device';
 import { inOrderMade, type OutboxRow, readRow } from './outbox';
 import { encode } from './storage/rows';
 import type { Rows, Writes } from './storage/types';
-import { shareRecords } from './view/share';
+import { shareRecords } from './share';
 
 export interface JournalState {
   cache: Cache | null;

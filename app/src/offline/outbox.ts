@@ -1,7 +1,12 @@
-import { errorDetails, type ErrorDetails, instant } from '@chores/core';
+import {
+  type CommandName,
+  errorDetails,
+  type ErrorDetails,
+  instant,
+  isCommandName,
+} from '@chores/core';
 import { z } from 'zod';
 import { parseRequest } from '../api/client';
-import { type EditName, isEditName } from '../api/modules';
 import type { ParsedOf } from '../api/types';
 import { decode } from './storage/rows';
 
@@ -17,7 +22,7 @@ const entry = labelled.extend({
 
 const editRow = entry
   .extend({
-    name: z.custom<EditName>(isEditName),
+    name: z.custom<CommandName>(isCommandName),
     input: z.unknown(),
     state: z.enum([
       // Has never left the device.
@@ -46,7 +51,7 @@ export type EditRow = z.output<typeof editRow>;
 export type NoticeRow = z.output<typeof noticeRow>;
 export type OutboxRow = EditRow | NoticeRow;
 
-type Request = { [Name in EditName]: { name: Name; input: ParsedOf<Name> } }[EditName];
+type Request = { [Name in CommandName]: { name: Name; input: ParsedOf<Name> } }[CommandName];
 
 /** An edit that the server does not have yet. Checking `name` narrows `input`. */
 export type QueuedEdit = z.output<typeof entry> & Request;

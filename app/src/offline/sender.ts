@@ -1,4 +1,6 @@
 import {
+  type CommandName,
+  commandNamed,
   endpoints,
   type ErrorDetails,
   LIMITS,
@@ -8,7 +10,6 @@ import {
 } from '@chores/core';
 import type { Api } from '../api/client';
 import { hasCode, isTemporary } from '../api/errors';
-import { type EditName, ruleFor } from '../api/modules';
 import type { InputOf } from '../api/types';
 import { bodyOf, isAboutSameRecord, mergedPatch, splitClash, type Values } from './clashes';
 import type { Journal, JournalChange } from './journal';
@@ -17,7 +18,7 @@ import { type EditRow, mayBeApplied, needsSending, noticeOf, type OutboxRow } fr
 /** A snapshot can be asked about only so many edits. The rest of that room is for urgent ones. */
 const MOST_UNCONFIRMED = LIMITS.batchItems - 20;
 
-const isUrgent = ({ name }: EditRow) => ruleFor(name).urgent === true;
+const isUrgent = ({ name }: EditRow) => commandNamed(name).urgent === true;
 
 export const isHeld = (row: EditRow, { family }: Snapshot): boolean =>
   family.subStatus === 'expired' && !isUrgent(row) && !worksWhenExpired(endpoints[row.name]);
@@ -74,7 +75,7 @@ export function createSender(parts: SenderParts) {
     });
 
   function accepted(row: EditRow, answer: unknown, snapshot: Snapshot): JournalChange {
-    const notices = (ruleFor(row.name).lostParts?.(answer, snapshot) ?? []).map(
+    const notices = (commandNamed(row.name).lostParts?.(answer, snapshot) ?? []).map(
       ({ error, ...part }, index) =>
         noticeOf({ ...row, ...part, key: `${row.key}.${index}` }, error),
     );
@@ -90,7 +91,12 @@ export function createSender(parts: SenderParts) {
       );
     }
     try {
-      const answer = await api.call(edit.name, edit.input as InputOf<EditName>, edit.key);
+      const answer = await api.call(
+        edit.name,
+        edit.input as InputOf<CommandName>,
+        edit.key,
+        edit.at,
+      );
       await changeRow(edit.key, (row) => accepted(row, answer, snapshot));
     } catch (error) {
       if (!(error instanceof Refusal) || isTemporary(error)) throw error;

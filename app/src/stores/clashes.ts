@@ -1,12 +1,12 @@
 import {
   clashingFields,
+  type CommandName,
   type ErrorDetails,
   memberName,
   patchBetween,
   Refusal,
   type Snapshot,
 } from '@chores/core';
-import type { EditName } from '@/api/modules';
 import type { InputOf } from '@/api/types';
 import { activeClient } from '@/offline/activeClient';
 import { bodyOf, splitClash, type Values } from '@/offline/clashes';
@@ -20,7 +20,7 @@ export interface Clash {
 }
 
 export const withBody = (input: unknown, body: Values) =>
-  ({ ...Object(input), body }) as InputOf<EditName>;
+  ({ ...Object(input), body }) as InputOf<CommandName>;
 
 export const clashIn = (input: unknown, { current }: ErrorDetails): Clash | undefined =>
   current && { patch: bodyOf(input), current };
@@ -76,8 +76,8 @@ export async function chooseVersions(clash: Clash) {
  * are saved first, and then the person is asked. Null when nothing of it was left to save.
  */
 export async function saveSettling(
-  name: EditName,
-  input: InputOf<EditName>,
+  name: CommandName,
+  input: InputOf<CommandName>,
   replacedKey?: string,
 ): Promise<string | null> {
   const client = activeClient();

@@ -1,5 +1,4 @@
-import type { EndpointName } from '@chores/core';
-import type { EditName } from '@/api/modules';
+import { type CommandName, type EndpointName } from '@chores/core';
 import type { InputArgs, InputOf } from '@/api/types';
 import { activeClient } from '@/offline/activeClient';
 import type { RefusedEdit } from '@/offline/outbox';
@@ -11,8 +10,8 @@ import { saveSettling } from './clashes';
  * of a record that it creates and the `decisionId` of an approval or excuse. Where somebody else has
  * changed the same field, the person is first asked which value stays.
  */
-export const edit = async <Name extends EditName>(name: Name, ...[input]: InputArgs<Name>) =>
-  (await saveSettling(name, input as InputOf<EditName>)) ?? activeClient().newId();
+export const edit = async <Name extends CommandName>(name: Name, ...[input]: InputArgs<Name>) =>
+  (await saveSettling(name, input as InputOf<CommandName>)) ?? activeClient().newId();
 
 /** One request, now. It needs a connection. */
 export const call = <Name extends EndpointName>(name: Name, ...[input]: InputArgs<Name>) =>
@@ -28,7 +27,7 @@ export async function refresh(): Promise<boolean> {
 export const dismissRefused = (key: string) => activeClient().dismiss(key);
 
 /** Queues a refused edit again, as a new one, and dismisses the old in the same step. */
-export async function resendRefused({ key, name }: RefusedEdit, input: InputOf<EditName>) {
+export async function resendRefused({ key, name }: RefusedEdit, input: InputOf<CommandName>) {
   if (name !== null) await saveSettling(name, input, key);
   await dismissRefused(key);
 }

@@ -47,6 +47,9 @@ const EXCUSES = {
   day_off: 'day off',
   expired: 'no subscription',
   zone_change: 'time zone changed',
+  not_due: 'no longer due',
+  planned_late: 'added while offline',
+  outage: 'the server was off',
 };
 
 /** What follows an instance's status: who decided it, or why nobody had to. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant, time } from '../common/fields';
+import { happening, id, instant, time } from '../common/fields';
 import { LIMITS } from '../common/limits';
 import { timeZone } from '../family/schemas';
 
@@ -26,11 +26,14 @@ export const alert = z.object({
   refId: z.string().describe('The id of its subject or, for a report, the Monday of its week.'),
   title: z.string(),
   body: z.string(),
+  what: happening,
   at: instant,
   undecided: z.boolean().describe('Its subject still waits for a caregiver.'),
   read: z.boolean().describe('By the caller.'),
 });
 export type Alert = z.infer<typeof alert>;
+
+export type StoredAlert = Omit<Alert, 'read'> & { readBy: string[] };
 
 /** Which alerts to mark as read. With neither field, all of them. */
 export const readMark = z.object({

@@ -1,30 +1,22 @@
 import { z } from 'zod';
 import { defineEndpoints } from '../common/endpoint';
 import { done, pageOf } from '../common/fields';
-import { activity, caregiver, family } from '../family/schemas';
-import { activeCaregiver, activityQuery, caregiverPatch, invitation } from './schemas';
+import { activity, family } from '../family/schemas';
+import { activeCaregiver, activityQuery, invitation } from './schemas';
 
 export const caregiverEndpoints = defineEndpoints({
   listCaregivers: {
     method: 'GET',
     path: '/caregivers',
     summary: 'The caregivers, and when each was last active',
-    access: 'caregiver',
+    needs: 'readActivity',
     response: z.object({ items: z.array(activeCaregiver) }),
-  },
-  updateCaregiver: {
-    method: 'PATCH',
-    path: '/caregivers/:id',
-    summary: 'Change your own name',
-    access: 'caregiver',
-    body: caregiverPatch,
-    response: caregiver,
   },
   removeCaregiver: {
     method: 'DELETE',
     path: '/caregivers/:id',
     summary: 'Leave the family or, as its owner, remove another caregiver',
-    access: 'caregiver',
+    needs: 'manageSelf',
     whenExpired: true,
     response: done,
   },
@@ -32,7 +24,7 @@ export const caregiverEndpoints = defineEndpoints({
     method: 'POST',
     path: '/caregivers/:id/make-owner',
     summary: 'Make another caregiver the owner in your place',
-    access: 'owner',
+    needs: 'own',
     // An owner must do this before leaving, which always works.
     whenExpired: true,
     response: family,
@@ -41,14 +33,14 @@ export const caregiverEndpoints = defineEndpoints({
     method: 'GET',
     path: '/invitations',
     summary: 'The caregiver codes that can still be used, newest first',
-    access: 'caregiver',
+    needs: 'invite',
     response: z.object({ items: z.array(invitation) }),
   },
   cancelInvitation: {
     method: 'DELETE',
     path: '/invitations/:id',
     summary: 'Cancel a caregiver code',
-    access: 'caregiver',
+    needs: 'invite',
     whenExpired: true,
     response: done,
   },
@@ -56,7 +48,7 @@ export const caregiverEndpoints = defineEndpoints({
     method: 'GET',
     path: '/activity',
     summary: 'Who did what in the family',
-    access: 'caregiver',
+    needs: 'readActivity',
     query: activityQuery,
     response: pageOf(activity),
   },

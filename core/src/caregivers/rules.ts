@@ -1,24 +1,10 @@
-import type { Actor } from '../common/moment';
-import { applyPatch } from '../common/patch';
-import { forbidden, refused } from '../common/refusal';
+import { refused } from '../common/refusal';
+import { type Actor, assertMay } from '../common/rights';
 import { comparable } from '../common/text';
-import type { Caregiver } from '../family/schemas';
-import type { CaregiverPatch } from './schemas';
-
-export function renamedCaregiver(
-  caregiver: Caregiver,
-  patch: CaregiverPatch,
-  actor: Actor,
-): Caregiver {
-  if (caregiver.id !== actor.id) throw forbidden('You can only change your own name.');
-  return applyPatch(caregiver, patch);
-}
 
 /** The owner removes anybody else, and anybody else may leave. */
 export function assertRemovable(caregiver: Actor, actor: Actor): void {
-  if (caregiver.id !== actor.id && actor.role !== 'owner') {
-    throw forbidden('Only the owner of the family can remove a caregiver.');
-  }
+  if (caregiver.id !== actor.id) assertMay(actor, 'own', 'remove a caregiver');
   if (caregiver.role === 'owner') {
     throw refused(
       'owner_cannot_leave',

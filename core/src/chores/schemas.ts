@@ -80,12 +80,19 @@ export const task = taskFields.extend({
   familyId: id,
   childIds: z.array(id),
   nextChildId: id.nullable().describe('Whose turn is next, with `takeTurns`.'),
+  doneBy: z.array(id).default([]).describe('The children who have ticked it as a one-time task.'),
   createdBy: id,
   createdAt: instant,
   editedBy: id.nullable(),
   editedAt: instant.nullable(),
 });
 export type Task = z.infer<typeof task>;
+
+/** A task as it stood until an edit. */
+export type EarlierTask = TaskFields & { until: string };
+
+/** Only the server keeps deleted tasks, and the recent past of each. */
+export type StoredTask = Task & { archived?: boolean; earlier?: EarlierTask[] };
 
 export const attempt = z.object({
   number: z.int(),
@@ -105,7 +112,15 @@ export type Attempt = z.infer<typeof attempt>;
 export const instanceStatus = z.enum(['open', 'done_pending', 'approved', 'missed', 'excused']);
 export type InstanceStatus = z.infer<typeof instanceStatus>;
 
-export const excuseCause = z.enum(['caregiver', 'day_off', 'expired', 'zone_change']);
+export const excuseCause = z.enum([
+  'caregiver',
+  'day_off',
+  'expired',
+  'zone_change',
+  'not_due',
+  'planned_late',
+  'outage',
+]);
 export type ExcuseCause = z.infer<typeof excuseCause>;
 
 export const taskInstance = z.object({
@@ -127,6 +142,7 @@ export const taskInstance = z.object({
   rejectReason: z.string().nullable(),
   excusedFor: excuseCause.nullable(),
   excusedBy: id.nullable(),
+  excusedAt: instant.nullable().default(null),
   decisionId: id.nullable().describe('Names the approval or excuse that an undo would reverse.'),
   attempts: z.array(attempt),
 });

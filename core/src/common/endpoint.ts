@@ -1,12 +1,7 @@
 import type { z } from 'zod';
-import type { Actor } from './moment';
-import { forbidden } from './refusal';
-
-/**
- * Who may call. `account` is any signed-in adult, in a family or not; `member` is a caregiver or
- * a child; `caregiver` includes the owner.
- */
-export type Access = 'public' | 'account' | 'member' | 'caregiver' | 'owner' | 'child';
+import { id as recordId } from './fields';
+import { invalid, notFound, parseInput } from './refusal';
+import { type Actor, assertMay, type Right } from './rights';
 
 /** One route of the API. The server, its OpenAPI document and the apps are all built from these. */
 export interface Endpoint {
@@ -14,7 +9,8 @@ export interface Endpoint {
   /** The only parameter a path may have is `:id`. */
   path: string;
   summary: string;
-  access: Access;
+  /** A right in the family. `account` is any signed-in adult, in a family or not. */
+  needs: Right | 'account' | 'nothing';
   body?: z.ZodType;
   query?: z.ZodObject;
   response: z.ZodType;
@@ -30,14 +26,8 @@ export const defineEndpoints = <const Group extends Record<string, Endpoint>>(gr
 export const worksWhenExpired = (endpoint: Endpoint): boolean =>
   endpoint.whenExpired ?? endpoint.method === 'GET';
 
-export function assertAllowed({ access }: Endpoint, { role }: Actor): void {
-  if (access === 'child' && role !== 'child') throw forbidden('Only the child app can do this.');
-  if (access === 'owner' && role !== 'owner') {
-    throw forbidden('Only the owner of the family can do this.');
-  }
-  if ((access === 'caregiver' || access === 'account') && role === 'child') {
-    throw forbidden('Only a caregiver can do this.');
-  }
+export function assertAllowed({ needs }: Endpoint, actor: Actor): void {
+  if (needs !== 'nothing') assertMay(actor, needs === 'account' ? 'manageSelf' : needs);
 }
 
 type IdOf<E extends Endpoint> = E['path'] extends `${string}:id${string}`
@@ -55,3 +45,45 @@ export type Parsed<E extends Endpoint> = IdOf<E> &
   (E extends { query: z.ZodType } ? { query: z.output<E['query']> } : unknown);
 
 export type Answer<E extends Endpoint> = z.output<E['response']>;
+
+/** A route whose answer is empty may return nothing. */
+export type Result<E extends Endpoint> = Answer<E> extends Record<string, never> ? void : Answer<E>;
+
+const isObject = (value: unknown): value is Record<string, unknown> =>
+  typeof value === 'object' && value !== null;
+
+/** The paths of whatever parsing left out, at any depth. */
+const droppedFrom = (given: unknown, parsed: unknown): string[] =>
+  isObject(given) && isObject(parsed)
+    ? Object.entries(given).flatMap(([name, value]) =>
+        Object.hasOwn(parsed, name) || Array.isArray(parsed)
+          ? droppedFrom(value, parsed[name]).map((path) => `${name}.${path}`)
+          : [name],
+      )
+    : [];
+
+const MOST_UNKNOWN_NAMED = 5;
+
+function parseWhole(schema: z.ZodType | undefined, given: unknown): unknown {
+  const parsed = schema && parseInput(schema, given ?? {});
+  const unknown = droppedFrom(given, parsed ?? {}).slice(0, MOST_UNKNOWN_NAMED);
+  if (unknown.length === 0) return parsed;
+  const names = unknown.map((path) => path.slice(0, 60));
+  throw invalid(
+    Object.fromEntries(names.map((name) => [name, `This server knows no field “${name}” here.`])),
+  );
+}
+
+/** Validates a request. A field that the route does not know is refused, never dropped. */
+export function acceptInput<E extends Endpoint>(
+  endpoint: E,
+  given: { id?: unknown; body?: unknown; query?: unknown },
+): Parsed<E> {
+  const path = endpoint.path.includes(':id') ? recordId.safeParse(given.id) : undefined;
+  if (path?.error) throw notFound('record');
+  return {
+    id: path?.data,
+    body: parseWhole(endpoint.body, given.body),
+    query: parseWhole(endpoint.query, given.query),
+  } as unknown as Parsed<E>;
+}

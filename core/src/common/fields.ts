@@ -51,6 +51,13 @@ export const line = (label: string, max: number) =>
 
 export const optionalNote = freeText('The note', LIMITS.note).nullish();
 
+/** What an alert or a line of activity is about: a kind, and the values that its words need. */
+export const happening = z
+  .looseObject({ kind: z.string() })
+  .nullable()
+  .default(null)
+  .describe('For wording it anew. Null where only the words were kept.');
+
 /** The answer of a request that has nothing to return. */
 export const done = z.object({});
 

@@ -3,6 +3,8 @@ export const LIMITS = {
   childrenPerFamily: 20,
   caregiversPerFamily: 20,
   activeTasks: 500,
+  /** Of active tasks to children, all together. */
+  assignments: 600,
   rewards: 500,
   zonesPerChild: 10,
   lessonsPerChild: 100,
@@ -46,6 +48,8 @@ export const LIMITS = {
   /** How far back a day can be changed, a tick can arrive and an approval can be undone. */
   daysBack: 7,
   daysOffAhead: 90,
+  /** After an outage, only this many of the last days get their work. */
+  daysCaughtUp: 14,
   childCodeMinutes: 15,
   caregiverCodeMinutes: 24 * 60,
   resetCodeMinutes: 30,

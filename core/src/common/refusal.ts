@@ -43,6 +43,8 @@ export const notFound = (what: string) =>
 export const conflict = (code: string, message: string, extras?: Extras) =>
   new Refusal(409, { code, message, ...extras });
 
+export const idTaken = () => conflict('id_taken', 'That id is already in use.');
+
 /** The one answer to an unknown, used or expired code. */
 export const codeExpired = () =>
   new Refusal(410, { code: 'code_expired', message: 'Code expired' });

@@ -1,8 +1,10 @@
 import { z } from 'zod';
 import { deviceName } from '../accounts/schemas';
-import { day, id, instant, line } from '../common/fields';
+import { day, happening, id, instant, line } from '../common/fields';
 import { LIMITS } from '../common/limits';
 import { patchOf } from '../common/patch';
+import type { ErrorDetails } from '../common/refusal';
+import { role } from '../common/rights';
 import { westernDigits } from '../common/text';
 import { subStatus } from '../subscription/schemas';
 
@@ -35,6 +37,15 @@ export const family = z.object({
 });
 export type Family = z.infer<typeof family>;
 
+/** How far the things that happen with time have got. */
+export const calendar = z.object({
+  cutShortUntil: day.nullable().describe('Days up to this one were cut short by a change of zone.'),
+  zoneChangedOn: day.nullable().describe('The family’s day at its last change of zone.'),
+  reportAnnouncedOn: day.nullable().describe('The last Monday whose report was dealt with.'),
+  trialWarned: z.boolean(),
+});
+export type FamilyState = Family & z.infer<typeof calendar> & { today: string };
+
 const familyFields = { name: line('The family name', LIMITS.familyName), timeZone };
 export const familyInput = z.object({ id: id.optional(), ...familyFields, displayName });
 export const familyPatch = patchOf(familyFields);
@@ -45,7 +56,7 @@ export const caregiver = z.object({
   id,
   familyId: id,
   displayName: z.string(),
-  role: z.enum(['owner', 'caregiver']),
+  role: role.exclude(['child']),
   joinedAt: instant,
 });
 export type Caregiver = z.infer<typeof caregiver>;
@@ -137,5 +148,15 @@ export const activity = z.object({
   childIds: z.array(id),
   kind: activityKind,
   summary: z.string(),
+  what: happening,
 });
 export type Activity = z.infer<typeof activity>;
+
+export const ageOf = ({ birthYear }: Pick<Child, 'birthYear'>, today: string): number =>
+  Number(today.slice(0, 4)) - birthYear;
+
+/** Takes the place of a stored answer that held a deleted child's data. */
+export const ANSWER_ERASED: ErrorDetails = {
+  code: 'answer_erased',
+  message: 'This was already dealt with, and the child that it was about has since been deleted.',
+};

@@ -54,3 +54,28 @@ export type BadgeType = z.infer<typeof badgeType>;
 
 export const badge = z.object({ childId: id, type: badgeType, earnedAt: instant });
 export type Badge = z.infer<typeof badge>;
+
+const workCounts = z.object({
+  done: z.int(),
+  waiting: z.int(),
+  missed: z.int(),
+  open: z.int(),
+  excused: z.int(),
+});
+const pointSums = z.object({ earned: z.int(), adjusted: z.int(), spent: z.int(), saved: z.int() });
+export type WorkCounts = z.infer<typeof workCounts>;
+export type PointSums = z.infer<typeof pointSums>;
+
+/** There is one for each day on which anything was due for a child, or any points moved. */
+export const childDay = z.object({
+  childId: id,
+  date: day,
+  ...workCounts.shape,
+  ...pointSums.shape,
+});
+export type ChildDay = z.infer<typeof childDay>;
+
+export const streakSeed = z
+  .object({ childId: id, until: day, streakDays: z.int(), lastFullDay: day.nullable() })
+  .describe('The streak up to `until`. The `days` after it give the rest. Absent means 0.');
+export type StreakSeed = z.infer<typeof streakSeed>;

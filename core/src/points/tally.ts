@@ -1,8 +1,5 @@
 import type { InstanceStatus } from '../chores/schemas';
-import type { PointEntry, PointReason } from './schemas';
-
-export type WorkCounts = Record<'done' | 'waiting' | 'missed' | 'open' | 'excused', number>;
-export type PointSums = Record<'earned' | 'adjusted' | 'spent' | 'saved', number>;
+import type { PointEntry, PointReason, PointSums, WorkCounts } from './schemas';
 
 /** What happened on one of a child's days. */
 export type Tally = WorkCounts & PointSums;
@@ -51,9 +48,14 @@ export function addEntry(sums: PointSums, entry: Pick<PointEntry, 'reason' | 'de
   sums[sum] += sum === 'spent' || sum === 'saved' ? -entry.delta : entry.delta;
 }
 
+/** Also the order of a day's numbers in a report's `history`. */
+export const TALLY_FIELDS = Object.keys(emptyTally()) as (keyof Tally)[];
+
 export function addTally(target: Tally, more: Tally): void {
-  for (const key of Object.keys(emptyTally()) as (keyof Tally)[]) target[key] += more[key];
+  for (const field of TALLY_FIELDS) target[field] += more[field];
 }
+
+export const isEmpty = (tally: Tally): boolean => TALLY_FIELDS.every((field) => tally[field] === 0);
 
 export const netPoints = ({ earned, adjusted, spent, saved }: PointSums): number =>
   earned + adjusted - spent - saved;

@@ -4,11 +4,9 @@ import { type Offset, wallClock } from '../time/wallClock';
 import { countsOf, rateOf, standingOver, tallyOn, weekEndOf } from './history';
 import type { ReportSource, WeekFigures } from './schemas';
 
-/** Work counts once its date has come. Points paid early are in the ledger, so they count at once. */
-function countedOn(source: ReportSource, date: string): Tally {
-  const tally = tallyOn(source, date);
-  return date <= source.today ? tally : { ...emptyTally(), earned: tally.earned };
-}
+/** Work counts once its date has come. */
+const countedOn = (source: ReportSource, date: string): Tally =>
+  date <= source.today ? tallyOn(source, date) : emptyTally();
 
 /** The figures of the source's week or, given `weekStart` and `until`, of days in its history. */
 export function weekFigures(

@@ -4,10 +4,11 @@ import {
   type Standing,
   standingAfter,
   type Tally,
-  type WorkCounts,
+  TALLY_FIELDS,
 } from '../points/tally';
+import type { WorkCounts } from '../points/schemas';
 import { plusDays } from '../time/dates';
-import { type ReportCounts, type ReportSource, TALLY_FIELDS } from './schemas';
+import type { ReportCounts, ReportSource } from './schemas';
 
 export const weekEndOf = (weekStart: string): string => plusDays(weekStart, 6);
 

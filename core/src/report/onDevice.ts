@@ -1,21 +1,25 @@
-import { earliestChangeableDay } from '../chores/ticks';
-import { LIMITS } from '../common/limits';
-import { COUNTED_AS, emptyTally, type Tally } from '../points/tally';
+import { packTally, standingOver, weekEndOf } from './history';
+import { historyStart } from './report';
 import type { Snapshot } from '../sync/snapshot';
+import { LIMITS } from '../common/limits';
 import { plusDays, weekStartOf } from '../time/dates';
-import { packTally, standingOver, tallyOn, weekEndOf } from './history';
-import type { ReportSource, ReportWork } from './schemas';
+import type { ReportSource } from './schemas';
 
 /** What a device knows of one child, its own unsent edits included. */
 export function childView(view: Snapshot, childId: string) {
   const own = (record: { childId: string }) => record.childId === childId;
+  const days = view.days.filter(own);
+  const seed = view.streakSeeds.find(own);
+  const isWhole = !seed && days.every(({ date }) => date >= view.workFrom);
   return {
     childId,
     today: view.today,
     balance: view.children.find(({ id }) => id === childId)?.points ?? 0,
-    /** `instances` holds all work after this day or, when it is null, all there ever was. */
-    partialUntil: view.streakSeeds.find(own)?.until ?? null,
+    /** The lists hold all that came after this day or, when it is null, all there ever was. */
+    partialUntil: isWhole ? null : plusDays(view.workFrom, -1),
+    days,
     instances: view.instances.filter(own),
+    entries: view.entries.filter(own),
     daysOff: view.daysOff.filter(own).map(({ date }) => date),
     badges: view.badges.filter(own),
   };
@@ -26,8 +30,6 @@ export type ChildView = ReturnType<typeof childView>;
 export const lastSyncedWeek = ({ partialUntil }: ChildView): string | null =>
   partialUntil && weekStartOf(plusDays(partialUntil, LIMITS.daysBack + 1));
 
-const paidFor = ({ status, points }: ReportWork) => (status === 'approved' ? points : 0);
-
 /**
  * Brings a source in line with the device's view. It replaces what it knows rather than adding
  * to it, so an approval counts once whether or not the server's answer already had it.
@@ -36,39 +38,35 @@ export function withView(source: ReportSource, view: ChildView): ReportSource {
   const { weekStart } = source;
   const weekEnd = weekEndOf(weekStart);
   const inView = (date: string) => view.partialUntil === null || date > view.partialUntil;
-  const tallies = new Map<string, Tally>();
-  for (const date of Object.keys(source.history)) {
-    const tally = tallyOn(source, date);
-    const { adjusted, spent, saved } = tally;
-    tallies.set(date, inView(date) ? { ...emptyTally(), adjusted, spent, saved } : tally);
-  }
-  function count(work: ReportWork, sign: 1 | -1) {
-    const tally = tallies.get(work.date) ?? emptyTally();
-    tally[COUNTED_AS[work.status]] += sign;
-    tally.earned += sign * paidFor(work);
-    tallies.set(work.date, tally);
-  }
+  const inWeek = (date: string) => date >= weekStart && date <= weekEnd;
+  const since = source.before ? historyStart(weekStart, source.today) : '';
+  const days = view.days.filter(({ date }) => date >= since && date <= weekEnd);
 
-  const work: ReportWork[] = view.instances.filter(({ date }) => inView(date) && date <= weekEnd);
-  for (const one of work) count(one, 1);
-  for (const known of source.work.filter(({ date }) => !inView(date))) {
-    const current =
-      view.instances.find((one) => one.taskId === known.taskId && one.date === known.date) ?? known;
-    count(known, -1);
-    count(current, 1);
-    work.push(current);
-  }
-
-  const changeableFrom = earliestChangeableDay(view.today);
   return {
     ...source,
     today: view.today,
-    history: Object.fromEntries([...tallies].map(([date, tally]) => [date, packTally(tally)])),
-    work,
+    history: Object.fromEntries([
+      ...Object.entries(source.history).filter(([date]) => !inView(date)),
+      ...days.map((day) => [day.date, packTally(day)] as const),
+    ]),
+    work: [
+      ...view.instances.filter(({ date }) => inView(date) && date <= weekEnd),
+      ...source.work
+        .filter(({ date }) => !inView(date))
+        .map(
+          (known) =>
+            view.instances.find((one) => one.taskId === known.taskId && one.date === known.date) ??
+            known,
+        ),
+    ],
+    entries: [
+      ...source.entries.filter(({ date }) => !inView(date)),
+      ...view.entries.filter(({ date }) => inView(date) && inWeek(date)),
+    ].sort((a, b) => a.date.localeCompare(b.date)),
     daysOff: [
-      ...source.daysOff.filter((date) => date < changeableFrom),
-      ...view.daysOff.filter((date) => date >= changeableFrom),
-    ].filter((date) => date >= weekStart && date <= weekEnd),
+      ...source.daysOff.filter((date) => !inView(date)),
+      ...view.daysOff.filter(inView),
+    ].filter(inWeek),
     badges: view.badges,
   };
 }
@@ -89,14 +87,10 @@ export function standInSource(
 }
 
 /**
- * How far the balance is from the statement of the current week, after `withView`. It is not 0
- * when points were spent, saved or adjusted since the source was fetched.
+ * How far the balance is from the statement of the current week, after `withView`. It is 0 unless
+ * points moved on days that neither the source nor the view holds.
  */
-export function unlistedPoints(source: ReportSource, view: ChildView): number {
-  const weekEnd = weekEndOf(source.weekStart);
-  if (view.today > weekEnd) return 0;
-  const paidEarly = view.instances
-    .filter(({ date }) => date > weekEnd)
-    .reduce((sum, one) => sum + paidFor(one), 0);
-  return view.balance - paidEarly - standingOver(source, () => true).closing;
-}
+export const unlistedPoints = (source: ReportSource, view: ChildView): number =>
+  view.today > weekEndOf(source.weekStart)
+    ? 0
+    : view.balance - standingOver(source, () => true).closing;

@@ -2,13 +2,10 @@ import { z } from 'zod';
 import { taskInstance } from '../chores/schemas';
 import { day, id } from '../common/fields';
 import { badge, pointEntry } from '../points/schemas';
-import { emptyTally, type Tally } from '../points/tally';
+import { TALLY_FIELDS } from '../points/tally';
 
 /** The weeks of a trend, the report's own being the last. */
 export const TREND_WEEKS = 8;
-
-/** The order of a day's numbers in `history`. */
-export const TALLY_FIELDS = Object.keys(emptyTally()) as (keyof Tally)[];
 
 /** The week of the first or last date that can be asked for reaches beyond it. */
 const anyDay = z.iso.date();

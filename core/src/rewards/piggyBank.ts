@@ -1,25 +1,23 @@
-import type { ActorMoment, Moment } from '../common/moment';
+import { command, type Reads } from '../change/command';
+import type { Draft } from '../change/draft';
 import { applyPatch } from '../common/patch';
 import { conflict, refused } from '../common/refusal';
 import { plural, quoted } from '../common/text';
-import type { PointMove } from '../points/schemas';
-import { decided, newRedemption, paymentFor } from './requests';
+import { record } from '../family/activity';
+import { awardBadge, movePoints } from '../points/ledger';
+import { memberName, type Snapshot } from '../sync/snapshot';
+import { decided, newRequest, payFor } from './requests';
 import {
-  type DepositInput,
+  depositInput,
   type Goal,
-  type GoalPatch,
+  goalPatch,
   type PiggyBank,
-  type PurchaseInput,
+  piggyBank,
+  purchaseInput,
   type Redemption,
+  redemption,
+  shownGoal,
 } from './schemas';
-
-/** A piggy bank after a change, with the ledger's moves in their order. */
-export interface Saving {
-  bank: PiggyBank;
-  /** The goal that the change was about, which the bank may no longer have. */
-  goal: Goal;
-  moves: PointMove[];
-}
 
 /** A child has an empty piggy bank until a goal is first set. */
 export const piggyBankOf = (banks: readonly PiggyBank[], childId: string): PiggyBank =>
@@ -30,6 +28,9 @@ export const piggyBankOf = (banks: readonly PiggyBank[], childId: string): Piggy
     saved: 0,
   };
 
+/** A piggy bank has no id of its own, so this marks it as pending. */
+export const piggyBankKey = (childId: string): string => `piggy bank ${childId}`;
+
 export const goalOf = ({ goalName, target }: PiggyBank): Goal | null =>
   goalName === null || target === null ? null : { goalName, target };
 
@@ -37,62 +38,175 @@ export const stillToSave = ({ target, saved }: PiggyBank): number => (target ?? 
 
 export const isGoalReached = ({ target, saved }: PiggyBank): boolean => saved === target;
 
-function currentGoal(bank: PiggyBank, moment: Moment): Goal {
+const bankIn = (family: Draft, id: string) =>
+  piggyBankOf(family.piggyBanks.where(), family.child(id).id);
+
+const goalChanged = ({ goalName, target }: Goal) =>
+  conflict(
+    'goal_changed',
+    `The goal has changed. It is now ${quoted(goalName)}, for ${plural(target, 'point')}.`,
+  );
+
+/** The child's goal, if it is still the one that was on screen. */
+function goalIn(family: Draft, bank: PiggyBank, shownAs: unknown): Goal {
   const goal = goalOf(bank);
-  if (goal) return goal;
-  throw refused('no_goal', `${moment.nameOf(bank.childId)} has no savings goal at the moment.`);
+  if (!goal) {
+    throw refused('no_goal', `${family.nameOf(bank.childId)} has no savings goal at the moment.`);
+  }
+  if (typeof shownAs === 'string' && shownAs !== goal.goalName) throw goalChanged(goal);
+  return goal;
 }
 
 /** Points only ever pass between the balance and the bank, so the move follows from `saved`. */
-function saving(before: PiggyBank, bank: PiggyBank, goal: Goal): Saving {
+function save(family: Draft, bank: PiggyBank, { goalName: label }: Goal): PiggyBank {
   const { childId } = bank;
-  const delta = before.saved - bank.saved;
+  const delta = bankIn(family, childId).saved - bank.saved;
   const reason = delta < 0 ? 'deposit' : 'withdraw';
-  const move = { childId, delta, reason, refId: childId, label: goal.goalName } as const;
-  return { bank, goal, moves: delta === 0 ? [] : [move] };
+  if (delta !== 0) movePoints(family, { childId, delta, reason, refId: childId, label });
+  if (isGoalReached(bank)) awardBadge(family, childId, 'first_goal');
+  return family.piggyBanks.put(bank);
 }
 
-/** A target below what is saved counts as reached, and the rest goes back to the balance. */
-export function withGoal(bank: PiggyBank, patch: GoalPatch): Saving {
-  const goal = goalOf(applyPatch(bank, patch));
-  if (!goal)
-    throw refused('no_goal', 'There is no goal to change. A new one needs a name and a target.');
-  return saving(bank, { ...bank, ...goal, saved: Math.min(bank.saved, goal.target) }, goal);
-}
+const shown = (view: Snapshot, childId: string) => piggyBankOf(view.piggyBanks, childId);
+const nameShown = (view: Snapshot, childId: string) => shown(view, childId).goalName ?? undefined;
+const titleIn = (view: Snapshot, childId: string) => quoted(nameShown(view, childId) ?? '');
 
-export const withoutGoal = (bank: PiggyBank, moment: Moment): Saving =>
-  saving(bank, piggyBankOf([], bank.childId), currentGoal(bank, moment));
+const saving = {
+  reads: (): Reads => ({ lists: ['piggyBanks'], points: true }),
+  subjects: ({ id }: { id: string }) => [piggyBankKey(id), id],
+};
 
-/** Takes no more than the goal still lacks. */
-export function deposit(bank: PiggyBank, { points }: DepositInput, moment: Moment): Saving {
-  const goal = currentGoal(bank, moment);
-  if (isGoalReached(bank)) {
-    throw refused('goal_reached', `${quoted(goal.goalName)} is saved up already.`);
-  }
-  return saving(bank, { ...bank, saved: bank.saved + Math.min(points, stillToSave(bank)) }, goal);
-}
+export const piggyBankCommands = {
+  setGoal: command(
+    {
+      method: 'PATCH',
+      path: '/children/:id/goal',
+      summary: 'Set or change a savings goal. Savings above its target return to the balance',
+      needs: 'movePoints',
+      body: goalPatch,
+      response: piggyBank,
+    },
+    {
+      ...saving,
+      apply(family, { id, body }) {
+        const bank = bankIn(family, id);
+        if (body.goalName === undefined && body.was?.goalName)
+          goalIn(family, bank, body.was.goalName);
+        const goal = goalOf(applyPatch(bank, body));
+        if (!goal) {
+          throw refused(
+            'no_goal',
+            'There is no goal to change. A new one needs a name and a target.',
+          );
+        }
+        record(family, { kind: 'goal_set', title: goal.goalName, points: goal.target }, [id]);
+        return save(family, { ...bank, ...goal, saved: Math.min(bank.saved, goal.target) }, goal);
+      },
+      label: ({ id }, view) => `Set a savings goal for ${memberName(view, id)}`,
+      pin: ({ id, body }, view) => ({
+        id,
+        body: { ...body, was: { goalName: shown(view, id).goalName, ...body.was } },
+      }),
+    },
+  ),
 
-/** The savings are withdrawn and spent at once, so the balance ends where it began. */
-export function purchase(
-  bank: PiggyBank,
-  { id, was }: PurchaseInput,
-  moment: ActorMoment,
-): Saving & { redemption: Redemption } {
-  const emptied = withoutGoal(bank, moment);
-  const { goalName: name, target: cost } = emptied.goal;
-  if (was && (was.goalName !== name || was.target !== cost)) {
-    throw conflict(
-      'goal_changed',
-      `The goal has changed. It is now ${quoted(name)}, for ${plural(cost, 'point')}.`,
-    );
-  }
-  if (!isGoalReached(bank)) {
-    throw refused(
-      'goal_not_reached',
-      `${quoted(name)} still needs ${plural(stillToSave(bank), 'point')}.`,
-    );
-  }
-  const bought = { id, childId: bank.childId, rewardId: null, name, cost, tookStock: false };
-  const redemption = decided(newRedemption(bought, moment), 'handed_over', moment);
-  return { ...emptied, redemption, moves: [...emptied.moves, paymentFor(redemption)] };
-}
+  clearGoal: command(
+    {
+      method: 'DELETE',
+      path: '/children/:id/goal',
+      summary: 'Clear a savings goal, which returns the savings to the balance',
+      needs: 'movePoints',
+      query: shownGoal,
+      response: piggyBank,
+    },
+    {
+      ...saving,
+      apply(family, { id, query }) {
+        const goal = goalIn(family, bankIn(family, id), query.shownAs);
+        record(family, { kind: 'goal_cleared', title: goal.goalName }, [id]);
+        return save(family, piggyBankOf([], id), goal);
+      },
+      label: ({ id }, view) => `Clear the savings goal ${titleIn(view, id)}`,
+      pin: ({ id, query }, view) => ({
+        id,
+        query: { shownAs: query.shownAs ?? nameShown(view, id) },
+      }),
+    },
+  ),
+
+  depositPoints: command(
+    {
+      method: 'POST',
+      path: '/children/:id/deposits',
+      summary: 'Move points into the piggy bank, up to what the goal still lacks',
+      needs: 'spend',
+      body: depositInput,
+      response: piggyBank,
+    },
+    {
+      ...saving,
+      apply(family, { id, body }) {
+        const bank = bankIn(family, id);
+        const goal = goalIn(family, bank, body.shownAs);
+        const title = goal.goalName;
+        if (isGoalReached(bank))
+          throw refused('goal_reached', `${quoted(title)} is saved up already.`);
+        const points = Math.min(body.points, stillToSave(bank));
+        record(family, { kind: 'saved', title, points }, [id]);
+        return save(family, { ...bank, saved: bank.saved + points }, goal);
+      },
+      label: ({ id, body }, view) =>
+        `Save ${plural(body.points, 'point')} for ${titleIn(view, id)}`,
+      // A goal that is raised before this arrives must not take more than the screen showed.
+      pin: ({ id, body }, view) => ({
+        id,
+        body: {
+          points: Math.min(body.points, stillToSave(shown(view, id)) || body.points),
+          shownAs: body.shownAs ?? nameShown(view, id),
+        },
+      }),
+    },
+  ),
+
+  buyGoal: command(
+    {
+      method: 'POST',
+      path: '/children/:id/goal/buy',
+      summary: 'Mark a reached goal as bought, which spends the savings',
+      needs: 'movePoints',
+      body: purchaseInput,
+      response: redemption,
+    },
+    {
+      ...saving,
+      /** The savings are withdrawn and spent at once, so the balance ends where it began. */
+      apply(family, { id, body }) {
+        const bank = bankIn(family, id);
+        const goal = goalIn(family, bank, body.was?.goalName);
+        const { goalName: name, target: cost } = goal;
+        if (body.was && body.was.target !== cost) throw goalChanged(goal);
+        if (!isGoalReached(bank)) {
+          const lacking = plural(stillToSave(bank), 'point');
+          throw refused('goal_not_reached', `${quoted(name)} still needs ${lacking}.`);
+        }
+        const bought = {
+          rewardId: null,
+          name,
+          cost,
+          tookStock: false,
+          status: 'requested',
+        } as const;
+        const request: Redemption = { ...newRequest(family, id, body.id), ...bought };
+        save(family, piggyBankOf([], id), goal);
+        payFor(family, request);
+        record(family, { kind: 'goal_bought', title: name }, [id]);
+        return family.redemptions.add(decided(family, request, 'handed_over'));
+      },
+      label: ({ id }, view) => `Mark ${titleIn(view, id)} as bought`,
+      pin: ({ id, body }, view) => ({
+        id,
+        body: { ...body, was: body.was ?? goalOf(shown(view, id)) ?? undefined },
+      }),
+    },
+  ),
+};

@@ -52,6 +52,7 @@ export const redemptionInput = z.object({
   rewardId: id,
   childId: id.optional().describe('Needed from a caregiver.'),
   maxCost: rewardFields.cost.optional().describe('The cost as it was shown. More is refused.'),
+  shownAs: rewardFields.name.optional().describe('The name as it was shown. Another is refused.'),
 });
 export type RedemptionInput = z.infer<typeof redemptionInput>;
 
@@ -85,7 +86,15 @@ export type Goal = z.infer<typeof goal>;
 export const goalPatch = patchOf(goal.shape);
 export type GoalPatch = z.infer<typeof goalPatch>;
 
-export const depositInput = z.object({ points: wholeNumber('Points', 1, LIMITS.goalTarget) });
+export const shownGoal = z.object({
+  shownAs: goal.shape.goalName
+    .optional()
+    .describe('The goal’s name as it was shown. Another is refused.'),
+});
+
+export const depositInput = shownGoal.extend({
+  points: wholeNumber('Points', 1, LIMITS.goalTarget),
+});
 export type DepositInput = z.infer<typeof depositInput>;
 
 export const purchaseInput = z.object({
@@ -93,3 +102,8 @@ export const purchaseInput = z.object({
   was: goal.optional().describe('The goal as it was shown. Another one is refused.'),
 });
 export type PurchaseInput = z.infer<typeof purchaseInput>;
+
+export type ChildRequest = Redemption | Proposal;
+
+export const isUndecided = ({ status }: ChildRequest): boolean =>
+  status === 'requested' || status === 'new';

@@ -1,19 +1,86 @@
+import { command, type Reads } from '../change/command';
+import { done } from '../common/fields';
 import { LIMITS } from '../common/limits';
-import type { Moment } from '../common/moment';
-import { assertRoom } from '../common/refusal';
-import type { Reward, RewardInput } from './schemas';
+import { applyPatch } from '../common/patch';
+import { assertRoom, found } from '../common/refusal';
+import { quoted } from '../common/text';
+import { record } from '../family/activity';
+import type { Snapshot } from '../sync/snapshot';
+import { decideProposal } from './requests';
+import { reward, rewardInput, rewardPatch } from './schemas';
 
-export function newReward(
-  { id, name, cost, stock }: RewardInput,
-  family: { id: string; rewardCount: number },
-  moment: Moment,
-): Reward {
-  assertRoom(family.rewardCount, LIMITS.rewards, 'rewards');
-  return { id: id ?? moment.id, familyId: family.id, name, cost, stock, active: true };
-}
+const reads = (): Reads => ({ lists: ['rewards'] });
 
-export const isSoldOut = ({ stock }: Pick<Reward, 'stock'>): boolean => stock === 0;
+const nameOf = (view: Snapshot, id: string) =>
+  quoted(view.rewards.find((one) => one.id === id)?.name ?? '');
 
-/** Unlimited stock stays unlimited. */
-export const restocked = (reward: Reward, by: number): Reward =>
-  reward.stock === null ? reward : { ...reward, stock: reward.stock + by };
+export const storeCommands = {
+  createReward: command(
+    {
+      method: 'POST',
+      path: '/rewards',
+      summary: 'Add a reward to the store, and accept the proposal that it came from',
+      needs: 'edit',
+      body: rewardInput,
+      response: reward,
+    },
+    {
+      reads: ({ body }) => ({ ...reads(), proposals: [body.proposalId] }),
+      apply(family, { body: { proposalId, ...fields } }, moment) {
+        assertRoom(family.rewards.where().length, LIMITS.rewards, 'rewards');
+        const id = fields.id ?? moment.id;
+        const added = family.rewards.add({
+          ...fields,
+          id,
+          familyId: family.details.id,
+          active: true,
+        });
+        if (proposalId) decideProposal(family, proposalId, added);
+        record(family, { kind: 'reward_added', title: added.name });
+        return added;
+      },
+      label: ({ body }) => `Add the reward ${quoted(body.name)}`,
+    },
+  ),
+
+  updateReward: command(
+    {
+      method: 'PATCH',
+      path: '/rewards/:id',
+      summary: 'Change a reward',
+      needs: 'edit',
+      body: rewardPatch,
+      response: reward,
+    },
+    {
+      reads,
+      apply(family, { id, body }) {
+        const edited = applyPatch(found(family.rewards.get(id), 'reward'), body);
+        record(family, { kind: 'reward_edited', title: edited.name });
+        return family.rewards.put(edited);
+      },
+      label: ({ id }, view) => `Edit the reward ${nameOf(view, id)}`,
+    },
+  ),
+
+  deleteReward: command(
+    {
+      method: 'DELETE',
+      path: '/rewards/:id',
+      summary: 'Take a reward out of the store, keeping its redemptions',
+      needs: 'edit',
+      response: done,
+    },
+    {
+      reads,
+      apply(family, { id }) {
+        const gone = family.rewards.put({
+          ...found(family.rewards.get(id), 'reward'),
+          active: false,
+        });
+        record(family, { kind: 'reward_deleted', title: gone.name });
+      },
+      label: ({ id }, view) => `Delete the reward ${nameOf(view, id)}`,
+    },
+  ),
+};

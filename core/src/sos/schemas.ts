@@ -15,3 +15,5 @@ export type SosEvent = z.infer<typeof sosEvent>;
 
 /** A child's token gets a position only by sounding a new alarm, so it cannot follow a child unseen. */
 export const NO_POSITION = { lat: null, lng: null, positionAt: null };
+
+export const isUnanswered = (sos: SosEvent): boolean => sos.ackAt === null;

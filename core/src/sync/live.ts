@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { push } from '../alerts/schemas';
+import { difference } from './snapshot';
 
 /** The first and only message that a device sends on `GET /live`. */
 export const liveHello = z.object({ token: z.string() });
 
 export const liveMessage = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('changed'), version: z.int() }),
+  z.object({ type: z.literal('changed'), version: z.int(), difference: difference.optional() }),
   push.extend({ type: z.literal('push'), alarm: z.boolean() }),
 ]);
 export type LiveMessage = z.infer<typeof liveMessage>;

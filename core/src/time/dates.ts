@@ -2,6 +2,7 @@ import { UTCDateMini } from '@date-fns/utc/date/mini';
 import { addDays } from 'date-fns/addDays';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { getISODay } from 'date-fns/getISODay';
+import { LIMITS } from '../common/limits';
 
 // Days are `YYYY-MM-DD` strings, so they compare as text and belong to no time zone.
 
@@ -19,9 +20,13 @@ export const weekdayOf = (day: string): number => getISODay(new UTCDateMini(day)
 
 export const weekStartOf = (day: string): string => plusDays(day, 1 - weekdayOf(day));
 
+export const earliestChangeableDay = (today: string): string => plusDays(today, -LIMITS.daysBack);
+
 /** Every day from `from` to `to`, both included. */
 export const daysFrom = (from: string, to: string): string[] =>
-  Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => plusDays(from, index));
+  Array.from({ length: Math.max(0, daysBetween(from, to) + 1) }, (_, index) =>
+    plusDays(from, index),
+  );
 
 export const plusMs = (instant: string, ms: number): string =>
   new Date(Date.parse(instant) + ms).toISOString();

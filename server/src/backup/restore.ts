@@ -3,10 +3,11 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { pipeline } from 'node:stream';
 import { createGunzip } from 'node:zlib';
+import { sql } from 'drizzle-orm';
 import { type MigrationMeta, readMigrationFiles } from 'drizzle-orm/migrator';
 import pg from 'pg';
 import type { Database, Db } from '../db/database';
-import { accounts, families } from '../db/schema';
+import { accounts, differences, families, VERSION_SPREAD } from '../db/schema';
 import { ROOT } from '../paths';
 import { StartupError } from '../startupError';
 import { batch, header } from './format';
@@ -23,7 +24,8 @@ async function* linesOf(file: string): AsyncGenerator<string, undefined> {
 }
 
 async function apply({ $client }: Db, migrations: MigrationMeta[]): Promise<void> {
-  for (const statement of migrations.flatMap(({ sql }) => sql)) await $client.query(statement);
+  for (const statement of migrations.flatMap((migration) => migration.sql))
+    await $client.query(statement);
 }
 
 async function load(db: Db, lines: ReturnType<typeof linesOf>, migrationsFolder: string) {
@@ -63,6 +65,10 @@ async function load(db: Db, lines: ReturnType<typeof linesOf>, migrationsFolder:
     await db.$client.query('select setval(to_regclass(quote_ident($1)), $2)', [name, value]);
   }
   await apply(db, later);
+  await db.delete(differences);
+  await db
+    .update(families)
+    .set({ version: sql`version + 1 + floor(random() * ${VERSION_SPREAD})::bigint` });
   await db.$client.query('analyze');
   return count;
 }

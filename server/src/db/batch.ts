@@ -3,7 +3,7 @@ import { getTableConfig, type PgTable } from 'drizzle-orm/pg-core';
 import { digest } from '../secrets';
 import type { Db } from './database';
 
-type Operation = 'insert' | 'insertIfNew' | 'upsert' | 'delete';
+type Operation = 'insert' | 'upsert' | 'delete' | 'deleteByKey';
 type Row<Table extends PgTable> = Omit<Table['$inferSelect'], 'seq'>;
 
 const list = (names: string[], prefix = '') => names.map((name) => `${prefix}"${name}"`).join(', ');
@@ -28,15 +28,18 @@ function layoutOf(table: PgTable) {
 
 function clause(table: PgTable, operation: Operation, parameter: string): string {
   const { name, columns, key } = layoutOf(table);
+  const given = `json_populate_recordset(null::"${name}", ${parameter})`;
+  if (operation === 'deleteByKey') {
+    return `delete from "${name}" where (${list(key)}) in (select ${list(key)} from ${given})`;
+  }
   if (operation === 'delete') {
     // Written as `anyOf` is, so that the statement is planned once.
     return `delete from "${name}" where id = any(array(select unnest(${parameter}::uuid[])))`;
   }
-  const insert = `insert into "${name}" (${list(columns)}) select ${list(columns)}
-    from json_populate_recordset(null::"${name}", ${parameter})`;
+  const insert = `insert into "${name}" (${list(columns)}) select ${list(columns)} from ${given}`;
   if (operation === 'insert') return insert;
-  if (operation === 'insertIfNew') return `${insert} on conflict do nothing`;
   const others = columns.filter((column) => !key.includes(column));
+  if (others.length === 0) return `${insert} on conflict do nothing`;
   return `${insert} on conflict (${list(key)})
     do update set (${list(others)}) = row(${list(others, 'excluded.')})`;
 }
@@ -56,16 +59,13 @@ export class Batch {
     this.add(table, 'insert', row);
   }
 
-  insertIfNew<Table extends PgTable>(table: Table, row: Row<Table>): void {
-    this.add(table, 'insertIfNew', row);
-  }
-
   upsert<Table extends PgTable>(table: Table, row: Row<Table>): void {
     this.add(table, 'upsert', row);
   }
 
-  delete(table: PgTable, id: string): void {
-    this.add(table, 'delete', { id });
+  /** `row` needs only the columns of the table's key. */
+  delete(table: PgTable, row: object): void {
+    this.add(table, layoutOf(table).key.join() === 'id' ? 'delete' : 'deleteByKey', { ...row });
   }
 
   private add(table: PgTable, operation: Operation, row: Record<string, unknown>): void {

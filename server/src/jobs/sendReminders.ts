@@ -1,13 +1,36 @@
 import { MINUTE_MS, plusMs, reminderFor } from '@chores/core';
-import { pushRow } from '../api/alerts/raise';
-import { takeDueReminders } from '../api/chores/queries';
+import { inArray, lte } from 'drizzle-orm';
 import { Batch } from '../db/batch';
-import { pushes } from '../db/schema';
+import type { Db } from '../db/database';
+import { instances, pushes } from '../db/schema';
 import type { Services } from '../services';
+import { pushRow } from '../write/store';
 
 const AT_A_TIME = 200;
 /** A reminder that the server slept through for longer than this is not sent at all. */
 const STALE_MS = 60 * MINUTE_MS;
+
+async function takeDueReminders(db: Db, now: string, limit: number) {
+  const { id, familyId, childId, title, points, remindAt } = instances;
+  const due = await db
+    .select({ id, familyId, childId, title, points, remindAt })
+    .from(instances)
+    .where(lte(remindAt, now))
+    .limit(limit)
+    .for('update', { skipLocked: true });
+  if (due.length > 0) {
+    await db
+      .update(instances)
+      .set({ remindAt: null })
+      .where(
+        inArray(
+          id,
+          due.map((one) => one.id),
+        ),
+      );
+  }
+  return due;
+}
 
 /** Turns reminders that are due into pushes. Each is taken by one process, once. */
 export async function sendReminders(services: Services): Promise<void> {
@@ -18,7 +41,10 @@ export async function sendReminders(services: Services): Promise<void> {
       const due = await takeDueReminders(db, now, AT_A_TIME);
       const batch = new Batch();
       for (const instance of due) {
-        const row = pushRow(instance.familyId, 'child', reminderFor(instance), now);
+        const row = pushRow(instance.familyId, now, {
+          audience: 'child',
+          push: reminderFor(instance),
+        });
         const expiresAt = plusMs(instance.remindAt ?? now, STALE_MS);
         // Stored under the reminder's own id, so that a tick can withdraw it.
         batch.upsert(pushes, { ...row, id: row.push.id, expiresAt });

@@ -1,6 +1,7 @@
+import { and, gt, lte, or } from 'drizzle-orm';
+import { families } from '../db/schema';
 import type { Services } from '../services';
 import { updatedFamily } from '../write/changeFamily';
-import { familiesWithWork } from '../write/queries';
 
 const FAMILIES_AT_A_TIME = 100;
 const LOWEST_ID = '00000000-0000-0000-0000-000000000000';
@@ -10,7 +11,15 @@ export async function sweepDays(services: Services, signal: AbortSignal): Promis
   const { database, clock, log } = services;
   let after = LOWEST_ID;
   for (;;) {
-    const due = await familiesWithWork(database.db, clock.now(), after, FAMILIES_AT_A_TIME);
+    const now = clock.now();
+    const due = await database.db
+      .select({ id: families.id })
+      .from(families)
+      .where(
+        and(or(lte(families.nextWorkAt, now), gt(families.validFrom, now)), gt(families.id, after)),
+      )
+      .orderBy(families.id)
+      .limit(FAMILIES_AT_A_TIME);
     for (const { id } of due) {
       if (signal.aborted) return;
       await updatedFamily(services, id).catch((err: unknown) =>

@@ -1,13 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
-import type { Push } from '@chores/core';
+import type { Changes, Push } from '@chores/core';
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
 import { Coalesced } from '../coalesced';
 import type { Database } from '../db/database';
 
 export type FamilyEvent = { familyId: string } & (
-  | { type: 'changed'; version: number }
+  | { type: 'changed'; version: number; changes?: Changes }
   | { type: 'push'; recipientIds: string[]; push: Push; alarm: boolean }
   | { type: 'revoked' }
 );
@@ -47,7 +47,10 @@ export class Bus extends EventEmitter<{ event: [FamilyEvent]; gap: [] }> {
   publish(event: FamilyEvent): void {
     this.emit('event', event);
     if (this.database.kind === 'embedded') return;
-    this.unsent.push(JSON.stringify({ origin: this.origin, event }));
+    // Changes may not fit in a NOTIFY, so devices on other servers fetch them.
+    this.unsent.push(
+      JSON.stringify({ origin: this.origin, event: { ...event, changes: undefined } }),
+    );
     void this.sender.wake();
   }
 

@@ -1,4 +1,8 @@
 import {
+  type Actor,
+  type Changes,
+  type Difference,
+  differenceFor,
   LIVE_BEAT_MS,
   LIVE_NOT_A_MEMBER,
   liveHello,
@@ -17,7 +21,9 @@ const TRY_AGAIN = 1013;
 interface Device {
   socket: WebSocket;
   token: string;
-  memberId: string;
+  actor: Actor;
+  /** How many checks of its access are under way. Meanwhile it is sent no records. */
+  checks: number;
   familyId: string;
   answeredPing: boolean;
   /** The highest that it has been told. */
@@ -26,9 +32,9 @@ interface Device {
 
 const send = ({ socket }: Device, message: LiveMessage) => socket.send(JSON.stringify(message));
 
-function tell(device: Device, version: number): void {
+function tell(device: Device, version: number, difference?: Difference | null): void {
   device.version = Math.max(version, device.version ?? version);
-  send(device, { type: 'changed', version });
+  send(device, { type: 'changed', version, difference: difference ?? undefined });
 }
 
 const hangUp = (socket: WebSocket) => (error: unknown) =>
@@ -70,7 +76,7 @@ export class Hub {
   private async join(socket: WebSocket, token: string): Promise<void> {
     const { actor, family } = asMember(await authenticate(this.services, token));
     if (socket.readyState !== socket.OPEN) return;
-    const device = { socket, token, memberId: actor.id, familyId: family.id, answeredPing: true };
+    const device = { socket, token, actor, checks: 0, familyId: family.id, answeredPing: true };
     const devices = this.families.get(family.id) ?? new Set();
     this.families.set(family.id, devices.add(device));
     socket.on('pong', () => (device.answeredPing = true));
@@ -84,20 +90,31 @@ export class Hub {
 
   /** Tells a device the current version, or hangs up if it has lost access. */
   private refresh(device: Device): void {
+    Object.assign(device, { checks: device.checks + 1, version: undefined });
     authenticate(this.services, device.token)
       .then((session) => {
         const { actor, family } = asMember(session);
-        if (actor.id !== device.memberId) device.socket.close(LIVE_NOT_A_MEMBER);
-        else tell(device, family.version);
+        if (actor.id !== device.actor.id) return device.socket.close(LIVE_NOT_A_MEMBER);
+        Object.assign(device, { actor, checks: device.checks - 1 });
+        tell(device, family.version);
       })
       .catch(hangUp(device.socket));
+  }
+
+  /** A gap in the versions may hide its removal on another server, so its access is checked first. */
+  private changed(device: Device, version: number, changes: Changes | undefined): void {
+    const from = version - 1;
+    if (device.checks > 0) tell(device, version);
+    else if (device.version === from) {
+      tell(device, version, changes && differenceFor(device.actor, [changes], from));
+    } else this.refresh(device);
   }
 
   private deliver(event: FamilyEvent): void {
     for (const device of this.families.get(event.familyId) ?? []) {
       if (event.type === 'revoked') this.refresh(device);
-      else if (event.type === 'changed') tell(device, event.version);
-      else if (event.recipientIds.includes(device.memberId)) {
+      else if (event.type === 'changed') this.changed(device, event.version, event.changes);
+      else if (event.recipientIds.includes(device.actor.id)) {
         send(device, { type: 'push', ...event.push, alarm: event.alarm });
       }
     }

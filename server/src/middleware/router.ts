@@ -1,33 +1,39 @@
 import {
-  type Answer,
+  acceptInput,
   assertAllowed,
   type Endpoint,
   type EndpointName,
   type Endpoints,
   endpoints,
   errorBody,
+  familyTime,
+  holdersOf,
   id,
-  invalid,
-  LIMITS,
-  notFound,
+  idempotencyKey,
+  isCommandName,
+  madeAt,
+  type Offset,
   type Parsed,
   parseInput,
+  type Reads,
+  type Result,
   subscriptionExpired,
   worksWhenExpired,
 } from '@chores/core';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import type { Db } from '../db/database';
 import { digest } from '../secrets';
 import type { Services } from '../services';
-import type { Write } from '../write/change';
-import { familyWrite } from '../write/familyWrite';
-import { type Read, startRead } from './read';
+import { familyOffsets } from '../timeZones';
+import { runWrite, type Write, type WriteRequest } from '../write/request';
 import {
   type AccountSession,
   asAccount,
   asMember,
   authenticate,
   bearerToken,
+  type Member,
   upToDate,
 } from './session';
 
@@ -38,8 +44,13 @@ export interface Call extends Services {
 
 export type AccountCall = Call & { session: AccountSession };
 
-/** A route whose answer is empty may return nothing. */
-type Result<E extends Endpoint> = Answer<E> extends Record<string, never> ? void : Answer<E>;
+/** A member's look at their family. */
+export interface Read extends Call, Member {
+  db: Db;
+  now: string;
+  today: string;
+  offsets: Offset[];
+}
 
 type Handler<Context, Name extends EndpointName, Rest extends unknown[] = []> = (
   context: Context,
@@ -47,31 +58,36 @@ type Handler<Context, Name extends EndpointName, Rest extends unknown[] = []> = 
   ...rest: Rest
 ) => Promise<Result<Endpoints[Name]>> | Result<Endpoints[Name]>;
 
-export function inputOf<Name extends EndpointName>(name: Name, request: FastifyRequest) {
-  const endpoint: Endpoint = endpoints[name];
-  const { id: given } = request.params as { id?: string };
-  const path = given === undefined ? undefined : id.safeParse(given);
-  if (path?.error) throw notFound('record');
-  return {
-    id: path?.data,
-    body: endpoint.body && parseInput(endpoint.body, request.body ?? {}),
-    query: endpoint.query && parseInput(endpoint.query, request.query),
-  } as unknown as Parsed<Endpoints[Name]>;
-}
+export const inputOf = <Name extends EndpointName>(name: Name, request: FastifyRequest) =>
+  acceptInput(endpoints[name], {
+    id: (request.params as { id?: string }).id,
+    body: request.body,
+    query: request.query,
+  });
 
-export function idempotencyKey({ headers }: FastifyRequest): string | undefined {
-  const key = headers['idempotency-key']?.toString();
-  if (key && key.length > LIMITS.idempotencyKeyLength) {
-    throw invalid({
-      'Idempotency-Key': `An Idempotency-Key can have at most ${LIMITS.idempotencyKeyLength} characters.`,
-    });
-  }
-  return key || undefined;
+const writeHeaders = z.object({
+  'Idempotency-Key': idempotencyKey.optional(),
+  'Made-At': madeAt.optional(),
+});
+
+export function headersOf({ headers }: FastifyRequest) {
+  const { 'Idempotency-Key': key, 'Made-At': at } = parseInput(writeHeaders, {
+    'Idempotency-Key': headers['idempotency-key'] || undefined,
+    'Made-At': headers['made-at'] || undefined,
+  });
+  return { key, madeAt: at };
 }
 
 /** Parsing the answer drops every field that the API does not promise. */
 const json = (endpoint: Endpoint, result: unknown) =>
   JSON.stringify(endpoint.response.parse(result ?? {}));
+
+const whoMay = ({ needs }: Endpoint) =>
+  needs === 'nothing'
+    ? 'anybody'
+    : needs === 'account'
+      ? 'any account'
+      : holdersOf(needs).join(', ');
 
 /** Serves core's endpoints: who may call, what input is valid and what is answered come from there. */
 export class Router {
@@ -81,18 +97,23 @@ export class Router {
   ) {}
 
   /** The handler does its own checks, and returns the JSON text of its answer. */
-  raw(name: EndpointName, handle: (call: Call, endpoint: Endpoint) => Promise<string>): void {
+  raw(
+    name: EndpointName,
+    handle: (call: Call, endpoint: Endpoint) => Promise<string>,
+    response: z.ZodType = endpoints[name].response,
+  ): void {
     const endpoint: Endpoint = endpoints[name];
-    const { method, path, summary, access, body, query, response } = endpoint;
+    const { method, path, summary, needs, body, query } = endpoint;
     this.app.route({
       method,
       url: path,
       schema: {
         operationId: name,
         summary,
-        description: `Access: ${access}.`,
-        security: access === 'public' ? [] : [{ token: [] }],
+        description: `Access: ${whoMay(endpoint)}.`,
+        security: needs === 'nothing' ? [] : [{ token: [] }],
         ...(path.includes(':id') && { params: z.object({ id }) }),
+        ...(isCommandName(name) && { headers: writeHeaders }),
         ...(body && { body }),
         ...(query && { querystring: query }),
         response: { 200: response, default: errorBody },
@@ -121,7 +142,7 @@ export class Router {
   account<Name extends EndpointName>(name: Name, handle: Handler<AccountCall, Name>): void {
     this.raw(name, async (call, endpoint) => {
       const session = asAccount(await authenticate(call, bearerToken(call.request)));
-      if (endpoint.access !== 'account') assertAllowed(endpoint, asMember(session).actor);
+      if (endpoint.needs !== 'account') assertAllowed(endpoint, asMember(session).actor);
       return json(endpoint, await handle({ ...call, session }, inputOf(name, call.request)));
     });
   }
@@ -135,27 +156,54 @@ export class Router {
       const family = await upToDate(call, member.family);
       if (family.subStatus === 'expired' && !worksWhenExpired(endpoint))
         throw subscriptionExpired();
-      return json(endpoint, await handle(startRead(call, { ...member, family }), input));
+      const offsets = familyOffsets(family);
+      const now = familyTime(family, offsets, call.clock.now());
+      const read = {
+        ...call,
+        ...member,
+        family,
+        db: call.database.db,
+        today: family.today,
+        offsets,
+        now,
+      };
+      return json(endpoint, await handle(read, input));
     });
   }
 
-  /** For a member who changes their family. */
-  write<Name extends EndpointName>(name: Name, handle: Handler<Write, Name, [Call]>): void {
+  /** For a change to a family that only the server can make. It counts from its arrival. */
+  write<Name extends EndpointName>(
+    name: Name,
+    handle: Handler<Write, Name, [Call]>,
+    reads?: Reads,
+  ) {
+    this.changing(name, (input, call) => ({
+      reads,
+      madeAt: undefined,
+      apply: (write) => handle(write, input, call),
+    }));
+  }
+
+  changing<Name extends EndpointName>(
+    name: Name,
+    plan: (input: Parsed<Endpoints[Name]>, call: Call) => Pick<WriteRequest, 'reads' | 'apply'>,
+  ): void {
     this.raw(name, async (call, endpoint) => {
       const { request, reply } = call;
       const member = asMember(await authenticate(call, bearerToken(request)));
       // The owner's role is checked under the lock, after a repeat has had its first answer.
-      if (endpoint.access !== 'owner' || member.actor.role === 'child') {
+      if (endpoint.needs !== 'own' || member.actor.role === 'child') {
         assertAllowed(endpoint, member.actor);
       }
       const input = inputOf(name, request);
-      const key = idempotencyKey(request);
-      const requestHash = digest(`${request.method} ${request.url} ${request.rawBody}`);
-      const { status, body } = await familyWrite(
-        call,
-        { endpoint, member, key, requestHash },
-        (write) => handle(write, input, call),
-      );
+      const { status, body } = await runWrite(call, {
+        endpoint,
+        member,
+        input,
+        requestHash: digest(`${request.method} ${request.url} ${request.rawBody}`),
+        ...headersOf(request),
+        ...plan(input, call),
+      });
       reply.code(status);
       return body;
     });

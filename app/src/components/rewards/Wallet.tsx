@@ -1,7 +1,13 @@
-import { type Child, goalOf, isGoalReached, type PiggyBank, stillToSave } from '@chores/core';
+import {
+  type Child,
+  goalOf,
+  isGoalReached,
+  type PiggyBank,
+  piggyBankKey,
+  stillToSave,
+} from '@chores/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { piggyBankKey } from '@/api/modules/piggyBank';
 import { Card, Divider, Icon, IconCircle, ProgressBar, Text, Touchable } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { LOOKS } from '@/constants/looks';

@@ -1,4 +1,4 @@
-import { alertId, newSos, plusMs, subscriptionExpired } from '@chores/core';
+import { alertId, plusMs, subscriptionExpired } from '@chores/core';
 import { createAudioPlayer } from 'expo-audio';
 import * as System from 'expo-notifications';
 import { AppState, Platform, Vibration } from 'react-native';
@@ -29,7 +29,17 @@ const withSos = (view = sampleFamily()) => ({
       read: false,
     },
   ],
-  sosEvents: [newSos({ id: SOS_ID, childId: IDS.mia, at: NOW, position }, NOW)],
+  sosEvents: [
+    {
+      id: SOS_ID,
+      childId: IDS.mia,
+      ...position,
+      positionAt: position.at,
+      at: NOW,
+      ackBy: null,
+      ackAt: null,
+    },
+  ],
 });
 
 const show = (ui, setup) => renderWithData(<UiProvider>{ui}</UiProvider>, setup);

@@ -16,7 +16,12 @@ import { inputOf, type TaskValues } from '@/utils/taskValues';
 const SHOWN = 4;
 
 function datesIfSaved(family: Snapshot, task: Task | undefined, fields: TaskFields) {
-  const draft = { ...fields, id: task?.id ?? '', nextChildId: keptTurn(task ?? null, fields) };
+  const draft = {
+    ...fields,
+    id: task?.id ?? '',
+    nextChildId: keptTurn(task ?? null, fields),
+    doneBy: task?.doneBy ?? [],
+  };
   const instances = family.instances.filter(({ taskId }) => taskId === draft.id);
   return upcomingDates(draft, instances, family, SHOWN).map(({ date, childIds }) => ({
     day: formatDay(date, family.today),

@@ -1,7 +1,6 @@
-import { type Child, isClaimed, isPast, memberName, type Task } from '@chores/core';
+import { type Child, isClaimed, isPast, mayBeOutOfView, memberName, type Task } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { type ComponentProps, memo } from 'react';
-import { mayBeOutOfView } from '@/api/modules/tasks';
 import { StatusPill, TaskLayout } from '@/components/chores/TaskLayout';
 import { InstanceRow } from '@/components/chores/WorkList';
 import { EmptyState, IconButton, Pill, Text } from '@/components/common';

@@ -42,7 +42,7 @@ async function save(opened: Task | undefined, input: TaskInput) {
 function added(input: TaskInput): string {
   const family = currentFamily();
   const [first] = family
-    ? upcomingDates({ ...input, id: '', nextChildId: null }, [], family, 1)
+    ? upcomingDates({ ...input, id: '', nextChildId: null, doneBy: [] }, [], family, 1)
     : [];
   if (!family || !first || first.date === family.today) return 'added';
   return `added. First due: ${formatDay(first.date, family.today)}`;

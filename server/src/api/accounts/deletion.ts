@@ -1,23 +1,19 @@
 import { type AccountDeletion, conflict, refused } from '@chores/core';
 import type { Db } from '../../db/database';
 import type { AccountCall } from '../../middleware/router';
-import type { Change } from '../../write/change';
+import type { Change } from '../../write/store';
 import { changeFamily } from '../../write/changeFamily';
-import { settle } from '../../write/settle';
-import { removeCaregiver } from '../caregivers/service';
-import { familyOfAccount } from '../family/queries';
-import { deleteFamily } from '../family/service';
+import { removeCaregiver } from '../caregivers/routes';
+import { deleteFamily, familyOfAccount } from '../family/routes';
 import { deleteAccountRow, lockAccount } from './queries';
 import { confirmPassword } from './service';
 
 /** The family's last caregiver takes it with them, but only knowingly: the others may just have left. */
 async function leaveFamily(change: Change, accountId: string, withFamily: boolean): Promise<void> {
-  const caregiver = change.caregivers.find((one) => one.accountId === accountId);
+  const members = change.family.members();
+  const caregiver = members.find((one) => one.accountId === accountId);
   if (!caregiver) return;
-  if (change.caregivers.length > 1) {
-    await removeCaregiver(change, caregiver.id);
-    return settle(change);
-  }
+  if (members.length > 1) return removeCaregiver(change, caregiver.id);
   if (!withFamily) {
     throw refused(
       'last_caregiver',
@@ -27,9 +23,10 @@ async function leaveFamily(change: Change, accountId: string, withFamily: boolea
   await deleteFamily(change);
 }
 
-async function erase(db: Db, { id, email }: { id: string; email: string }): Promise<void> {
+async function erase(db: Db, { id, email }: { id: string; email: string }, leftId?: string) {
   await lockAccount(db, email);
-  if (await familyOfAccount(db, id)) {
+  const family = await familyOfAccount(db, id);
+  if (family && family.id !== leftId) {
     throw conflict('family_changed', 'You have just joined a family on another device. Try again.');
   }
   await deleteAccountRow(db, id);
@@ -39,8 +36,11 @@ export async function deleteAccount(call: AccountCall, input: AccountDeletion): 
   const account = await confirmPassword(call, input.password);
   const { family } = call.session;
   if (!family) return call.database.transaction((db) => erase(db, account));
-  await changeFamily(call, family.id, async (change) => {
-    await leaveFamily(change, account.id, input.withFamily);
-    await erase(change.db, account);
+  await changeFamily(call, family.id, {
+    reads: { plans: 'all' },
+    async apply(change) {
+      await leaveFamily(change, account.id, input.withFamily);
+      await erase(change.db, account, family.id);
+    },
   });
 }

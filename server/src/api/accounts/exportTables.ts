@@ -8,6 +8,7 @@ const { children, families } = schema;
 export const LEFT_OUT: Record<string, string> = {
   accounts: 'An account belongs to its holder, not to the family.',
   answers: 'Repeats of records that are exported.',
+  differences: 'Repeats of records that are exported.',
   guesses: 'About addresses, not families.',
   pairing_codes: 'They let their holder in.',
   pushes: 'Repeats of alerts, waiting to be sent.',

@@ -13,7 +13,7 @@ import type { Call } from '../../middleware/router';
 import { liftLockouts, spendTry, throttled } from '../../middleware/throttle';
 import { digest, newCode } from '../../secrets';
 import type { Services } from '../../services';
-import { familyOfAccount } from '../family/queries';
+import { familyOfAccount } from '../family/routes';
 import { hangUpSignedOut } from './devices';
 import { hashPassword } from './passwords';
 import { lockAccount } from './queries';

@@ -1,28 +1,8 @@
-import { randomUUID } from 'node:crypto';
-import type { Activity, ActivityQuery } from '@chores/core';
+import type { ActivityQuery } from '@chores/core';
 import { and, desc, eq, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { beforeCursor, PAGE_FETCH, toPage } from '../../db/records';
 import { activities } from '../../db/schema';
-import type { Change } from '../../write/change';
-
-/** Notes who did what. `summary` follows the actor's name, and leaves the children's names out. */
-export function recordActivity(
-  change: Change,
-  kind: Activity['kind'],
-  summary: string,
-  childIds: string[] = [],
-): void {
-  change.batch.insert(activities, {
-    id: randomUUID(),
-    familyId: change.family.id,
-    at: change.now,
-    actorId: change.actor?.id ?? null,
-    childIds,
-    kind,
-    summary,
-  });
-}
 
 /** Each has an index of its own, so a quiet child's page never reads the siblings' history. */
 const linesAbout = (childId: string, inFamily: SQL) => [

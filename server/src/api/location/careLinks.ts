@@ -1,57 +1,89 @@
 import { randomBytes } from 'node:crypto';
-import type { Caregiver, CareLinkStatus, NewCareLink } from '@chores/core';
+import {
+  CARE_PATHS,
+  type Caregiver,
+  OWNTRACKS_USER,
+  raiseAlert,
+  record,
+  withdrawAlert,
+} from '@chores/core';
 import { careLinks } from '../../db/schema';
-import { type Read, readChild } from '../../middleware/read';
+import type { Call, Router } from '../../middleware/router';
 import { digest } from '../../secrets';
-import type { Change, Write } from '../../write/change';
-import { raiseAlert, withdrawAlert } from '../alerts/raise';
-import { recordActivity } from '../family/activity';
+import type { Change } from '../../write/store';
+import { readChild } from '../children/routes';
 import { deleteLink, deleteLinksMadeBy, linkOf } from './linkQueries';
-import { ownTracksUrl, serverUrlOf, traccarUrl } from './setUpLinks';
 
-export function createCareLink(write: Write, id: string, serverUrl: string): NewCareLink {
-  // In hex, since somebody may have to type it into the care app.
-  const secret = randomBytes(16).toString('hex');
-  write.batch.upsert(careLinks, {
-    childId: write.child(id).id,
-    secretHash: digest(secret),
-    createdBy: write.actor.id,
-    createdAt: write.now,
-    firstPointAt: null,
-    revision: 0,
+const serverUrlOf = ({ config, request }: Call): string =>
+  config.publicUrl ?? `${request.protocol}://${request.host}`;
+
+function traccarUrl(serverUrl: string, secret: string): string {
+  const settings = new URLSearchParams({
+    url: serverUrl + CARE_PATHS.traccar,
+    id: secret,
+    accuracy: 'high',
+    distance: '50',
+    heartbeat: '600',
   });
-  withdrawAlert(write, 'care_link_ended', id);
-  recordActivity(write, 'zone', 'made a set-up code for the care app', [id]);
-  return {
-    secret,
-    traccarUrl: traccarUrl(serverUrl, secret),
-    ownTracksUrl: ownTracksUrl(serverUrl, secret),
-  };
+  return `org.traccar.client://config?${settings.toString()}`;
 }
 
-export async function revokeCareLink(write: Write, id: string): Promise<void> {
-  const { rowCount } = await deleteLink(write.db, write.child(id).id);
-  if (rowCount) recordActivity(write, 'zone', 'disconnected the care app', [id]);
+const OWNTRACKS_HTTP_MODE = 3;
+
+function ownTracksUrl(serverUrl: string, secret: string): string {
+  const settings = JSON.stringify({
+    _type: 'configuration',
+    mode: OWNTRACKS_HTTP_MODE,
+    url: serverUrl + CARE_PATHS.ownTracks,
+    auth: true,
+    username: OWNTRACKS_USER,
+    password: secret,
+    deviceId: 'phone',
+    tid: 'ch',
+  });
+  const inline = Buffer.from(settings).toString('base64');
+  return `owntracks:///config?inline=${encodeURIComponent(inline)}`;
 }
 
 /** Whoever made a link knows its secret, and could go on posting positions and alarms with it. */
-export async function endLinksMadeBy(change: Change, maker: Caregiver): Promise<void> {
-  for (const { childId } of await deleteLinksMadeBy(change, maker.id)) {
-    raiseAlert(change, {
-      type: 'care_link_ended',
-      refId: childId,
-      childId,
-      title: `Set up ${change.nameOf(childId)}’s care app again`,
-      body: `${maker.displayName} set it up and is no longer in the family, so its positions and its SOS button no longer reach you.`,
-      undecided: true,
-      tellsActor: true,
-    });
+export async function endLinksMadeBy({ db, family }: Change, maker: Caregiver): Promise<void> {
+  const childIds = family.children.where().map(({ id }) => id);
+  for (const { childId } of await deleteLinksMadeBy(db, childIds, maker.id)) {
+    raiseAlert(
+      family,
+      { kind: 'care_link_ended', child: family.nameOf(childId), maker: maker.displayName },
+      { refId: childId, childId, undecided: true, tellsActor: true },
+    );
   }
 }
 
-export async function careLinkStatus(read: Read, childId: string): Promise<CareLinkStatus> {
-  await readChild(read, childId);
-  const [link] = await linkOf(read.db, { childId });
-  const linked = link?.firstPointAt ? 'connected' : 'waiting';
-  return { state: link ? linked : 'none', serverUrl: serverUrlOf(read) };
+export function careLinkRoutes(router: Router): void {
+  router.read('getCareLink', async (read, { id: childId }) => {
+    await readChild(read, childId);
+    const [link] = await linkOf(read.db, { childId });
+    const linked = link?.firstPointAt ? 'connected' : 'waiting';
+    return { state: link ? linked : 'none', serverUrl: serverUrlOf(read) };
+  });
+
+  router.write('createCareLink', ({ family, batch, actor }, { id }, call) => {
+    // In hex, since somebody may have to type it into the care app.
+    const secret = randomBytes(16).toString('hex');
+    batch.upsert(careLinks, {
+      childId: family.child(id).id,
+      secretHash: digest(secret),
+      createdBy: actor.id,
+      createdAt: family.moment.now,
+      firstPointAt: null,
+      revision: 0,
+    });
+    withdrawAlert(family, 'care_link_ended', id);
+    record(family, { kind: 'care_link_made' }, [id]);
+    const url = serverUrlOf(call);
+    return { secret, traccarUrl: traccarUrl(url, secret), ownTracksUrl: ownTracksUrl(url, secret) };
+  });
+
+  router.write('revokeCareLink', async ({ db, family }, { id }) => {
+    const { rowCount } = await deleteLink(db, family.child(id).id);
+    if (rowCount) record(family, { kind: 'care_link_ended' }, [id]);
+  });
 }

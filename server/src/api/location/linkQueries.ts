@@ -4,7 +4,6 @@ import type { Db } from '../../db/database';
 import { anyOf, lookup, prepared, statement } from '../../db/prepared';
 import { inJson, jsonArray, selectRecords } from '../../db/records';
 import { careLinks, children, families, locationPoints, zones } from '../../db/schema';
-import type { Change } from '../../write/change';
 
 const { placeholder } = sql;
 
@@ -16,6 +15,7 @@ export interface Link {
   revision: number;
   connected: boolean;
   subStatus: SubStatus;
+  validFrom: string;
   nextWorkAt: string;
   zones: Zone[];
 }
@@ -24,7 +24,7 @@ export const findLink = lookup<Link>(
   'find care links',
   sql`select "secretHash" as key, (select row_to_json(link) from (
       select "secretHash", "childId", "familyId", revision, "firstPointAt" is not null as connected,
-        "subStatus", ${inJson(families.nextWorkAt)} as "nextWorkAt",
+        "subStatus", ${inJson(families.validFrom)} as "validFrom", ${inJson(families.nextWorkAt)} as "nextWorkAt",
         ${jsonArray(selectRecords(zones, zone, sql`where ${zones.childId} = ${children.id}`))} as zones
       from ${children} join ${families} on ${families.id} = "familyId"
       where ${children.id} = "childId") link) as row
@@ -58,17 +58,15 @@ export const storeJudgedPoints = statement<{ place: number }>(
 );
 
 /**
- * Waits for the child's points that are being stored without the family's lock, and makes those
+ * Waits for these children's points that are being stored without the family's lock, and makes those
  * still under way take it. Whatever changes a child's zones calls this first.
  */
-export async function holdPoints(db: Db, childId: string): Promise<string | undefined> {
-  const [link] = await db
+export const holdPoints = (db: Db, childIds: string[]) =>
+  db
     .update(careLinks)
     .set({ revision: sql`${careLinks.revision} + 1` })
-    .where(eq(careLinks.childId, childId))
+    .where(inArray(careLinks.childId, childIds))
     .returning({ secretHash: careLinks.secretHash });
-  return link?.secretHash;
-}
 
 export const markConnected = (db: Db, secretHash: string, now: string) =>
   db
@@ -86,16 +84,8 @@ export const linkOf = prepared('care link of child', (db) =>
 export const deleteLink = (db: Db, childId: string) =>
   db.delete(careLinks).where(eq(careLinks.childId, childId));
 
-export const deleteLinksMadeBy = ({ db, children }: Change, caregiverId: string) =>
+export const deleteLinksMadeBy = (db: Db, childIds: string[], caregiverId: string) =>
   db
     .delete(careLinks)
-    .where(
-      and(
-        inArray(
-          careLinks.childId,
-          children.map(({ id }) => id),
-        ),
-        eq(careLinks.createdBy, caregiverId),
-      ),
-    )
+    .where(and(inArray(careLinks.childId, childIds), eq(careLinks.createdBy, caregiverId)))
     .returning({ childId: careLinks.childId });

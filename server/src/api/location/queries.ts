@@ -1,24 +1,26 @@
-import { LIMITS, type LocationPoint, locationPoint, type Zone, zone } from '@chores/core';
+import { LIMITS, type LocationPoint, locationPoint } from '@chores/core';
 import { and, desc, eq, inArray, lte, type SQL, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { prepared, statement } from '../../db/prepared';
 import { columnsOf, jsonArray, selectRecords } from '../../db/records';
 import { alerts, children, locationPoints, zones } from '../../db/schema';
-import type { Change } from '../../write/change';
 
 const { placeholder } = sql;
+
+/** Older points are hidden at once, but deleted only once the clock has proved steady. */
+export const isWithinKeeping = sql`${locationPoints.at} >= ${placeholder('now')}::timestamptz - interval '${sql.raw(String(LIMITS.locationDays * 24))} hours'`;
 
 function latestPoint(name: string, condition?: SQL) {
   const query = prepared(name, (db) =>
     db
       .select(columnsOf(locationPoints, locationPoint))
       .from(locationPoints)
-      .where(and(eq(locationPoints.childId, placeholder('childId')), condition))
+      .where(and(eq(locationPoints.childId, placeholder('childId')), isWithinKeeping, condition))
       .orderBy(desc(locationPoints.at))
       .limit(1),
   );
-  return async (db: Db, childId: string): Promise<LocationPoint | null> =>
-    (await query(db, { childId }))[0] ?? null;
+  return async (db: Db, childId: string, now: string): Promise<LocationPoint | null> =>
+    (await query(db, { childId, now }))[0] ?? null;
 }
 
 export const lastPosition = latestPoint('last position');
@@ -34,37 +36,23 @@ const routeBetween = statement<{ points: LocationPoint[] }>(
       locationPoints,
       locationPoint,
       sql`where "childId" = ${placeholder('childId')}
-        and at >= ${placeholder('from')} and at < ${placeholder('until')}
+        and at >= ${placeholder('from')} and at < ${placeholder('until')} and ${isWithinKeeping}
         and ("accuracyM" is null or "accuracyM" <= ${LIMITS.routeAccuracy})
         order by ${locationPoints.at}`,
     ),
   )} as points`,
 );
 
-export const routePoints = async (db: Db, span: { childId: string; from: string; until: string }) =>
-  (await routeBetween(db, span))[0]?.points ?? [];
+export const routePoints = async (
+  db: Db,
+  span: Record<'childId' | 'from' | 'until' | 'now', string>,
+) => (await routeBetween(db, span))[0]?.points ?? [];
 
 /** False when the child already has a point at that time. */
 export async function insertPoint(db: Db, childId: string, point: LocationPoint): Promise<boolean> {
   const row = { ...point, childId };
   const { rowCount } = await db.insert(locationPoints).values(row).onConflictDoNothing();
   return rowCount === 1;
-}
-
-export const zonesOf = (db: Db, childId: string): Promise<Zone[]> =>
-  db
-    .select(columnsOf(zones, zone))
-    .from(zones)
-    .where(eq(zones.childId, childId))
-    .orderBy(zones.seq);
-
-export async function findZone({ db, family }: Change, id: string): Promise<Zone | undefined> {
-  const [row] = await db
-    .select(columnsOf(zones, zone))
-    .from(zones)
-    .innerJoin(children, eq(children.id, zones.childId))
-    .where(and(eq(zones.id, id), eq(children.familyId, family.id)));
-  return row;
 }
 
 export async function deleteHistory(db: Db, childId: string): Promise<void> {

@@ -1,7 +1,6 @@
 import { and, desc, eq, gt, isNull } from 'drizzle-orm';
 import type { Db } from '../../db/database';
 import { pairingCodes } from '../../db/schema';
-import type { Change } from '../../write/change';
 
 /** False when some family holds the same code. */
 export async function insertCode(db: Db, row: typeof pairingCodes.$inferInsert): Promise<boolean> {
@@ -28,10 +27,10 @@ export const deleteChildCodes = (db: Db, familyId: string, childId: string) =>
     .delete(pairingCodes)
     .where(and(eq(pairingCodes.familyId, familyId), eq(pairingCodes.childId, childId)));
 
-export const deleteCodesMadeBy = ({ db, family }: Change, caregiverId: string) =>
+export const deleteCodesMadeBy = (db: Db, familyId: string, caregiverId: string) =>
   db
     .delete(pairingCodes)
-    .where(and(eq(pairingCodes.familyId, family.id), eq(pairingCodes.createdBy, caregiverId)));
+    .where(and(eq(pairingCodes.familyId, familyId), eq(pairingCodes.createdBy, caregiverId)));
 
 const openInvitations = (familyId: string, now: string) =>
   and(
@@ -51,9 +50,14 @@ export const findInvitations = (db: Db, familyId: string, now: string) =>
     .orderBy(desc(pairingCodes.expiresAt), pairingCodes.id);
 
 /** False when it has been used, cancelled or has expired. */
-export async function deleteInvitation({ db, family, now }: Change, id: string): Promise<boolean> {
+export async function deleteInvitation(
+  db: Db,
+  familyId: string,
+  now: string,
+  id: string,
+): Promise<boolean> {
   const { rowCount } = await db
     .delete(pairingCodes)
-    .where(and(openInvitations(family.id, now), eq(pairingCodes.id, id)));
+    .where(and(openInvitations(familyId, now), eq(pairingCodes.id, id)));
   return rowCount === 1;
 }

@@ -1,20 +1,22 @@
-import type { AlertType, Push } from '@chores/core';
+import type { Alert, AlertType, Push } from '@chores/core';
 import { sql } from 'drizzle-orm';
 import { boolean, index, json, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { count, instant, sequence } from './columns';
+import { bigCount, count, instant, sequence } from './columns';
 import { familyRef, optionalChildRef } from './family';
 
 export const alerts = pgTable(
   'alerts',
   {
     id: uuid().primaryKey(),
-    seq: sequence(),
+    /** Counted by the family, so that a change knows it before it is stored. */
+    seq: bigCount(),
     familyId: familyRef(),
     type: text().$type<AlertType>().notNull(),
     childId: optionalChildRef(),
     refId: text().notNull(),
     title: text().notNull(),
     body: text().notNull(),
+    what: json().$type<Alert['what']>(),
     at: instant().notNull(),
     undecided: boolean().notNull(),
     readBy: uuid().array().notNull(),

@@ -1,4 +1,11 @@
-import type { Attempt, Category, ExcuseCause, InstanceStatus, Task } from '@chores/core';
+import type {
+  Attempt,
+  Category,
+  EarlierTask,
+  ExcuseCause,
+  InstanceStatus,
+  Task,
+} from '@chores/core';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -12,8 +19,6 @@ import {
 } from 'drizzle-orm/pg-core';
 import { count, day, instant, sequence } from './columns';
 import { childRef, familyRef } from './family';
-
-export const FOR_EVER = '9999-12-31';
 
 export const tasks = pgTable(
   'tasks',
@@ -33,12 +38,15 @@ export const tasks = pgTable(
     needsApproval: boolean().notNull(),
     takeTurns: boolean().notNull(),
     nextChildId: uuid(),
+    doneBy: uuid().array().notNull().default([]),
     active: boolean().notNull(),
     archived: boolean().notNull(),
     createdBy: uuid().notNull(),
     createdAt: instant().notNull(),
     editedBy: uuid(),
     editedAt: instant(),
+    /** What it was before each edit of the last week, for changes that arrive late. */
+    earlier: json().$type<EarlierTask[]>().notNull().default([]),
   },
   (table) => [
     index().on(table.familyId, table.seq),
@@ -70,12 +78,10 @@ export const instances = pgTable(
     rejectReason: text(),
     excusedFor: text().$type<ExcuseCause>(),
     excusedBy: uuid(),
+    excusedAt: instant(),
     decisionId: uuid(),
     attempts: json().$type<Attempt[]>().notNull(),
-    /**
-     * The last day on which it was due or decided, and `FOR_EVER` while it waits. One range of
-     * this finds all current work, however old the family is.
-     */
+    /** One range of this finds all current work, however old the family is. */
     currentUntil: day().notNull(),
     /** Null once the reminder is sent, or needed no longer. */
     remindAt: instant(),
@@ -96,4 +102,17 @@ export const daysOff = pgTable(
   'days_off',
   { childId: childRef(), date: day().notNull() },
   (table) => [primaryKey({ columns: [table.childId, table.date] })],
+);
+
+export const lessons = pgTable(
+  'lessons',
+  {
+    id: uuid().primaryKey(),
+    childId: childRef(),
+    weekday: count(),
+    subject: text().notNull(),
+    start: text().notNull(),
+    end: text().notNull(),
+  },
+  (table) => [index().on(table.childId)],
 );

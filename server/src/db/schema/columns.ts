@@ -11,5 +11,7 @@ export const day = () => date({ mode: 'string' });
 
 export const count = () => integer().notNull();
 
+export const bigCount = () => bigint({ mode: 'number' }).notNull();
+
 /** The order of insertion. Lists are paged by it. */
 export const sequence = () => bigint({ mode: 'number' }).generatedAlwaysAsIdentity();

@@ -1,6 +1,7 @@
 import type {
   Activity,
   Caregiver,
+  Changes,
   NotificationSettings,
   ReceiptStatus,
   SubStatus,
@@ -10,6 +11,7 @@ import {
   boolean,
   check,
   index,
+  json,
   jsonb,
   pgTable,
   primaryKey,
@@ -17,7 +19,7 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { count, day, instant, sequence } from './columns';
+import { bigCount, count, day, instant, sequence } from './columns';
 
 export const accounts = pgTable('accounts', {
   id: uuid().primaryKey(),
@@ -25,6 +27,12 @@ export const accounts = pgTable('accounts', {
   passwordHash: text().notNull(),
   createdAt: instant().notNull(),
 });
+
+/**
+ * A family's versions start at random within this, and jump as far again on a restore, so a device
+ * never mistakes the version of another family or another history for its own.
+ */
+export const VERSION_SPREAD = 2 ** 40;
 
 export const families = pgTable(
   'families',
@@ -37,17 +45,18 @@ export const families = pgTable(
     createdAt: instant().notNull(),
     trialEndsAt: instant().notNull(),
     subStatus: text().$type<SubStatus>().notNull(),
-    version: count(),
+    version: bigCount(),
+    lastAlertSeq: bigCount().default(0),
     today: day().notNull(),
-    /** Days up to this one were cut short by a change of zone. */
+    zoneChangedOn: day(),
     cutShortUntil: day(),
     trialWarned: boolean().notNull(),
-    /** The last Monday on which the report of the week before was dealt with. */
     reportAnnouncedOn: day(),
-    /** Until then the family is up to date, and a read takes no lock. */
+    /** Between these two the family is up to date, and a read takes no lock. */
+    validFrom: instant().notNull().default('1970-01-01T00:00:00.000Z'),
     nextWorkAt: instant().notNull(),
   },
-  (table) => [index().on(table.nextWorkAt)],
+  (table) => [index().on(table.nextWorkAt), index().on(table.validFrom)],
 );
 export type FamilyRow = typeof families.$inferSelect;
 
@@ -141,6 +150,7 @@ export const activities = pgTable(
     childIds: uuid().array().notNull(),
     kind: text().$type<Activity['kind']>().notNull(),
     summary: text().notNull(),
+    what: json().$type<Activity['what']>(),
   },
   (table) => [
     primaryKey({ columns: [table.familyId, table.seq] }),
@@ -152,6 +162,18 @@ export const activities = pgTable(
       .on(table.familyId, table.seq)
       .where(sql`cardinality(${table.childIds}) > 1`),
   ],
+);
+
+/** A family's latest changes, for devices that have missed a few. The slots are reused in turn. */
+export const differences = pgTable(
+  'differences',
+  {
+    familyId: familyRef(),
+    slot: smallint().notNull(),
+    version: bigCount(),
+    changes: json().$type<Changes>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.familyId, table.slot] })],
 );
 
 /** The first answer to each idempotency key, under the `changeId` of its sender and key. */

@@ -2,8 +2,6 @@ export * from './accounts';
 export * from './alerts';
 export * from './chores';
 export * from './family';
-export * from './lessons';
 export * from './location';
 export * from './points';
 export * from './rewards';
-export * from './sos';

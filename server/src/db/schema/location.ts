@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import {
   boolean,
   doublePrecision,
@@ -49,4 +50,27 @@ export const locationPoints = pgTable(
     accuracyM: doublePrecision(),
   },
   (table) => [primaryKey({ columns: [table.childId, table.at] })],
+);
+
+export const sosEvents = pgTable(
+  'sos_events',
+  {
+    id: uuid().primaryKey(),
+    seq: sequence(),
+    familyId: uuid().notNull(),
+    childId: childRef(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    positionAt: instant(),
+    at: instant().notNull(),
+    ackBy: uuid(),
+    ackAt: instant(),
+  },
+  (table) => [
+    index().on(table.familyId, table.seq),
+    index()
+      .on(table.familyId)
+      .where(sql`${table.ackAt} is null`),
+    index().on(table.childId),
+  ],
 );

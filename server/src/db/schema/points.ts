@@ -51,7 +51,6 @@ export const childDays = pgTable(
   },
   (table) => [primaryKey({ columns: [table.childId, table.date] })],
 );
-export type ChildDay = typeof childDays.$inferSelect;
 
 export const badges = pgTable(
   'badges',

@@ -20,3 +20,10 @@ export function lastSeen(date: string, timeZone: string, now: number) {
   while (dateIn(timeZone, at) > date) at -= 12 * HOUR;
   return at;
 }
+
+/** The instant at which a date begins. */
+export function firstSeen(date: string, timeZone: string) {
+  let at = Date.parse(date) - 15 * HOUR;
+  while (dateIn(timeZone, at) < date) at += HOUR / 4;
+  return at;
+}

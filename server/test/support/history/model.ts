@@ -1,4 +1,4 @@
-import { dateIn, dayAfter, HOUR, isAhead, weekday } from './calendar';
+import { dateIn, dayAfter, firstSeen, HOUR, isAhead, weekday } from './calendar';
 
 export interface ModelTask {
   children: number[];
@@ -10,6 +10,8 @@ export interface ModelTask {
   turn: number | null;
   active: boolean;
   archived: boolean;
+  /** The price before each edit. */
+  edits?: { at: number; points: number }[];
 }
 
 export interface Work {
@@ -23,6 +25,9 @@ export interface Work {
   byChild?: boolean;
   approvedAt?: number;
   dayOff?: boolean;
+  excusedAt?: number;
+  /** A child has ticked it at some time. */
+  kept?: boolean;
 }
 
 const claimed = ({ status }: Work) => status === 'done_pending' || status === 'approved';
@@ -35,6 +40,7 @@ export class Model {
   balances = [0, 0];
   private daysOff = new Set<string>();
   private cutShortUntil = '';
+  private turning = false;
 
   constructor(
     public now: number,
@@ -64,10 +70,22 @@ export class Model {
     const day = dateIn(this.zone, at);
     const early = work.task.dueDate !== null && day < work.date;
     const inTime = day <= work.openUntil && (early || day >= work.date) && this.inReach(day);
-    if (!this.doable(work) || (work.status === 'missed' && !inTime)) return false;
-    const waits = work.task.needsApproval || early || work.status === 'missed' || work.ticks > 0;
-    this.set(work, { status: 'done_pending', byChild: true, ticks: work.ticks + 1 });
-    return waits || this.approve(work);
+    const excusedSince = work.status === 'excused' && work.excusedAt! > at;
+    const ended = work.openUntil < this.today;
+    if (!this.doable(excusedSince ? { ...work, status: 'open' } : work) || (ended && !inTime))
+      return false;
+    const edited = work.task.edits?.find((edit) => edit.at > at);
+    if (edited && !work.kept && work.date >= day) work.price = edited.points;
+    const waits =
+      work.task.needsApproval || early || ended || work.ticks > 0 || excusedSince || edited;
+    this.set(work, {
+      status: 'done_pending',
+      byChild: true,
+      kept: true,
+      dayOff: false,
+      ticks: work.ticks + 1,
+    });
+    return Boolean(waits) || this.approve(work);
   }
 
   markDone(work: Work) {
@@ -86,7 +104,7 @@ export class Model {
     this.set(work, { status: 'open', openUntil: [work.openUntil, this.today].sort()[1] });
 
   excuse = (work: Work, dayOff = false) =>
-    notDone(work) && this.set(work, { status: 'excused', dayOff });
+    notDone(work) && this.set(work, { status: 'excused', dayOff, excusedAt: this.now });
 
   undo(work: Work) {
     const reopened = work.openUntil < this.today ? 'missed' : 'open';
@@ -103,16 +121,22 @@ export class Model {
     if (!dates.every((date) => this.inReach(date))) return false;
     for (const date of dates) this.daysOff[off ? 'add' : 'delete'](`${child} ${date}`);
     for (const one of this.work) {
-      if (one.child !== child || !dates.includes(one.date)) continue;
+      if (one.child !== child || ![one.date, one.openUntil].some((date) => dates.includes(date)))
+        continue;
       if (off) this.excuse(one, true);
-      else if (one.dayOff) this.undo(one);
+      else if (one.dayOff && !this.isOff(one)) {
+        this.undo(one);
+        if (one.status === 'missed' && one.kept && !this.stillDue(one)) this.excuse(one);
+      }
     }
     return true;
   }
 
   edit(task: ModelTask, fields: Partial<ModelTask>) {
     const moved = fields.dueDate && fields.dueDate !== task.dueDate;
-    return !task.archived && !(moved && fields.dueDate! < this.today) && this.set(task, fields);
+    if (task.archived || (moved && fields.dueDate! < this.today)) return false;
+    (task.edits ??= []).push({ at: this.now, points: task.points });
+    return this.set(task, fields);
   }
 
   travel(now: number, zone: string) {
@@ -121,12 +145,18 @@ export class Model {
     }
     Object.assign(this, { now, zone });
     while (this.today < dateIn(zone, now)) {
-      const status = this.today <= this.cutShortUntil ? 'excused' : 'missed';
+      const cutShort = this.today <= this.cutShortUntil;
       for (const one of this.work) {
-        if (one.status === 'open' && one.openUntil <= this.today) one.status = status;
+        if (one.status !== 'open' || one.openUntil > this.today) continue;
+        const dayOff = !cutShort && one.kept && this.isOff(one);
+        const excused = cutShort || dayOff || (one.kept && !this.stillDue(one));
+        const excusedAt = firstSeen(dayAfter(this.today, 1), zone);
+        this.set(one, excused ? { status: 'excused', dayOff, excusedAt } : { status: 'missed' });
       }
       this.today = dayAfter(this.today, 1);
+      this.turning = true;
       this.plan();
+      this.turning = false;
     }
     return true;
   }
@@ -136,11 +166,24 @@ export class Model {
     for (const task of this.tasks) {
       const date = task.dueDate ?? this.today;
       const falls = task.dueDate ? date >= this.today : task.weekdays.includes(weekday(date));
-      const owing = task.children.filter((c) => task.active && falls && !this.paid(task, c));
+      const redoing = (child: number) =>
+        task.dueDate !== null &&
+        this.work.some(
+          (one) =>
+            one.task === task &&
+            one.child === child &&
+            one.kept &&
+            one.status === 'open' &&
+            one.date !== date,
+        );
+      const owing = task.children.filter(
+        (c) => task.active && falls && !this.paid(task, c) && !redoing(c),
+      );
       for (const one of this.work.filter((work) => work.task === task)) {
         const ahead = one.date > this.today && one.status === 'excused';
         if (!ahead && (one.status !== 'open' || one.date < this.today)) continue;
-        if (one.ticks === 0) one.price = task.points;
+        if (one.kept) continue;
+        one.price = task.points;
         if (one.date === date && owing.includes(one.child)) continue;
         this.work = this.work.filter((other) => other !== one);
         if (task.turn !== null) task.turn = one.child;
@@ -162,12 +205,33 @@ export class Model {
     const dayOff = this.daysOff.has(`${child} ${date}`);
     const status = dayOff ? 'excused' : 'open';
     const price = task.points;
-    this.work.push({ task, child, date, status, price, openUntil: date, ticks: 0, dayOff });
+    const excusedAt = Math.min(
+      this.now,
+      date === this.today && this.turning ? firstSeen(date, this.zone) : Infinity,
+    );
+    this.work.push({
+      task,
+      child,
+      date,
+      status,
+      price,
+      openUntil: date,
+      ticks: 0,
+      dayOff,
+      excusedAt,
+    });
   }
 
   private paid = (task: ModelTask, child: number) =>
     task.dueDate !== null &&
     this.work.some((one) => one.task === task && one.child === child && claimed(one));
+
+  private isOff = ({ child, date, openUntil }: Work) =>
+    [date, openUntil].some((day) => this.daysOff.has(`${child} ${day}`));
+
+  private stillDue = ({ task, date, openUntil }: Work) =>
+    task.active &&
+    (task.dueDate ? task.dueDate <= openUntil : task.weekdays.includes(weekday(date)));
 
   private doable = (work: Work) => notDone(work) && !this.paid(work.task, work.child);
   private inReach = (date: string) => date >= dayAfter(this.today, -7);

@@ -18,6 +18,19 @@ const nextWeek = ({ child, today }: Scene) => ({
 });
 
 export const choreSamples = {
+  sendEdits: {
+    prepare: async (scene) => ({
+      body: {
+        edits: [
+          {
+            key: `k${Math.random()}`,
+            name: 'approveInstance',
+            input: { id: await waiting(scene) },
+          },
+        ],
+      },
+    }),
+  },
   createTask: {
     prepare: ({ child, today }) => ({
       body: {

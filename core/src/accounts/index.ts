@@ -1,4 +1,0 @@
-export * from './endpoints';
-export * from './schemas';
-export * from './register';
-export * from './reset';

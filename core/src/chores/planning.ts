@@ -1,0 +1,278 @@
+import { dequal } from 'dequal/lite';
+import type { Draft } from '../change/draft';
+import { cameAfter, type Moment } from '../change/moment';
+import { daysFrom, laterOf, plusDays } from '../time/dates';
+import { instantAt, wallClock } from '../time/wallClock';
+import type { DayOff, StoredTask, Task, TaskFields, TaskInstance } from './schemas';
+import {
+  excused,
+  excusedAtItsEnd,
+  fallsOn,
+  instanceId,
+  isDayOff,
+  reopened,
+  wasOpenAt,
+  wasTickedByChild,
+} from './work';
+
+/** A task, or the editor's draft of one. */
+export type Plannable = TaskFields & Pick<Task, 'id' | 'nextChildId' | 'doneBy'>;
+
+/** The children in the order of their coming turns. */
+function turnOrder({ childIds, nextChildId }: Pick<Task, 'childIds' | 'nextChildId'>): string[] {
+  const start = Math.max(0, childIds.indexOf(nextChildId ?? ''));
+  return [...childIds.slice(start), ...childIds.slice(0, start)];
+}
+
+const following = ({ childIds }: TaskFields, childId: string) =>
+  childIds[(childIds.indexOf(childId) + 1) % childIds.length] ?? null;
+
+/** The turn survives an edit. If that child was taken off the task, it passes to the next. */
+export function keptTurn(
+  before: Task | null,
+  { takeTurns, childIds }: Pick<TaskFields, 'takeTurns' | 'childIds'>,
+): string | null {
+  if (!takeTurns) return null;
+  const waiting = before?.takeTurns ? turnOrder(before) : [];
+  return waiting.find((id) => childIds.includes(id)) ?? childIds[0] ?? null;
+}
+
+/** A task as it stood when a change was made, or at a later instant `now`. */
+export function taskAsOf(task: StoredTask, moment: Moment, now = moment.now): StoredTask {
+  const version = task.earlier?.find(({ until }) => cameAfter(until, { ...moment, now }));
+  return version ? { ...task, ...version } : task;
+}
+
+export const pricing = ({ title, category, points }: TaskFields) => ({ title, category, points });
+
+const terms = ({ dueTime, reminderTime, needsApproval, type }: TaskFields) => ({
+  dueTime,
+  reminderTime,
+  needsApproval,
+  oneTime: type === 'once',
+});
+
+export const newInstance = (task: Plannable, childId: string, date: string): TaskInstance => ({
+  id: instanceId(task.id, childId, date),
+  taskId: task.id,
+  childId,
+  date,
+  status: 'open',
+  ...pricing(task),
+  ...terms(task),
+  openUntil: date,
+  doneAt: null,
+  approvedBy: null,
+  rejectReason: null,
+  excusedFor: null,
+  excusedBy: null,
+  excusedAt: null,
+  decisionId: null,
+  attempts: [],
+});
+
+interface Planning {
+  day: string;
+  moment: Moment;
+  daysOff: readonly DayOff[];
+  /** Gives the day's turn out anew, even where somebody holds it. */
+  retake?: boolean;
+}
+
+/**
+ * A task's work as it should be on one day, given its work from that day on. Creating, editing,
+ * pausing and deleting a task and opening a day all come down to this, and running it twice changes
+ * nothing.
+ */
+function planDay(task: Plannable, unordered: readonly TaskInstance[], planning: Planning) {
+  const { day, moment, daysOff, retake } = planning;
+  // The server and the apps hold work in different orders, and must pick the same turn.
+  const order = turnOrder(task);
+  const work = [...unordered].sort(
+    (a, b) => order.indexOf(a.childId) - order.indexOf(b.childId) || a.date.localeCompare(b.date),
+  );
+  const date = task.dueDate ?? day;
+  const once = task.type === 'once';
+  const assigned = ({ childId }: TaskInstance) => task.childIds.includes(childId);
+  const editable = (one: TaskInstance) =>
+    one.date >= day &&
+    (wasOpenAt(one, moment) || (one.status === 'excused' && one.date > moment.day));
+  const loose = (one: TaskInstance) => editable(one) && !wasTickedByChild(one);
+
+  // A one-time task pays a child once, and is open to them on one date at a time.
+  const sentBack = work.filter((one) => once && wasTickedByChild(one) && assigned(one));
+  const elsewhere = sentBack.filter(
+    (one) => one.date !== date && one.openUntil >= day && wasOpenAt(one, moment),
+  );
+  const busy = once ? [...task.doneBy, ...elsewhere.map(({ childId }) => childId)] : [];
+  const due = date >= day && fallsOn(task, date) && !(task.takeTurns && busy.length > 0);
+  let wanted = due ? task.childIds.filter((childId) => !busy.includes(childId)) : [];
+
+  const onDate = work.filter((one) => one.date === date);
+  let { nextChildId } = task;
+  if (task.takeTurns) {
+    const fixed = onDate.find((one) => !loose(one));
+    const kept = retake && !once ? undefined : onDate.find((one) => wanted.includes(one.childId));
+    const holder = fixed ?? kept ?? sentBack.find((one) => one.excusedFor === 'not_due');
+    if (holder) {
+      wanted = wanted.filter((childId) => childId === holder.childId);
+      if (retake && !once && assigned(holder)) nextChildId = following(task, holder.childId);
+    } else {
+      // A turn that an edit takes away unused goes back to the child who had it.
+      const unused = retake && !once ? undefined : work.find((one) => loose(one) && assigned(one));
+      nextChildId = unused?.childId ?? nextChildId;
+      const queue = wanted.length > 0 ? turnOrder({ ...task, nextChildId }) : [];
+      const free = queue.find((childId) => !isDayOff(daysOff, childId, date));
+      // When everybody is off, nobody uses up their turn.
+      wanted = free ? [free] : queue.slice(0, 1);
+      if (free) nextChildId = following(task, free);
+    }
+  }
+
+  const stays = (one: TaskInstance) => one.date === date && wanted.includes(one.childId);
+  const updated = work
+    .filter((one) => editable(one) && stays(one))
+    .map((one) => ({ ...one, ...terms(task), ...(loose(one) && pricing(task)) }));
+  const created = wanted
+    .filter((childId) => !onDate.some((one) => one.childId === childId))
+    .map((childId) => newInstance(task, childId, date))
+    .map((one) =>
+      isDayOff(daysOff, one.childId, date)
+        ? excused(one, 'day_off', { id: one.id, now: moment.now, actor: null })
+        : one,
+    );
+  const removed = work.filter((one) => loose(one) && !stays(one));
+  return { nextChildId, updated, created, removed };
+}
+
+type Plan = ReturnType<typeof planDay>;
+
+const withPlan = (work: readonly TaskInstance[], { updated, created, removed }: Plan) => [
+  ...work.filter(({ id }) => ![...updated, ...removed].some((one) => one.id === id)),
+  ...updated,
+  ...created,
+];
+
+/** Work on a day that ended before its task arrived is nobody's miss. */
+function carryOut(family: Draft, plan: Plan): Plan {
+  const { instances, today, offsets } = family;
+  const created = plan.created.map((one) =>
+    one.status === 'open' && one.date < today ? excusedAtItsEnd(one, 'planned_late', offsets) : one,
+  );
+  for (const one of plan.removed) instances.delete(one.id);
+  for (const one of [...plan.updated, ...created]) {
+    if (!dequal(one, instances.get(one.id))) instances.put(one);
+  }
+  return { ...plan, created };
+}
+
+function saveTurn(family: Draft, task: StoredTask, nextChildId: string | null): StoredTask {
+  return nextChildId === task.nextChildId ? task : family.tasks.put({ ...task, nextChildId });
+}
+
+const workOf = (family: Draft, taskId: string) =>
+  family.instances.where((one) => one.taskId === taskId && one.openUntil >= family.moment.day);
+
+/** Creates whatever these tasks lack on the family's today. */
+export function planToday(family: Draft, tasks: readonly StoredTask[]): void {
+  const { today: day } = family;
+  const moment = { ...family.moment, day, arrivedAt: family.moment.now };
+  const daysOff = family.daysOff.where(({ date }) => date >= day);
+  const byTask = new Map(tasks.map(({ id }): [string, TaskInstance[]] => [id, []]));
+  const bearsOnPlan = (one: TaskInstance) =>
+    (one.oneTime || one.date <= day) &&
+    (one.openUntil >= day || family.instances.changes.has(one.id));
+  for (const one of family.instances.where(bearsOnPlan)) byTask.get(one.taskId)?.push(one);
+  for (const task of tasks) {
+    const plan = planDay(task, byTask.get(task.id) ?? [], { day, moment, daysOff });
+    saveTurn(family, task, carryOut(family, plan).nextChildId);
+  }
+}
+
+/**
+ * Saves a task, and brings its work in line from the day on which the edit was made. For a late
+ * edit that means living through each day since, with the task as it stood on that day.
+ */
+export function planTask(family: Draft, before: StoredTask | null, task: StoredTask): StoredTask {
+  const { moment, today, offsets } = family;
+  const daysOff = family.daysOff.where();
+  const first = laterOf(moment.day, wallClock(offsets, task.createdAt).day);
+  const days = first < today ? daysFrom(first, today) : [today];
+  let work = workOf(family, task.id);
+
+  const [takenSince] = work
+    .filter((one) => !one.oneTime && one.date > (days[0] ?? today) && one.date <= today)
+    .sort((a, b) => a.date.localeCompare(b.date));
+  const rewound = before && { ...before, nextChildId: takenSince?.childId ?? before.nextChildId };
+  let nextChildId = keptTurn(rewound, task);
+
+  for (const day of days) {
+    // A day that was locked, or lost to an outage, stays without work.
+    const neverOpened = before && fallsOn(before, day) && !work.some((one) => one.date === day);
+    if (day < today && neverOpened) continue;
+    const then = day < today ? taskAsOf(task, moment, instantAt(offsets, plusDays(day, 1))) : task;
+    const known = work.filter((one) => one.oneTime || one.date <= day || one.date === then.dueDate);
+    const planning = { day, moment, daysOff, retake: day !== days[0] };
+    const plan = carryOut(family, planDay({ ...then, nextChildId }, known, planning));
+    work = withPlan(work, plan);
+    if (task.takeTurns) nextChildId = plan.nextChildId;
+  }
+
+  // Whether work that was sent back counts as missed depends on the task.
+  for (const one of work.filter(wasTickedByChild)) {
+    const closedByTime = one.status === 'missed' || one.excusedFor === 'not_due';
+    if (closedByTime && one.openUntil < today) family.instances.put(reopened(one));
+  }
+  return family.tasks.put({ ...task, nextChildId });
+}
+
+/** Brings a task's work in line after a decision about one piece of it. */
+export function planAround(family: Draft, decided: TaskInstance): void {
+  const { moment, offsets } = family;
+  const task = family.tasks.get(decided.taskId);
+  const { day } = moment;
+  if (!task || task.archived) {
+    const unwanted = decided.status === 'open' && decided.date >= day && !wasTickedByChild(decided);
+    if (unwanted) family.instances.delete(decided.id);
+    return;
+  }
+  const once = task.type === 'once';
+  if (!once && (decided.status !== 'open' || decided.date < day)) return;
+  const then = once ? task : taskAsOf(task, moment, instantAt(offsets, plusDays(day, 1)));
+  const known = workOf(family, task.id).filter((one) => once || one.oneTime || one.date <= day);
+  const plan = planDay(then, known, { day, moment, daysOff: family.daysOff.where() });
+  const { nextChildId } = carryOut(family, plan);
+  if (once || day === family.today) saveTurn(family, task, nextChildId);
+}
+
+export interface PlannedDate {
+  date: string;
+  /** Empty when everybody that it falls to is excused. */
+  childIds: string[];
+}
+
+/**
+ * The next dates of a task and whose they are. It plans the coming days as the server will, so
+ * the two cannot disagree. `instances` are the task's own.
+ */
+export function upcomingDates(
+  task: Plannable,
+  instances: readonly TaskInstance[],
+  { today, daysOff }: { today: string; daysOff: readonly DayOff[] },
+  count: number,
+): PlannedDate[] {
+  const dates: PlannedDate[] = [];
+  const days = task.type === 'once' ? 1 : count * 7;
+  let [work, { nextChildId }] = [instances, task];
+  for (let ahead = 0; ahead < days && dates.length < count; ahead++) {
+    const day = plusDays(today, ahead);
+    const moment = { id: '', actor: null, day, now: '', arrivedAt: '', claimedAt: '' };
+    const plan = planDay({ ...task, nextChildId }, work, { day, moment, daysOff });
+    [work, nextChildId] = [withPlan(work, plan), plan.nextChildId];
+    const date = task.dueDate ?? day;
+    const due = work.filter((one) => one.date === date && date >= today);
+    const childIds = due.filter(({ status }) => status !== 'excused').map((one) => one.childId);
+    if (due.length > 0) dates.push({ date, childIds });
+  }
+  return dates;
+}

@@ -1,3 +1,0 @@
-export * from './children';
-export * from './endpoints';
-export * from './schemas';

@@ -1,3 +1,0 @@
-export * from './points';
-export * from './schemas';
-export * from './zones';

@@ -1,4 +1,0 @@
-export * from './piggyBank';
-export * from './requests';
-export * from './schemas';
-export * from './store';

@@ -1,3 +1,0 @@
-export * from './endpoints';
-export * from './rules';
-export * from './schemas';

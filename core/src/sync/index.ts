@@ -1,3 +1,0 @@
-export * from './endpoints';
-export * from './live';
-export * from './snapshot';
