@@ -1,6 +1,7 @@
 import { reminderFor } from '@chores/core';
 import { IDS, instanceOf, sampleFamily, seenBy } from '@test/sampleFamily';
 import { testClient } from '@test/testClient';
+import { waitFor } from '@testing-library/react-native';
 import * as System from 'expo-notifications';
 import { AppState } from 'react-native';
 import { setActiveClient } from '@/offline/activeClient';
@@ -71,8 +72,7 @@ test('a tick that is still queued cancels the reminder and silences the push', a
   const { client, sendLive, received } = await runningApp(IDS.mia);
   await client.edit('tickInstance', { id: reading.id, body: {} });
   sendLive(reminder);
-  await settled();
-  expect(mockScheduled.has(reminder.id)).toBe(false);
+  await waitFor(() => expect(mockScheduled.has(reminder.id)).toBe(false));
   expect(mockScheduled.size).toBe(6);
   expect(received).not.toHaveBeenCalled();
 

@@ -14,6 +14,8 @@ import { notifications } from './pushNotifications';
 import type { Delivery, PushGateway } from './pushTypes';
 
 const MOST_REMEMBERED = 500;
+/** Working out two weeks of reminders would hold up the frame that shows a tick. */
+const REMIND_AFTER_TAP_MS = 80;
 
 const handlers = new Set<(push: Delivery) => void>();
 const withdrawalHandlers = new Set<(pushId: string) => void>();
@@ -60,6 +62,7 @@ function isDealtWith({ kind, refId }: Delivery, view: Snapshot | null): boolean 
 export function startPushes(client: DataClient): () => void {
   let seen: string[] = [];
   let registeredAs: string | null = null;
+  let reminding: ReturnType<typeof setTimeout> | undefined;
 
   function deliver(push: Delivery, post: boolean): void {
     const isRepeat = !push.alarm && seen.includes(push.id);
@@ -77,7 +80,8 @@ export function startPushes(client: DataClient): () => void {
     bestEffort(notifications.schedule(reminders));
   }
 
-  function follow({ view, connection }: FamilyState, before: Snapshot | null): void {
+  function follow({ view, connection, queued }: FamilyState, old?: FamilyState): void {
+    const before = old?.view ?? null;
     if (!view) registeredAs = null;
     else if (connection !== 'offline' && registeredAs !== view.me.id) {
       registeredAs = view.me.id;
@@ -86,7 +90,12 @@ export function startPushes(client: DataClient): () => void {
       });
     }
     if (view === before) return;
-    if (client.app === 'child') remind(view);
+    if (client.app === 'child') {
+      clearTimeout(reminding);
+      const tapped = old && queued.length > old.queued.length;
+      if (tapped) reminding = setTimeout(() => remind(view), REMIND_AFTER_TAP_MS);
+      else remind(view);
+    }
     const current = new Set(currentIds(view));
     for (const id of currentIds(before).filter((one) => !current.has(one))) {
       bestEffort(notifications.dismiss(id));
@@ -98,11 +107,12 @@ export function startPushes(client: DataClient): () => void {
     seen = seen.filter((id) => !gone.has(id));
   }
 
-  follow(client.family.getState(), null);
+  follow(client.family.getState());
   const stops = [
     client.onPush((push) => deliver(push, true)),
     notifications.start(client.app, (push) => deliver(push, push.kind === 'reminder')),
-    client.family.subscribe((state, old) => follow(state, old.view)),
+    client.family.subscribe(follow),
+    () => clearTimeout(reminding),
   ];
   return () => stops.forEach((stop) => stop());
 }

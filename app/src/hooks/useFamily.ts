@@ -1,4 +1,4 @@
-import type { Child, Snapshot } from '@chores/core';
+import type { Child, Snapshot, TaskInstance } from '@chores/core';
 import { useRef } from 'react';
 import { useStore } from 'zustand';
 import { activeClient } from '@/offline/activeClient';
@@ -27,6 +27,10 @@ export function useFamily<Selected>(selector: (view: Snapshot) => Selected): Sel
 
 export const useChild = (childId: string | undefined): Child | undefined =>
   useFamily(({ children }) => children.find(({ id }) => id === childId));
+
+/** For a row of a list that is drawn a moment late: its work as it is now. */
+export const useLatest = (listed: TaskInstance): TaskInstance =>
+  useFamily(({ instances }) => instances.find(({ id }) => id === listed.id)) ?? listed;
 
 export const selectChild = (childId: string): void => activeClient().selectChild(childId);
 

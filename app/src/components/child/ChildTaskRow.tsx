@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { StatusPill, TaskLayout } from '@/components/chores/TaskLayout';
 import { Banner, Pill } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
-import { useFamily } from '@/hooks/useFamily';
+import { useFamily, useLatest } from '@/hooks/useFamily';
 import { formatDay, formatTime } from '@/utils/dates';
 import { dotted } from '@/utils/text';
 import { isSentBack } from '@/utils/work';
@@ -33,7 +33,8 @@ function Feedback({ instance }: { instance: TaskInstance }) {
 }
 
 export const ChildTaskRow = memo(function ChildTaskRow(props: ChildTaskRowProps) {
-  const { instance, today, onTick } = props;
+  const { today, onTick } = props;
+  const instance = useLatest(props.instance);
   const { id, title, status, date, dueTime } = instance;
   const due = status === 'open' && dueTime && `Due ${formatTime(dueTime)}`;
   const when = dotted(date !== today && formatDay(date, today), due);

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { Animated, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH, SHADOWS, THEMES } from '@/constants/tokens';
@@ -56,7 +56,8 @@ function ToastCard({ message, tone = 'brand', action }: Toast) {
 
 /** The live region for toasts: above the screen's pinned parts, or at the top over a sheet. */
 export function ToastHost({ atTop }: { atTop: boolean }) {
-  const current = useToastStore((state) => state.current);
+  // What a tap did is drawn before the toast that tells of it.
+  const current = useDeferredValue(useToastStore((state) => state.current));
   const clearance = useToastStore((state) => state.clearance);
   const { top } = useSafeAreaInsets();
   const place = atTop

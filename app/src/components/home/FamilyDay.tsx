@@ -1,6 +1,6 @@
 import { memberName, plural, plusDays, type TaskInstance } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
-import { memo, type ReactNode } from 'react';
+import { memo, type ReactNode, useDeferredValue } from 'react';
 import { WaitingRow } from '@/components/approval/WaitingRow';
 import { WorkRow } from '@/components/chores/WorkList';
 import {
@@ -176,9 +176,9 @@ const Day = memo(function Day(props: DayProps & { childId: string; work: TaskIns
   );
 });
 
-/** Home's body. The tasks are below the fold, so a switch of child shows the card first. */
+/** Home's body. The tasks are below the fold, so what a tap changes above them shows first. */
 export function FamilyDay(props: DayProps) {
   const childId = useAfterPaint(useSelectedChild()?.id) ?? '';
-  const work = useFamily((family) => workOn(family, childId, family.today));
-  return <Day {...props} childId={childId} work={work} />;
+  const day = useFamily((family) => ({ childId, work: workOn(family, childId, family.today) }));
+  return <Day {...props} {...useDeferredValue(day)} />;
 }

@@ -8,7 +8,7 @@ import {
   weekdayOf,
 } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
-import { memo, useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { View } from 'react-native';
 import { BadgeNews } from '@/components/badges/BadgeNews';
 import { Medal } from '@/components/badges/Medal';
@@ -155,9 +155,13 @@ function ReminderOffer() {
   );
 }
 
-const Day = memo(function Day({ onTick }: { onTick: (instance: TaskInstance) => void }) {
-  const { child, today, progress, sentBack, todays, earlier, lessons, upcoming } =
-    useFamily(childDay);
+interface DayProps {
+  day: ReturnType<typeof childDay>;
+  onTick: (instance: TaskInstance) => void;
+}
+
+const Day = memo(function Day({ day, onTick }: DayProps) {
+  const { child, today, progress, sentBack, todays, earlier, lessons, upcoming } = day;
 
   const card = (title: string, data: TaskInstance[]) =>
     data.length > 0 ? [{ key: title, heading: <Section title={title} />, data }] : [];
@@ -206,9 +210,11 @@ const Day = memo(function Day({ onTick }: { onTick: (instance: TaskInstance) => 
 
 export function TodayScreen() {
   const [ticking, setTicking] = useState<TaskInstance | null>(null);
+  // A ticked row changes by itself, and the rest of the screen need not hold it up.
+  const day = useDeferredValue(useFamily(childDay));
   return (
     <>
-      <Day onTick={setTicking} />
+      <Day day={day} onTick={setTicking} />
       {ticking && <TickSheet instance={ticking} onClose={() => setTicking(null)} />}
     </>
   );

@@ -1,6 +1,6 @@
 import { plural, type TaskInstance, wallClock } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
+import { type ComponentProps, memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { WaitingRow } from '@/components/approval/WaitingRow';
 import {
@@ -16,8 +16,8 @@ import {
 import { CardList } from '@/components/common/CardList';
 import { FamilyTimeNote } from '@/components/family/FamilyTimeNote';
 import { approveAll } from '@/hooks/useDecisions';
-import { useFamily } from '@/hooks/useFamily';
-import { type ChildsQueue, useQueue } from '@/hooks/useQueue';
+import { useFamily, useLatest } from '@/hooks/useFamily';
+import { type ChildsQueue, useQueue, useWaitingCount } from '@/hooks/useQueue';
 import { refresh } from '@/stores/family';
 import { formatDay, formatTime } from '@/utils/dates';
 import { formatSigned } from '@/utils/text';
@@ -44,6 +44,12 @@ const ChildHeading = memo(function ChildHeading({ child, work }: ChildsQueue) {
       )}
     </View>
   );
+});
+
+/** Decided work goes at once, before the list around it is drawn again. */
+const QueueRow = memo(function QueueRow(props: ComponentProps<typeof WaitingRow>) {
+  const instance = useLatest(props.instance);
+  return instance.status === 'done_pending' ? <WaitingRow {...props} instance={instance} /> : null;
 });
 
 function QueueList({ queues }: { queues: ChildsQueue[] }) {
@@ -82,7 +88,7 @@ function QueueList({ queues }: { queues: ChildsQueue[] }) {
       header={<FamilyTimeNote />}
       cards={cards}
       renderRow={(instance) => (
-        <WaitingRow
+        <QueueRow
           instance={instance}
           name={queues.find(({ id }) => id === instance.childId)?.child.name ?? ''}
           caption={captionOf(instance)}
@@ -93,29 +99,35 @@ function QueueList({ queues }: { queues: ChildsQueue[] }) {
   );
 }
 
-export function ApprovalsScreen() {
-  const queues = useQueue();
+const Queue = memo(function Queue({ queues }: { queues: ChildsQueue[] }) {
   const work = queues.flatMap((queue) => queue.work);
   const summary = `${work.length} waiting · ${plural(pointsIn(work), 'point')}`;
   return (
-    <TapGuard showing={work.length} className="flex-1">
-      <Screen
-        title="Approvals"
-        subtitle={work.length > 0 ? summary : undefined}
-        scroll={false}
-        footer={
-          work.length > 1 && (
-            <Button
-              label={`Approve all ${work.length}`}
-              edits
-              icon="checkmark-done"
-              onPress={() => void approveAll(work)}
-            />
-          )
-        }
-      >
-        <QueueList queues={queues} />
-      </Screen>
+    <Screen
+      title="Approvals"
+      subtitle={work.length > 0 ? summary : undefined}
+      scroll={false}
+      footer={
+        work.length > 1 && (
+          <Button
+            label={`Approve all ${work.length}`}
+            edits
+            icon="checkmark-done"
+            onPress={() => void approveAll(work)}
+          />
+        )
+      }
+    >
+      <QueueList queues={queues} />
+    </Screen>
+  );
+});
+
+export function ApprovalsScreen() {
+  const queues = useDeferredValue(useQueue());
+  return (
+    <TapGuard showing={useWaitingCount()} className="flex-1">
+      <Queue queues={queues} />
     </TapGuard>
   );
 }
