@@ -2,6 +2,7 @@ import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
+import { minify } from 'rolldown/utils';
 import { glob } from 'tinyglobby';
 import { APP_NAMES, webAppDir, type AppName } from '../../server/src/web/apps';
 import { expoOptions } from '../lib/expo';
@@ -18,12 +19,16 @@ async function takeBundledSources(dir: string): Promise<Set<string>> {
     for (const source of sources) bundled.add(source.replaceAll('\\', '/').replace(/^\//, ''));
     await rm(file);
   }
-  for (const file of await filesIn(dir, '**/*.js')) {
-    const code = await readFile(file, 'utf8');
-    await writeFile(file, code.replace(/^\/\/# sourceMappingURL=.*$/m, ''));
-  }
   if (!bundled.has('app/index.ts')) throw new Error('The source maps do not name app/index.ts.');
   return bundled;
+}
+
+/** Metro would minify module by module, which takes as long as the rest of the build. */
+async function minifyFile(file: string): Promise<void> {
+  const source = await readFile(file, 'utf8');
+  const { code, errors } = await minify(file, source, { compress: { target: 'es2020' } });
+  if (errors.length) throw new Error(errors.map(({ message }) => message).join('\n'));
+  await writeFile(file, code);
 }
 
 async function precompress(file: string): Promise<void> {
@@ -35,9 +40,10 @@ async function precompress(file: string): Promise<void> {
 
 async function exportWebApp(app: AppName, inputs: string[]): Promise<string[]> {
   const dir = webAppDir(app);
-  const args = ['export', '--platform', 'web', '--source-maps', '--output-dir', dir];
-  await run('expo', args, expoOptions(app));
+  const args = ['--platform', 'web', '--source-maps', '--no-minify', '--output-dir', dir];
+  await run('expo', ['export', ...args], expoOptions(app));
   const bundled = await takeBundledSources(dir);
+  await Promise.all((await filesIn(dir, '_expo/**/*.js')).map(minifyFile));
   await rm(join(dir, 'metadata.json'));
   // Workbox is slow to load, and most runs have nothing to build.
   await (await import('./homeScreen')).makeInstallable(app);
