@@ -1,9 +1,10 @@
-// With no arguments, runs the everyday parts. Otherwise runs the one named, passing on the rest.
+// Runs the everyday parts, or with `--all` what CI runs, or the part named, passing on the rest.
 import { buildServer } from './build/server';
 import { buildWebApps } from './build/web';
 import { ensureBrowser } from './lib/browser';
 import { startPostgres } from './lib/postgres';
-import { run, runAloud, script, step, StepFailed } from './lib/run';
+import { run, runAloud, script, step } from './lib/run';
+import { runSuite } from './lib/suite';
 
 const TYPED_PROJECTS = ['core', 'server', 'app', '.'];
 /** TypeScript 7 checks types. The linter needs the API of 6, whose command has the same name. */
@@ -12,6 +13,7 @@ const NATIVE_TSC = 'node_modules/@typescript/native/bin/tsc';
 const LINT_CACHE = process.env.CI
   ? []
   : ['--cache', '--cache-location=node_modules/.cache/eslint/'];
+const TYPES_CACHE = process.env.CI ? [] : ['--incremental'];
 const testEnv = { NODE_ENV: 'test' };
 
 const vitest = (projects: string[], args: string[], env = {}) =>
@@ -24,7 +26,7 @@ const PARTS = {
   format: (files) => run('prettier', ['--check', '--cache', ...(files.length ? files : ['.'])]),
   async types(projects) {
     for (const project of projects.length ? projects : TYPED_PROJECTS) {
-      await run(process.execPath, [NATIVE_TSC, '--incremental', '--project', project]);
+      await run(process.execPath, [NATIVE_TSC, ...TYPES_CACHE, '--project', project]);
     }
   },
   unit: (args) => vitest(['unit', 'api'], args),
@@ -53,24 +55,10 @@ const PARTS = {
 
 type Part = keyof typeof PARTS;
 const isPart = (name: string): name is Part => Object.hasOwn(PARTS, name);
-const runPart = (part: Part, args: string[]) =>
-  step<unknown>(`test:${part}`, () => PARTS[part](args));
-
-/** The static checks use one core each, so they share a stage. The test runners fill every core. */
-const STAGES: Part[][] = [['lint', 'types', 'format'], ['unit'], ['screens'], ['e2e']];
-
-async function runEverything(): Promise<void> {
-  const failed: Part[] = [];
-  for (const stage of STAGES) {
-    await Promise.all(stage.map((part) => runPart(part, []).catch(() => failed.push(part))));
-  }
-  console.error(failed.length ? `\nFailed: ${failed.join(', ')}` : '\nEverything passed.');
-  if (failed.length) throw new StepFailed();
-}
 
 const [name, ...args] = process.argv.slice(2);
-if (name === undefined) await script(runEverything);
-else if (isPart(name)) await script(() => runPart(name, args));
+if (name === undefined || name === '--all') await script(() => runSuite(name === '--all'));
+else if (isPart(name)) await script(() => step<unknown>(`test:${name}`, () => PARTS[name](args)));
 else {
   console.error(`There is no part "${name}". Choose from: ${Object.keys(PARTS).join(', ')}.`);
   process.exitCode = 2;
