@@ -41,7 +41,15 @@ const project = (platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1', '^@test/(.*)$': '<rootDir>/test/$1' },
+  // Babel is slow, and only the app and the libraries written in Flow need it.
+  transform: {
+    '/node_modules/(?!react-native/|@react-native|jest-expo/).*\\.[jt]sx?$': [
+      '<rootDir>/test/compileLibrary.js',
+      { platform },
+    ],
+  },
   transformIgnorePatterns: [
+    '/node_modules/react-native/Libraries/Renderer/implementations/',
     `/node_modules/(?!(${ES_MODULES.join('|')}))`,
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
@@ -50,6 +58,6 @@ const project = (platform) => ({
 
 module.exports = {
   projects: [project('ios'), { ...project('android'), testMatch: testsThatDifferByPhone() }],
-  testTimeout: 30_000,
+  testTimeout: 60_000,
   maxWorkers: Math.min(availableParallelism(), 4),
 };
