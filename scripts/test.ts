@@ -13,7 +13,10 @@ const NATIVE_TSC = 'node_modules/@typescript/native/bin/tsc';
 const LINT_CACHE = process.env.CI
   ? []
   : ['--cache', '--cache-location=node_modules/.cache/eslint/'];
-const TYPES_CACHE = process.env.CI ? [] : ['--incremental'];
+const typesCache = (project: string) =>
+  process.env.CI
+    ? []
+    : ['--incremental', '--tsBuildInfoFile', `node_modules/.cache/tsc/${project}.json`];
 const testEnv = { NODE_ENV: 'test' };
 
 const vitest = (projects: string[], args: string[], env = {}) =>
@@ -26,7 +29,7 @@ const PARTS = {
   format: (files) => run('prettier', ['--check', '--cache', ...(files.length ? files : ['.'])]),
   async types(projects) {
     for (const project of projects.length ? projects : TYPED_PROJECTS) {
-      await run(process.execPath, [NATIVE_TSC, ...TYPES_CACHE, '--project', project]);
+      await run(process.execPath, [NATIVE_TSC, ...typesCache(project), '--project', project]);
     }
   },
   unit: (args) => vitest(['unit', 'api'], args),
