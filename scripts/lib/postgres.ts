@@ -1,4 +1,4 @@
-import { chown, mkdtemp, rm } from 'node:fs/promises';
+import { chown, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
 import getPort from 'get-port';
@@ -28,9 +28,9 @@ async function unprivilegedUser() {
 }
 
 /** A throw-away PostgreSQL on a free loopback port. `settings` are lines like `fsync=off`. */
-export async function startPostgres(settings: string[] = []) {
+export async function startPostgres(settings: string[] = [], parentDir = tmpdir()) {
   const programs = await ensurePostgres();
-  const dir = await mkdtemp(join(tmpdir(), 'chores-postgres-'));
+  const dir = await mkdtemp(join(parentDir, 'chores-postgres-'));
   const user = isRoot ? await unprivilegedUser() : undefined;
   if (user) await chown(dir, user.uid, user.gid);
   const port = await getPort({ host: '127.0.0.1' });
@@ -49,6 +49,16 @@ export async function startPostgres(settings: string[] = []) {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     start,
     crash,
+    /** Freezes all of its processes, and returns what lets them go on. */
+    async pause() {
+      const first = parseInt(await readFile(join(dir, 'postmaster.pid'), 'utf8'));
+      process.kill(first, 'SIGSTOP');
+      const others = String((await run('pgrep', ['-P', String(first)])).stdout)
+        .split('\n')
+        .map(Number);
+      others.forEach((pid) => process.kill(pid, 'SIGSTOP'));
+      return () => [first, ...others].forEach((pid) => process.kill(pid, 'SIGCONT'));
+    },
     async remove() {
       await crash().finally(() => rm(dir, { recursive: true, force: true }));
     },

@@ -28,7 +28,8 @@ const COMPRESSION: FastifyCompressOptions = {
 export function createApp({ logLevel, trustProxy }: Config): FastifyInstance {
   try {
     return Fastify({
-      logger: { level: logLevel, serializers: { err: loggable } },
+      // The logger's own stream freezes the process when the log's disk is full.
+      logger: { level: logLevel, stream: process.stdout, serializers: { err: loggable } },
       // Requests are never logged, so nothing that a URL carries can reach a log.
       logController: new LogController({ disableRequestLogging: true }),
       bodyLimit: LIMITS.requestBytes,
@@ -67,9 +68,9 @@ export async function serveApi(app: FastifyInstance, services: Services): Promis
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
   app.get(
     '/health',
-    { schema: { summary: 'Answers 200 while the server and its database work' } },
+    { schema: { summary: 'Answers 200 while the server can save changes, and otherwise 503' } },
     async () => {
-      await services.database.pool.query('select 1');
+      await services.database.assertWritable();
       return { ok: true };
     },
   );

@@ -1,6 +1,7 @@
 import type { FastifyInstance } from 'fastify';
 import { createApp, serveApi } from './app';
-import { type Clock, systemClock } from './clock';
+import { DailyBackup } from './backup/automatic';
+import { ClockWatch, systemClock } from './clock';
 import type { Config } from './config';
 import { type DatabaseOptions, openDatabase } from './db/open';
 import { localPushGateway, type PushGateway } from './gateways/push';
@@ -10,12 +11,13 @@ import type { Services } from './services';
 import { StartupError } from './startupError';
 
 export interface ServerOptions extends DatabaseOptions {
-  clock?: Clock;
+  /** The time since start, against which the clock is held. */
+  uptimeMs?: () => number;
   /** Wraps or replaces the local gateway. */
   pushGateway?: (local: PushGateway) => PushGateway;
   /** Adds routes before the server listens. */
   extend?: (app: FastifyInstance) => Promise<void> | void;
-  /** False leaves timed work to `sweep`. */
+  /** False leaves timed work to `sweep` and `tidy`. */
   timers?: boolean;
 }
 
@@ -23,6 +25,8 @@ export interface RunningServer {
   url: string;
   services: Services;
   sweep(): Promise<void>;
+  /** Does the work that no request waits for: repairs, deleting by age and the daily backup. */
+  tidy(): Promise<void>;
   close(): Promise<void>;
 }
 
@@ -42,13 +46,16 @@ export async function startServer(
 ): Promise<RunningServer> {
   const app = createApp(config);
   const { log } = app;
-  const database = await openDatabase(config, options);
+  const database = await openDatabase(config, { ...options, log });
   const bus = new Bus(database, log);
   const local = localPushGateway(bus, log);
+  const clock = options.clock ?? systemClock;
   const services: Services = {
     config,
-    clock: options.clock ?? systemClock,
+    clock,
+    clockWatch: new ClockWatch(clock, log, options.uptimeMs),
     database,
+    dailyBackup: new DailyBackup(),
     bus,
     log,
     pushGateway: options.pushGateway?.(local) ?? local,
@@ -73,7 +80,7 @@ export async function startServer(
         throw listenError(cause, config);
       });
     if (options.timers !== false) jobs.start();
-    return { url, services, sweep: () => jobs.sweep(), close };
+    return { url, services, sweep: () => jobs.sweep(), tidy: () => jobs.tidy(), close };
   } catch (error) {
     await close();
     throw error;

@@ -1,5 +1,6 @@
 import type { FastifyBaseLogger } from 'fastify';
-import type { Clock } from './clock';
+import type { DailyBackup } from './backup/automatic';
+import type { Clock, ClockWatch } from './clock';
 import type { Config } from './config';
 import type { Database } from './db/database';
 import type { PushGateway } from './gateways/push';
@@ -9,7 +10,9 @@ import type { Bus } from './live/bus';
 export interface Services {
   config: Config;
   clock: Clock;
+  clockWatch: ClockWatch;
   database: Database;
+  dailyBackup: DailyBackup;
   bus: Bus;
   pushGateway: PushGateway;
   log: FastifyBaseLogger;

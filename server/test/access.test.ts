@@ -35,6 +35,7 @@ const ACCESS = {
   signOutDevice: [401, 200, 404, 404, 403, 403, 404],
   deleteAccount: [401, 422, 200, 200, 403, 403, 422],
   exportFamily: CAREGIVERS,
+  getBackupStatus: [401, 200, 403, 403, 403, 403, 200],
   registerPushToken: MEMBERS,
   verifySubscription: CAREGIVERS,
 

@@ -173,6 +173,8 @@ test('clearing deletes one child’s points and zone alerts, and old points go b
 
   await owner.call('clearLocationHistory', { id: mia.id });
   expect([await position(), await inside(), await crossings()]).toEqual([null, [null], []]);
+  server.clock.set(ago(60));
+  server.run(60 * 60_000);
   await forgetOldPoints(server.services, new AbortController().signal);
   const kept = await server.sql('select at from location_points where "childId" = $1', [leo.id]);
   expect(kept.map(({ at }) => new Date(at).toISOString())).toEqual([oldest]);

@@ -5,6 +5,7 @@ import { registerInput } from './register';
 import { passwordReset, resetRequest } from './reset';
 import {
   accountDeletion,
+  backupStatus,
   device,
   exportPart,
   passwordChange,
@@ -96,6 +97,13 @@ export const accountEndpoints = defineEndpoints({
     needs: 'export',
     query: z.object({ cursor: z.string().optional() }),
     response: exportPart,
+  },
+  getBackupStatus: {
+    method: 'GET',
+    path: '/backup-status',
+    summary: 'Whether the server backs itself up, when it last did, and whether that fails',
+    needs: 'own',
+    response: backupStatus,
   },
   registerPushToken: {
     method: 'POST',

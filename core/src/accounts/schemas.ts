@@ -57,7 +57,7 @@ export type SignedInDevice = z.infer<typeof device>;
 
 export const backupStatus = z.object({
   automatic: z.boolean().describe('The server backs itself up once a day.'),
-  lastOn: day.nullable().describe('The date, in UTC, of the latest daily backup.'),
+  lastOn: day.nullable().describe('The date, in UTC, of the latest backup.'),
   failure: z.enum(['disk_full', 'other']).nullable().describe('Why the last try failed.'),
 });
 export type BackupStatus = z.infer<typeof backupStatus>;

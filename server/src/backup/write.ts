@@ -7,19 +7,18 @@ import pg from 'pg';
 import type { Database, Db } from '../db/database';
 import { StartupError } from '../startupError';
 import { batchLine, FORMAT, type Header } from './format';
-import { tableNames } from './tables';
+import { lastMigration, storedTableNames } from './tables';
 
 const ROWS_AT_A_TIME = 1000;
 
-async function readHeader({ $client }: Db): Promise<Header> {
-  const { rows: sequences } = await $client.query<Header['sequences'][number]>(
+async function readHeader(db: Db): Promise<Header> {
+  const { rows: sequences } = await db.$client.query<Header['sequences'][number]>(
     `select sequencename as name, last_value::text as value from pg_sequences
      where schemaname = current_schema() and last_value is not null`,
   );
-  const { rows } = await $client.query<{ latest: string }>(
-    'select max(created_at) as latest from drizzle.__drizzle_migrations',
-  );
-  return { format: FORMAT, migration: Number(rows[0]?.latest), sequences };
+  const migration = await lastMigration(db);
+  if (!migration) throw new Error('The database is empty');
+  return { format: FORMAT, migration, sequences };
 }
 
 async function* batchesOf({ $client }: Db, table: string): AsyncGenerator<string[]> {
@@ -35,16 +34,30 @@ async function* batchesOf({ $client }: Db, table: string): AsyncGenerator<string
   await $client.query('close backup');
 }
 
-/** Saves the data as of one instant, and returns the number of rows. The file is whole or absent. */
-export async function writeBackup(database: Database, file: string): Promise<number> {
+/** What a backup that is still being made, or was cut short, is called. */
+export const DRAFT_SUFFIX = '.partial';
+export const draftOf = (file: string) => `${file}.${randomUUID()}${DRAFT_SUFFIX}`;
+
+export function assertIsNew(file: string): void {
   if (existsSync(file)) throw new StartupError(`${file} already exists. Choose another name.`);
-  const draft = `${file}.${randomUUID()}.partial`;
+}
+
+export function noBackup(cause: unknown, draft: string, file: string): StartupError {
+  if (cause instanceof StartupError) return cause;
+  const reason = (cause as Error).message.replace(draft, file);
+  return new StartupError(`No backup was made: ${reason}.`, { cause });
+}
+
+/** Saves the data as of one instant, and returns the number of rows. The file is whole or absent. */
+export async function writeBackupOn(connection: Db, file: string): Promise<number> {
+  assertIsNew(file);
+  const draft = draftOf(file);
   let count = 0;
 
-  async function* lines(db: Db) {
-    yield `${JSON.stringify(await readHeader(db))}\n`;
-    for (const table of tableNames()) {
-      for await (const rows of batchesOf(db, table)) {
+  async function* lines() {
+    yield `${JSON.stringify(await readHeader(connection))}\n`;
+    for (const table of await storedTableNames(connection)) {
+      for await (const rows of batchesOf(connection, table)) {
         count += rows.length;
         yield batchLine(table, rows);
       }
@@ -52,16 +65,17 @@ export async function writeBackup(database: Database, file: string): Promise<num
   }
 
   try {
-    await database.transaction(async (db) => {
-      await db.$client.query('set transaction isolation level repeatable read, read only');
-      const output = createWriteStream(draft, { mode: 0o600, flush: true });
-      await pipeline(lines(db), createGzip(), output);
-    });
+    await connection.transaction(
+      () => pipeline(lines(), createGzip(), createWriteStream(draft, { mode: 0o600, flush: true })),
+      { isolationLevel: 'repeatable read', accessMode: 'read only' },
+    );
     await rename(draft, file);
     return count;
   } catch (cause) {
     if (existsSync(draft)) await rm(draft);
-    const reason = (cause as Error).message.replace(draft, file);
-    throw new StartupError(`No backup was made: ${reason}.`, { cause });
+    throw noBackup(cause, draft, file);
   }
 }
+
+export const writeBackup = (database: Database, file: string): Promise<number> =>
+  database.withConnection((connection) => writeBackupOn(connection, file));

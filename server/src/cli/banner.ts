@@ -30,6 +30,7 @@ export const banner = (config: Config, url: string) =>
     `  Child app   ${url}${APP_PATHS.child}`,
     `  API         ${url}/openapi.json`,
     `  Data        ${config.databaseUrl ? 'PostgreSQL' : config.dataDir}`,
+    `  Backups     ${config.backupDir ?? 'None. Set BACKUP_DIR for one a day.'}`,
     '',
     ...reach(config, url),
     ...(config.billing === 'none'

@@ -9,8 +9,13 @@ import { stopSignal } from './stopSignal';
 const GRACE_MS = 5000;
 
 export async function serveUntilStopped(config: Config, notes: string[] = []): Promise<void> {
+  // A log on a full disk loses its lines, which is no reason to stop serving.
+  process.stdout.on('error', () => {});
   const stopped = stopSignal();
+  let onLost!: (error: Error) => void;
+  const lost = new Promise<Error>((resolve) => (onLost = resolve));
   const server = await startServer(config, {
+    onLost,
     extend(app) {
       void app.register(webApps);
       app.addHook('preClose', async () => {
@@ -19,8 +24,9 @@ export async function serveUntilStopped(config: Config, notes: string[] = []): P
     },
   });
   console.log([banner(config, server.url), ...notes].join('\n'));
-  await stopped;
+  const failure = await Promise.race([stopped, lost]);
   await server.close();
+  if (failure) throw failure;
   console.log('Stopped.');
 }
 

@@ -1,8 +1,27 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { FastifyBaseLogger } from 'fastify';
 import type { Client, Pool, PoolClient } from 'pg';
 
 /** The whole pool, or the one connection of a transaction. */
 export type Db = NodePgDatabase & { $client: Pool | PoolClient };
+
+/** Needs the right to write, and then room: so many rows in so little memory go to a file. */
+const TRIAL_WRITE = `delete from guesses where false;
+  set local work_mem = '64kB'; select count(*) from generate_series(1, 5000)`;
+
+/** Who hears of a database's troubles. */
+export interface Supervision {
+  log?: FastifyBaseLogger;
+  /** The database has stopped, and this process cannot open it again. */
+  onLost?: (error: Error) => void;
+}
+
+/** What differs between the two kinds of database. */
+interface Driver {
+  /** Takes note of a disk that has filled up or been cleared. */
+  checkDisk?(): Promise<void>;
+  close(): Promise<void>;
+}
 
 /** Sends the statements that `start` begins as one packet, and waits until all of it has ended. */
 async function together<const Started extends unknown[]>(db: Db, start: () => Started) {
@@ -27,7 +46,7 @@ export class Database {
   constructor(
     readonly kind: 'embedded' | 'postgres',
     readonly pool: Pool,
-    private readonly release: () => Promise<void> = async () => {},
+    private readonly driver: Driver,
   ) {
     this.db = drizzle(pool);
     // A lost connection fails its own queries. Unheard, it would also end the process.
@@ -61,14 +80,20 @@ export class Database {
         await together(db, () => [finish?.(result), send('commit')]);
         return result;
       } catch (error) {
-        await send('rollback');
+        // Only a lost connection cannot roll back, and the first error says why it was lost.
+        await send('rollback').catch(() => {});
         throw error;
       }
     });
   }
 
-  async close(): Promise<void> {
-    await this.pool.end();
-    await this.release();
+  /** Fails whenever a write would, and changes nothing. */
+  async assertWritable(): Promise<void> {
+    await this.driver.checkDisk?.();
+    await this.pool.query(TRIAL_WRITE);
+  }
+
+  close(): Promise<void> {
+    return this.driver.close();
   }
 }

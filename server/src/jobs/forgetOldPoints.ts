@@ -5,8 +5,10 @@ import type { Services } from '../services';
 
 const POINTS_AT_A_TIME = 5000;
 
-export async function forgetOldPoints({ database, clock }: Services, signal: AbortSignal) {
-  const before = plusMs(clock.now(), -LIMITS.locationDays * DAY_MS);
+export async function forgetOldPoints({ database, clockWatch }: Services, signal: AbortSignal) {
+  const now = clockWatch.steadyNow();
+  if (!now) return;
+  const before = plusMs(now, -LIMITS.locationDays * DAY_MS);
   while (!signal.aborted) {
     const deleted = await deletePointsBefore(database.db, before, POINTS_AT_A_TIME);
     if (deleted < POINTS_AT_A_TIME) return;

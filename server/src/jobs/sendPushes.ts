@@ -47,7 +47,7 @@ export async function sendPushes({
     const finished: string[] = [];
     await Promise.all(
       due.map(async (row) => {
-        const recipientIds = row.expiresAt > now ? recipientsOf(row) : [];
+        const recipientIds = recipientsOf(row);
         try {
           if (recipientIds.length > 0) {
             await pushGateway.send(row.familyId, row.push, { alarm: row.alarm, recipientIds });

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter } from 'node:events';
+import type { ConnectionOptions } from 'node:tls';
 import type { Changes, Push } from '@chores/core';
 import type { FastifyBaseLogger } from 'fastify';
-import pg from 'pg';
+import type pg from 'pg';
+import postgres from 'postgres';
 import { Coalesced } from '../coalesced';
 import type { Database } from '../db/database';
 
@@ -14,7 +16,7 @@ export type FamilyEvent = { familyId: string } & (
 
 const CHANNEL = 'family_events';
 const GATHER_MS = 10;
-const RECONNECT_MS = 1000;
+const RECONNECT_SECONDS = 1;
 
 /**
  * Carries events to every server process: to this one at once, and to others on the same
@@ -23,9 +25,7 @@ const RECONNECT_MS = 1000;
 export class Bus extends EventEmitter<{ event: [FamilyEvent]; gap: [] }> {
   private readonly origin = randomUUID();
   private unsent: string[] = [];
-  private listener: pg.Client | undefined;
-  private retry: NodeJS.Timeout | undefined;
-  private closed = false;
+  private listener: postgres.Sql | undefined;
   private readonly sender: Coalesced;
 
   constructor(
@@ -54,31 +54,34 @@ export class Bus extends EventEmitter<{ event: [FamilyEvent]; gap: [] }> {
     void this.sender.wake();
   }
 
+  /** Postgres.js listens again by itself after a lost connection, which `pg` does not. */
   async listen(): Promise<void> {
-    if (this.database.kind === 'embedded' || this.closed) return;
-    const client = (this.listener = new pg.Client(this.database.pool.options));
-    client.on('error', () => {});
-    client.once('end', () => {
-      if (!this.closed) this.retry = setTimeout(() => void this.listen(), RECONNECT_MS);
+    if (this.database.kind === 'embedded') return;
+    // Taken from a connection that works, since the two read an address differently.
+    const { host, port, user, password, database, ssl } = await this.database.withConnection(
+      async ({ $client }) => $client as pg.Client,
+    );
+    const tls = ssl as unknown as ConnectionOptions | false;
+    this.listener = postgres({
+      host,
+      port,
+      user,
+      password,
+      database,
+      // `pg` hides a client certificate's key from copying.
+      ssl: tls && { ...tls, key: tls.key },
+      backoff: () => RECONNECT_SECONDS,
     });
-    client.on('notification', ({ payload = '' }) => {
+    const receive = (payload: string) => {
       const { origin, event } = JSON.parse(payload) as { origin: string; event: FamilyEvent };
       if (origin !== this.origin) this.emit('event', event);
-    });
-    try {
-      await client.connect();
-      await client.query(`listen ${CHANNEL}`);
-      this.emit('gap');
-    } catch {
-      await client.end();
-    }
+    };
+    await this.listener.listen(CHANNEL, receive, () => this.emit('gap'));
   }
 
   async close(): Promise<void> {
-    this.closed = true;
-    clearTimeout(this.retry);
     if (this.unsent.length > 0) await this.sender.wake();
     await this.sender.stop();
-    await this.listener?.end();
+    await this.listener?.end({ timeout: 0 });
   }
 }

@@ -1,7 +1,7 @@
 import { finished } from 'node:stream';
 import { invalid, LIMITS, Refusal } from '@chores/core';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
-import { isTemporary, rootCause } from '../db/errors';
+import { cannotStore, isTemporary, rootCause } from '../db/errors';
 
 /** What a log may say of an error: never a query's parameters or a row's values. */
 export function loggable(error: unknown) {
@@ -27,6 +27,9 @@ function asRefusal(error: FastifyError, request: FastifyRequest): Refusal {
   if (statusCode < 500) return failure(statusCode, 'bad_request', 'That request cannot be read.');
 
   request.log.error({ err: error, route: request.routeOptions.url }, 'A request failed');
+  if (cannotStore(error)) {
+    return failure(503, 'unavailable', 'The server cannot save anything. Its disk may be full.');
+  }
   return isTemporary(error)
     ? failure(503, 'unavailable', 'The server is busy or restarting. Please try again.')
     : failure(500, 'server_error', 'Something went wrong on the server. Please try again.');

@@ -18,7 +18,7 @@ import { openDatabase } from '../../src/db/open';
 import type { PushGateway, PushOptions } from '../../src/gateways/push';
 import { digest } from '../../src/secrets';
 import { type ServerOptions, startServer } from '../../src/server';
-import type { Push } from '@chores/core';
+import { plusMs, type Push } from '@chores/core';
 
 /** A Monday, at 10:00 in Berlin. */
 export const START = '2027-01-04T09:00:00.000Z';
@@ -77,6 +77,7 @@ export async function startTestServer({
 }: ServerOptions & { env?: Record<string, string> } = {}) {
   const database = await freshDatabase();
   const clock = new MovableClock(START);
+  let uptimeMs = 0;
   const pushes: SentPush[] = [];
   const recording = (local: PushGateway): PushGateway => {
     const gateway = options.pushGateway?.(local) ?? local;
@@ -91,6 +92,7 @@ export async function startTestServer({
   const start = (PORT: string) =>
     startServer(readConfig({ PORT, BILLING: 'local', ...database.env, ...env }), {
       clock,
+      uptimeMs: () => uptimeMs,
       timers: false,
       durable: false,
       ...options,
@@ -111,6 +113,13 @@ export async function startTestServer({
       return running.services;
     },
     sweep: () => running.sweep(),
+    tidy: () => running.tidy(),
+    /** Lets time pass, which `clock.set` alone does not: that is a jump of the clock. */
+    run(ms: number) {
+      running.services.clockWatch.look();
+      uptimeMs += ms;
+      clock.set(plusMs(clock.now(), ms));
+    },
     /** The rows of a query on the server's own database. */
     sql: async (text: string, values: unknown[] = []) =>
       (await running.services.database.pool.query(text, values)).rows,

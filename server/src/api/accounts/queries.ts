@@ -1,5 +1,6 @@
 import { and, desc, eq, gt, isNull, ne, sql } from 'drizzle-orm';
 import type { Db } from '../../db/database';
+import { cannotStore } from '../../db/errors';
 import { prepared } from '../../db/prepared';
 import { accounts, pairingCodes, sessions } from '../../db/schema';
 
@@ -53,12 +54,18 @@ export const setPasswordHash = (db: Db, id: string, passwordHash: string) =>
 export const deleteAccountRow = (db: Db, id: string) =>
   db.delete(accounts).where(eq(accounts.id, id));
 
-export const touchSession = prepared('touch session', (db) =>
+const setLastSeen = prepared('touch session', (db) =>
   db
     .update(sessions)
     .set({ lastSeenAt: sql`${placeholder('now')}` })
     .where(eq(sessions.id, placeholder('sessionId'))),
 );
+
+/** A full disk must not turn a read into an error. */
+export const touchSession = (db: Db, values: { sessionId: string; now: string }) =>
+  setLastSeen(db, values).catch((error: unknown) => {
+    if (!cannotStore(error)) throw error;
+  });
 
 export const insertSession = (db: Db, session: typeof sessions.$inferInsert) =>
   db.insert(sessions).values(session);

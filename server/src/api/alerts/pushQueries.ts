@@ -1,4 +1,4 @@
-import { and, eq, isNotNull, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, isNotNull, lte, sql } from 'drizzle-orm';
 import { anyOf, prepared } from '../../db/prepared';
 import { caregivers, pushes } from '../../db/schema';
 
@@ -12,7 +12,7 @@ export const claimDuePushes = prepared('claim pushes', (db) => {
   const due = db
     .select({ id: pushes.id })
     .from(pushes)
-    .where(lte(pushes.sendAt, placeholder('now')))
+    .where(and(lte(pushes.sendAt, placeholder('now')), gt(pushes.expiresAt, placeholder('now'))))
     .orderBy(pushes.sendAt)
     .limit(placeholder('limit'))
     .for('update', { skipLocked: true });

@@ -44,6 +44,7 @@ export const accountSamples = {
   },
   deleteAccount: { by: 'caregiver', ends: true, prepare: () => ({ body: { password: PASSWORD } }) },
   exportFamily: {},
+  getBackupStatus: {},
   registerPushToken: { prepare: () => ({ body: { pushToken: randomUUID() } }) },
   verifySubscription: { prepare: () => ({ body: { receipt: 'local:active' } }) },
 } satisfies Samples;
