@@ -77,14 +77,14 @@ test('work is sent back with a reason, redone, and approved by somebody else whi
   await expect(page.getByText(/Shown in Berlin time · Today, 10:0/)).toBeVisible();
   await button(page, 'Review Make bed for Mia').click();
   await expect(page.getByText('Today, 10:00 AM (Berlin time)')).toBeVisible();
-  await button(page, 'Reject').click();
   await button(page, 'Send back').click();
+  await button(page.getByRole('dialog'), 'Send back').click();
   const reason = page.getByRole('textbox', { name: 'Reason' });
   await expect(reason).toHaveAttribute('aria-invalid', 'true');
   await button(page, 'Not finished yet').click();
   await expectAccessible(page);
   await shot(page, 'reject');
-  await button(page, 'Send back').click();
+  await button(page.getByRole('dialog'), 'Send back').click();
   await expect(page.getByTestId('instance-row')).toContainText(/Sent back.*by you.*Not finished/);
   await expect
     .poll(() => family.instance(id))

@@ -93,9 +93,9 @@ test('three caregivers in three time zones share one family', async ({ family, o
     await expect(gran.getByTestId('balance')).toHaveText('20');
 
     await button(alex, 'Review Feed the cat for Mia').click();
-    await button(alex, 'Reject').click();
-    await field(alex, 'Reason').fill('The bowl is empty');
     await button(alex, 'Send back').click();
+    await field(alex, 'Reason').fill('The bowl is empty');
+    await button(alex.getByRole('dialog'), 'Send back').click();
     await expect.poll(async () => (await family.instance(cat.on(MONDAY))).status).toBe('open');
     await goOnline(gran);
     await expect(refusal(gran)).toContainText(

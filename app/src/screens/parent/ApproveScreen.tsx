@@ -116,7 +116,7 @@ function Review({ instance, child }: { instance: TaskInstance; child: Child }) {
   const decisions = (
     <View className="flex-row gap-3">
       <Button
-        label="Reject"
+        label="Send back"
         edits
         variant="secondary"
         tone="danger"

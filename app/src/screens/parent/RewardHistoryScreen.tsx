@@ -12,7 +12,7 @@ import { refresh } from '@/stores/family';
 const KINDS = [
   {
     value: 'redemptions',
-    label: 'Redemptions',
+    label: 'Requests',
     query: 'listRedemptions',
     look: LOOKS.reward,
     text: 'Rewards that your children choose are listed here.',
@@ -37,7 +37,7 @@ function History({ kind }: { kind: (typeof KINDS)[number] }) {
       items={newestFirst([...byId.values()])}
       keyOf={({ id }) => id}
       renderItem={(request) => <RequestRow request={request} />}
-      empty={<EmptyState {...kind.look} title={`No ${kind.value} yet`} text={kind.text} />}
+      empty={<EmptyState {...kind.look} title={`No ${kind.label.toLowerCase()} yet`} text={kind.text} />}
       loading={older.isLoadingMore}
       onRetry={older.error ? older.refetch : undefined}
       onEndReached={older.loadMore}

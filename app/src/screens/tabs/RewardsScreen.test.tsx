@@ -51,7 +51,7 @@ test('declining offline gives back the points and the item', async () => {
 
   expect(screen.getByTestId('to-spend')).toHaveTextContent('50');
   expect(screen.getByText('2 left')).toBeOnTheScreen();
-  expect(screen.queryByText('Redemptions')).toBeNull();
+  expect(screen.queryByText('Requests')).toBeNull();
 });
 
 test('a deposit is queued as what the goal lacked, and earns the badge at once', async () => {

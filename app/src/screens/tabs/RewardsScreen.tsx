@@ -128,7 +128,7 @@ export function RewardsScreen() {
       <PagedList
         header={
           <>
-            <WaitingRequests title="Redemptions" list="redemptions" />
+            <WaitingRequests title="Requests" list="redemptions" />
             <WaitingRequests title="Proposals" list="proposals" />
             <ChildSwitcher />
             {child && (
