@@ -33,7 +33,7 @@ const BERLIN = [
 
 /** Sam, the owner and viewer, and Alex, with no children yet. */
 function emptyFamily(): Snapshot {
-  const adult = { familyId: IDS.family, joinedAt: NOW };
+  const adult = { familyId: IDS.family, joinedAt: NOW, receiptStatus: null };
   return {
     version: 1,
     today: TODAY,

@@ -28,6 +28,7 @@ test('the trial lasts seven days, with one warning two days before that location
   server.clock.set(inDays(7));
   expect(await status()).toBe('expired');
   expect(await warnings()).toMatchObject([
+    { at: inDays(7), title: 'The free trial has ended' },
     { at: inDays(5), body: expect.stringContaining('location and SOS will stop') },
   ]);
 });

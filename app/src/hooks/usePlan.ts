@@ -1,6 +1,7 @@
 import { plural, TRIAL_WARNING, trialDaysLeft, trialWarningAt } from '@chores/core';
 import type { Tone } from '@/constants/tokens';
 import type { IconName } from '@/constants/types';
+import { payerWarning, whoPays } from '@/utils/payers';
 import { useFamily } from './useFamily';
 import { useNow } from './useTime';
 
@@ -46,5 +47,11 @@ export function usePlan() {
   const endsSoon = status === 'trial' && now >= trialWarningAt(trialEndsAt);
   const look: PlanLook =
     status === 'trial' ? trialLook(trialDaysLeft(trialEndsAt, now), endsSoon) : LOOKS[status];
-  return { status, endsSoon, ...look };
+  const payers = useFamily(whoPays);
+  return { status, endsSoon, ...look, text: `${look.text} ${payers}`.trim() };
+}
+
+export function usePayerWarning(leaverId: string): string {
+  const now = useNow('minute');
+  return useFamily((view) => payerWarning(view, leaverId, now));
 }

@@ -1,4 +1,5 @@
 import type { Delivery, Draft } from '../change/draft';
+import type { TaskInstance } from '../chores/schemas';
 import { derivedId } from '../common/ids';
 import { MINUTE_MS, plusMs } from '../time/dates';
 import { wallClock } from '../time/wallClock';
@@ -27,7 +28,7 @@ export function raiseAlert(family: Draft, what: News, raising: Raising): void {
   const { type } = NEWS[what.kind];
   const { refId, childId = null, id = alertId(type, refId), pushes = [{}] } = raising;
   const words = newsInWords(what);
-  const push: Push = { id, kind: type, refId, childId, ...words };
+  const push: Push = { id, kind: type, refId, childId, ...words, what: { ...what } };
   const actorId = raising.tellsActor ? null : (moment.actor?.id ?? null);
   const readers = family
     .members()
@@ -48,6 +49,19 @@ export function raiseAlert(family: Draft, what: News, raising: Raising): void {
   for (const timing of raising.silent ? [] : pushes) {
     family.deliveries.push({ audience: 'caregivers', push, alertId: id, actorId, ...timing });
   }
+}
+
+/** For what can happen to one subject many times: each change has an alert of its own. */
+export function raiseOwnAlert(family: Draft, what: News, raising: Omit<Raising, 'id'>): void {
+  raiseAlert(family, what, { ...raising, id: alertId(NEWS[what.kind].type, family.moment.id) });
+}
+
+/** Work that needs no approval joins no queue, so only an alert brings its note to anybody. */
+export function tellOfNote(family: Draft, { id, childId, title, attempts }: TaskInstance): void {
+  const note = attempts.at(-1)?.note;
+  if (!note) return;
+  const child = family.nameOf(childId);
+  raiseOwnAlert(family, { kind: 'noted', child, title, note }, { refId: id, childId });
 }
 
 /** Takes an alert out of every caregiver's list, with any push of it that is still unsent. */

@@ -3,6 +3,10 @@ import { happening, id, instant, time } from '../common/fields';
 import { LIMITS } from '../common/limits';
 import { timeZone } from '../family/schemas';
 
+/**
+ * The topics, by which alerts are muted. Released apps refuse a snapshot with any other, so further
+ * news joins the nearest topic, and its `what.kind` tells it apart.
+ */
 export const alertType = z.enum([
   'sos',
   'zone_enter',
@@ -81,5 +85,6 @@ export const push = z.object({
   body: z.string(),
   childId: id.nullable(),
   refId: z.string(),
+  what: happening.optional(),
 });
 export type Push = z.infer<typeof push>;

@@ -8,7 +8,6 @@ import type { Badge, ChildDay, PointEntry, StreakSeed } from '../points/schemas'
 import type { Standing } from '../points/tally';
 import type { PiggyBank, Proposal, Redemption, Reward } from '../rewards/schemas';
 import type { SosEvent } from '../sos/schemas';
-import type { ReceiptStatus } from '../subscription/schemas';
 import { memberName, type Names } from '../sync/snapshot';
 import type { Offset } from '../time/wallClock';
 import type { Moment } from './moment';
@@ -20,7 +19,6 @@ export interface Rows {
     notifications: NotificationSettings;
     /** Null once they have left. */
     accountId?: string | null;
-    receiptStatus?: ReceiptStatus | null;
   };
   children: Child;
   tasks: StoredTask;

@@ -1,4 +1,4 @@
-import { raiseAlert, withdrawAlert } from '../alerts/raise';
+import { raiseAlert, tellOfNote, withdrawAlert } from '../alerts/raise';
 import type { TaskInstance } from '../chores/schemas';
 import { afterItsTime, isApproved } from '../chores/work';
 import { addToDay, movePoints, settleStreaks } from '../points/ledger';
@@ -56,6 +56,7 @@ export function settle(family: Draft): void {
     pay(family, change);
     if (before?.status === 'done_pending') withdrawAlert(family, 'approval', before.id);
     if (after?.status === 'done_pending') askForApproval(family, after);
+    if (after && isApproved(after) && after.approvedBy === null) tellOfNote(family, after);
     if (after && before && (isApproved(after) || after.status === 'excused')) {
       decidedFor.add(after.childId);
     }

@@ -269,10 +269,9 @@ export const decisionCommands = {
       apply(family, { id, body: { decisionId } }, { now }) {
         const one = workIn(family, id);
         if (decisionId && decisionId !== one.decisionId) {
-          throw conflict(
-            'already_decided',
-            'Somebody else changed this first, so nothing was undone.',
-          );
+          const first = one.excusedBy ?? one.approvedBy;
+          const who = first ? family.nameOf(first) : 'Somebody else';
+          throw conflict('already_decided', `${who} changed this first, so nothing was undone.`);
         }
         if (one.decisionId === null) throw refused('nothing_to_undo', 'There is nothing to undo.');
         if (!canUndo(one, now)) {

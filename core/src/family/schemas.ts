@@ -6,7 +6,7 @@ import { patchOf } from '../common/patch';
 import type { ErrorDetails } from '../common/refusal';
 import { role } from '../common/rights';
 import { westernDigits } from '../common/text';
-import { subStatus } from '../subscription/schemas';
+import { receiptStatus, subStatus } from '../subscription/schemas';
 
 export const displayName = line('Your name', LIMITS.displayName);
 
@@ -58,6 +58,7 @@ export const caregiver = z.object({
   displayName: z.string(),
   role: role.exclude(['child']),
   joinedAt: instant,
+  receiptStatus: receiptStatus.nullable().default(null).describe('Of their latest purchase.'),
 });
 export type Caregiver = z.infer<typeof caregiver>;
 

@@ -1,3 +1,4 @@
+import { pushToChild, raiseOwnAlert } from '../alerts/raise';
 import { command, type Reads } from '../change/command';
 import type { Draft } from '../change/draft';
 import { applyPatch } from '../common/patch';
@@ -57,13 +58,38 @@ function goalIn(family: Draft, bank: PiggyBank, shownAs: unknown): Goal {
   return goal;
 }
 
+const FOR_THE_CHILD = {
+  goal_reached: (title: string) => `You have saved up for ${title}!`,
+  goal_bought: (title: string, by: string) => `${by} bought ${title} for you`,
+  goal_cleared: (title: string, by: string) => `${by} cleared your savings goal ${title}`,
+};
+
+/** Tells the caregivers and the child what became of a goal, unless they did it themselves. */
+function tell(family: Draft, kind: keyof typeof FOR_THE_CHILD, bank: PiggyBank, title: string) {
+  const { childId, saved: points } = bank;
+  const actorId = family.moment.actor?.id ?? null;
+  const [child, by] = [family.nameOf(childId), family.nameOf(actorId)];
+  raiseOwnAlert(family, { kind, child, by, title, points }, { refId: childId, childId });
+  if (actorId === childId) return;
+  pushToChild(family, {
+    kind: 'decision',
+    childId,
+    refId: childId,
+    title: FOR_THE_CHILD[kind](quoted(title), by),
+    body:
+      kind === 'goal_cleared' && points > 0 ? `You have your ${plural(points, 'point')} back.` : '',
+  });
+}
+
 /** Points only ever pass between the balance and the bank, so the move follows from `saved`. */
 function save(family: Draft, bank: PiggyBank, { goalName: label }: Goal): PiggyBank {
   const { childId } = bank;
-  const delta = bankIn(family, childId).saved - bank.saved;
+  const before = bankIn(family, childId);
+  const delta = before.saved - bank.saved;
   const reason = delta < 0 ? 'deposit' : 'withdraw';
   if (delta !== 0) movePoints(family, { childId, delta, reason, refId: childId, label });
   if (isGoalReached(bank)) awardBadge(family, childId, 'first_goal');
+  if (isGoalReached(bank) && !isGoalReached(before)) tell(family, 'goal_reached', bank, label);
   return family.piggyBanks.put(bank);
 }
 
@@ -122,7 +148,9 @@ export const piggyBankCommands = {
     {
       ...saving,
       apply(family, { id, query }) {
-        const goal = goalIn(family, bankIn(family, id), query.shownAs);
+        const bank = bankIn(family, id);
+        const goal = goalIn(family, bank, query.shownAs);
+        tell(family, 'goal_cleared', bank, goal.goalName);
         record(family, { kind: 'goal_cleared', title: goal.goalName }, [id]);
         return save(family, piggyBankOf([], id), goal);
       },
@@ -199,6 +227,7 @@ export const piggyBankCommands = {
         const request: Redemption = { ...newRequest(family, id, body.id), ...bought };
         save(family, piggyBankOf([], id), goal);
         payFor(family, request);
+        tell(family, 'goal_bought', bank, name);
         record(family, { kind: 'goal_bought', title: name }, [id]);
         return family.redemptions.add(decided(family, request, 'handed_over'));
       },

@@ -3,12 +3,18 @@ import { Refusal } from '../common/refusal';
 import { DAY_MS, plusMs } from '../time/dates';
 import { type ReceiptStatus, receiptStatus, type SubStatus } from './schemas';
 
+type Payer = { receiptStatus: ReceiptStatus | null };
+
+export const pays = ({ receiptStatus }: Payer): boolean =>
+  receiptStatus === 'active' || receiptStatus === 'grace';
+
 /** The best of the trial and each caregiver's latest receipt. */
 export function bestStatus(
   trialEndsAt: string,
-  receipts: readonly (ReceiptStatus | null)[],
+  caregivers: readonly Payer[],
   now: string,
 ): SubStatus {
+  const receipts = caregivers.map(({ receiptStatus }) => receiptStatus);
   if (receipts.includes('active')) return 'active';
   if (receipts.includes('grace')) return 'grace';
   return now < trialEndsAt ? 'trial' : 'expired';

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { raiseAlert } from '../alerts/raise';
+import { raiseAlert, raiseOwnAlert, withdrawAlert } from '../alerts/raise';
 import { alertId } from '../alerts/rules';
 import type { Duty } from '../change/command';
 import type { Draft } from '../change/draft';
@@ -36,19 +36,28 @@ function unlock(family: Draft): void {
 export function refreshSubscription(family: Draft): void {
   const { instances, moment } = family;
   const { id, subStatus: before, trialEndsAt } = family.details;
-  const receipts = family.members().map(({ receiptStatus }) => receiptStatus ?? null);
-  const subStatus = bestStatus(trialEndsAt, receipts, moment.now);
+  const subStatus = bestStatus(trialEndsAt, family.members(), moment.now);
   if (subStatus === before) return;
   family.update({ subStatus });
   if (before === 'expired') unlock(family);
+  const endOfTrial = `${id}/ended`;
+  // Only a clock that had been ahead leads from the lock back to the trial.
+  if (before === 'expired' && subStatus === 'trial')
+    withdrawAlert(family, 'trial_ending', endOfTrial);
   if (subStatus !== 'expired') return;
 
   for (const one of instances.where(({ status }) => status === 'open')) {
     instances.put(excused(one, 'expired', moment));
   }
-  if (before === 'trial') return;
-  const alert = { id: alertId('trial_ending', moment.id), refId: id, tellsActor: true };
-  raiseAlert(family, { kind: 'lapsed' }, alert);
+  if (before === 'trial') {
+    raiseAlert(
+      family,
+      { kind: 'trial_ended' },
+      { id: alertId('trial_ending', endOfTrial), refId: id },
+    );
+  } else {
+    raiseOwnAlert(family, { kind: 'lapsed' }, { refId: id, tellsActor: true });
+  }
 }
 
 export const warnOfTrialEnd: Duty = {

@@ -35,7 +35,7 @@ const SIGHT: Record<Role, Partial<Record<List, Sight>>> = {
   owner: CAREGIVER,
   caregiver: CAREGIVER,
   child: {
-    caregivers: ALL,
+    caregivers: { ...ALL, masked: { receiptStatus: null } },
     children: OWN,
     tasks: OWN,
     instances: OWN,

@@ -30,6 +30,8 @@ const MOST_ITEMS = 400;
 /** A push must fit in a NOTIFY, and in what phones' push services take. */
 const PUSH_TEXT_LENGTH = 300;
 const clipped = (text: string) => [...text].slice(0, PUSH_TEXT_LENGTH).join('');
+const ifShort = <Value>(value: Value) =>
+  JSON.stringify(value ?? null).length <= PUSH_TEXT_LENGTH ? value : null;
 
 export const pushRow = (
   familyId: string,
@@ -41,7 +43,7 @@ export const pushRow = (
   childId: push.childId,
   alertId: null,
   actorId: null,
-  push: { ...push, title: clipped(push.title), body: clipped(push.body) },
+  push: { ...push, title: clipped(push.title), body: clipped(push.body), what: ifShort(push.what) },
   alarm: false,
   sendAt,
   expiresAt: plusMs(sendAt, DAY_MS),

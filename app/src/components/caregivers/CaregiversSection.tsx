@@ -1,14 +1,16 @@
-import { type Caregiver, type Invitation, memberName } from '@chores/core';
+import { type Caregiver, type Invitation, memberName, pays } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { Avatar, Button, IconCircle, ListCard, ListRow, Pill, Section } from '@/components/common';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { useApiCall, useApiQuery } from '@/hooks/useApi';
 import { useFamily } from '@/hooks/useFamily';
 import { useUnlessLocked } from '@/hooks/useLockable';
+import { usePayerWarning } from '@/hooks/usePlan';
 import { useCountdown, useNow } from '@/hooks/useTime';
 import { choose, confirmed } from '@/stores/sheetStore';
 import { announced } from '@/stores/toastStore';
 import { timeAgo } from '@/utils/dates';
+import { dotted } from '@/utils/text';
 
 /** What the viewer can do about one caregiver. Returns the function that offers it. */
 function useCaregiverMenu({ id, displayName: name }: Caregiver) {
@@ -16,6 +18,7 @@ function useCaregiverMenu({ id, displayName: name }: Caregiver) {
   const me = useFamily((family) => ({ id: family.me.id, role: family.me.role }));
   const handing = useApiCall('handOverOwnership');
   const removing = useApiCall('removeCaregiver');
+  const warning = usePayerWarning(id);
 
   const handOver = () =>
     confirmed(
@@ -32,7 +35,7 @@ function useCaregiverMenu({ id, displayName: name }: Caregiver) {
     confirmed(
       {
         title: `Remove ${name}?`,
-        message: `${name} loses access at once, and their name stays in the history. Any codes and care apps that they set up stop working, and a subscription that they pay for leaves with them.`,
+        message: `${warning}${name} loses access at once, and their name stays in the history. Any codes and care apps that they set up stop working.`,
         confirmLabel: 'Remove',
         danger: true,
       },
@@ -69,7 +72,11 @@ function CaregiverRow({ caregiver, activeAt }: { caregiver: Caregiver; activeAt?
   return (
     <ListRow
       title={displayName}
-      subtitle={active && !isMe ? `${standing} · active ${active}` : standing}
+      subtitle={dotted(
+        standing,
+        pays(caregiver) && 'subscriber',
+        active && !isMe && `active ${active}`,
+      )}
       leading={<Avatar name={displayName} />}
       trailing={
         isMe && (

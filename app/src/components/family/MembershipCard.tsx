@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { IconCircle, ListCard, ListRow } from '@/components/common';
 import { useApiCall } from '@/hooks/useApi';
 import { useFamily } from '@/hooks/useFamily';
+import { usePayerWarning } from '@/hooks/usePlan';
 import { session } from '@/stores/session';
 import { confirm } from '@/stores/sheetStore';
 import { showError } from '@/stores/toastStore';
@@ -11,12 +12,12 @@ import { DeleteByNameSheet } from './DeleteByNameSheet';
 function LeaveRow({ familyName, isOwner }: { familyName: string; isOwner: boolean }) {
   const id = useFamily(({ me }) => me.id);
   const { run } = useApiCall('removeCaregiver');
+  const warning = usePayerWarning(id);
 
   async function leave() {
     const sure = await confirm({
       title: `Leave ${familyName}?`,
-      message:
-        'You lose access at once, SOS alarms included, and need a new code to come back. Care apps that you set up stop working. Your name stays in the history.',
+      message: `${warning}You lose access at once, SOS alarms included, and need a new code to come back. Care apps that you set up stop working. Your name stays in the history.`,
       confirmLabel: 'Leave',
       danger: true,
     });

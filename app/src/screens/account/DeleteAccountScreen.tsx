@@ -6,6 +6,7 @@ import { ExportRow } from '@/components/account/ExportRow';
 import { Banner, EmptyState, ListCard, Screen } from '@/components/common';
 import { useSchemaForm } from '@/components/form/Form';
 import { useFamily } from '@/hooks/useFamily';
+import { usePayerWarning } from '@/hooks/usePlan';
 import { call } from '@/stores/family';
 import { session, useSession } from '@/stores/session';
 import { confirm } from '@/stores/sheetStore';
@@ -78,10 +79,11 @@ function MemberDeletion() {
     isOwner: me.role === 'owner',
     alone: caregivers.length === 1,
   }));
+  const warning = usePayerWarning(useFamily(({ me }) => me.id));
   if (isOwner && !alone) return <HandOverFirst familyName={name} />;
   const consequence = alone
     ? `You are the only caregiver, so ${name} is deleted too: every child, task, point and location.`
-    : `You leave ${name} and get no more SOS alarms. Care apps that you set up stop working. Your name stays in the history.`;
+    : `${warning}You leave ${name} and get no more SOS alarms. Care apps that you set up stop working. Your name stays in the history.`;
   return (
     <DeletionForm
       consequence={`${consequence} ${STORE_NOTE}`}

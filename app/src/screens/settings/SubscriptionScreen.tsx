@@ -20,6 +20,7 @@ import { usePlan } from '@/hooks/usePlan';
 import { bestEffort } from '@/offline/storage/rows';
 import { refresh } from '@/stores/family';
 import { toast } from '@/stores/toastStore';
+import { iPay } from '@/utils/payers';
 
 type Step = Exclude<keyof BillingGateway, 'getStatus'>;
 
@@ -57,8 +58,9 @@ function useBilling(gateway: BillingGateway) {
 
 function StoreActions() {
   const { error, button } = useBilling(localBilling);
-  const { unpaid, isOwner, ownerName } = useFamily((view) => ({
+  const { unpaid, paysToo, isOwner, ownerName } = useFamily((view) => ({
     unpaid: ['trial', 'expired'].includes(view.family.subStatus),
+    paysToo: iPay(view),
     isOwner: view.me.role === 'owner',
     ownerName: memberName(view, view.family.ownerId),
   }));
@@ -67,6 +69,12 @@ function StoreActions() {
     <View className="gap-2">
       {error && <Banner tone="danger" text={error} />}
       {unpaid && isOwner && <Button label="Subscribe" {...button('purchase')} />}
+      {!unpaid && isOwner && !paysToo && (
+        <>
+          <Banner text="A subscription leaves with whoever pays for it. Subscribe before they leave, and the family never locks." />
+          <Button label="Subscribe yourself" variant="secondary" {...button('purchase')} />
+        </>
+      )}
       {unpaid && !isOwner && (
         <Banner text={`Ask ${ownerName}, who owns the family, to subscribe.`} />
       )}

@@ -5,6 +5,8 @@ import {
   EVERY_NOTIFICATION,
   found,
   notFound,
+  pays,
+  raiseOwnAlert,
   record,
   refused,
 } from '@chores/core';
@@ -74,6 +76,8 @@ export async function removeCaregiver(change: Change, caregiverId: string): Prom
     notifications: EVERY_NOTIFICATION,
     receiptStatus: null,
   });
+  const by = actor.id === leaver.id ? null : family.nameOf(actor.id);
+  raiseOwnAlert(family, { kind: 'left', name: leaver.displayName, by }, { refId: leaver.id });
   await deleteCodesMadeBy(db, family.details.id, leaver.id);
   await endLinksMadeBy(change, leaver);
   await applyReceipts(change);
@@ -90,10 +94,13 @@ export function caregiverRoutes(router: Router): void {
   router.write('handOverOwnership', ({ family, actor }, { id }) => {
     const successor = memberIn(family, id);
     if (id === actor.id) throw refused('already_owner', 'You are already the owner.');
-    family.caregivers.put({ ...memberIn(family, actor.id), role: 'caregiver' });
+    const former = family.caregivers.put({ ...memberIn(family, actor.id), role: 'caregiver' });
     family.caregivers.put({ ...successor, role: 'owner' });
     family.update({ ownerId: id });
-    record(family, { kind: 'made_owner', name: successor.displayName });
+    const what = { kind: 'made_owner', name: successor.displayName } as const;
+    record(family, what);
+    const from = { by: former.displayName, byPays: pays(former) };
+    raiseOwnAlert(family, { ...what, ...from, ownerId: id }, { refId: id });
     return family.details;
   });
 

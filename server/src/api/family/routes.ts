@@ -32,7 +32,7 @@ export const alreadyInFamily = () =>
   conflict('already_in_family', 'You already belong to a family. Leave it first.');
 
 export const newCaregiver = (
-  fields: Omit<Caregiver, 'id'> & { accountId: string },
+  fields: Omit<Caregiver, 'id' | 'receiptStatus'> & { accountId: string },
 ): CaregiverRow => ({
   id: randomUUID(),
   notifications: EVERY_NOTIFICATION,
