@@ -21,7 +21,7 @@ import { bestEffort, setting } from './storage/rows';
 const STORAGE_ERROR =
   'The storage of this device could not be opened. Free up some space, or leave private browsing.';
 
-type Login = { email: string; password: string };
+type Login = { email: string; password: string; code?: string };
 
 export type DataClient = ReturnType<typeof createDataClient>;
 

@@ -1,7 +1,8 @@
-import { registerInput, signInInput } from '@chores/core';
+import { type Registration, registerInput, signInInput } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { fieldErrorsOf, messageOf } from '@/api/errors';
+import { fieldErrorsOf, hasCode, messageOf } from '@/api/errors';
+import { heldInvitation, holdInvitation } from '@/components/caregivers/ResumeInvitation';
 import { Banner, Button } from '@/components/common';
 import { useSchemaForm } from '@/components/form/Form';
 import { session } from '@/stores/session';
@@ -12,6 +13,18 @@ const PURPOSES = {
   register: { schema: registerInput, label: 'Create account' },
 } as const;
 
+/** The code goes along in case the server asks for one, and is kept for joining the family next. */
+async function register({ code: typed, ...credentials }: Registration): Promise<void> {
+  const code = typed ?? registerInput.shape.code.safeParse(await heldInvitation()).data;
+  if (typed) holdInvitation(typed);
+  try {
+    await session.register({ ...credentials, code });
+  } catch (error) {
+    if (hasCode(error, 'invitation_expired')) holdInvitation(null);
+    throw error;
+  }
+}
+
 interface CredentialsFormProps {
   purpose: keyof typeof PURPOSES;
   email?: string;
@@ -21,15 +34,19 @@ export function CredentialsForm({ purpose, email = '' }: CredentialsFormProps) {
   const { schema, label } = PURPOSES[purpose];
   const navigation = useNavigation();
   const [failure, setFailure] = useState<string | null>(null);
+  const [asksForCode, setAsksForCode] = useState(false);
   const form = useSchemaForm({
     schema,
-    defaultValues: { email, password: '' },
+    defaultValues: { email, password: '', code: '' },
+    toInput: ({ code, ...credentials }) => ({ ...credentials, code: code.trim() || undefined }),
     onSubmit: async (credentials) => {
       setFailure(null);
       try {
-        await session[purpose](credentials);
+        await (purpose === 'register' ? register(credentials) : session.signIn(credentials));
       } catch (error) {
-        if (Object.keys(fieldErrorsOf(error)).length > 0) throw error;
+        const fields = fieldErrorsOf(error);
+        if (fields.code && !asksForCode) setAsksForCode(true);
+        else if (Object.keys(fields).length > 0) throw error;
         // A toast would be gone before the password had been typed again.
         setFailure(messageOf(error));
       }
@@ -45,6 +62,21 @@ export function CredentialsForm({ purpose, email = '' }: CredentialsFormProps) {
         {() => <PasswordField label="Password" isNew={purpose === 'register'} submits />}
       </form.AppField>
       {failure ? <Banner tone="danger" text={failure} /> : null}
+      {asksForCode && (
+        <form.AppField name="code">
+          {(field) => (
+            <field.TextField
+              label="Invitation code"
+              kind="code"
+              icon="key-outline"
+              hint="Six letters and digits."
+              inputMode="text"
+              autoCapitalize="characters"
+              submits
+            />
+          )}
+        </form.AppField>
+      )}
       <form.AppForm>
         <form.SubmitButton label={label} />
       </form.AppForm>

@@ -8,7 +8,12 @@ import { navigationRef } from '@/stores/navigation';
 const heldCode = () => activeClient().deviceSetting('invitation', z.string().nullable());
 
 /** Keeps the code of a link that was opened while signed out. */
-export const holdInvitation = (code: string): void => bestEffort(heldCode().save(code));
+export const holdInvitation = (code: string | null): void => bestEffort(heldCode().save(code));
+
+export const heldInvitation = () =>
+  heldCode()
+    .load()
+    .catch(() => null);
 
 async function resume(): Promise<void> {
   const code = await heldCode().load();

@@ -23,3 +23,17 @@ test('signing out with an unsent edit asks first', async () => {
   await press('Stay signed in');
   expect(client.session.getState().stage).toBe('family');
 });
+
+test.each([
+  [{ failure: 'disk_full', lastOn: '2027-01-02' }, /Its disk is full.*from 2 Jan 2027/],
+  [{ failure: 'other', lastOn: null }, /look at its log. It has no earlier one/],
+])('the owner is told of a failed backup: %j', async (status, text) => {
+  const { client } = await testClient({
+    answers: { getBackupStatus: () => ({ automatic: true, ...status }) },
+  });
+  setActiveClient(client);
+  await renderScreen(SettingsScreen, {
+    wrapper: (props) => <QueryClientProvider client={client.queries} {...props} />,
+  });
+  expect(await screen.findByText(text)).toBeTruthy();
+});

@@ -1,19 +1,44 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { SignOutButton } from '@/components/account/SignOutButton';
 import { CaregiversSection, InvitationsSection } from '@/components/caregivers/CaregiversSection';
-import { Button, IconCircle, ListCard, ListRow, Screen, Section, Text } from '@/components/common';
+import {
+  Banner,
+  Button,
+  IconCircle,
+  ListCard,
+  ListRow,
+  Screen,
+  Section,
+  Text,
+} from '@/components/common';
 import { ChildrenSection } from '@/components/family/ChildrenSection';
 import { MembershipCard } from '@/components/family/MembershipCard';
 import { AlarmScreen } from '@/components/sos/AlarmScreen';
 import { DeliveryNote } from '@/components/sos/SosNotes';
 import { PendingMark } from '@/components/sync/PendingMark';
 import { formatQuietHours, useNotificationSettings } from '@/hooks/useAlerts';
+import { useApiQuery } from '@/hooks/useApi';
 import { useFamily } from '@/hooks/useFamily';
 import { usePlan } from '@/hooks/usePlan';
 import { useNotificationPermission } from '@/hooks/usePushes';
 import { useSiren } from '@/hooks/useSiren';
+import { formatDate } from '@/utils/dates';
 import { zoneCity } from '@/utils/timeZones';
+
+/** Backups need nobody's attention until one fails. */
+function BackupFailure() {
+  const { data } = useApiQuery('getBackupStatus', {}, { enabled: useIsFocused() });
+  if (!data?.failure) return null;
+  const advice =
+    data.failure === 'disk_full'
+      ? 'Its disk is full. Ask whoever runs it to make room.'
+      : 'Ask whoever runs it to look at its log.';
+  const last = data.lastOn
+    ? `The last good one is from ${formatDate(data.lastOn, 'd MMM yyyy')}.`
+    : 'It has no earlier one.';
+  return <Banner tone="danger" title="The server’s backup failed" text={`${advice} ${last}`} />;
+}
 
 function FamilyCard() {
   const navigation = useNavigation();
@@ -115,9 +140,11 @@ function AccountRow() {
 
 export function SettingsScreen() {
   const email = useFamily((view) => view.me.email);
+  const isOwner = useFamily((view) => view.me.role === 'owner');
 
   return (
     <Screen title="Settings">
+      {isOwner && <BackupFailure />}
       <FamilyCard />
       <ChildrenSection />
       <CaregiversSection />
