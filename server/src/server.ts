@@ -50,12 +50,13 @@ export async function startServer(
   const bus = new Bus(database, log);
   const local = localPushGateway(bus, log);
   const clock = options.clock ?? systemClock;
+  const clockWatch = new ClockWatch(clock, log, options.uptimeMs);
   const services: Services = {
     config,
     clock,
-    clockWatch: new ClockWatch(clock, log, options.uptimeMs),
+    clockWatch,
     database,
-    dailyBackup: new DailyBackup(),
+    dailyBackup: new DailyBackup({ config, database, clock, clockWatch, log }),
     bus,
     log,
     pushGateway: options.pushGateway?.(local) ?? local,

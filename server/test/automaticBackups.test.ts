@@ -51,8 +51,7 @@ test('backups go into the data folder, and with PostgreSQL only where BACKUP_DIR
 test('the daily backup holds one instant of a server that goes on writing', async () => {
   const folder = newPath();
   const server = await serverWith(folder);
-  const { services } = server;
-  const backUp = () => services.dailyBackup.makeIfDue(services, new AbortController().signal);
+  const backUp = () => server.services.dailyBackup.makeIfDue(new AbortController().signal);
   await backUp();
   const family = await createFamily(server);
   const { id } = await family.addChild();

@@ -3,11 +3,12 @@ import { mkdir, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { type BackupStatus, MINUTE_MS } from '@chores/core';
+import type { FastifyBaseLogger } from 'fastify';
 import { hasAccounts } from '../api/accounts/queries';
+import type { Clock, ClockWatch } from '../clock';
 import type { Config } from '../config';
-import type { Db } from '../db/database';
+import type { Database, Db } from '../db/database';
 import { ROOT } from '../paths';
-import type { Services } from '../services';
 import { StartupError } from '../startupError';
 import { DRAFT_SUFFIX, writeBackupOn } from './write';
 
@@ -78,6 +79,14 @@ async function runBackup({ dataDir, databaseUrl = '' }: Config, file: string, si
   });
 }
 
+interface Needs {
+  config: Config;
+  database: Database;
+  clock: Clock;
+  clockWatch: ClockWatch;
+  log: FastifyBaseLogger;
+}
+
 /**
  * One backup for each date in UTC. The folder is the only record, so a restart, a restore or a
  * wrong clock cannot put the next one off. A failure is kept in memory, which a full disk allows.
@@ -86,14 +95,16 @@ export class DailyBackup {
   private savedOn: string | undefined;
   private failure: { kind: BackupStatus['failure']; on: string; uptimeMs: number } | undefined;
 
-  async makeIfDue(services: Services, signal: AbortSignal): Promise<void> {
-    const { config, clock, clockWatch, log } = services;
+  constructor(private readonly needs: Needs) {}
+
+  async makeIfDue(signal: AbortSignal): Promise<void> {
+    const { config, clock, clockWatch, log } = this.needs;
     const today = dateOf(clock.now());
     const { failure } = this;
     if (!config.backupDir || this.savedOn === today) return;
     if (failure?.on === today && clockWatch.uptimeMs() - failure.uptimeMs < RETRY_MS) return;
     try {
-      if (await this.make(services, config.backupDir, today, signal)) this.savedOn = today;
+      if (await this.make(config.backupDir, today, signal)) this.savedOn = today;
       this.failure = undefined;
     } catch (error) {
       if (signal.aborted) return;
@@ -105,21 +116,18 @@ export class DailyBackup {
     }
   }
 
-  async status({ config: { backupDir }, clock }: Services): Promise<BackupStatus> {
+  async status(): Promise<BackupStatus> {
+    const { backupDir } = this.needs.config;
     if (!backupDir) return { automatic: false, lastOn: null, failure: null };
-    const today = dateOf(clock.now());
+    const today = dateOf(this.needs.clock.now());
     const { backups } = await contentsOf(backupDir, today);
     const lastOn = backups.find(({ date }) => date <= today)?.date ?? null;
     return { automatic: true, lastOn, failure: this.failure?.kind ?? null };
   }
 
   /** False while there is nothing to save, so that an empty database pushes out no real backup. */
-  private async make(
-    { config, database, clockWatch }: Services,
-    folder: string,
-    today: string,
-    signal: AbortSignal,
-  ): Promise<boolean> {
+  private async make(folder: string, today: string, signal: AbortSignal): Promise<boolean> {
+    const { config, database, clockWatch } = this.needs;
     const { backups, drafts } = await contentsOf(folder, today);
     if (backups.some(({ name }) => name === dailyName(today))) return true;
     if (!(await hasAccounts(database.db))) return false;

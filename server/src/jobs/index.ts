@@ -50,7 +50,7 @@ export function createJobs(services: Services) {
   const pushes = job(sendPushes, PUSH_GATHER_MS);
   const clock = job(watchClock);
   const backup = job(function backUp(_, signal) {
-    return services.dailyBackup.makeIfDue(services, signal);
+    return services.dailyBackup.makeIfDue(signal);
   });
   const frequent = [job(sweepDays), job(sendReminders), pushes];
   const occasional = [job(forgetOldPoints), job(tidy), job(vacuumJob())];

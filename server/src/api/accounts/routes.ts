@@ -18,7 +18,7 @@ export function accountRoutes(router: Router): void {
   router.account('listDevices', listDevices);
   router.account('signOutDevice', (call, { id }) => signOutDevice(call, id));
   router.account('deleteAccount', (call, { body }) => deleteAccount(call, body));
-  router.account('getBackupStatus', (call) => call.dailyBackup.status(call));
+  router.account('getBackupStatus', ({ dailyBackup }) => dailyBackup.status());
   router.read('exportFamily', ({ db, family }, { query }) =>
     exportFamily(db, family.id, query.cursor),
   );
