@@ -10,6 +10,7 @@ ALTER TABLE "alerts" ALTER COLUMN "seq" DROP IDENTITY;--> statement-breakpoint
 ALTER TABLE "families" ALTER COLUMN "version" SET DATA TYPE bigint;--> statement-breakpoint
 ALTER TABLE "alerts" ADD COLUMN "what" json;--> statement-breakpoint
 ALTER TABLE "instances" ADD COLUMN "excusedAt" timestamp(3) with time zone;--> statement-breakpoint
+ALTER TABLE "tasks" ADD COLUMN "passedOver" json DEFAULT '[]'::json NOT NULL;--> statement-breakpoint
 ALTER TABLE "tasks" ADD COLUMN "doneBy" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "tasks" ADD COLUMN "earlier" json DEFAULT '[]'::json NOT NULL;--> statement-breakpoint
 ALTER TABLE "activities" ADD COLUMN "what" json;--> statement-breakpoint

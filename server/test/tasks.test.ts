@@ -80,7 +80,7 @@ test('the preview of dates and turns is what then happens', async () => {
   await family.owner.call('giveDaysOff', { id: mia.id, body: { from: MON, to: MON } });
   await family.owner.call('giveDaysOff', { id: leo.id, body: { from: TUE, to: THU } });
   const before = await family.snapshot();
-  const preview = upcomingDates(before.tasks[0], before.instances, before, 4);
+  const preview = upcomingDates(before.tasks[0], before.tasks[0], before, 4);
 
   goTo('2027-01-09');
   expect(preview).toEqual(

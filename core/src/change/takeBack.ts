@@ -1,5 +1,5 @@
 import { withdrawAlert } from '../alerts/raise';
-import { planToday } from '../chores/planning';
+import { planToday, turnBefore } from '../chores/planning';
 import type { TaskInstance } from '../chores/schemas';
 import { isClaimed, reopened, wasTickedByChild } from '../chores/work';
 import { addToDay } from '../points/ledger';
@@ -49,7 +49,8 @@ function takeBackWork(family: Draft, day: string): void {
       instances.delete(stored.id);
       const task = tasks.get(stored.taskId);
       if (task?.takeTurns && task.childIds.includes(stored.childId)) {
-        tasks.put({ ...task, nextChildId: stored.childId });
+        const passedOver = task.passedOver.filter(({ date }) => date < stored.date);
+        tasks.put({ ...task, nextChildId: turnBefore(task, stored), passedOver });
       }
       continue;
     }

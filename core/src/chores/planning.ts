@@ -1,7 +1,8 @@
 import { dequal } from 'dequal/lite';
 import type { Draft } from '../change/draft';
 import { cameAfter, type Moment } from '../change/moment';
-import { daysFrom, laterOf, plusDays } from '../time/dates';
+import type { Snapshot } from '../sync/snapshot';
+import { daysFrom, earliestChangeableDay, laterOf, plusDays } from '../time/dates';
 import { instantAt, wallClock } from '../time/wallClock';
 import type { DayOff, StoredTask, Task, TaskFields, TaskInstance } from './schemas';
 import {
@@ -9,14 +10,16 @@ import {
   excusedAtItsEnd,
   fallsOn,
   instanceId,
+  isClaimed,
   isDayOff,
   reopened,
   wasOpenAt,
   wasTickedByChild,
 } from './work';
 
-/** A task, or the editor's draft of one. */
-export type Plannable = TaskFields & Pick<Task, 'id' | 'nextChildId' | 'doneBy'>;
+type Turn = Pick<Task, 'nextChildId' | 'passedOver'>;
+
+type Plannable = TaskFields & Pick<Task, 'id' | 'doneBy'> & Turn;
 
 /** The children in the order of their coming turns. */
 function turnOrder({ childIds, nextChildId }: Pick<Task, 'childIds' | 'nextChildId'>): string[] {
@@ -109,14 +112,16 @@ function planDay(task: Plannable, unordered: readonly TaskInstance[], planning: 
   let wanted = due ? task.childIds.filter((childId) => !busy.includes(childId)) : [];
 
   const onDate = work.filter((one) => one.date === date);
-  let { nextChildId } = task;
+  let { nextChildId, passedOver } = task;
   if (task.takeTurns) {
     const fixed = onDate.find((one) => !loose(one));
-    const kept = retake && !once ? undefined : onDate.find((one) => wanted.includes(one.childId));
-    const holder = fixed ?? kept ?? sentBack.find((one) => one.excusedFor === 'not_due');
+    const held = onDate.filter((one) => (once ? one.oneTime || one.date <= day : !retake));
+    const kept = held.find((one) => wanted.includes(one.childId));
+    const holder = fixed ?? kept ?? sentBack.find((one) => !isClaimed(one) && one.openUntil < day);
     if (holder) {
       wanted = wanted.filter((childId) => childId === holder.childId);
-      if (retake && !once && assigned(holder)) nextChildId = following(task, holder.childId);
+      if (retake && !once && !holder.oneTime && assigned(holder))
+        nextChildId = following(task, holder.childId);
     } else {
       // A turn that an edit takes away unused goes back to the child who had it.
       const unused = retake && !once ? undefined : work.find((one) => loose(one) && assigned(one));
@@ -125,6 +130,13 @@ function planDay(task: Plannable, unordered: readonly TaskInstance[], planning: 
       const free = queue.find((childId) => !isDayOff(daysOff, childId, date));
       // When everybody is off, nobody uses up their turn.
       wanted = free ? [free] : queue.slice(0, 1);
+      if (free && !once) {
+        const [childId = free] = queue;
+        passedOver = passedOver.filter(
+          (one) => one.date >= earliestChangeableDay(day) && one.date < day,
+        );
+        if (childId !== free) passedOver = [...passedOver, { childId, date }];
+      }
       if (free) nextChildId = following(task, free);
     }
   }
@@ -142,7 +154,7 @@ function planDay(task: Plannable, unordered: readonly TaskInstance[], planning: 
         : one,
     );
   const removed = work.filter((one) => loose(one) && !stays(one));
-  return { nextChildId, updated, created, removed };
+  return { turn: { nextChildId, passedOver }, updated, created, removed };
 }
 
 type Plan = ReturnType<typeof planDay>;
@@ -166,9 +178,14 @@ function carryOut(family: Draft, plan: Plan): Plan {
   return { ...plan, created };
 }
 
-function saveTurn(family: Draft, task: StoredTask, nextChildId: string | null): StoredTask {
-  return nextChildId === task.nextChildId ? task : family.tasks.put({ ...task, nextChildId });
+function saveTurn(family: Draft, task: StoredTask, turn: Turn): void {
+  const turned = { ...task, ...turn };
+  if (!dequal(turned, task)) family.tasks.put(turned);
 }
+
+/** Whose turn it was when a piece of work was given out. */
+export const turnBefore = ({ passedOver }: Task, work: TaskInstance): string =>
+  (passedOver.find(({ date }) => date === work.date) ?? work).childId;
 
 const workOf = (family: Draft, taskId: string) =>
   family.instances.where((one) => one.taskId === taskId && one.openUntil >= family.moment.day);
@@ -185,7 +202,7 @@ export function planToday(family: Draft, tasks: readonly StoredTask[]): void {
   for (const one of family.instances.where(bearsOnPlan)) byTask.get(one.taskId)?.push(one);
   for (const task of tasks) {
     const plan = planDay(task, byTask.get(task.id) ?? [], { day, moment, daysOff });
-    saveTurn(family, task, carryOut(family, plan).nextChildId);
+    saveTurn(family, task, carryOut(family, plan).turn);
   }
 }
 
@@ -203,8 +220,12 @@ export function planTask(family: Draft, before: StoredTask | null, task: StoredT
   const [takenSince] = work
     .filter((one) => !one.oneTime && one.date > (days[0] ?? today) && one.date <= today)
     .sort((a, b) => a.date.localeCompare(b.date));
-  const rewound = before && { ...before, nextChildId: takenSince?.childId ?? before.nextChildId };
-  let nextChildId = keptTurn(rewound, task);
+  const rewound =
+    before && takenSince ? { ...before, nextChildId: turnBefore(before, takenSince) } : before;
+  let turn: Turn = {
+    nextChildId: keptTurn(rewound, task),
+    passedOver: task.passedOver.filter(({ date }) => !takenSince || date < takenSince.date),
+  };
 
   for (const day of days) {
     // A day that was locked, or lost to an outage, stays without work.
@@ -213,9 +234,9 @@ export function planTask(family: Draft, before: StoredTask | null, task: StoredT
     const then = day < today ? taskAsOf(task, moment, instantAt(offsets, plusDays(day, 1))) : task;
     const known = work.filter((one) => one.oneTime || one.date <= day || one.date === then.dueDate);
     const planning = { day, moment, daysOff, retake: day !== days[0] };
-    const plan = carryOut(family, planDay({ ...then, nextChildId }, known, planning));
+    const plan = carryOut(family, planDay({ ...then, ...turn }, known, planning));
     work = withPlan(work, plan);
-    if (task.takeTurns) nextChildId = plan.nextChildId;
+    if (task.takeTurns) turn = plan.turn;
   }
 
   // Whether work that was sent back counts as missed depends on the task.
@@ -223,7 +244,7 @@ export function planTask(family: Draft, before: StoredTask | null, task: StoredT
     const closedByTime = one.status === 'missed' || one.excusedFor === 'not_due';
     if (closedByTime && one.openUntil < today) family.instances.put(reopened(one));
   }
-  return family.tasks.put({ ...task, nextChildId });
+  return family.tasks.put({ ...task, ...turn });
 }
 
 /** Brings a task's work in line after a decision about one piece of it. */
@@ -236,13 +257,20 @@ export function planAround(family: Draft, decided: TaskInstance): void {
     if (unwanted) family.instances.delete(decided.id);
     return;
   }
-  const once = task.type === 'once';
-  if (!once && (decided.status !== 'open' || decided.date < day)) return;
-  const then = once ? task : taskAsOf(task, moment, instantAt(offsets, plusDays(day, 1)));
-  const known = workOf(family, task.id).filter((one) => once || one.oneTime || one.date <= day);
-  const plan = planDay(then, known, { day, moment, daysOff: family.daysOff.where() });
-  const { nextChildId } = carryOut(family, plan);
-  if (once || day === family.today) saveTurn(family, task, nextChildId);
+  const daysOff = family.daysOff.where();
+  if (task.type === 'once') {
+    // Work that was in the way when this was decided may have ended since.
+    for (const on of new Set([day, family.today])) {
+      const current = family.tasks.get(task.id) ?? task;
+      const plan = planDay(current, workOf(family, task.id), { day: on, moment, daysOff });
+      saveTurn(family, current, carryOut(family, plan).turn);
+    }
+  } else if (decided.status === 'open' && decided.date >= day) {
+    const then = taskAsOf(task, moment, instantAt(offsets, plusDays(day, 1)));
+    const known = workOf(family, task.id).filter((one) => one.oneTime || one.date <= day);
+    const { turn } = carryOut(family, planDay(then, known, { day, moment, daysOff }));
+    if (day === family.today) saveTurn(family, task, turn);
+  }
 }
 
 export interface PlannedDate {
@@ -253,22 +281,25 @@ export interface PlannedDate {
 
 /**
  * The next dates of a task and whose they are. It plans the coming days as the server will, so
- * the two cannot disagree. `instances` are the task's own.
+ * the two cannot disagree. `saved` is the task before these `fields`.
  */
 export function upcomingDates(
-  task: Plannable,
-  instances: readonly TaskInstance[],
-  { today, daysOff }: { today: string; daysOff: readonly DayOff[] },
+  fields: TaskFields,
+  saved: Task | null,
+  { today, daysOff, instances: all }: Pick<Snapshot, 'today' | 'daysOff' | 'instances'>,
   count: number,
 ): PlannedDate[] {
+  const turn = { nextChildId: keptTurn(saved, fields), passedOver: [] };
+  const task: Plannable = { ...fields, id: saved?.id ?? '', doneBy: saved?.doneBy ?? [], ...turn };
+  const instances = all.filter((one) => one.taskId === task.id && one.openUntil >= today);
   const dates: PlannedDate[] = [];
   const days = task.type === 'once' ? 1 : count * 7;
-  let [work, { nextChildId }] = [instances, task];
+  let [work, planned] = [instances, task];
   for (let ahead = 0; ahead < days && dates.length < count; ahead++) {
     const day = plusDays(today, ahead);
     const moment = { id: '', actor: null, day, now: '', arrivedAt: '', claimedAt: '' };
-    const plan = planDay({ ...task, nextChildId }, work, { day, moment, daysOff });
-    [work, nextChildId] = [withPlan(work, plan), plan.nextChildId];
+    const plan = planDay(planned, work, { day, moment, daysOff });
+    [work, planned] = [withPlan(work, plan), { ...planned, ...plan.turn }];
     const date = task.dueDate ?? day;
     const due = work.filter((one) => one.date === date && date >= today);
     const childIds = due.filter(({ status }) => status !== 'excused').map((one) => one.childId);

@@ -75,11 +75,15 @@ export type TaskInput = z.infer<typeof taskInput>;
 export const taskPatch = patchOf(shape);
 export type TaskPatch = z.infer<typeof taskPatch>;
 
+export const dayOff = z.object({ childId: id, date: day });
+export type DayOff = z.infer<typeof dayOff>;
+
 export const task = taskFields.extend({
   id,
   familyId: id,
   childIds: z.array(id),
   nextChildId: id.nullable().describe('Whose turn is next, with `takeTurns`.'),
+  passedOver: z.array(dayOff).default([]).describe('Recent turns that passed on for a day off.'),
   doneBy: z.array(id).default([]).describe('The children who have ticked it as a one-time task.'),
   createdBy: id,
   createdAt: instant,
@@ -182,9 +186,6 @@ export const approveManyAnswer = z.object({
   lost: z.array(z.object({ id, error: errorDetails })).describe('Decided by somebody else first.'),
 });
 export type ApproveManyAnswer = z.infer<typeof approveManyAnswer>;
-
-export const dayOff = z.object({ childId: id, date: day });
-export type DayOff = z.infer<typeof dayOff>;
 
 export const dayRange = z.object({ from: day, to: day }).refine(({ from, to }) => from <= to, {
   path: ['to'],

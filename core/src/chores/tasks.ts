@@ -147,6 +147,7 @@ export const taskCommands = {
           id: body.id ?? moment.id,
           familyId: family.details.id,
           nextChildId: null,
+          passedOver: [],
           doneBy: [],
           createdBy: moment.actor.id,
           createdAt: moment.now,

@@ -1,11 +1,4 @@
-import {
-  keptTurn,
-  memberName,
-  type Snapshot,
-  type Task,
-  type TaskFields,
-  upcomingDates,
-} from '@chores/core';
+import { memberName, type Snapshot, type Task, type TaskFields, upcomingDates } from '@chores/core';
 import { View } from 'react-native';
 import { Card, Text } from '@/components/common';
 import { type SchemaForm, useFormValues } from '@/components/form/Form';
@@ -16,14 +9,7 @@ import { inputOf, type TaskValues } from '@/utils/taskValues';
 const SHOWN = 4;
 
 function datesIfSaved(family: Snapshot, task: Task | undefined, fields: TaskFields) {
-  const draft = {
-    ...fields,
-    id: task?.id ?? '',
-    nextChildId: keptTurn(task ?? null, fields),
-    doneBy: task?.doneBy ?? [],
-  };
-  const instances = family.instances.filter(({ taskId }) => taskId === draft.id);
-  return upcomingDates(draft, instances, family, SHOWN).map(({ date, childIds }) => ({
+  return upcomingDates(fields, task ?? null, family, SHOWN).map(({ date, childIds }) => ({
     day: formatDay(date, family.today),
     names:
       childIds

@@ -41,9 +41,7 @@ async function save(opened: Task | undefined, input: TaskInput) {
 /** A task that is not due today is not in Today, where its author looks for it first. */
 function added(input: TaskInput): string {
   const family = currentFamily();
-  const [first] = family
-    ? upcomingDates({ ...input, id: '', nextChildId: null, doneBy: [] }, [], family, 1)
-    : [];
+  const [first] = family ? upcomingDates(input, null, family, 1) : [];
   if (!family || !first || first.date === family.today) return 'added';
   return `added. First due: ${formatDay(first.date, family.today)}`;
 }

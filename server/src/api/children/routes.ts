@@ -90,6 +90,7 @@ async function takeOffTasks({ db, family, batch }: Write, childId: string): Prom
       childIds,
       nextChildId,
       earlier,
+      passedOver: task.passedOver.filter((one) => one.childId !== childId),
       doneBy: others(task.doneBy),
     });
     const hadTurn = theirs.some(

@@ -38,6 +38,7 @@ export const tasks = pgTable(
     needsApproval: boolean().notNull(),
     takeTurns: boolean().notNull(),
     nextChildId: uuid(),
+    passedOver: json().$type<Task['passedOver']>().notNull().default([]),
     doneBy: uuid().array().notNull().default([]),
     active: boolean().notNull(),
     archived: boolean().notNull(),
