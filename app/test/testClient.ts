@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { type EndpointName, endpoints, Refusal, type Snapshot } from '@chores/core';
 import axios, { type InternalAxiosRequestConfig } from 'axios';
+import type { ParsedOf } from '../src/api/types';
 import { createDataClient } from '../src/offline/dataClient';
 import type { Device, SocketListener } from '../src/offline/device';
 import { encode } from '../src/offline/storage/rows';
@@ -53,26 +54,36 @@ export async function testClient(setup: TestSetup = {}) {
   const timers = new Set<() => void>();
   let socket: SocketListener | undefined;
 
+  async function resultOf(request: SeenRequest) {
+    server.requests.push(request);
+    const answer = server.answers[request.name];
+    if (!answer && request.name === 'getSnapshot') return { status: 200, answer: server.snapshot };
+    if (!answer) return { status: 503, error: { code: 'busy', message: 'The server is busy.' } };
+    try {
+      return { status: 200, answer: await answer(request) };
+    } catch (error) {
+      if (error instanceof Refusal) return { status: error.status, error: error.details };
+      throw error;
+    }
+  }
+
+  /** Each edit of a batch is seen, and answered, as a request of its own. */
+  async function resultOfBatch({ body }: SeenRequest) {
+    const results = [];
+    for (const { key, name, input } of (body as ParsedOf<'sendEdits'>['body']).edits) {
+      const result = await resultOf({ key, name, ...input } as SeenRequest);
+      results.push(result);
+      if (result.status === 503 || result.error?.code === 'edit_conflict') break;
+    }
+    return { status: 200, answer: { results }, error: undefined };
+  }
+
   async function adapter(config: InternalAxiosRequestConfig) {
     if (server.offline) throw new Error('Offline');
     const request = requestFrom(config);
-    server.requests.push(request);
-    const reply = (status: number, data: unknown) => ({
-      status,
-      data,
-      config,
-      headers: {},
-      statusText: '',
-    });
-    const answer = server.answers[request.name];
-    if (!answer && request.name === 'getSnapshot') return reply(200, server.snapshot);
-    if (!answer) return reply(503, { error: { code: 'busy', message: 'The server is busy.' } });
-    try {
-      return reply(200, await answer(request));
-    } catch (error) {
-      if (error instanceof Refusal) return reply(error.status, { error: error.details });
-      throw error;
-    }
+    const resolve = request.name === 'sendEdits' ? resultOfBatch : resultOf;
+    const { status, answer, error } = await resolve(request);
+    return { status, data: error ? { error } : answer, config, headers: {}, statusText: '' };
   }
 
   const client = createDataClient({
@@ -90,10 +101,8 @@ export async function testClient(setup: TestSetup = {}) {
 
   if (snapshot && !setup.disk) {
     const { id: ownerId, email } = snapshot.me;
-    const stamp = { id: 'sample', version: snapshot.version };
     await disk.vault.write(encode({ token: 'sample', ownerId, email }));
-    disk.rows.set(`${ownerId}/family/snapshot`, encode({ snapshot, etag: null, stamp }));
-    disk.rows.set(`${ownerId}/family/outbox/stamp`, encode(stamp));
+    disk.rows.set(`${ownerId}/family/snapshot`, encode({ snapshot }));
   }
   await client.start();
   await client.refresh();

@@ -1,4 +1,6 @@
 import {
+  changesSince,
+  difference,
   type Endpoint,
   type EndpointName,
   endpoints,
@@ -67,26 +69,27 @@ export function createApi({ http, address, token }: ApiSettings) {
   }
 
   return {
-    async call<Name extends EndpointName>(
-      name: Name,
-      input: InputOf<Name>,
-      key?: string,
-      at?: string,
-    ) {
-      const headers = { ...(key && { 'Idempotency-Key': key }), ...(at && { 'Made-At': at }) };
+    async call<Name extends EndpointName>(name: Name, input: InputOf<Name>, key?: string) {
+      const headers: Record<string, string> = key ? { 'Idempotency-Key': key } : {};
       return answerOf(name, await exchange(name, input, headers)).value;
     },
 
-    /** `answer` is null when the one with that ETag is still current. */
-    async snapshot(keys: string[], etag: string | null) {
-      const query = keys.length > 0 ? { keys: keys.join(',') } : {};
-      const headers: Record<string, string> = etag && !query.keys ? { 'If-None-Match': etag } : {};
-      const response = await exchange('getSnapshot', { query }, headers);
-      return {
-        answer: response.status === 304 ? null : answerOf('getSnapshot', response),
-        etag: (response.headers.etag ?? null) as string | null,
-        date: String(response.headers.date),
-      };
+    /** What has changed since a version, or else everything, with which of `keys` it includes. */
+    async snapshot(keys: string[], since?: number) {
+      const query = { keys: keys.join(',') || undefined, since: since?.toString() };
+      const response = await exchange('getSnapshot', { query }, {});
+      const date = String(response.headers.date);
+      const { difference: given } = Object(response.data) as { difference?: unknown };
+      if (response.status !== 200 || given === undefined) {
+        const { value, hasGaps } = answerOf('getSnapshot', response);
+        return { kind: 'whole', snapshot: value, hasGaps, date } as const;
+      }
+      const read = readLeniently(changesSince, response.data);
+      // Leaving a record out of a difference would keep its outdated copy.
+      if (!read || (read.hasGaps && !difference.safeParse(given).success)) {
+        return { kind: 'unreadable' } as const;
+      }
+      return { kind: 'changes', ...read.value, date } as const;
     },
   };
 }

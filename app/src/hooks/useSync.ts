@@ -27,6 +27,8 @@ export const useIsCutOff = () =>
 export const useIsPolling = () =>
   useSyncState(({ polling, connection }) => polling && connection === 'online');
 
+export const useLockedByServer = () => useSyncState(({ lockedByServer }) => lockedByServer);
+
 export const useStorageFull = () => useSyncState(({ storageFull }) => storageFull);
 
 /** The props of a pull-to-refresh control. */

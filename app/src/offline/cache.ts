@@ -10,15 +10,13 @@ const PIECE_LENGTH = 32;
 
 export interface Cache {
   snapshot: Snapshot;
-  etag: string | null;
-  /** Something was left out as unreadable, which a later release may understand. */
+  /** It lacks something that the server has: left out as unreadable, or not stored by 0.1.0. */
   hasGaps: boolean;
 }
 
 const rootRow = z.object({
   /** Without the lists that `pieces` counts. 0.1.0 kept them all here. */
   snapshot: z.record(z.string(), z.unknown()),
-  etag: z.string().nullable(),
   hasGaps: z.boolean().default(false),
   pieces: z.record(z.string(), z.int()).default({}),
 });
@@ -63,8 +61,9 @@ function joined(key: string, rows: Rows): Cache | null {
     if (pieces.includes(null)) return null;
     whole[name] = pieces.flat();
   }
-  const read = readLeniently(snapshotSchema, 'days' in whole ? whole : fromFirstRelease(whole));
-  return read && { snapshot: read.value, etag: root.etag, hasGaps: root.hasGaps || read.hasGaps };
+  const isCurrent = 'days' in whole;
+  const read = readLeniently(snapshotSchema, isCurrent ? whole : fromFirstRelease(whole));
+  return read && { snapshot: read.value, hasGaps: root.hasGaps || read.hasGaps || !isCurrent };
 }
 
 /** Reads the cache under `key`. `share` may swap its records for equal ones that are in use. */

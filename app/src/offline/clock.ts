@@ -24,7 +24,7 @@ export function createClock(device: Pick<Device, 'now' | 'storage'>) {
     /** Call as a request for the snapshot starts, and give the result its `Date` header. */
     timeRequest() {
       const sentAt = device.now();
-      return (date: string, { offsets, today }: Snapshot) => {
+      return (date: string, { offsets, today }: Pick<Snapshot, 'offsets' | 'today'>) => {
         // The header was written at some time during the request, so the true gap is between these.
         const least = Date.parse(date) - device.now();
         const most = Date.parse(date) + SECOND_MS - sentAt;

@@ -1,6 +1,7 @@
 import {
   changeId,
   type CommandName,
+  type Difference,
   isOutOfDate,
   MINUTE_MS,
   noFamily,
@@ -15,16 +16,19 @@ import { hasCode, messageOf, NoConnection, type Trouble, troubleOf } from '../ap
 import type { Clock } from './clock';
 import type { Device } from './device';
 import { createPresenter, type FamilyState } from './familyState';
-import { fetchSnapshot } from './fetchSnapshot';
 import { createJournal } from './journal';
 import { createLive, type ReceivedPush } from './live';
-import { createSender } from './sender';
+import { type EditRow, needsSending } from './outbox';
+import { createReceiver } from './receiver';
+import { createSender, isUrgent } from './sender';
 import { bestEffort, setting } from './storage/rows';
 import { createWorker } from './worker';
 
 const POLL_MS = MINUTE_MS;
 const POLL_WITHOUT_SOCKET_MS = 2500;
 const BEAT_MS = 1000;
+/** How long the live connection has to bring an accepted edit, before it is fetched. */
+const DIFFERENCE_DUE_MS = 1500;
 
 /** The longest wait of each job before it tries again. */
 const LONGEST_WAIT_MS = { fetch: 15_000, urgent: 3000, ordinary: 30_000 };
@@ -54,7 +58,6 @@ export function createEngine(parts: EngineParts) {
   let stopped = false;
   let familyConfirmed = false;
   let fetchedAt = device.now();
-  let fetchedOnce = false;
   let stopBeat: (() => void) | undefined;
   let stopWatching: (() => void) | undefined;
   /** What went wrong in the latest fetch, and in the latest tries of each lane. */
@@ -68,7 +71,7 @@ export function createEngine(parts: EngineParts) {
     if (old && snapshot && old !== snapshot && !stopped) parts.onSnapshot(old, snapshot);
     for (const lane of lanes) lane.nudge();
   });
-  const present = createPresenter(journal);
+  const { present, onOwnEdits } = createPresenter(journal);
   function show(): void {
     const trouble = troubles.fetch ?? troubles.urgent ?? troubles.ordinary;
     if (!stopped) store.setState((old) => present(old, clock.now(), trouble));
@@ -99,22 +102,41 @@ export function createEngine(parts: EngineParts) {
   }
 
   const direct = createApi({ http: device.http, address: () => address, token });
-  const api: Api = {
-    call: (name, input, key, at) => watched(direct.call(name, input, key, at)),
-    async snapshot(keys, etag) {
-      const correctClock = clock.timeRequest();
-      const reply = await direct.snapshot(keys, etag);
-      const current = reply.answer?.value ?? journal.state().cache?.snapshot;
-      if (current) correctClock(reply.date, current);
-      return stopped ? { ...reply, answer: null } : reply;
-    },
+  const api: Pick<Api, 'call'> = {
+    call: (name, input, key) => watched(direct.call(name, input, key)),
   };
+  const isStopped = () => stopped;
+  const receiver = createReceiver({ api: direct, journal, clock, isStopped, onOwnEdits });
+
+  /** The changes that a batch on its way will make. They are stored together once it is over. */
+  const backlog = new Set<string>();
+  let announced: number | undefined;
+
+  /** Stores what the live connection has brought, and fetches what it has only announced. */
+  async function catchUp(): Promise<void> {
+    const version = announced;
+    announced = undefined;
+    const complete = await receiver.storeHeard().catch(() => false);
+    if (!complete || (version !== undefined && version !== snapshot?.version)) void fetcher.run();
+  }
+
+  function onChanged(version: number, difference?: Difference): void {
+    if (difference && familyConfirmed) {
+      receiver.hear(difference);
+      announced = undefined;
+      if (!difference.changeIds.every((id) => backlog.has(id))) void catchUp();
+    } else if (troubles.fetch) void fetcher.run();
+    else {
+      announced = version;
+      if (backlog.size === 0) void catchUp();
+    }
+  }
 
   const live = createLive(device, `${address.replace(/^http/, 'ws')}/live`, token, {
-    onMessage(message) {
-      if (message.type === 'push') parts.onPush(message);
-      else if (message.version !== snapshot?.version || troubles.fetch) void fetcher.run();
-    },
+    onMessage: (message) =>
+      message.type === 'push'
+        ? parts.onPush(message)
+        : onChanged(message.version, message.difference),
     onLost() {
       familyConfirmed = false;
       void fetcher.run();
@@ -136,9 +158,7 @@ export function createEngine(parts: EngineParts) {
       fetchedAt = device.now();
       const hadFailed = store.getState().loadError !== null;
       try {
-        // This may be the later release that can fill the gaps.
-        const whole = !fetchedOnce && journal.state().cache?.hasGaps === true;
-        while (!(await fetchSnapshot(api, journal, whole)));
+        await receiver.fetch();
       } catch (error) {
         if (stopped) return;
         familyConfirmed = false;
@@ -149,7 +169,7 @@ export function createEngine(parts: EngineParts) {
         throw error;
       }
       if (stopped) return;
-      familyConfirmed = fetchedOnce = true;
+      familyConfirmed = true;
       live.keepOpen();
       if (hadFailed) {
         troubles.fetch = troubles.urgent = troubles.ordinary = null;
@@ -164,12 +184,31 @@ export function createEngine(parts: EngineParts) {
     LONGEST_WAIT_MS.fetch,
   );
 
+  const awaitsEdits = () => journal.state().rows.some(({ state }) => state === 'sent');
+
+  async function deliver(batch: EditRow[], send: () => Promise<void>): Promise<void> {
+    const memberId = snapshot?.me.id ?? '';
+    const ids = batch.length > 1 ? batch.map(({ key }) => changeId(memberId, key)) : [];
+    for (const id of ids) backlog.add(id);
+    await send().finally(async () => {
+      for (const id of ids) backlog.delete(id);
+      await catchUp();
+    });
+    if (awaitsEdits()) {
+      if (live.isDeaf()) void fetcher.run();
+      else device.after(DIFFERENCE_DUE_MS, () => awaitsEdits() && fetcher.nudge());
+    }
+    // A whole snapshot cannot be used if more edits leave while it is on its way.
+    if (ids.length > 0 && !batch.some(isUrgent)) await fetcher.idle();
+  }
+
   const drain = createSender({
     api,
     journal,
+    deliver,
+    isStopped,
     refresh: fetcher.run,
     isFamilyConfirmed: () => familyConfirmed,
-    isStopped: () => stopped,
     newId: device.newId,
   });
   const lanes = (['urgent', 'ordinary'] as const).map((lane) =>
@@ -200,6 +239,15 @@ export function createEngine(parts: EngineParts) {
     if (outOfDate || Math.abs(device.now() - fetchedAt) >= pollMs) fetcher.nudge();
   }
 
+  /** The edit as the outbox keeps it, or the Refusal that the server would give. */
+  function prepare(name: CommandName, given: unknown) {
+    const { view } = store.getState();
+    if (!view || stopped) throw noFamily();
+    const input = parseRequest(name, given);
+    const { edit } = prepareEdit(view, { name, input, key: device.newId(), at: clock.now() });
+    return { edit: { ...edit, familyId: view.family.id }, id: changeId(view.me.id, edit.key) };
+  }
+
   const taps = new Mutex();
 
   return {
@@ -218,39 +266,24 @@ export function createEngine(parts: EngineParts) {
     /** Takes turns, so that a second tap is judged against the result of the first. */
     edit: (name: CommandName, input: unknown, replacedKey?: string) =>
       taps.runExclusive(async () => {
-        show();
         const { view } = store.getState();
-        if (!view || stopped) throw noFamily();
-        const tapped = {
-          name,
-          input: parseRequest(name, input),
-          key: device.newId(),
-          at: clock.now(),
-        };
-        const edit = {
-          ...prepareEdit(view, tapped).edit,
-          familyId: view.family.id,
-          state: 'queued' as const,
-        };
-        await journal.change(({ rows }) => ({
-          put: [{ ...edit, order: (rows.at(-1)?.order ?? 0) + 1 }],
-          remove: replacedKey ? [replacedKey] : [],
-        }));
-        return changeId(view.me.id, edit.key);
+        if (view && isOutOfDate(view, clock.now())) show();
+        const { edit, id } = prepare(name, input);
+        await journal.change(({ rows }) => {
+          // One that leaves at once is spared a second commit.
+          const state = familyConfirmed && !rows.some(needsSending) ? 'tried' : 'queued';
+          return {
+            put: [{ ...edit, state, order: (rows.at(-1)?.order ?? 0) + 1 }],
+            remove: replacedKey ? [replacedKey] : [],
+          };
+        });
+        return id;
       }),
 
     allows(name: CommandName, input: unknown): boolean {
-      const { view } = store.getState();
       try {
-        return (
-          !!view &&
-          !!prepareEdit(view, {
-            name,
-            input: parseRequest(name, input),
-            key: device.newId(),
-            at: clock.now(),
-          })
-        );
+        prepare(name, input);
+        return true;
       } catch {
         return false;
       }

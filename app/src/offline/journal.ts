@@ -116,7 +116,6 @@ export function createJournal(
     state: (): JournalState => known,
     /** Whether the latest attempt to store something failed. */
     isFull: () => full,
-    shared,
 
     load: () =>
       turns.runExclusive(async () => {

@@ -18,7 +18,9 @@ export interface LiveListener {
 
 function read(text: string): LiveMessage | undefined {
   try {
-    return readLeniently(liveMessage, JSON.parse(text))?.value;
+    const { value, hasGaps } = readLeniently(liveMessage, JSON.parse(text)) ?? {};
+    // Leaving a record out of a difference would keep its outdated copy.
+    return value?.type === 'changed' && hasGaps ? { ...value, difference: undefined } : value;
   } catch {
     return undefined;
   }

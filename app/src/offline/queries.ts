@@ -59,8 +59,18 @@ type List = {
 
 /** The lists whose changes can outdate a read. Any change can outdate one that is not named here. */
 const FOLLOWS: Partial<Record<EndpointName, List[]>> = {
-  getReport: ['children', 'instances', 'daysOff', 'badges', 'redemptions', 'piggyBanks', 'offsets'],
-  listPoints: ['children'],
+  getReport: [
+    'children',
+    'instances',
+    'days',
+    'entries',
+    'daysOff',
+    'badges',
+    'redemptions',
+    'piggyBanks',
+    'offsets',
+  ],
+  listPoints: ['children', 'entries'],
   listPastTasks: ['tasks', 'instances'],
   listRedemptions: ['redemptions'],
   listProposals: ['proposals'],

@@ -1,7 +1,6 @@
 import {
-  type CommandName,
   commandNamed,
-  endpoints,
+  type EditResult,
   type ErrorDetails,
   LIMITS,
   Refusal,
@@ -9,32 +8,67 @@ import {
   worksWhenExpired,
 } from '@chores/core';
 import type { Api } from '../api/client';
-import { hasCode, isTemporary } from '../api/errors';
-import type { InputOf } from '../api/types';
+import { hasCode, isTemporary, NeedsUpdate } from '../api/errors';
+import { readLeniently } from '../api/lenient';
+import type { AnyInput } from '../api/types';
 import { bodyOf, isAboutSameRecord, mergedPatch, splitClash, type Values } from './clashes';
-import type { Journal, JournalChange } from './journal';
-import { type EditRow, mayBeApplied, needsSending, noticeOf, type OutboxRow } from './outbox';
+import type { Journal, JournalChange, JournalState } from './journal';
+import { type EditRow, needsSending, noticeOf, type OutboxRow } from './outbox';
 
-/** A snapshot can be asked about only so many edits. The rest of that room is for urgent ones. */
-const MOST_UNCONFIRMED = LIMITS.batchItems - 20;
+/**
+ * A snapshot can be asked about only so many edits that may have arrived. A backlog leaves some of
+ * that room to an edit that can pass it while it is held, and both leave some to urgent ones.
+ */
+const MOST_TRIED = {
+  backlog: LIMITS.batchItems - 20,
+  single: LIMITS.batchItems - 10,
+  urgent: LIMITS.batchItems,
+};
+const MOST_BYTES = LIMITS.requestBytes - 100;
 
-const isUrgent = ({ name }: EditRow) => commandNamed(name).urgent === true;
+export const isUrgent = ({ name }: EditRow) => commandNamed(name).urgent === true;
 
 export const isHeld = (row: EditRow, { family }: Snapshot): boolean =>
-  family.subStatus === 'expired' && !isUrgent(row) && !worksWhenExpired(endpoints[row.name]);
+  family.subStatus === 'expired' && !isUrgent(row) && !worksWhenExpired(commandNamed(row.name));
+
+const isAboutSender = (error: Refusal) => error.status === 401 || hasCode(error, 'no_family');
 
 /** An urgent edit is refused rather than paused: an SOS must not go off days later, on renewal. */
-const pauses = (error: Refusal, row: EditRow) =>
-  error.status === 401 || hasCode(error, 'no_family') || (error.status === 402 && !isUrgent(row));
+const waits = (error: Refusal, row: EditRow) =>
+  isTemporary(error) || isAboutSender(error) || (error.status === 402 && !isUrgent(row));
 
-export interface SenderParts {
-  api: Api;
-  journal: Journal;
-  refresh(): Promise<boolean>;
-  /** Whether the cached family is known to be the one that the token now belongs to. */
-  isFamilyConfirmed(): boolean;
-  isStopped(): boolean;
-  newId(): string;
+const asSent = ({ key, name, input, at }: EditRow) => ({ key, name, input: input as AnyInput, at });
+
+/** The first edits of a lane, as many as one request can take. */
+function nextBatch({ cache, rows }: JournalState, urgent: boolean): EditRow[] {
+  const batch: EditRow[] = [];
+  if (!cache) return batch;
+  const { snapshot } = cache;
+  const encoder = new TextEncoder();
+  let tried = rows.filter(({ state }) => state === 'tried').length;
+  let bytes = 0;
+  for (const row of rows) {
+    if (!needsSending(row) || row.familyId !== snapshot.family.id) continue;
+    if (isUrgent(row) !== urgent || isHeld(row, snapshot)) continue;
+    const isFirst = batch.length === 0;
+    const room = MOST_TRIED[urgent ? 'urgent' : isFirst ? 'single' : 'backlog'];
+    bytes += encoder.encode(JSON.stringify(asSent(row))).length + 1;
+    if (row.state === 'queued' && ++tried > room) break;
+    if (batch.length === LIMITS.batchItems || (bytes > MOST_BYTES && !isFirst)) break;
+    batch.push(row);
+  }
+  return batch;
+}
+
+function accept(row: EditRow, answer: unknown, snapshot: Snapshot): JournalChange {
+  const { lostParts, response } = commandNamed(row.name);
+  const read = lostParts && readLeniently(response, answer);
+  const notices = (read ? lostParts(read.value, snapshot) : []).map(({ error, ...part }, index) =>
+    noticeOf({ ...row, ...part, key: `${row.key}.${index}` }, error),
+  );
+  return row.state === 'included'
+    ? { put: notices, remove: [row.key] }
+    : { put: [...notices, { ...row, state: 'sent' }] };
 }
 
 /**
@@ -64,71 +98,79 @@ function refuse(
   return { put, remove };
 }
 
+const refusalIn = ({ status, error }: EditResult) => (error ? new Refusal(status, error) : null);
+
+export interface SenderParts {
+  api: Pick<Api, 'call'>;
+  journal: Journal;
+  refresh(): Promise<boolean>;
+  /** Whether the cached family is known to be the one that the token now belongs to. */
+  isFamilyConfirmed(): boolean;
+  isStopped(): boolean;
+  newId(): string;
+  /** Runs the sending of a batch, and sees to it that the cache then gets its edits. */
+  deliver(batch: EditRow[], send: () => Promise<void>): Promise<void>;
+}
+
 export function createSender(parts: SenderParts) {
-  const { api, journal, refresh, isFamilyConfirmed, isStopped, newId } = parts;
+  const { api, journal, refresh, isFamilyConfirmed, isStopped, newId, deliver } = parts;
 
-  /** Another tab may have settled the edit meanwhile, and then it must not come back. */
-  const changeRow = (key: string, decide: (row: EditRow, rows: OutboxRow[]) => JournalChange) =>
-    journal.change(({ rows }) => {
-      const row = rows.filter(needsSending).find((one) => one.key === key);
-      return row ? decide(row, rows) : {};
-    });
-
-  function accepted(row: EditRow, answer: unknown, snapshot: Snapshot): JournalChange {
-    const notices = (commandNamed(row.name).lostParts?.(answer, snapshot) ?? []).map(
-      ({ error, ...part }, index) =>
-        noticeOf({ ...row, ...part, key: `${row.key}.${index}` }, error),
-    );
-    return row.state === 'included'
-      ? { put: notices, remove: [row.key] }
-      : { put: [...notices, { ...row, state: 'sent' }] };
+  function record({ cache, rows }: JournalState, results: Map<string, EditResult>): JournalChange {
+    const put: OutboxRow[] = [];
+    const remove: string[] = [];
+    const refused = rows.filter(({ state }) => state === 'refused');
+    // Another tab may have settled an edit meanwhile, and then it must not come back.
+    for (const row of rows.filter(needsSending)) {
+      const result = results.get(row.key);
+      const refusal = result && refusalIn(result);
+      if (!cache || !result || (refusal && waits(refusal, row))) continue;
+      const change = refusal
+        ? refuse(row, refusal.details, refused, newId())
+        : accept(row, result.answer, cache.snapshot);
+      put.push(...(change.put ?? []));
+      remove.push(...(change.remove ?? []));
+      if (refusal) refused.push({ ...row, state: 'refused' });
+    }
+    return { put, remove };
   }
 
-  async function send(edit: EditRow, snapshot: Snapshot): Promise<void> {
-    if (edit.state === 'queued') {
-      return changeRow(edit.key, (row) =>
-        row.state === 'queued' ? { put: [{ ...row, state: 'tried' }] } : {},
-      );
-    }
-    try {
-      const answer = await api.call(
-        edit.name,
-        edit.input as InputOf<CommandName>,
-        edit.key,
-        edit.at,
-      );
-      await changeRow(edit.key, (row) => accepted(row, answer, snapshot));
-    } catch (error) {
-      if (!(error instanceof Refusal) || isTemporary(error)) throw error;
-      // The winner's change comes first, or the points of an approval would go and then return.
-      if (error.status === 409 || pauses(error, edit)) await refresh();
-      if (pauses(error, edit)) throw error;
-      await changeRow(edit.key, (row, rows) => refuse(row, error.details, rows, newId()));
-    }
+  async function send(batch: EditRow[]): Promise<void> {
+    const { results } = await api
+      .call('sendEdits', { body: { edits: batch.map(asSent) } })
+      .catch((error: unknown) => {
+        // A refusal of the batch as such says nothing about its edits, so they are kept.
+        const misfit = error instanceof Refusal && !isTemporary(error) && !isAboutSender(error);
+        throw misfit ? new NeedsUpdate() : error;
+      });
+    if (results.length === 0) throw new NeedsUpdate();
+    const answered = results
+      .slice(0, batch.length)
+      .map((result, at) => ({ row: batch[at]!, result }));
+    const [waiting] = answered.flatMap(({ row, result }) => {
+      const refusal = refusalIn(result);
+      return refusal && waits(refusal, row) ? [refusal] : [];
+    });
+    // The winner's change comes first, or the points of an approval would go and then return.
+    if (waiting || results.some(({ status }) => status === 409 || status === 402)) await refresh();
+    const byKey = new Map(answered.map(({ row, result }) => [row.key, result]));
+    await journal.change((state) => record(state, byKey));
+    if (waiting) throw waiting;
   }
 
   /** Sends the urgent edits, or the others, in order. Throws when it has to be tried again. */
   return async function drain(urgent: boolean): Promise<void> {
-    let sentAny = false;
     while (!isStopped()) {
-      const { cache, rows } = journal.state();
-      if (!cache) break;
-      const { snapshot } = cache;
-      const next = rows
-        .filter(needsSending)
-        .filter((row) => row.familyId === snapshot.family.id)
-        .find((row) => isUrgent(row) === urgent && !isHeld(row, snapshot));
-      if (!next) break;
-
-      const room = urgent ? LIMITS.batchItems : MOST_UNCONFIRMED;
-      const full = next.state === 'queued' && rows.filter(mayBeApplied).length >= room;
-      if (full || !(urgent || isFamilyConfirmed())) {
+      const batch = nextBatch(journal.state(), urgent);
+      if (batch.length === 0) return;
+      if (!urgent && !isFamilyConfirmed()) {
         if (!(await refresh())) throw new Error('The snapshot is needed first.');
-      } else {
-        await send(next, snapshot);
-        sentAny = true;
-      }
+      } else if (batch.some(({ state }) => state === 'queued')) {
+        await journal.change((state) => ({
+          put: nextBatch(state, urgent)
+            .filter((row) => row.state === 'queued')
+            .map((row) => ({ ...row, state: 'tried' })),
+        }));
+      } else await deliver(batch, () => send(batch));
     }
-    if (sentAny) void refresh();
   };
 }

@@ -8,8 +8,12 @@ const idOf = (item: unknown) => (item as { id?: string } | null)?.id;
 /** `old` if it equals `next`. Otherwise `next`, which if it is a list keeps its unchanged items. */
 export function share<Value>(old: unknown, next: Value): Value {
   if (old === next || !Array.isArray(old) || !Array.isArray(next)) return keepIfEqual(old, next);
-  const byId = new Map(old.map((item, index) => [idOf(item) ?? index, item]));
-  const shared = next.map((item, index) => keepIfEqual(byId.get(idOf(item) ?? index), item));
+  let byId: Map<unknown, unknown> | undefined;
+  const shared = next.map((item, index) => {
+    if (idOf(item) === idOf(old[index])) return keepIfEqual(old[index], item);
+    byId ??= new Map(old.map((one) => [idOf(one), one]));
+    return keepIfEqual(byId.get(idOf(item)), item);
+  });
   const same = shared.length === old.length && shared.every((item, index) => item === old[index]);
   return (same ? old : shared) as Value;
 }

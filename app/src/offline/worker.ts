@@ -41,6 +41,8 @@ export function createWorker(
 
   return {
     run,
+    /** Resolves once the runs that have been asked for are over. */
+    idle: () => running,
     /** Runs, unless a failure has set the time of the next run. */
     nudge() {
       if (nudged) return;

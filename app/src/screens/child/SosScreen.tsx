@@ -5,10 +5,16 @@ import { Card, IconCircle, Screen, Text, Touchable } from '@/components/common';
 import type { Tone } from '@/constants/tokens';
 import type { IconName } from '@/constants/types';
 import { useColors } from '@/hooks/useColors';
-import { useFamily, useLocked } from '@/hooks/useFamily';
+import { useFamily } from '@/hooks/useFamily';
 import { useNativeDriver } from '@/hooks/useMotion';
 import { useSosCalls } from '@/hooks/useSosCalls';
-import { useConnection, useIsCutOff, usePending, useRefusedEdits } from '@/hooks/useSync';
+import {
+  useConnection,
+  useIsCutOff,
+  useLockedByServer,
+  usePending,
+  useRefusedEdits,
+} from '@/hooks/useSync';
 import { useAge } from '@/hooks/useTime';
 import { edit } from '@/stores/family';
 import { confirm } from '@/stores/sheetStore';
@@ -132,7 +138,7 @@ function useStatus(): Status {
   );
   const offline = useConnection() === 'offline';
   const cutOff = useIsCutOff();
-  const locked = useLocked();
+  const locked = useLockedByServer();
   const ageOf = useAge();
 
   if (pending) return offline ? STATUSES.waiting : STATUSES.sending;
@@ -179,7 +185,7 @@ function send(): void {
 }
 
 export function SosScreen() {
-  const locked = useLocked();
+  const locked = useLockedByServer();
   const reachesClosedApps = useFamily(({ capabilities }) => capabilities.reachesClosedApps);
   return (
     <Screen title="SOS" hideStatus>
