@@ -1,4 +1,4 @@
-import type { DeviceStorage, Vault } from '../src/offline/storage/types';
+import type { DeviceStorage, Vault } from '../src/offline/storage/rows';
 
 /** Storage that outlives a client, as a device's does. Each `open()` is one tab's handle on it. */
 export function memoryDisk() {

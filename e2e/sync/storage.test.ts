@@ -8,6 +8,8 @@ import { openStorage as onTheWeb } from '../../app/src/offline/storage/openStora
 const { Database } = await initSqlJs();
 const files = new Map();
 
+vi.mock('expo-secure-store', () => ({}));
+
 // expo-sqlite's calls, on real SQLite.
 vi.mock('expo-sqlite', () => ({
   async openDatabaseAsync(name) {

@@ -3,8 +3,7 @@ import { Mutex } from 'async-mutex';
 import * as System from 'expo-notifications';
 import { AppState, Platform } from 'react-native';
 import { z } from 'zod';
-import { bestEffort } from '../offline/storage/rows';
-import type { AppName } from '../offline/storage/types';
+import { type AppName, bestEffort } from '../offline/storage/rows';
 import type { Delivery, NotificationPermission, Notifications } from './pushTypes';
 
 const ALARM_SOUND = 'sos_alarm.wav';

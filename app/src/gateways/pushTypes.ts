@@ -1,5 +1,5 @@
 import type { Push } from '@chores/core';
-import type { AppName } from '../offline/storage/types';
+import type { AppName } from '../offline/storage/rows';
 
 export type Delivery = Push & { alarm: boolean };
 

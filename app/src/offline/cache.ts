@@ -2,8 +2,7 @@ import { snapshot as snapshotSchema, type Snapshot } from '@chores/core';
 import { z } from 'zod';
 import { readLeniently } from '../api/lenient';
 import { fromFirstRelease } from './firstRelease';
-import { decode, encode } from './storage/rows';
-import type { Rows, Writes } from './storage/types';
+import { decode, encode, type Rows, type Writes } from './storage/rows';
 
 /** A snapshot's lists are stored in pieces of this many records, so that a change rewrites few. */
 const PIECE_LENGTH = 32;

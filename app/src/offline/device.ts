@@ -1,5 +1,5 @@
 import type { AxiosInstance } from 'axios';
-import type { AppName, DeviceStorage, Vault } from './storage/types';
+import type { AppName, DeviceStorage, Vault } from './storage/rows';
 
 export interface Timers {
   /** Runs `job` later, unless the function returned is called first. */

@@ -3,8 +3,7 @@ import { NotSaved } from '../api/errors';
 import { type Cache, NOTHING_STORED, readCache, type StoredCache, writeCache } from './cache';
 import type { Device } from './device';
 import { inOrderMade, type OutboxRow, readRow } from './outbox';
-import { encode } from './storage/rows';
-import type { Rows, Writes } from './storage/types';
+import { encode, type Rows, type Writes } from './storage/rows';
 import { shareRecords } from './share';
 
 export interface JournalState {

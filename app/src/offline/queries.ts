@@ -3,8 +3,7 @@ import { type InfiniteData, type Query, QueryClient } from '@tanstack/react-quer
 import { z } from 'zod';
 import { troubleOf } from '../api/errors';
 import { readLeniently } from '../api/lenient';
-import { bestEffort, decode, encode, removeAll } from './storage/rows';
-import type { DeviceStorage } from './storage/types';
+import { bestEffort, decode, type DeviceStorage, encode, removeAll } from './storage/rows';
 
 const MOST_QUERIES_KEPT = 60;
 const MOST_PAGES_KEPT = 4;

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
+import * as SecureStore from 'expo-secure-store';
 import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
-import { type AppName, type DeviceStorage, KEY_END, type Rows } from './types';
+import { type AppName, type DeviceStorage, KEY_END, type Rows, type Vault } from './rows';
 
 async function open(app: AppName): Promise<SQLiteDatabase> {
   const db = await openDatabaseAsync(`chores-${app}.db`);
@@ -39,5 +40,18 @@ export function openStorage(app: AppName): DeviceStorage {
           }
         }),
       ),
+  };
+}
+
+export function openVault(app: AppName): Vault {
+  const key = `chores-${app}-session`;
+  // Readable while the phone is locked, which is when an SOS wakes the app.
+  const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+  return {
+    read: () => SecureStore.getItemAsync(key, options),
+    write: (text) =>
+      text === null
+        ? SecureStore.deleteItemAsync(key, options)
+        : SecureStore.setItemAsync(key, text, options),
   };
 }

@@ -1,5 +1,5 @@
 import { type DBSchema, type IDBPDatabase, openDB } from 'idb';
-import { type AppName, type DeviceStorage, KEY_END, type Rows } from './types';
+import { type AppName, type DeviceStorage, KEY_END, type Rows, type Vault } from './rows';
 
 interface Entry {
   key: string;
@@ -55,5 +55,14 @@ export function openStorage(app: AppName): DeviceStorage {
         channel.close();
       };
     },
+  };
+}
+
+export function openVault(app: AppName): Vault {
+  const key = `chores-${app}-session`;
+  return {
+    read: async () => localStorage.getItem(key),
+    write: async (text) =>
+      text === null ? localStorage.removeItem(key) : localStorage.setItem(key, text),
   };
 }
