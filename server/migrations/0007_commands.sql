@@ -6,6 +6,7 @@ CREATE TABLE "differences" (
 	CONSTRAINT "differences_familyId_slot_pk" PRIMARY KEY("familyId","slot")
 );
 --> statement-breakpoint
+DROP INDEX "pushes_sendAt_index";--> statement-breakpoint
 ALTER TABLE "alerts" ALTER COLUMN "seq" DROP IDENTITY;--> statement-breakpoint
 ALTER TABLE "families" ALTER COLUMN "version" SET DATA TYPE bigint;--> statement-breakpoint
 ALTER TABLE "alerts" ADD COLUMN "what" json;--> statement-breakpoint
@@ -18,6 +19,7 @@ ALTER TABLE "families" ADD COLUMN "lastAlertSeq" bigint DEFAULT 0 NOT NULL;--> s
 ALTER TABLE "families" ADD COLUMN "zoneChangedOn" date;--> statement-breakpoint
 ALTER TABLE "families" ADD COLUMN "validFrom" timestamp(3) with time zone DEFAULT '1970-01-01T00:00:00.000Z' NOT NULL;--> statement-breakpoint
 ALTER TABLE "differences" ADD CONSTRAINT "differences_familyId_families_id_fk" FOREIGN KEY ("familyId") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "pushes_expiresAt_index" ON "pushes" USING btree ("expiresAt");--> statement-breakpoint
 CREATE INDEX "families_validFrom_index" ON "families" USING btree ("validFrom");--> statement-breakpoint
 -- Every family is looked at again, which repairs one that a wrong clock left in the future.
 UPDATE families SET

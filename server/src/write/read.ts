@@ -14,7 +14,8 @@ import { digest } from '../secrets';
 
 const { placeholder } = sql;
 const familyId = sql`${placeholder('familyId')}::uuid`;
-const since = sql`${placeholder('since')}::date`;
+/** Hidden from the planner, as `anyOf` hides a list, so that it keeps one plan. */
+const since = sql`(select ${placeholder('since')}::date)`;
 const inFamily = sql`"familyId" = ${familyId}`;
 const ofChildren = sql`"childId" = ${anyOf('childIds')}`;
 
@@ -91,7 +92,7 @@ const latestPoint = (condition: SQL) =>
     ),
   );
 
-const eachChild = sql`unnest(${placeholder('childIds')}::uuid[]) child (id)`;
+const eachChild = sql`unnest(array(select unnest(${placeholder('childIds')}::uuid[]))) child (id)`;
 
 /** Each child's streak before a day, which may depend on `child`. */
 export const streakSeedsBefore = (children: SQL, day: SQL) =>

@@ -48,6 +48,7 @@ export const pushes = pgTable(
     expiresAt: instant().notNull(),
     tries: count(),
   },
-  (table) => [index().on(table.sendAt), index().on(table.alertId)],
+  // Expired ones wait for a steady clock to be deleted, and must not slow the search for due ones.
+  (table) => [index().on(table.expiresAt), index().on(table.alertId)],
 );
 export type PushRow = typeof pushes.$inferSelect;
