@@ -108,12 +108,12 @@ export function openDraft(data: FamilyData, moment: Moment) {
     deliveries: [] as Delivery[],
 
     /** The family's day on arrival. A late change was made on an earlier one, `moment.day`. */
-    get today(): string {
-      return this.details.today;
-    },
+    // Not a getter: the apps' compiler turns this spread into `Object.assign`, which reads one once.
+    today: data.details.today,
 
     update(fields: Partial<FamilyState>): void {
       this.details = { ...this.details, ...fields };
+      this.today = this.details.today;
     },
 
     /** A child of this family. To a child, its siblings do not exist. */
