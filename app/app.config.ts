@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { AndroidConfig, withAndroidManifest } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  CodeGenerator,
+  withAndroidManifest,
+  withAppDelegate,
+} from 'expo/config-plugins';
 
 const VARIANTS = {
   parent: {
@@ -10,6 +15,7 @@ const VARIANTS = {
     baseUrl: '/app',
     color: '#58CC02',
     sounds: ['./src/assets/sounds/sos_alarm.wav'],
+    permissions: [],
   },
   child: {
     name: 'My Chores',
@@ -19,6 +25,8 @@ const VARIANTS = {
     baseUrl: '/child',
     color: '#1CB0F6',
     sounds: [],
+    // Without it, Android may hold a reminder back by up to an hour.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
   },
 };
 
@@ -62,7 +70,7 @@ const config: ExpoConfig = {
       monochromeImage: image('monochrome'),
       backgroundColor: app.color,
     },
-    permissions: ['android.permission.VIBRATE'],
+    permissions: ['android.permission.VIBRATE', ...app.permissions],
     blockedPermissions: [
       'android.permission.ACCESS_BACKGROUND_LOCATION',
       'android.permission.ACCESS_COARSE_LOCATION',
@@ -106,8 +114,29 @@ const config: ExpoConfig = {
   ],
 };
 
+// expo-sqlite keeps the family's data in Documents/SQLite, which iOS would copy to iCloud. The
+// caches folder is no place for it: iOS empties that, unsent edits and all.
+const KEEP_OUT_OF_BACKUPS = `    var databases = FileManager.default.urls(for: .documentDirectory, in: .userDomainMask)[0]
+      .appendingPathComponent("SQLite", isDirectory: true)
+    var notBackedUp = URLResourceValues()
+    notBackedUp.isExcludedFromBackup = true
+    try? FileManager.default.createDirectory(at: databases, withIntermediateDirectories: true)
+    try? databases.setResourceValues(notBackedUp)`;
+
+const withoutBackups = withAppDelegate(config, (ios) => {
+  ios.modResults.contents = CodeGenerator.mergeContents({
+    src: ios.modResults.contents,
+    newSrc: KEEP_OUT_OF_BACKUPS,
+    anchor: /let delegate = ReactNativeDelegate\(\)/,
+    offset: 0,
+    tag: 'keep-out-of-backups',
+    comment: '//',
+  }).contents;
+  return ios;
+});
+
 // A family's own server on the home network seldom has a certificate.
-export default withAndroidManifest(config, (android) => {
+export default withAndroidManifest(withoutBackups, (android) => {
   const application = AndroidConfig.Manifest.getMainApplicationOrThrow(android.modResults);
   application.$['android:usesCleartextTraffic'] = 'true';
   return android;

@@ -34,6 +34,13 @@ async function checkAndroid(dir: string, hasAlarm: boolean): Promise<void> {
     assert.equal(permissions.get(name), 'remove', `Android does not block ${name}.`);
   }
   assert.equal(permissions.get('android.permission.VIBRATE'), 'ask', 'Android cannot vibrate.');
+  const exact = permissions.get('android.permission.SCHEDULE_EXACT_ALARM');
+  assert.equal(exact, hasAlarm ? undefined : 'ask', 'Only the child app schedules reminders.');
+  // expo-secure-store's rules take in shared preferences alone, and so leave out the database.
+  const application = configPlugins.AndroidConfig.Manifest.getMainApplicationOrThrow({ manifest });
+  for (const rules of ['android:fullBackupContent', 'android:dataExtractionRules']) {
+    assert.match(application.$[rules] ?? '', /secure_store/, 'Android backs up the family’s data.');
+  }
   const sounds = await glob('*', { cwd: join(main, 'res/raw') });
   assert.deepEqual(sounds, hasAlarm ? [SOUND] : [], 'Android has the wrong sounds.');
 }
@@ -46,6 +53,8 @@ async function checkIos(dir: string, hasAlarm: boolean): Promise<void> {
   };
   const forbidden = (await read('*/Info.plist')).match(IOS_FORBIDDEN);
   assert.equal(forbidden, null, `iOS asks for ${forbidden?.join(', ')}.`);
+  const launch = await read('*/AppDelegate.swift');
+  assert.match(launch, /isExcludedFromBackup = true/, 'iOS backs up the family’s data.');
   const bundled = (await read('*.xcodeproj/project.pbxproj')).includes(`${SOUND} in Resources`);
   assert.equal(bundled, hasAlarm, 'iOS has the wrong sounds.');
 }

@@ -85,9 +85,20 @@ test('a reminder that the system is late with still arrives, unless its task is 
   const late = { identifier: reminder.id, content: { data: { dueAt: Date.now() - 60_000 } } };
   mockScheduled.set(reminder.id, late);
   await notifications.schedule([]);
-  await notifications.show(reminder);
   expect([...mockScheduled.values()]).toEqual([late]);
 
   await notifications.dismiss(reminder.id);
+  expect(mockScheduled.size).toBe(0);
+});
+
+test("the server's reminder takes the place of a late one, but not of one that was shown", async () => {
+  const late = { identifier: reminder.id, content: { data: { dueAt: Date.now() - 60_000 } } };
+  mockScheduled.set(reminder.id, late);
+  await notifications.schedule([]);
+  await notifications.show(reminder);
+  expect(mockScheduled.get(reminder.id).content.data.posted).toBe(true);
+
+  mockScheduled.clear();
+  await notifications.show(reminder);
   expect(mockScheduled.size).toBe(0);
 });

@@ -70,6 +70,16 @@ async function cancelComing(now: number): Promise<void> {
   }
 }
 
+/** Whether the system has shown a reminder, or will in time. One that it is late with is cancelled. */
+async function leaveToSystem(id: string): Promise<boolean> {
+  const dueAt = scheduled.get(id);
+  if (dueAt === undefined) return false;
+  const waiting = await System.getAllScheduledNotificationsAsync();
+  if (dueAt > Date.now() || !waiting.some(({ identifier }) => identifier === id)) return true;
+  await System.cancelScheduledNotificationAsync(id);
+  return false;
+}
+
 export const notifications: Notifications = {
   start(app, onArrive) {
     bestEffort(turns.runExclusive(() => makeChannels(app)));
@@ -104,7 +114,8 @@ export const notifications: Notifications = {
 
   show: (push) =>
     turns.runExclusive(async () => {
-      if (scheduled.has(push.id) || (AppState.currentState === 'active' && !push.alarm)) return;
+      if (await leaveToSystem(push.id)) return;
+      if (AppState.currentState === 'active' && !push.alarm) return;
       const quiet = push.kind === 'reminder' ? CHANNELS.reminders : CHANNELS.updates;
       await System.scheduleNotificationAsync({
         identifier: push.id,

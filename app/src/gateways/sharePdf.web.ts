@@ -1,18 +1,40 @@
 export const PDF_ACTION = 'Print or save as PDF';
 
-const FRAME_ID = 'printed-page';
+const PAGE_ID = 'printed-page';
 
-/** Opens the browser's print dialog on a page of its own, in a frame that can run no script. */
-export async function sharePdf({ name, html }: { name: string; html: string }): Promise<void> {
-  // Some browsers are still printing when `print` returns, so a frame stays until the next.
-  document.getElementById(FRAME_ID)?.remove();
-  const frame = Object.assign(document.createElement('iframe'), { id: FRAME_ID, title: name });
-  frame.sandbox.add('allow-same-origin', 'allow-modals');
-  frame.style.cssText = 'position: fixed; width: 0; height: 0; border: 0; visibility: hidden';
-  frame.srcdoc = html;
-  await new Promise((loaded) => {
-    frame.onload = loaded;
-    document.body.append(frame);
-  });
-  frame.contentWindow?.print();
+const PRINT_ALONE = `
+  #${PAGE_ID} { display: none }
+  @page { margin: 0 }
+  @media print {
+    html, body { height: auto; overflow: visible; background: none; color-scheme: light }
+    body > * { display: none !important }
+    #${PAGE_ID} { display: block !important }
+  }`;
+
+/**
+ * Opens the browser's print dialog. Phone browsers print the page even when a frame asks, so the
+ * report joins the page, with its styles kept in a shadow root. No parsed script can run.
+ */
+export async function sharePdf({ html }: { name: string; html: string }): Promise<void> {
+  const report = new DOMParser().parseFromString(html, 'text/html');
+  const { title } = document;
+  // It names the saved file.
+  document.title = report.title;
+  const page = Object.assign(document.createElement('div'), { id: PAGE_ID });
+  page.append(Object.assign(document.createElement('style'), { textContent: PRINT_ALONE }));
+  page.attachShadow({ mode: 'open' }).append(report.documentElement);
+  document.getElementById(PAGE_ID)?.remove();
+  document.body.append(page);
+  print();
+
+  // A phone is still printing after `afterprint`, so the report stays until the app is used again.
+  const waiting = new AbortController();
+  const remove = () => {
+    waiting.abort();
+    page.remove();
+    document.title = title;
+  };
+  for (const event of ['pointerdown', 'keydown']) {
+    addEventListener(event, remove, { signal: waiting.signal, capture: true });
+  }
 }

@@ -1,9 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState, Platform } from 'react-native';
+import { modelName } from 'expo-device';
+import { AppState } from 'react-native';
 
 export const canChooseServer: boolean = true;
 export const defaultAddress: string = process.env.EXPO_PUBLIC_SERVER_URL || 'http://localhost:3000';
-export const deviceName: string = Platform.OS === 'ios' ? 'iPhone or iPad' : 'Android device';
+/** Such as "Pixel 8". The name that its owner gave it often holds their own. */
+export const deviceName: string = modelName ?? 'Phone or tablet';
 
 /** Calls `listener` on return to the foreground and whenever the network comes, goes or changes. */
 export function watchDevice(listener: () => void): () => void {

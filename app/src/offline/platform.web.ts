@@ -1,6 +1,12 @@
+import Constants from 'expo-constants';
+
+/** An iPhone also says that it is like a Mac, and Android that it is Linux. */
+const SYSTEMS = ['iPhone', 'iPad', 'Android', 'Windows', 'Mac', 'Linux'];
+const system = SYSTEMS.find((name) => navigator.userAgent.includes(name));
+
 export const canChooseServer: boolean = false;
 export const defaultAddress: string = window.location.origin;
-export const deviceName: string = 'Web browser';
+export const deviceName: string = `${Constants.deviceName ?? 'Browser'} on ${system ?? 'a computer'}`;
 
 export function watchDevice(listener: () => void): () => void {
   const watching = new AbortController();
