@@ -38,7 +38,10 @@ export function attendToFirst({ store }: Form, messages: FieldMessages): void {
   }
 }
 
-/** Puts messages under their fields, each until its field changes or the form is sent again. */
+/**
+ * Puts messages under their fields until the form is sent again or changes, since any value may be
+ * the cause. Mending one field's message leaves those of the others.
+ */
 export function showFieldErrors(form: Form, messages: FieldMessages): void {
   const { values, submissionAttempts: attempt } = form.store.state;
   useRefusal.setState({ store: form.store, attempt, values, messages });
@@ -59,12 +62,13 @@ export function useField<T>() {
   const { store } = field.form;
   const value = useStore(field.store, (state) => state.value);
   const ownError = useStore(field.store, (state) => messageOf(state.meta.errors));
-  const attempt = useStore(store, (state) => state.submissionAttempts);
-  const refusal = useRefusal((last) =>
-    last.store === store && last.attempt === attempt && last.values?.[name] === value
-      ? last.messages?.[name]
-      : undefined,
-  );
+  const last = useRefusal();
+  const refusal = useStore(store, ({ values, submissionAttempts }) => {
+    if (last.store !== store || last.attempt !== submissionAttempts) return undefined;
+    const changed = Object.keys(values).filter((key) => values[key] !== last.values?.[key]);
+    const stands = changed.every((key) => key !== name && last.messages?.[key]);
+    return stands ? last.messages?.[name] : undefined;
+  });
 
   const reveal = useContext(RevealContext);
   const frameRef = useRef<View>(null);

@@ -11,7 +11,6 @@ import {
   quoted,
   type Redemption,
   type Reward,
-  type Snapshot,
 } from '@chores/core';
 import { edit } from '@/stores/family';
 import { confirmed } from '@/stores/sheetStore';
@@ -26,9 +25,6 @@ export const titleOf = (request: ChildRequest): string =>
 
 export const newestFirst = <Request extends ChildRequest>(requests: readonly Request[]) =>
   [...requests].sort((a, b) => b.at.localeCompare(a.at));
-
-export const allRequests = ({ redemptions, proposals }: Snapshot): ChildRequest[] =>
-  newestFirst([...redemptions, ...proposals]);
 
 export const useWaitingRequestCount = (): number =>
   useFamily(

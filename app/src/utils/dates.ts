@@ -1,4 +1,4 @@
-import { daysBetween, MINUTE_MS, plusMs } from '@chores/core';
+import { daysBetween, MINUTE_MS, plusDays, plusMs } from '@chores/core';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { getCalendars } from 'expo-localization';
@@ -27,6 +27,17 @@ export const WEEKDAY_PRESETS = [
 /** The device's own calendar day and time of day, as plain strings. */
 export const toPlainDate = (date: Date): string => format(date, 'yyyy-MM-dd');
 export const toPlainTime = (date: Date): string => format(date, 'HH:mm');
+
+/**
+ * `HH:mm` as a Date for a phone's picker. It is today's, because JavaScript and the system can
+ * disagree on a zone's offset in earlier years, or tomorrow's when a clock change skips an hour.
+ */
+export function fromPlainTime(time: string): Date {
+  const today = toPlainDate(new Date());
+  const offsetAt = (clock: string) => parseISO(`${today}T${clock}`).getTimezoneOffset();
+  const steady = offsetAt('00:00') === offsetAt('23:59');
+  return parseISO(`${steady ? today : plusDays(today, 1)}T${time}`);
+}
 
 /** "Mon 4 Jan" for `YYYY-MM-DD`, or any other date-fns pattern. */
 export const formatDate = (date: string, pattern = 'EEE d MMM'): string =>

@@ -17,9 +17,20 @@ export function hoursOf({ start, end }: Lesson): string {
 
 const USUAL_MINUTES = 45;
 
+const minutesOf = (time: string) => Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+/** In minutes. Undefined while a time is missing, or the end is not after the start. */
+export const lengthOf = (start: string | null, end: string | null): number | undefined =>
+  start && end && start < end ? minutesOf(end) - minutesOf(start) : undefined;
+
+/** A lesson never runs past midnight. */
+export function endAfter(start: string, minutes = USUAL_MINUTES): string {
+  const end = plusMinutes(start, minutes);
+  return end > start ? end : '23:59';
+}
+
 /** The times that a new lesson opens with: straight after the last of its day. */
 export function nextSlot(dayLessons: readonly Lesson[]): Pick<Lesson, 'start' | 'end'> {
   const start = dayLessons.at(-1)?.end ?? '08:00';
-  const end = plusMinutes(start, USUAL_MINUTES);
-  return { start, end: end > start ? end : '23:59' };
+  return { start, end: endAfter(start) };
 }

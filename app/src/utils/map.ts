@@ -8,6 +8,7 @@ import {
   westernDigits,
   wrappedLng,
 } from '@chores/core';
+import { pair } from '@mapbox/sexagesimal';
 
 /** A place and what lies around it. */
 export type Area = Place & { radiusM?: number };
@@ -131,16 +132,20 @@ export function roundDistance(camera: Camera, mostPixels: number) {
   return { metres, pixels: metres / metresPerPixel(camera) };
 }
 
-const DEGREES = /([-−]?)(\d+(?:[.,]\d+)?)[\s°]*([NSEW]?)/gi;
+/** What the library would guess at: two points in a number, a minus beside a letter or on 0°. */
+const UNCLEAR = /\.\d*\.|-.*[NSEW]|[NSEW].*-|-0+[°º˚]\s*\d/i;
+/** No compass letters, or one for each axis. */
+const SIDES = /^([NS][EW]|[EW][NS])?$/i;
 
-/** Reads "52.52, 13.405", "52,52 13,405" or "33.9° S, 18.4° E", as map apps copy them. */
+/** Reads "52.52, 13.405", "52,52 13,405", "S 33.9 E 18.4" or 52°31′12″N 13°24′18″E, and no other text. */
 export function readPlace(text: string): Place | undefined {
-  const numbers = [...westernDigits(text).matchAll(DEGREES)].map(
-    ([, minus, digits = '', side = '']) =>
-      Number(digits.replace(',', '.')) * (minus || /[SW]/i.test(side) ? -1 : 1),
-  );
-  const [lat, lng] = numbers;
-  return numbers.length === 2 ? place.safeParse({ lat, lng }).data : undefined;
+  const plain = westernDigits(text)
+    .replace(/[−–]/g, '-')
+    .replace(/[()[\]+;\p{Cf}]/gu, ' ');
+  const pointed = plain.includes('.') ? plain : plain.replace(/(\d),(\d)/g, '$1.$2');
+  if (UNCLEAR.test(pointed) || !SIDES.test(pointed.replace(/[^NSEW]/gi, ''))) return undefined;
+  const [lat, lng] = pair(pointed) ?? [];
+  return place.safeParse({ lat, lng }).data;
 }
 
 /** To about a metre. */

@@ -43,7 +43,7 @@ const FILLERS = new Set(['', 'a', 'an', 'the', 'my', 'your', 'his', 'her', 'thei
 /** The same for "Make your bed", "make the bed!" and "Make bed 🛏️". */
 const gistOf = (title: string): string =>
   comparable(title)
-    .split(/\W+/)
+    .split(/[^\p{L}\p{N}]+/u)
     .filter((word) => !FILLERS.has(word))
     .join(' ');
 

@@ -8,6 +8,14 @@ export function fitsIn(text: string, characters: number): boolean {
   return text.length <= characters * UNITS_PER_CHARACTER && countGraphemes(text) <= characters;
 }
 
+/** As many whole words as fit, or else as many characters. */
+export function shortened(text: string, characters: number): string {
+  if (fitsIn(text, characters)) return text;
+  const start = [...splitGraphemes(text)].slice(0, characters + 1);
+  const space = start.lastIndexOf(' ');
+  return start.slice(0, space > 0 ? space : characters).join('');
+}
+
 export const firstCharacter = (text: string): string => splitGraphemes(text).next().value ?? '';
 
 /** The zero of Arabic, Persian, Devanagari, Bengali, Thai and full-width keyboards. */

@@ -119,7 +119,7 @@ export function CareAppSetup({ child }: { child: Child }) {
         <Banner
           tone="points"
           title="A phone cannot reach this server"
-          text={`${serverUrl} works only on the computer that runs it. Start it with HOST=0.0.0.0, and with PUBLIC_URL set to an address that phones can reach.`}
+          text={`${serverUrl} works only on the computer that runs it. Ask whoever set it up to give it an address that phones can reach.`}
         />
       ) : null}
       <SetupSteps

@@ -63,8 +63,8 @@ export function InvitationCard({
             />
           ) : (
             <Text variant="caption" center>
-              A link to this address would work only on this computer. Start the server with
-              PUBLIC_URL set to get one.
+              There is no link, because the app opens only on this computer so far. Whoever set it
+              up can open it to other devices.
             </Text>
           )}
         </View>

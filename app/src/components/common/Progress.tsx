@@ -73,6 +73,25 @@ function useGlide(target: number): number {
   return reduced ? target : shown;
 }
 
+/** Words that large text has made too big for the hole of a ring are scaled to fit it. */
+function Hole({ diameter, children }: { diameter: number; children: ReactNode }) {
+  const [diagonal, setDiagonal] = useState(0);
+  return (
+    <View className="absolute items-center" style={{ width: 3 * diameter }}>
+      <View
+        testID="ring-words"
+        className="items-center"
+        style={{ transform: [{ scale: diameter / Math.max(diameter, diagonal) }] }}
+        onLayout={({ nativeEvent: { layout } }) =>
+          setDiagonal(Math.hypot(layout.width, layout.height))
+        }
+      >
+        {children}
+      </View>
+    </View>
+  );
+}
+
 /** A ring that fills clockwise from the top. */
 export function ProgressRing({ size = 88, pending = 0, children, ...props }: ProgressRingProps) {
   const { bright } = useShades(props.tone ?? 'brand', props.color);
@@ -97,7 +116,7 @@ export function ProgressRing({ size = 88, pending = 0, children, ...props }: Pro
   return (
     <View
       {...progressRole(props)}
-      className="items-center justify-center"
+      className="items-center justify-center overflow-hidden"
       style={{ width: size, height: size }}
     >
       <View className="absolute" style={{ transform: [{ rotate: '-90deg' }] }}>
@@ -107,7 +126,7 @@ export function ProgressRing({ size = 88, pending = 0, children, ...props }: Pro
           {share > 0 && <Circle {...arc(share)} />}
         </Svg>
       </View>
-      {children}
+      <Hole diameter={size - 2 * strokeWidth}>{children}</Hole>
     </View>
   );
 }

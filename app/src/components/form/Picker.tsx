@@ -5,7 +5,7 @@ import { useState } from 'react';
 import { Keyboard, Platform, View } from 'react-native';
 import { Button, Icon, Sheet, Text, Touchable } from '@/components/common';
 import { useColors } from '@/hooks/useColors';
-import { formatDay, formatTime, toPlainDate, toPlainTime } from '@/utils/dates';
+import { formatDay, formatTime, fromPlainTime, toPlainDate, toPlainTime } from '@/utils/dates';
 
 export interface PickerProps {
   mode: 'date' | 'time';
@@ -21,12 +21,7 @@ export interface PickerProps {
 
 const MODES = {
   date: { read: parseISO, write: toPlainDate, show: formatDay },
-  // On a day when no clocks change, so that every time exists.
-  time: {
-    read: (time: string) => parseISO(`2001-01-15T${time}`),
-    write: toPlainTime,
-    show: formatTime,
-  },
+  time: { read: fromPlainTime, write: toPlainTime, show: formatTime },
 };
 
 /** The phone's own picker: Android's dialog, or the iPhone's calendar or wheels in a sheet. */
@@ -42,7 +37,7 @@ export function Picker({ mode, label, value, onChange, placeholder, min, max }: 
 
   const open = () => {
     Keyboard.dismiss();
-    const start = value ? read(value) : new Date();
+    const start = read(value || write(new Date()));
     if (Platform.OS === 'ios') return setDraft(start);
     DateTimePickerAndroid.open({
       mode,

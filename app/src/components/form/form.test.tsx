@@ -1,4 +1,4 @@
-import { refused } from '@chores/core';
+import { Refusal, refused } from '@chores/core';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Platform } from 'react-native';
 import { z } from 'zod';
@@ -8,6 +8,7 @@ import { Screen } from '@/components/common';
 import { useFormDirty, useLeaveGuard } from '@/hooks/useEditing';
 import { useSchemaForm } from './Form';
 import { readNumber } from './NumberField';
+import { Picker } from './Picker';
 
 const schema = z.object({
   title: z.string().trim().min(1, 'Enter a title.'),
@@ -98,6 +99,35 @@ test('a time from the phone’s picker is saved as a plain string', async () => 
   }
   await press('Save');
   expect(save).toHaveBeenCalledWith(expect.objectContaining({ time: '07:05' }));
+});
+
+test('the phone’s picker opens a time on a day with today’s offset', async () => {
+  await renderScreen(() => (
+    <Picker mode="time" label="Time" value="07:05" onChange={() => {}} onFocusChange={() => {}} />
+  ));
+  await press(/^Time, /);
+  const { value } =
+    Platform.OS === 'ios'
+      ? screen.getByTestId('picker').props
+      : DateTimePickerAndroid.open.mock.lastCall[0];
+  expect([value.getHours(), value.getMinutes()]).toEqual([7, 5]);
+  expect(Math.abs(value - Date.now())).toBeLessThan(2 * 24 * 3_600_000);
+});
+
+test('a refusal goes when any value changes, except one that has a message of its own', async () => {
+  const fields = { title: 'That title is taken.', points: 'That is too many.' };
+  save.mockRejectedValueOnce(new Refusal(400, { code: 'invalid', message: 'No.', fields }));
+  save.mockRejectedValueOnce(refused('taken', fields.title, 'title'));
+  await renderScreen(Editor);
+  await type('Title', 'Dishes');
+  await press('Save');
+  await type('Points', '5');
+  expect(screen.queryByText(fields.points)).toBeNull();
+  expect(screen.getByText(fields.title)).toBeOnTheScreen();
+  await press('Save');
+  expect(screen.getByText(fields.title)).toBeOnTheScreen();
+  await type('Points', '6');
+  expect(screen.queryByText(fields.title)).toBeNull();
 });
 
 test.each([

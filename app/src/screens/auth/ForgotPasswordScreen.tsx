@@ -128,7 +128,7 @@ function ResetByOperator({ typed }: { typed: string }) {
       <Banner
         icon="server"
         title="Ask whoever runs your server"
-        text="This server sends no e-mail. They can give you a code with its reset-code command."
+        text="This server sends no e-mail. They can give you a reset code."
       />
       <NewPasswordForm email={typed} />
     </>

@@ -23,8 +23,9 @@ import { RequestRow } from '@/components/rewards/RequestRow';
 import { RewardRow } from '@/components/rewards/RewardRow';
 import { Wallet } from '@/components/rewards/Wallet';
 import { LOOKS } from '@/constants/looks';
-import { useFamily, useSelectedChild } from '@/hooks/useFamily';
-import { allRequests, usePiggyBank, useRewards } from '@/hooks/useRewards';
+import { useSelectedChild } from '@/hooks/useFamily';
+import { useRequests } from '@/hooks/useRequests';
+import { usePiggyBank, useRewards } from '@/hooks/useRewards';
 import { edit, refresh } from '@/stores/family';
 import { toast } from '@/stores/toastStore';
 
@@ -118,8 +119,9 @@ function OwnWallet({ child }: { child: Child }) {
 
 export function StoreScreen() {
   const child = useSelectedChild();
-  const lists = { rewards: useRewards(), requests: useFamily(allRequests) };
-  const [shown, setShown] = useState<keyof typeof lists>('rewards');
+  const [shown, setShown] = useState<keyof typeof EMPTY>('rewards');
+  const rewards = useRewards();
+  const requests = useRequests(shown === 'requests' ? ['redemptions', 'proposals'] : []);
 
   return (
     <Screen
@@ -134,7 +136,7 @@ export function StoreScreen() {
             <SegmentedControl label="Show" options={LISTS} value={shown} onChange={setShown} />
           </>
         }
-        items={lists[shown]}
+        {...(shown === 'requests' ? requests : { items: rewards })}
         keyOf={({ id }) => id}
         renderItem={(item) =>
           'status' in item ? (

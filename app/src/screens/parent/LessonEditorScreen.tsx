@@ -7,7 +7,7 @@ import {
   patchBetween,
   quoted,
 } from '@chores/core';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Card, Text } from '@/components/common';
 import { Deleted, Editor } from '@/components/editor/Editor';
@@ -18,7 +18,7 @@ import { edit } from '@/stores/family';
 import { useParams } from '@/stores/navigation';
 import { confirmed } from '@/stores/sheetStore';
 import { WEEKDAYS } from '@/utils/dates';
-import { hoursOf, nextSlot } from '@/utils/lessons';
+import { endAfter, hoursOf, lengthOf, nextSlot } from '@/utils/lessons';
 
 interface OtherLessonsProps {
   childId: string;
@@ -87,6 +87,15 @@ function LessonForm({ opened, blank }: { opened?: Lesson; blank: Omit<Lesson, 'i
   });
   const leave = useLeaveGuard(useFormDirty(form));
   const { weekday } = useFormValues(form);
+  // Kept apart from the times, which a browser empties or runs through while one is typed.
+  const minutes = useRef(lengthOf(defaultValues.start, defaultValues.end));
+  const moveEnd = ({ value: start }: { value: string | null }) => {
+    if (!start) return;
+    form.setFieldValue('end', endAfter(start, minutes.current), { dontRunListeners: true });
+  };
+  const keepLength = ({ value: end }: { value: string | null }) => {
+    minutes.current = lengthOf(form.getFieldValue('start'), end) ?? minutes.current;
+  };
   const remove = opened && {
     label: 'Delete lesson',
     onPress: () => void deleteLesson(opened).then((deleted) => deleted && leave()),
@@ -105,8 +114,12 @@ function LessonForm({ opened, blank }: { opened?: Lesson; blank: Omit<Lesson, 'i
       <form.AppField name="weekday">
         {(field) => <field.ChoiceField label="Day" options={DAYS} />}
       </form.AppField>
-      <form.AppField name="start">{(field) => <field.TimeField label="Start" />}</form.AppField>
-      <form.AppField name="end">{(field) => <field.TimeField label="End" />}</form.AppField>
+      <form.AppField name="start" listeners={{ onChange: moveEnd }}>
+        {(field) => <field.TimeField label="Start" />}
+      </form.AppField>
+      <form.AppField name="end" listeners={{ onChange: keepLength }}>
+        {(field) => <field.TimeField label="End" />}
+      </form.AppField>
       <OtherLessons childId={defaultValues.childId} weekday={weekday} except={opened?.id} />
     </Editor>
   );

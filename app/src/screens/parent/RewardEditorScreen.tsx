@@ -1,5 +1,6 @@
 import {
   isUndecided,
+  LIMITS,
   memberName,
   patchBetween,
   type Proposal,
@@ -7,6 +8,7 @@ import {
   type Reward,
   type RewardInput,
   rewardInput,
+  shortened,
 } from '@chores/core';
 import { Banner } from '@/components/common';
 import { Deleted, Editor } from '@/components/editor/Editor';
@@ -49,7 +51,7 @@ function RewardForm({ opened, idea }: { opened?: Reward; idea?: Proposal }) {
   const form = useSchemaForm({
     schema: rewardInput,
     defaultValues: {
-      name: opened?.name ?? idea?.text ?? '',
+      name: opened?.name ?? shortened(idea?.text ?? '', LIMITS.rewardName),
       cost: opened?.cost ?? null,
       stock: opened?.stock ?? null,
     },

@@ -13,7 +13,8 @@ import { confirmed } from '@/stores/sheetStore';
 import { toast } from '@/stores/toastStore';
 import { formatPlace, readPlace } from '@/utils/map';
 
-const CENTRE_ERROR = 'Tap the map, or enter a latitude and a longitude such as 52.52, 13.405.';
+const CENTRE_ERROR =
+  'Tap the map, or enter a latitude and a longitude such as 52.52, 13.405. An address cannot be looked up.';
 
 const schema = zoneFields.omit({ lat: true, lng: true }).extend({
   centre: z

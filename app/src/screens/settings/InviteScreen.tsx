@@ -2,7 +2,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { messageOf } from '@/api/errors';
 import { InvitationCard } from '@/components/caregivers/InvitationCard';
-import { EmptyState, ErrorState, Screen, Skeleton } from '@/components/common';
+import { Button, EmptyState, ErrorState, Screen, Skeleton } from '@/components/common';
 import { useApiCall, useApiQuery } from '@/hooks/useApi';
 import { useFamily } from '@/hooks/useFamily';
 import { useParams } from '@/stores/navigation';
@@ -18,6 +18,22 @@ function NewInvitation({ onMade }: { onMade: (id: string) => void }) {
   return error ? <ErrorState title="No code yet" text={error} onRetry={make} /> : <Loading />;
 }
 
+/** Every live code opens the family, so a visit shows one's own before it makes another. */
+function OwnInvitation({ onFound }: { onFound: (id: string) => void }) {
+  const { data, error, isFetchedAfterMount, refetch } = useApiQuery('listInvitations', {});
+  const id = isFetchedAfterMount && !error && data?.items.find(({ code }) => code)?.id;
+  const show = useEffectEvent(onFound);
+  useEffect(() => {
+    if (id) show(id);
+  }, [id]);
+  if (error) {
+    return (
+      <ErrorState title="No code yet" text={messageOf(error)} onRetry={() => void refetch()} />
+    );
+  }
+  return isFetchedAfterMount && !id ? <NewInvitation onMade={onFound} /> : <Loading />;
+}
+
 function MadeInvitation({ id, onAgain }: { id: string; onAgain: () => void }) {
   const navigation = useNavigation();
   const { data, error, isFetchedAfterMount, refetch } = useApiQuery('listInvitations', {});
@@ -26,7 +42,14 @@ function MadeInvitation({ id, onAgain }: { id: string; onAgain: () => void }) {
   const newcomer = caregivers.find((one) => !atFirst.some((other) => other.id === one.id));
   const open = data?.items.find((one) => one.id === id);
 
-  if (open?.code) return <InvitationCard code={open.code} expiresAt={open.expiresAt} />;
+  if (open?.code) {
+    return (
+      <>
+        <InvitationCard code={open.code} expiresAt={open.expiresAt} />
+        <Button label="Invite somebody else" edits variant="secondary" onPress={onAgain} />
+      </>
+    );
+  }
   if (error) return <ErrorState text={messageOf(error)} onRetry={() => void refetch()} />;
   if (!isFetchedAfterMount) return <Loading />;
   return newcomer ? (
@@ -54,9 +77,15 @@ export function InviteScreen() {
   // In the address, so that a reload shows the same code rather than making another.
   const show = (invitationId?: string) =>
     navigation.dispatch(CommonActions.setParams({ invitationId }));
+  const [another, setAnother] = useState(false);
+  const again = () => {
+    setAnother(true);
+    show();
+  };
+  const coming = another ? <NewInvitation onMade={show} /> : <OwnInvitation onFound={show} />;
   return (
     <Screen title="Invite caregiver">
-      {id ? <MadeInvitation id={id} onAgain={() => show()} /> : <NewInvitation onMade={show} />}
+      {id ? <MadeInvitation id={id} onAgain={again} /> : coming}
     </Screen>
   );
 }
