@@ -99,7 +99,7 @@ test('three caregivers in three time zones share one family', async ({ family, o
     await expect.poll(async () => (await family.instance(cat.on(MONDAY))).status).toBe('open');
     await goOnline(gran);
     await expect(refusal(gran)).toContainText(
-      'Already sent back by Alex today at 10:00 (Berlin time).',
+      'Already sent back by Alex today at 10:00 AM (Berlin time).',
     );
     await expect(gran.getByTestId('balance')).toHaveText('10');
     await check(gran, 'lost-decision');

@@ -45,7 +45,7 @@ test('10: after the trial the Map is the Subscription screen and tasks are read-
   await expect(heading('Subscription needed')).toBeVisible();
   await button(page, 'Back').click();
   await button(page, 'Settings').click();
-  await button(page, 'Invite caregiver').click();
+  await button(page, 'Invite caregiver, needs a subscription').click();
   await expect(heading('Subscription needed')).toBeVisible();
   await button(page, 'Back').click();
   await button(page, 'Back').click();

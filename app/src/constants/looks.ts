@@ -38,12 +38,22 @@ export const MEDALS: Record<BadgeType, { icon: IconName; tone: Tone }> = {
 export const ALERT_LOOKS: Record<AlertType, { label: string; icon: IconName; tone: Tone }> = {
   sos: { label: 'SOS', icon: 'warning', tone: 'danger' },
   care_link_ended: { label: 'Care app disconnected', icon: 'unlink', tone: 'danger' },
-  approval: { label: 'Work to approve', icon: 'checkmark-circle', tone: 'brand' },
-  redemption: { label: 'Rewards chosen', ...LOOKS.reward },
+  approval: { label: 'Work to approve, and notes', icon: 'checkmark-circle', tone: 'brand' },
+  redemption: { label: 'Rewards and savings goals', ...LOOKS.reward },
   proposal: { label: 'Reward ideas', ...LOOKS.proposal },
   zone_enter: { label: 'Arriving at a zone', icon: 'location', tone: 'learning' },
   zone_exit: { label: 'Leaving a zone', icon: 'walk', tone: 'routine' },
   report_ready: { label: 'Weekly report', icon: 'stats-chart', tone: 'brand' },
-  caregiver_joined: { label: 'New caregivers', icon: 'person-add', tone: 'info' },
+  caregiver_joined: { label: 'Changes of caregiver', icon: 'people', tone: 'info' },
   trial_ending: { label: 'Trial and subscription', icon: 'hourglass', tone: 'points' },
+};
+
+/** By `what.kind`, for news that the icon of its type would misrepresent. */
+export const NEWS_LOOKS: Partial<Record<string, { icon: IconName; tone: Tone }>> = {
+  noted: { icon: 'chatbubble', tone: 'info' },
+  goal_reached: LOOKS.piggyBank,
+  goal_bought: LOOKS.piggyBank,
+  goal_cleared: LOOKS.piggyBank,
+  trial_ended: { icon: 'lock-closed', tone: 'danger' },
+  lapsed: { icon: 'lock-closed', tone: 'danger' },
 };

@@ -6,6 +6,8 @@ export interface Action {
   label: string;
   onPress: () => void;
   icon?: IconName;
+  /** As a button's, where it is drawn as one. */
+  edits?: boolean;
 }
 
 export interface Option<T> {

@@ -10,6 +10,7 @@ import { activeClient } from '../offline/activeClient';
 import type { DataClient } from '../offline/dataClient';
 import type { FamilyState } from '../offline/familyState';
 import { bestEffort } from '../offline/storage/rows';
+import { wordsFor } from '../utils/messages';
 import { notifications } from './pushNotifications';
 import type { Delivery, PushGateway } from './pushTypes';
 
@@ -64,9 +65,11 @@ export function startPushes(client: DataClient): () => void {
   let registeredAs: string | null = null;
   let reminding: ReturnType<typeof setTimeout> | undefined;
 
-  function deliver(push: Delivery, post: boolean): void {
+  function deliver(sent: Delivery, post: boolean): void {
+    const { view } = client.family.getState();
+    const push = { ...sent, ...wordsFor(view?.me.id ?? null, sent) };
     const isRepeat = !push.alarm && seen.includes(push.id);
-    if (isRepeat || isDealtWith(push, client.family.getState().view)) return;
+    if (isRepeat || isDealtWith(push, view)) return;
     seen = [...seen.slice(1 - MOST_REMEMBERED), push.id];
     for (const handler of handlers) handler(push);
     if (post) bestEffort(notifications.show(push));

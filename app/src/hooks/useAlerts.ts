@@ -11,7 +11,7 @@ import {
 } from '@chores/core';
 import { useMemo } from 'react';
 import { ALERT_LOOKS } from '@/constants/looks';
-import { edit } from '@/stores/family';
+import { currentFamily, edit } from '@/stores/family';
 import { navigationRef } from '@/stores/navigation';
 import { showError } from '@/stores/toastStore';
 import { formatTime } from '@/utils/dates';
@@ -55,8 +55,10 @@ export function useAlerts() {
 export const markRead = (body: ReadMark): void =>
   void edit('markAlertsRead', { body }).catch(showError);
 
-function showSubject({ kind, childId, refId }: Pick<Push, 'kind' | 'childId' | 'refId'>): void {
+function showSubject({ kind, childId, refId, what }: Omit<Push, 'id' | 'title' | 'body'>): void {
   const child = childId ? { childId } : {};
+  if (childId && what?.kind.startsWith('goal_'))
+    return navigationRef.navigate('PiggyBank', { childId });
   switch (kind) {
     case 'approval':
       return navigationRef.navigate('Approve', { instanceId: refId });
@@ -72,8 +74,11 @@ function showSubject({ kind, childId, refId }: Pick<Push, 'kind' | 'childId' | '
     case 'redemption':
       if (childId) selectChild(childId);
       return navigationRef.navigate('Rewards');
-    case 'report_ready':
-      return navigationRef.navigate('Report', { week: refId });
+    case 'report_ready': {
+      // The alert counts all the children's work, and so must the page that it opens.
+      const isOneChild = currentFamily()?.children.length === 1;
+      return navigationRef.navigate(isOneChild ? 'Report' : 'FamilyReport', { week: refId });
+    }
     case 'trial_ending':
       return navigationRef.navigate('Subscription');
     case 'caregiver_joined':
@@ -81,9 +86,9 @@ function showSubject({ kind, childId, refId }: Pick<Push, 'kind' | 'childId' | '
   }
 }
 
-export function openAlert({ id, seq, type, childId, refId, read }: Alert): void {
+export function openAlert({ id, seq, type, childId, refId, what, read }: Alert): void {
   if (!read) markRead({ id, upTo: seq });
-  showSubject({ kind: type, childId, refId });
+  showSubject({ kind: type, childId, refId, what });
 }
 
 export function openPush(push: Push): void {

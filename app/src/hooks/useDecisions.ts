@@ -12,7 +12,10 @@ import { hasCode, messageOf } from '@/api/errors';
 import { currentFamily, currentTime, edit } from '@/stores/family';
 import { choose, confirm } from '@/stores/sheetStore';
 import { celebrate, toast } from '@/stores/toastStore';
+import { formatDay } from '@/utils/dates';
+import { dotted } from '@/utils/text';
 import { pointsIn } from '@/utils/work';
+import { useUnlessLocked } from './useLockable';
 
 /** Resolves to whether the decision was taken. Somebody else being first is news, not a fault. */
 export async function decide(action: () => Promise<void>): Promise<boolean> {
@@ -96,47 +99,65 @@ export const approveAll = (work: readonly TaskInstance[]) =>
     offerUndo(message, () => undoBatches(decisionIds));
   });
 
-async function settle(instance: TaskInstance, childName: string) {
-  const choice = await choose({
+/** "Mia · Mon 4 Jan", since a title alone is the same on every day and for every child. */
+const whoseAndWhen = (instance: TaskInstance) =>
+  dotted(childNameOf(instance), formatDay(instance.date, currentFamily()?.today));
+
+/** Whether its attempts hold more than its row shows. */
+const hasMoreToRead = ({ attempts, status }: TaskInstance): boolean =>
+  attempts.length > (status === 'approved' ? 1 : 0) ||
+  attempts.some(({ note, comment }) => note ?? comment);
+
+async function settle(instance: TaskInstance, read: () => void) {
+  const reading = { value: read, label: 'See earlier attempts', icon: 'chatbubbles' } as const;
+  const choice = await choose<(instance: TaskInstance) => unknown>({
     title: instance.title,
+    message: whoseAndWhen(instance),
     options: [
       {
-        value: 'done',
+        value: markDone,
         label: 'Mark done',
-        hint: `${childName} gets ${plural(instance.points, 'point')}`,
+        hint: `${childNameOf(instance)} gets ${plural(instance.points, 'point')}`,
         icon: 'checkmark-circle',
       },
       {
-        value: 'excuse',
+        value: excuseWork,
         label: 'Excuse',
         hint: 'No points, and the streak is safe',
         icon: 'remove-circle',
       },
+      ...(hasMoreToRead(instance) ? [reading] : []),
     ],
   });
-  if (choice === 'done') await markDone(instance);
-  if (choice === 'excuse') await excuseWork(instance);
+  await choice?.(instance);
 }
 
-async function askToUndo(instance: TaskInstance, childName: string) {
-  const approved = instance.status === 'approved';
+export const undoLabel = ({ status }: TaskInstance): string =>
+  status === 'approved' ? 'Undo approval' : 'Undo excuse';
+
+export async function askToUndo(instance: TaskInstance) {
+  const childName = childNameOf(instance);
+  const effect =
+    instance.status === 'approved'
+      ? `Undoing the approval takes ${plural(instance.points, 'point')} back from ${childName}.`
+      : `Undoing the excuse puts this back on ${childName}’s list.`;
   const sure = await confirm({
     title: instance.title,
-    message: approved
-      ? `Undoing the approval takes ${plural(instance.points, 'point')} back from ${childName}.`
-      : `Undoing the excuse puts this back on ${childName}’s list.`,
-    confirmLabel: approved ? 'Undo approval' : 'Undo excuse',
+    message: `${whoseAndWhen(instance)}\n${effect}`,
+    confirmLabel: undoLabel(instance),
   });
   if (sure) await undoDecision(instance, instance.decisionId);
 }
 
-/** What a caregiver's tap on a task does: settle it, review it, or undo its decision. */
+/** What a caregiver's tap on a task does: settle it, show what was written, or undo its decision. */
 export function useInstanceActions(): (instance: TaskInstance) => void {
   const navigation = useNavigation();
+  const offerToSettle = useUnlessLocked(settle);
+  const offerToUndo = useUnlessLocked(askToUndo);
   return (instance) => {
-    const childName = childNameOf(instance);
-    if (isNotDone(instance)) void settle(instance, childName);
-    else if (canUndo(instance, currentTime())) void askToUndo(instance, childName);
-    else navigation.navigate('Approve', { instanceId: instance.id });
+    const read = () => navigation.navigate('Approve', { instanceId: instance.id });
+    if (isNotDone(instance)) offerToSettle(instance, read);
+    else if (canUndo(instance, currentTime()) && !hasMoreToRead(instance)) offerToUndo(instance);
+    else read();
   };
 }

@@ -26,5 +26,7 @@ export function useLockable<Props extends Lockable>(
   };
 }
 
-/** The handler of a control that adds something: `add`, or the way to unlock. */
-export const useUnlessLocked = (add: () => void): (() => void) => useContext(UnlockContext) ?? add;
+/** For a control with no room for a padlock: `change`, or the way to unlock. */
+export const useUnlessLocked = <Args extends unknown[]>(
+  change: (...args: Args) => unknown,
+): ((...args: Args) => void) => useContext(UnlockContext) ?? change;

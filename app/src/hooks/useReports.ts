@@ -5,7 +5,6 @@ import {
   lastSyncedWeek,
   laterOf,
   standInSource,
-  unlistedPoints,
   weekEndOf,
   type WeeklyReport,
   weeklyReport,
@@ -44,8 +43,6 @@ export function useWeek(): Week {
 
 export interface ReportState {
   report?: WeeklyReport;
-  /** Points that moved on this device, and that the server's statement does not list yet. */
-  unlisted: number;
   /** The day of a stored answer that ended before days which the device no longer holds. */
   incompleteSince: string | null;
   failed: boolean;
@@ -78,8 +75,6 @@ export function useReports<const Ids extends readonly string[]>(childIds: Ids, w
       stored && stored.today <= weekEndOf(weekStart) && stored.today <= (view.partialUntil ?? '');
     return {
       report: source && weeklyReport(source, offsets),
-      // Online, the answer that lists them is on its way.
-      unlisted: source && (failed || !online) ? unlistedPoints(source, view) : 0,
       incompleteSince: failed && hasGap ? stored.today : null,
       failed,
       retry: () => void refetch(),

@@ -11,12 +11,22 @@ import type { InputOf } from '@/api/types';
 import { activeClient } from '@/offline/activeClient';
 import { bodyOf, splitClash, type Values } from '@/offline/clashes';
 import { type Detail, detailsOf } from '@/utils/editDetails';
+import { refusalInWords } from '@/utils/messages';
 import { choose } from './sheetStore';
 
 /** An edit's changed fields, and the record as somebody else has meanwhile left it. */
 export interface Clash {
   patch: Values;
   current: Values;
+}
+
+function reworded(error: unknown): unknown {
+  const { view } = activeClient().family.getState();
+  if (!view || !(error instanceof Refusal) || !error.details.decidedAt) return error;
+  return new Refusal(error.status, {
+    ...error.details,
+    message: refusalInWords(error.details, view),
+  });
 }
 
 export const withBody = (input: unknown, body: Values) =>
@@ -87,7 +97,7 @@ export async function saveSettling(
     const current = error instanceof Refusal && error.details.current;
     const { queued, refused } = client.family.getState();
     const parts = current && splitClash({ name, input }, current, [...queued, ...refused]);
-    if (!parts) throw error;
+    if (!parts) throw reworded(error);
     const { agreed, disputed } = parts;
     if (!disputed) return agreed && saveSettling(name, withBody(input, agreed), replacedKey);
 

@@ -32,19 +32,54 @@ export interface PartProps {
 
 // The words and looks that the screen, the printed page and the spreadsheet share.
 
-/** `later` is work whose date has not come, and which counts nowhere yet. */
-export type Outcome = keyof WorkCounts | 'later';
+/** `early` and `later` are approved and open work whose date has not come, so it counts nowhere yet. */
+export type Outcome = keyof WorkCounts | 'early' | 'later';
 
 export const OUTCOMES = {
   ...STATUS_LOOKS,
+  early: { label: 'Approved early', tone: 'brand', icon: 'play-forward' },
   later: { label: 'Due later', tone: 'neutral', icon: 'arrow-forward' },
 } as const;
 
 /** What `assigned` is made of, from the foot of a bar up. */
 export const ASSIGNED = ['done', 'waiting', 'missed', 'open'] as const;
 
+const AHEAD: Partial<Record<ReportWork['status'], Outcome>> = { approved: 'early', open: 'later' };
+
 export const outcomeOf = ({ status, date }: ReportWork, today: string): Outcome =>
-  date > today ? 'later' : COUNTED_AS[status];
+  (date > today && AHEAD[status]) || COUNTED_AS[status];
+
+/** The work behind `assigned`, so that "25 of 31" opens 31 rows. */
+export const isAssigned = ({ status, date }: ReportWork, today: string): boolean =>
+  date <= today && status !== 'excused';
+
+export const isUndecidedWork = ({ status }: ReportWork): boolean =>
+  status === 'done_pending' || status === 'open';
+
+/** "2 approved, 1 excused, 1 due later". */
+export const workInWords = (work: readonly ReportWork[], today: string): string =>
+  Object.entries(OUTCOMES)
+    .flatMap(([outcome, { label }]) => {
+      const count = work.filter((one) => outcomeOf(one, today) === outcome).length;
+      return count > 0 ? `${count} ${label.toLowerCase()}` : [];
+    })
+    .join(', ');
+
+/** What work adds on its own date. Work that is approved ahead of it is paid on the day of approval. */
+export const paidOnItsDay = (work: ReportWork, today: string): number =>
+  outcomeOf(work, today) === 'done' ? work.points : 0;
+
+/** Each day's earnings less those of its own work: early approvals, and undos dated later. */
+export const earnedForOtherDays = ({ days, work, today }: WeeklyReport) =>
+  days
+    .map(({ date, earned }) => ({
+      date,
+      points: work.reduce(
+        (rest, one) => rest - (one.date === date ? paidOnItsDay(one, today) : 0),
+        earned,
+      ),
+    }))
+    .filter(({ points }) => points !== 0);
 
 export const doneOf = ({ done, assigned }: Pick<ReportCounts, 'done' | 'assigned'>) =>
   `${done} of ${assigned}`;
@@ -164,7 +199,11 @@ export function headlineOf(name: HeadlineName, report: WeeklyReport) {
   const { label, of } = HEADLINES[name];
   const now = of(report);
   if (name === 'spent' && now < 0) return { label: 'Points refunded', now: -now, change: null };
-  const atBest = name === 'earned' ? now + undecidedPoints(report) : now;
+  const reachable: Partial<Record<HeadlineName, number>> = {
+    earned: now + undecidedPoints(report),
+    streak: report.streakAtBest,
+  };
+  const atBest = reachable[name] ?? now;
   const change = report.previous && { now, before: Math.max(0, of(report.previous)), atBest };
   return { label, now, change };
 }

@@ -1,7 +1,14 @@
 import type { WeeklyReport } from '@chores/core';
 import { unparse } from 'papaparse';
 import { CATEGORY_LOOKS } from '@/constants/looks';
-import { entryKind, entryTitle, outcomeOf, OUTCOMES } from './report';
+import {
+  earnedForOtherDays,
+  entryKind,
+  entryTitle,
+  outcomeOf,
+  OUTCOMES,
+  paidOnItsDay,
+} from './report';
 
 const FIELDS = [
   'Date',
@@ -30,10 +37,16 @@ export function reportCsv(report: WeeklyReport, nameOf: (memberId: string) => st
     Type: 'Task',
     Name: work.title,
     Category: CATEGORY_LOOKS[work.category].label,
-    Status: OUTCOMES[outcomeOf(work, work.status === 'open' ? today : weekEnd)].label,
+    Status: OUTCOMES[outcomeOf(work, today)].label,
     By: work.approvedBy && nameOf(work.approvedBy),
     Worth: work.points,
-    Points: work.status === 'approved' ? work.points : 0,
+    Points: paidOnItsDay(work, today),
+  }));
+  const shifted = earnedForOtherDays(report).map(({ date, points }) => ({
+    Date: date,
+    Type: 'Task points of another day',
+    Name: points > 0 ? 'Paid for another day’s work' : 'Paid early, or taken back later',
+    Points: points,
   }));
   const entries = report.entries.map((entry) => ({
     Date: entry.date,
@@ -46,7 +59,7 @@ export function reportCsv(report: WeeklyReport, nameOf: (memberId: string) => st
   let balance = points.opening;
   const rows = [
     { Date: weekStart, Type: 'Opening balance', Balance: points.opening },
-    ...[...tasks, ...entries]
+    ...[...tasks, ...shifted, ...entries]
       .sort((a, b) => a.Date.localeCompare(b.Date))
       .map((row) => ({ ...row, Balance: (balance += row.Points) })),
     { Date: weekEnd, Type: 'Closing balance', Balance: points.closing },

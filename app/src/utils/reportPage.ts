@@ -74,7 +74,7 @@ function pageStyle(childColor: string): Html {
     th:first-child, td:first-child { width: auto; text-align: left }
     th:last-child { width: 14mm }
     .mark { display: inline-block; width: 3.8mm; border-radius: 1mm; font-size: 7.5pt; line-height: 3.8mm; text-align: center; vertical-align: middle; background: ${light.well} }
-    .done { background: ${light.brand.bright} }
+    .done, .early { background: ${light.brand.bright} }
     .waiting { background: ${light.info.bright}; color: ${light.info.on} }
     .missed { background: ${light.danger.bright}; color: ${light.danger.on} }
     .open { background: ${light.edge} }
@@ -96,6 +96,7 @@ const SIGNS: Record<Outcome, string> = {
   missed: '✕',
   open: '○',
   excused: '–',
+  early: '»',
   later: '›',
 };
 const mark = (outcome: Outcome) => html`<span class="mark ${outcome}">${SIGNS[outcome]}</span>`;

@@ -39,6 +39,10 @@ export function progressOf(work: readonly TaskInstance[]): DayProgress {
 export const pointsIn = (work: readonly Pick<TaskInstance, 'points'>[]): number =>
   work.reduce((sum, { points }) => sum + points, 0);
 
+/** The last thing that the child wrote on it. */
+export const noteOn = ({ attempts }: TaskInstance): string | null =>
+  attempts.flatMap(({ note }) => note ?? []).at(-1) ?? null;
+
 /** "by you" or "by Alex". */
 export const byWhom = (family: Snapshot, memberId: string | null): string =>
   `by ${memberId === family.me.id ? 'you' : memberName(family, memberId)}`;

@@ -98,8 +98,7 @@ export function openDraft(data: FamilyData, moment: Moment) {
     LISTS.map((name) => [name, new Table<never>(name, KEYS[name], data[name] as never[])]),
   ) as unknown as Tables;
 
-  return {
-    ...tables,
+  const draft = {
     data,
     moment,
     details: data.details,
@@ -131,4 +130,6 @@ export function openDraft(data: FamilyData, moment: Moment) {
         memberId,
       ),
   };
+  // Not a spread: Babel can compile one into a copy, which would freeze `today`.
+  return Object.assign(draft, tables);
 }

@@ -21,12 +21,24 @@ export function tallyOn({ history }: Pick<ReportSource, 'history'>, date: string
 
 export const packTally = (tally: Tally): number[] => TALLY_FIELDS.map((field) => tally[field]);
 
+/** A day as it will be if all its waiting and open work is approved. */
+export const atBest = (day: Tally): Tally => ({
+  ...day,
+  done: day.done + day.waiting + day.open,
+  waiting: 0,
+  open: 0,
+});
+
 /** The streak and the balance once every day that `counts` has passed. */
-export const standingOver = (source: ReportSource, counts: (date: string) => boolean): Standing =>
+export const standingOver = (
+  source: ReportSource,
+  counts: (date: string) => boolean,
+  seenAs = (day: Tally) => day,
+): Standing =>
   Object.keys(source.history)
     .filter(counts)
     .sort()
-    .reduce((standing, date) => standingAfter(standing, date, tallyOn(source, date)), {
+    .reduce((standing, date) => standingAfter(standing, date, seenAs(tallyOn(source, date))), {
       ...FIRST_STANDING,
       ...source.before,
     });

@@ -31,6 +31,17 @@ export const lastSyncedWeek = ({ partialUntil }: ChildView): string | null =>
   partialUntil && weekStartOf(plusDays(partialUntil, LIMITS.daysBack + 1));
 
 /**
+ * The current week closes at the balance. The view holds all its days, so whatever is missing moved
+ * before `history`, as the points of work do that has waited for months.
+ */
+function atBalance(balance: number, source: ReportSource): ReportSource {
+  const { before, today, weekStart } = source;
+  if (!before || weekStart !== weekStartOf(today)) return source;
+  const missing = balance - standingOver(source, () => true).closing;
+  return { ...source, before: { ...before, closing: before.closing + missing } };
+}
+
+/**
  * Brings a source in line with the device's view. It replaces what it knows rather than adding
  * to it, so an approval counts once whether or not the server's answer already had it.
  */
@@ -42,7 +53,7 @@ export function withView(source: ReportSource, view: ChildView): ReportSource {
   const since = source.before ? historyStart(weekStart, source.today) : '';
   const days = view.days.filter(({ date }) => date >= since && date <= weekEnd);
 
-  return {
+  return atBalance(view.balance, {
     ...source,
     today: view.today,
     history: Object.fromEntries([
@@ -68,7 +79,7 @@ export function withView(source: ReportSource, view: ChildView): ReportSource {
       ...view.daysOff.filter(inView),
     ].filter(inWeek),
     badges: view.badges,
-  };
+  });
 }
 
 /**
@@ -85,12 +96,3 @@ export function standInSource(
   if (lastSynced && lastSynced.weekStart < weekStart) return { ...lastSynced, ...week };
   return partialUntil === null ? { ...week, before: null, history: {}, work: [] } : undefined;
 }
-
-/**
- * How far the balance is from the statement of the current week, after `withView`. It is 0 unless
- * points moved on days that neither the source nor the view holds.
- */
-export const unlistedPoints = (source: ReportSource, view: ChildView): number =>
-  view.today > weekEndOf(source.weekStart)
-    ? 0
-    : view.balance - standingOver(source, () => true).closing;

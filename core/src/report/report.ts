@@ -3,7 +3,7 @@ import { earlierOf, plusDays, weekStartOf } from '../time/dates';
 import type { Offset } from '../time/wallClock';
 import { byCategory, byTask, type CategoryWeek, type TaskWeek } from './breakdown';
 import { weekFigures } from './figures';
-import { standingOver, weekEndOf } from './history';
+import { atBest, standingOver, weekEndOf } from './history';
 import {
   type ReportEntry,
   type ReportSource,
@@ -25,6 +25,8 @@ export interface WeeklyReport extends WeekFigures {
   trendIsWhole: boolean;
   /** The streak going into the week, then after each of its days up to today. */
   streaks: number[];
+  /** What the streak becomes if all waiting and open work is approved. */
+  streakAtBest: number;
   work: ReportWork[];
   tasks: TaskWeek[];
   categories: CategoryWeek[];
@@ -65,6 +67,8 @@ export function weeklyReport(source: ReportSource, offsets: readonly Offset[]): 
     streaks: [plusDays(weekStart, -1), ...dates]
       .filter((day) => day <= today)
       .map((day) => standingOver(source, (date) => date <= day).streakDays),
+    streakAtBest: standingOver(source, (date) => date <= earlierOf(weekEnd, today), atBest)
+      .streakDays,
     work,
     tasks: byTask(work, dates, today),
     categories: byCategory(work, today),

@@ -40,9 +40,14 @@ export const todayAt = (offsets: readonly Offset[], now: string, lastKnown: stri
   laterOf(wallClock(offsets, now).day, lastKnown);
 
 /** "today at 18:04", for messages. */
-export function whenInWords(offsets: readonly Offset[], at: string, today: string): string {
+export function whenInWords(
+  offsets: readonly Offset[],
+  at: string,
+  today: string,
+  formatTime = (time: string) => time,
+): string {
   const { day, time } = wallClock(offsets, at);
   const age = daysBetween(day, today);
   if (age > 1) return `${age} days ago`;
-  return `${age === 1 ? 'yesterday' : 'today'} at ${time}`;
+  return `${age === 1 ? 'yesterday' : 'today'} at ${formatTime(time)}`;
 }

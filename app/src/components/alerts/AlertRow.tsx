@@ -2,10 +2,11 @@ import { type Alert, memberName, type Snapshot } from '@chores/core';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { IconCircle, ListRow, Text } from '@/components/common';
-import { ALERT_LOOKS } from '@/constants/looks';
+import { ALERT_LOOKS, NEWS_LOOKS } from '@/constants/looks';
 import { openAlert } from '@/hooks/useAlerts';
 import { useFamily } from '@/hooks/useFamily';
 import { useFamilyMoment, useZoneLabel } from '@/hooks/useTime';
+import { wordsFor } from '@/utils/messages';
 
 function sosStatus(view: Snapshot, { refId, undecided }: Alert): string | null {
   if (undecided) return 'Nobody has answered';
@@ -14,8 +15,9 @@ function sosStatus(view: Snapshot, { refId, undecided }: Alert): string | null {
 }
 
 export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }) {
-  const { type, title, body, at, read, undecided } = alert;
-  const { icon, tone } = ALERT_LOOKS[type];
+  const { type, what, at, read, undecided } = alert;
+  const { title, body } = useFamily(({ me }) => wordsFor(me.id, alert));
+  const { icon, tone } = NEWS_LOOKS[what?.kind ?? ''] ?? ALERT_LOOKS[type];
   const when = [useFamilyMoment(at), useZoneLabel(at)].filter(Boolean).join(' ');
   const unanswered = type === 'sos' && undecided;
   const status = useFamily((view) => (type === 'sos' ? sosStatus(view, alert) : null));
@@ -27,7 +29,7 @@ export const AlertRow = memo(function AlertRow({ alert }: { alert: Alert }) {
       subtitle={
         <>
           {body ? (
-            <Text variant="caption" tone={read ? 'muted' : 'ink'} numberOfLines={3}>
+            <Text variant="caption" tone={read ? 'muted' : 'ink'}>
               {body}
             </Text>
           ) : null}

@@ -4,6 +4,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 import { Avatar, CategoryIcon, ListRow, Pill, SwipeRow, Text } from '@/components/common';
 import { approveWork } from '@/hooks/useDecisions';
+import { useUnlessLocked } from '@/hooks/useLockable';
 
 /** What is unusual about a tick, as pills for a wrapping row. */
 export function AttemptFlags({ attempt }: { attempt: Attempt }) {
@@ -28,7 +29,7 @@ export const WaitingRow = memo(function WaitingRow(props: WaitingRowProps) {
   const { instance, name, color, caption } = props;
   const navigation = useNavigation();
   const attempt = instance.attempts.at(-1);
-  const approve = () => void approveWork(instance);
+  const approve = useUnlessLocked(() => approveWork(instance));
   const review = () => navigation.navigate('Approve', { instanceId: instance.id });
   const subject = `${instance.title} for ${name}`;
   return (

@@ -44,7 +44,7 @@ function useCaregiverMenu({ id, displayName: name }: Caregiver) {
     );
 
   const seeActivity = () => navigation.navigate('Activity', { caregiverId: id });
-  const rename = () => navigation.navigate('YourName');
+  const rename = useUnlessLocked(() => navigation.navigate('YourName'));
   const forSelf = [{ value: rename, label: 'Change your name', icon: 'pencil' }] as const;
   const forOwner = [
     { value: handOver, label: 'Make owner', icon: 'ribbon' },
@@ -98,7 +98,6 @@ export function CaregiversSection() {
     [...family.caregivers].sort((a, b) => a.joinedAt.localeCompare(b.joinedAt)),
   );
   const { data } = useApiQuery('listCaregivers', {});
-  const invite = useUnlessLocked(() => navigation.navigate('Invite'));
 
   return (
     <Section title="Caregivers">
@@ -114,7 +113,8 @@ export function CaregiversSection() {
           title="Invite caregiver"
           titleTone="brand"
           leading={<IconCircle icon="person-add" tone="brand" />}
-          onPress={invite}
+          edits
+          onPress={() => navigation.navigate('Invite')}
         />
       </ListCard>
     </Section>

@@ -1,4 +1,4 @@
-import { memberName, type TaskInstance } from '@chores/core';
+import { memberName, quoted, type TaskInstance } from '@chores/core';
 import { memo } from 'react';
 import { View } from 'react-native';
 import { StatusPill, TaskLayout } from '@/components/chores/TaskLayout';
@@ -7,7 +7,7 @@ import { PendingMark } from '@/components/sync/PendingMark';
 import { useFamily, useLatest } from '@/hooks/useFamily';
 import { formatDay, formatTime } from '@/utils/dates';
 import { dotted } from '@/utils/text';
-import { isSentBack } from '@/utils/work';
+import { isSentBack, noteOn } from '@/utils/work';
 
 interface ChildTaskRowProps {
   instance: TaskInstance;
@@ -37,6 +37,7 @@ export const ChildTaskRow = memo(function ChildTaskRow(props: ChildTaskRowProps)
   const instance = useLatest(props.instance);
   const { id, title, status, date, dueTime } = instance;
   const due = status === 'open' && dueTime && `Due ${formatTime(dueTime)}`;
+  const note = noteOn(instance);
   const when = dotted(date !== today && formatDay(date, today), due);
   return (
     <View testID="task">
@@ -44,6 +45,7 @@ export const ChildTaskRow = memo(function ChildTaskRow(props: ChildTaskRowProps)
         task={instance}
         status={status !== 'open' && <StatusPill instance={instance} />}
         details={when}
+        footnote={note && `Your note: ${quoted(note)}`}
         pendingMark={<PendingMark id={id} />}
         action={
           status === 'open' && (

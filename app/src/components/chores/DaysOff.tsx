@@ -93,6 +93,7 @@ export function DaysOff({ childId, date }: { childId: string; date: string }) {
         ))}
         <ListRow
           title="Give days off"
+          edits
           subtitle="For illness or a holiday"
           aria-label="Give days off"
           leading={<IconCircle icon="add" />}

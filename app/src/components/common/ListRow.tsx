@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import type { IconName } from '@/constants/types';
+import { type Lockable, useLockable } from '@/hooks/useLockable';
 import { Icon } from './Icon';
 import { Text, type TextTone } from './Text';
 import { Touchable } from './Touchable';
@@ -15,6 +17,7 @@ export interface ListRowProps {
   action?: ReactNode;
   chevron?: boolean;
   onPress?: () => void;
+  edits?: Lockable['edits'];
   'aria-label'?: string;
   testID?: string;
 }
@@ -27,11 +30,17 @@ export function ListRow({
   leading,
   trailing,
   action,
-  onPress,
-  chevron = Boolean(onPress) && !action && !trailing,
-  'aria-label': spoken,
+  chevron,
   testID,
+  ...press
 }: ListRowProps) {
+  const leadsOn = chevron ?? (Boolean(press.onPress) && !action && !trailing);
+  const sign: IconName | undefined = leadsOn ? 'chevron-forward' : undefined;
+  const {
+    icon,
+    onPress,
+    'aria-label': spoken,
+  } = useLockable({ ...press, label: title, icon: sign });
   const layout = `min-h-[60px] flex-1 flex-row items-center gap-3 py-3 pl-4 ${action ? 'pr-2' : 'pr-4'}`;
   const content = (
     <>
@@ -45,7 +54,7 @@ export function ListRow({
           : subtitle}
       </View>
       {trailing}
-      {chevron && <Icon name="chevron-forward" size={18} tone="muted" />}
+      {icon && <Icon name={icon} size={18} tone="muted" />}
     </>
   );
   return (

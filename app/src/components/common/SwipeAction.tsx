@@ -8,7 +8,7 @@ import { Text } from './Text';
 
 export const SWIPE_DISTANCE = 96;
 
-export type SwipeActionProps = Required<Action> & { tone?: Tone };
+export type SwipeActionProps = Required<Omit<Action, 'edits'>> & { tone?: Tone };
 
 export interface SwipeRowProps {
   /** Uncovered on the left, by a swipe to the right. */

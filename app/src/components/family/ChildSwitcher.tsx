@@ -61,7 +61,11 @@ export function NoChildren() {
       icon="happy"
       title="Add a child first"
       text="Then you can give them tasks, and see how each week goes."
-      action={{ label: 'Add child', onPress: () => navigation.navigate('ChildEditor') }}
+      action={{
+        label: 'Add child',
+        edits: true,
+        onPress: () => navigation.navigate('ChildEditor'),
+      }}
     />
   );
 }

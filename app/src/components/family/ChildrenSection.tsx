@@ -47,7 +47,6 @@ export function ChildrenSection() {
   const children = useFamily((family) =>
     [...family.children].sort((a, b) => a.createdAt.localeCompare(b.createdAt)),
   );
-  const add = useUnlessLocked(() => navigation.navigate('ChildEditor'));
 
   return (
     <Section title="Children">
@@ -68,7 +67,8 @@ export function ChildrenSection() {
           title="Add child"
           titleTone="brand"
           leading={<IconCircle icon="add" tone="brand" />}
-          onPress={add}
+          edits
+          onPress={() => navigation.navigate('ChildEditor')}
         />
       </ListCard>
     </Section>

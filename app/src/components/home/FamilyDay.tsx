@@ -2,7 +2,7 @@ import { memberName, plural, plusDays, type TaskInstance } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactNode, useDeferredValue } from 'react';
 import { WaitingRow } from '@/components/approval/WaitingRow';
-import { WorkRow } from '@/components/chores/WorkList';
+import { ApprovedForOtherDays, WorkRow } from '@/components/chores/WorkList';
 import {
   Banner,
   Button,
@@ -100,7 +100,11 @@ function NothingToday({ childId }: { childId: string }) {
         compact
         icon="sunny"
         title={`Nothing for ${name} today`}
-        action={{ label: 'Add a task', onPress: () => navigation.navigate('TaskEditor') }}
+        action={{
+          label: 'Add a task',
+          edits: true,
+          onPress: () => navigation.navigate('TaskEditor'),
+        }}
         secondaryAction={{
           label: 'Get task ideas',
           icon: 'bulb',
@@ -167,6 +171,7 @@ const Day = memo(function Day(props: DayProps & { childId: string; work: TaskIns
       renderRow={(instance) => <WorkRow instance={instance} day={today} />}
       footer={
         <>
+          <ApprovedForOtherDays childId={childId} />
           <MissedYesterday childId={childId} />
           {below}
         </>

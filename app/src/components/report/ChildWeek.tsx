@@ -2,7 +2,6 @@ import type { Child, WeeklyReport } from '@chores/core';
 import { useState } from 'react';
 import { View } from 'react-native';
 import {
-  Banner,
   Card,
   CategoryIcon,
   IconCircle,
@@ -14,16 +13,17 @@ import {
 } from '@/components/common';
 import { CATEGORY_LOOKS, LOOKS } from '@/constants/looks';
 import type { ReportState, Week } from '@/hooks/useReports';
-import { formatDay } from '@/utils/dates';
 import {
   type Detail,
   doneOf,
   type HeadlineName,
   headlineOf,
+  isAssigned,
+  isUndecidedWork,
   type PartProps,
   percent,
 } from '@/utils/report';
-import { formatNumber, plural } from '@/utils/text';
+import { formatNumber } from '@/utils/text';
 import { Change } from './Change';
 import { DayChart, Trend } from './Charts';
 import { DetailSheet } from './DetailSheet';
@@ -31,6 +31,7 @@ import { Insights } from './Insights';
 import { Statement } from './Statement';
 import { TaskGrid } from './TaskGrid';
 import { WeekHero } from './WeekHero';
+import { WeekNotices } from './WeekNotices';
 
 const ICONS = {
   earned: { icon: 'star', tone: 'points' },
@@ -89,7 +90,11 @@ function CategoryRates({ report, show }: PartProps) {
               key={category}
               aria-label={`${label}: ${doneOf(share)} done, ${percent(rate)}`}
               onPress={() =>
-                show({ of: 'work', title: label, matches: (one) => one.category === category })
+                show({
+                  of: 'work',
+                  title: label,
+                  matches: (one) => one.category === category && isAssigned(one, report.today),
+                })
               }
               className="flex-row items-center gap-3 px-4 py-3"
             >
@@ -114,47 +119,33 @@ function CategoryRates({ report, show }: PartProps) {
   );
 }
 
-interface ChildWeekProps extends Pick<ReportState, 'unlisted' | 'incompleteSince'> {
+interface ChildWeekProps extends Pick<ReportState, 'incompleteSince'> {
   child: Child;
   report: WeeklyReport;
   week: Week;
 }
 
 /** One child's week: how it went first, then what to do about it, then what it is made of. */
-export function ChildWeek({ child, report, week, unlisted, incompleteSince }: ChildWeekProps) {
+export function ChildWeek({ child, report, week, incompleteSince }: ChildWeekProps) {
   const [detail, show] = useState<Detail | null>(null);
   const parts = { report, show };
-  const undecided = report.waiting + report.open;
   const reviewUndecided = () =>
-    show({
-      of: 'work',
-      title: 'Still undecided',
-      matches: ({ status }) => status === 'done_pending' || status === 'open',
-    });
+    show({ of: 'work', title: 'Still undecided', matches: isUndecidedWork });
 
   return (
     <>
-      {incompleteSince !== null && (
-        <Banner
-          tone="points"
-          text={`Saved on ${formatDay(incompleteSince, report.today)}. The rest of the week needs a connection.`}
-        />
-      )}
-      {!report.inProgress && !report.final && (
-        <Banner
-          icon="time"
-          title="Not final"
-          text={`${plural(undecided, 'task')} still undecided.`}
-          action={{ label: 'Review', onPress: reviewUndecided }}
-        />
-      )}
+      <WeekNotices
+        reports={[report]}
+        incompleteSince={incompleteSince}
+        onReview={reviewUndecided}
+      />
       <WeekHero child={child} {...parts} />
       <Headlines {...parts} />
       <Insights child={child} {...parts} />
       {report.assigned > 0 && <DayChart {...parts} />}
       {report.tasks.length > 0 && <TaskGrid {...parts} />}
       {report.assigned > 0 && <CategoryRates {...parts} />}
-      <Statement unlisted={unlisted} {...parts} />
+      <Statement {...parts} />
       <Trend report={report} week={week} color={child.color} />
       {detail && <DetailSheet report={report} detail={detail} onClose={() => show(null)} />}
     </>

@@ -19,8 +19,10 @@ import {
   entryTitle,
   headlineOf,
   sumLabel,
+  workInWords,
 } from '@/utils/report';
 import { plural } from '@/utils/text';
+import { pointsIn } from '@/utils/work';
 import { WorkBehind, workOf } from './WorkBehind';
 
 interface ListProps {
@@ -116,6 +118,16 @@ function daySummary({ days, daysOff, today }: WeeklyReport, date: string): strin
   return `${off}: ${countsInWords(day)}. ${plural(day.earned, 'point')} earned.`;
 }
 
+/** Work that is approved ahead of its week is paid in the week of the approval. */
+function earnedSummary(earned: number, approved: ReportWork[]): string {
+  const own = `${plural(pointsIn(approved), 'point')} from ${plural(approved.length, 'approved task')}`;
+  const rest = earned - pointsIn(approved);
+  if (rest === 0) return `${own}.`;
+  return rest > 0
+    ? `${own}, and ${rest} for work of another week.`
+    : `${own}, less ${-rest} paid in an earlier week or taken back.`;
+}
+
 /** Shows what a figure is made of. */
 export function DetailSheet({ report, detail, onClose }: DetailSheetProps) {
   const workThat = (matches: (work: ReportWork) => boolean) => workOf([report]).filter(matches);
@@ -134,7 +146,7 @@ export function DetailSheet({ report, detail, onClose }: DetailSheetProps) {
       const work = workThat(detail.matches);
       return (
         <Sheet title={detail.title} onClose={onClose}>
-          {work.length === 0 && <Text tone="muted">None in this week.</Text>}
+          <Text tone="muted">{workInWords(work, report.today) || 'None in this week'}.</Text>
           <WorkBehind work={work} onLeave={onClose} />
           <EditTaskButton taskId={detail.taskId} />
         </Sheet>
@@ -144,9 +156,7 @@ export function DetailSheet({ report, detail, onClose }: DetailSheetProps) {
       const work = workThat(({ status }) => status === 'approved');
       return (
         <Sheet title={sumLabel('earned', report.points.earned)} onClose={onClose}>
-          <Text tone="muted">
-            {plural(report.points.earned, 'point')} from {plural(work.length, 'approved task')}.
-          </Text>
+          <Text tone="muted">{earnedSummary(report.points.earned, work)}</Text>
           <WorkBehind work={work} onLeave={onClose} />
         </Sheet>
       );

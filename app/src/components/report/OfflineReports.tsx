@@ -1,11 +1,4 @@
-import {
-  childView,
-  plusDays,
-  type ReportSource,
-  unlistedPoints,
-  weekStartOf,
-  withView,
-} from '@chores/core';
+import { plusDays, weekStartOf } from '@chores/core';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { reportQuery } from '@/hooks/useApi';
@@ -13,22 +6,12 @@ import { useFamily } from '@/hooks/useFamily';
 import { forgetReports } from '@/offline/queries';
 import { currentFamily } from '@/stores/family';
 
-/**
- * The view brings ticks and approvals to a stored report by itself. So the report is fetched again
- * only on a new day, or when points were spent, saved or adjusted.
- */
-function needsFetching(source: ReportSource | undefined): boolean {
-  const family = currentFamily();
-  if (!source || !family || source.today !== family.today) return true;
-  const view = childView(family, source.childId);
-  return unlistedPoints(withView(source, view), view) !== 0;
-}
-
 function KeptWeek({ childId, weekStart }: { childId: string; weekStart: string }) {
   const queries = useQueryClient();
   useQuery({
     ...reportQuery(childId, weekStart),
-    enabled: ({ state }) => needsFetching(state.data?.source),
+    // The view brings every change to a stored report, so one answer a day is enough.
+    enabled: ({ state }) => state.data?.source.today !== currentFamily()?.today,
     notifyOnChangeProps: [],
   });
   useEffect(

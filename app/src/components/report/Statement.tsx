@@ -10,7 +10,7 @@ const LINE = 'min-h-12 flex-row items-center gap-2 px-4 py-2.5';
 const signed = (change: number) => (change === 0 ? '0' : formatSigned(change));
 
 /** From the opening balance to the closing one, with the rewards bought. */
-export function Statement({ report, show, unlisted }: PartProps & { unlisted: number }) {
+export function Statement({ report, show }: PartProps) {
   const navigation = useNavigation();
   const { childId, points, inProgress } = report;
   // A balance is made of the whole history before it.
@@ -42,17 +42,11 @@ export function Statement({ report, show, unlisted }: PartProps & { unlisted: nu
             </Text>
           </Touchable>
         ))}
-        {unlisted !== 0 && (
-          <View className={LINE}>
-            <Text className="flex-1">Other changes, listed once online</Text>
-            <Text variant="strong">{signed(unlisted)}</Text>
-          </View>
-        )}
         <Touchable testID="report-closing" onPress={openHistory} className={LINE}>
           <Text variant="strong" className="flex-1">
             {inProgress ? 'Balance so far' : 'Closing balance'}
           </Text>
-          <PointsPill points={points.closing + unlisted} solid />
+          <PointsPill points={points.closing} solid />
         </Touchable>
       </ListCard>
     </Section>

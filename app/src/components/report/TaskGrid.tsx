@@ -22,8 +22,10 @@ function Cell({ children }: { children: ReactNode }) {
   );
 }
 
-const notCounted = ({ cells }: TaskWeek, today: string) =>
-  OUTCOMES[cells.some((cell) => cell && cell.date > today) ? 'later' : 'excused'].label;
+function notCounted({ cells }: TaskWeek, today: string): string {
+  const last = cells.filter((cell) => cell !== null).at(-1);
+  return OUTCOMES[last ? outcomeOf(last, today) : 'excused'].label;
+}
 
 function TaskLine({ task, report, show }: PartProps & { task: TaskWeek }) {
   const { taskId, title, cells } = task;

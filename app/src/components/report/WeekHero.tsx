@@ -8,6 +8,7 @@ import {
   ASSIGNED,
   comparedWith,
   doneOf,
+  isAssigned,
   outcomeOf,
   OUTCOMES,
   type PartProps,
@@ -70,7 +71,8 @@ function Outcomes({ report, show }: PartProps) {
               show({
                 of: 'work',
                 title,
-                matches: (one) => outcomeOf(one, report.today) === outcome,
+                matches: (one) =>
+                  one.date <= report.today && outcomeOf(one, report.today) === outcome,
               })
             }
             className="min-h-11 grow items-center px-0.5 py-2.5"
@@ -92,7 +94,13 @@ function Completion({ report, show, color }: PartProps & { color: string }) {
   const { rate, previous } = report;
   return (
     <Touchable
-      onPress={() => show({ of: 'work', title: 'All tasks', matches: () => true })}
+      onPress={() =>
+        show({
+          of: 'work',
+          title: 'All that was due',
+          matches: (one) => isAssigned(one, report.today),
+        })
+      }
       className="flex-row items-center gap-4 p-4"
     >
       <ProgressRing

@@ -1,10 +1,4 @@
-import {
-  COUNTED_AS,
-  memberName,
-  type ReportWork,
-  type TaskInstance,
-  type WeeklyReport,
-} from '@chores/core';
+import { memberName, type ReportWork, type TaskInstance, type WeeklyReport } from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { View } from 'react-native';
@@ -14,7 +8,7 @@ import { ListCard, Pill, Text } from '@/components/common';
 import { approveWork, useInstanceActions } from '@/hooks/useDecisions';
 import { useFamily } from '@/hooks/useFamily';
 import { formatDate } from '@/utils/dates';
-import { OUTCOMES } from '@/utils/report';
+import { outcomeOf, OUTCOMES } from '@/utils/report';
 
 type ChildWork = ReportWork & { childId: string };
 
@@ -23,7 +17,12 @@ export const workOf = (reports: WeeklyReport[]): ChildWork[] =>
 
 const keyOf = ({ taskId, childId, date }: ChildWork) => taskId + childId + date;
 
-function CurrentWorkRow({ instance }: { instance: TaskInstance }) {
+interface RowProps {
+  today: string;
+  dayLabel?: string;
+}
+
+function CurrentWorkRow({ instance, today, dayLabel }: RowProps & { instance: TaskInstance }) {
   const open = useInstanceActions();
   const approve = instance.status === 'done_pending' && (
     <Pill
@@ -34,12 +33,29 @@ function CurrentWorkRow({ instance }: { instance: TaskInstance }) {
       onPress={() => void approveWork(instance)}
     />
   );
-  return <InstanceRow instance={instance} action={approve} onPress={() => open(instance)} />;
+  const ahead =
+    instance.date > today ? <Pill {...OUTCOMES[outcomeOf(instance, today)]} /> : undefined;
+  return (
+    <InstanceRow
+      instance={instance}
+      status={ahead}
+      dayLabel={dayLabel}
+      action={approve}
+      onPress={() => open(instance)}
+    />
+  );
 }
 
 /** Work too old to change, of which the device holds only what the report says. */
-function PastWorkRow({ work }: { work: ReportWork }) {
-  return <TaskLayout task={work} status={<Pill {...OUTCOMES[COUNTED_AS[work.status]]} />} />;
+function PastWorkRow({ work, today, dayLabel }: RowProps & { work: ReportWork }) {
+  return (
+    <TaskLayout
+      testID="instance-row"
+      task={work}
+      status={<Pill {...OUTCOMES[outcomeOf(work, today)]} />}
+      details={dayLabel}
+    />
+  );
 }
 
 interface WorkBehindProps {
@@ -70,10 +86,12 @@ export function WorkBehind({ work, groupBy = 'date', onLeave }: WorkBehindProps)
           .filter((one) => groupOf(one) === group)
           .map((one) => {
             const instance = instances.get(keyOf(one));
+            const dayLabel = groupBy === 'childId' ? formatDate(one.date) : undefined;
+            const row = { today: family.today, dayLabel };
             return instance ? (
-              <CurrentWorkRow key={keyOf(one)} instance={instance} />
+              <CurrentWorkRow key={keyOf(one)} instance={instance} {...row} />
             ) : (
-              <PastWorkRow key={keyOf(one)} work={one} />
+              <PastWorkRow key={keyOf(one)} work={one} {...row} />
             );
           })}
       </ListCard>

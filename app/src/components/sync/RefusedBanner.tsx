@@ -12,6 +12,7 @@ import { chooseVersions, type Clash, clashIn, versionsOf, withBody } from '@/sto
 import { dismissRefused, resendRefused } from '@/stores/family';
 import { showError } from '@/stores/toastStore';
 import { enteredIn } from '@/utils/editDetails';
+import { refusalInWords } from '@/utils/messages';
 import { CorrectionSheet, isCorrectable } from './CorrectionSheet';
 
 /**
@@ -25,7 +26,8 @@ const isFinal = ({ name, error: { code } }: RefusedEdit) =>
 const UNFORESEEN = ['invalid_input', 'not_found', 'id_taken'];
 
 function explain(edit: RefusedEdit, view: Snapshot, zone: string | null): string {
-  const { message, decidedAt } = edit.error;
+  const { decidedAt } = edit.error;
+  const message = refusalInWords(edit.error, view);
   const clash = clashIn(edit.input, edit.error);
   const versions = clash ? versionsOf(clash, view) : [];
   const clashing = versions.map(({ detail }) => detail);

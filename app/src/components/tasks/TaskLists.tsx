@@ -27,7 +27,7 @@ function shortcutFor(
   { task, outcome }: TaskEntry,
   today: string,
   openEditor: () => void,
-): Required<Action> | null {
+): Required<Omit<Action, 'edits'>> | null {
   if (!isPast(task, today)) {
     return task.active
       ? null
@@ -38,7 +38,12 @@ function shortcutFor(
   return { label: 'Reschedule', icon: 'calendar', onPress };
 }
 
-function Shortcut({ label, icon, onPress, title }: Required<Action> & { title: string }) {
+function Shortcut({
+  label,
+  icon,
+  onPress,
+  title,
+}: Required<Omit<Action, 'edits'>> & { title: string }) {
   const spoken = `${label} ${title}`;
   return useIsNarrow() ? (
     <IconButton icon={icon} label={spoken} tone="brand" variant="tint" onPress={onPress} />
@@ -89,6 +94,7 @@ function NoTasks({ type = 'recurring', ...props }: NoTasksProps) {
       {...props}
       action={{
         label: 'Add a task',
+        edits: true,
         onPress: () => navigation.navigate('TaskEditor', { type }),
       }}
       secondaryAction={{

@@ -22,6 +22,7 @@ import {
   useNotificationSettings,
 } from '@/hooks/useAlerts';
 import { useFamily } from '@/hooks/useFamily';
+import { useUnlessLocked } from '@/hooks/useLockable';
 import { edit } from '@/stores/family';
 import { deviceTimeZone, zoneCity } from '@/utils/timeZones';
 
@@ -57,6 +58,7 @@ function HoursSheet({ hours, onClose }: { hours: QuietHours; onClose: () => void
 function QuietHoursSection() {
   const { quietHours: hours } = useNotificationSettings();
   const [editing, setEditing] = useState(false);
+  const change = useUnlessLocked(changeNotifications);
   const city = zoneCity(deviceTimeZone());
   return (
     <Section title="When">
@@ -66,13 +68,14 @@ function QuietHoursSection() {
           subtitle="Only an SOS gets through"
           leading={<IconCircle icon="moon" tone="info" />}
           value={hours !== null}
-          onChange={(on) => changeNotifications({ quietHours: on ? here(NIGHT) : null })}
+          onChange={(on) => change({ quietHours: on ? here(NIGHT) : null })}
         />
         {hours && (
           <ListRow
             title={formatQuietHours(hours)}
             subtitle={`Every day, ${zoneCity(hours.timeZone)} time`}
             leading={<IconCircle icon="time" tone="info" />}
+            edits
             onPress={() => setEditing(true)}
           />
         )}
@@ -83,7 +86,7 @@ function QuietHoursSection() {
           text={`This device is on ${city} time.`}
           action={{
             label: 'Use it',
-            onPress: () => changeNotifications({ quietHours: here(hours) }),
+            onPress: () => change({ quietHours: here(hours) }),
           }}
         />
       )}
@@ -92,11 +95,14 @@ function QuietHoursSection() {
   );
 }
 
-const toggle = (topics: Topics) => (on: boolean) =>
-  changeNotifications(on ? { unmute: topics } : { mute: topics });
+function useToggle() {
+  const change = useUnlessLocked(changeNotifications);
+  return (topics: Topics) => (on: boolean) => change(on ? { unmute: topics } : { mute: topics });
+}
 
 function ChildSwitches() {
   const { mutedChildIds } = useNotificationSettings();
+  const toggle = useToggle();
   const children = useFamily((view) =>
     view.children.map(({ id, name, color }) => ({ id, name, color })),
   );
@@ -120,6 +126,7 @@ function ChildSwitches() {
 
 function KindSwitches() {
   const { mutedTypes } = useNotificationSettings();
+  const toggle = useToggle();
   return (
     <Section title="About what">
       <ListCard>

@@ -94,7 +94,7 @@ afterEach(() => stopPushes?.());
 
 test.each([
   ['zone_exit', 'Map', { childId: IDS.mia }],
-  ['report_ready', 'Report', { week: '2026-02-23' }],
+  ['report_ready', 'FamilyReport', { week: '2026-02-23' }],
   ['redemption', 'Rewards', undefined],
   ['trial_ending', 'Subscription', undefined],
 ])('a %s alert opens %s, and is read offline', async (type, name, params) => {

@@ -1,4 +1,11 @@
-import { approveInput, type Attempt, type Child, quoted, type TaskInstance } from '@chores/core';
+import {
+  approveInput,
+  type Attempt,
+  canUndo,
+  type Child,
+  quoted,
+  type TaskInstance,
+} from '@chores/core';
 import { CommonActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -7,10 +14,11 @@ import { EarlierAttempts, Outcome, WorkCard } from '@/components/approval/WorkCa
 import { Banner, Button, EmptyState, Pill, Screen, TapGuard } from '@/components/common';
 import { type SchemaForm, useFormValues, useSchemaForm } from '@/components/form/Form';
 import { QuickPhrases } from '@/components/form/QuickPhrases';
-import { approveWork } from '@/hooks/useDecisions';
+import { approveWork, askToUndo, undoLabel } from '@/hooks/useDecisions';
 import { useFormDirty, useLeaveGuard } from '@/hooks/useEditing';
 import { useChild, useFamily } from '@/hooks/useFamily';
 import { queueAfter } from '@/hooks/useQueue';
+import { currentTime } from '@/stores/family';
 import { useParams } from '@/stores/navigation';
 
 const NO_PRAISE = { note: '' };
@@ -152,6 +160,16 @@ function Review({ instance, child }: { instance: TaskInstance; child: Child }) {
         attempts={instance.attempts.slice(0, attempt.number - 1)}
         childName={child.name}
       />
+      {instance.attempts.length === attempt.number && canUndo(instance, currentTime()) && (
+        <Button
+          label={undoLabel(instance)}
+          edits
+          icon="arrow-undo"
+          variant="secondary"
+          tone="neutral"
+          onPress={() => void askToUndo(instance)}
+        />
+      )}
       <RejectSheet
         instance={instance}
         attempt={attempt.number}

@@ -4,7 +4,7 @@ import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { DayLegend } from '@/components/chores/DayRing';
 import { DaysOff } from '@/components/chores/DaysOff';
-import { WorkList } from '@/components/chores/WorkList';
+import { ApprovedForOtherDays, WorkList } from '@/components/chores/WorkList';
 import { Card, EmptyState, Icon, Screen, Section, Text, Touchable } from '@/components/common';
 import { ChildGone } from '@/components/editor/Gone';
 import { FamilyTimeNote } from '@/components/family/FamilyTimeNote';
@@ -123,6 +123,7 @@ export function ChildsDayScreen() {
         )}
         <WorkList work={work} day={date} />
       </Section>
+      {date === today && <ApprovedForOtherDays childId={childId} />}
       <DaysOff childId={childId} date={date} />
     </Screen>
   );

@@ -1,4 +1,11 @@
-import { byApprover, type Child, memberName, rateOf, type WeeklyReport } from '@chores/core';
+import {
+  byApprover,
+  type Child,
+  memberName,
+  rateOf,
+  type ReportWork,
+  type WeeklyReport,
+} from '@chores/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -20,50 +27,77 @@ import {
 import { NoChildren } from '@/components/family/ChildSwitcher';
 import { Change } from '@/components/report/Change';
 import { ReportPending } from '@/components/report/ReportPending';
+import { WeekNotices } from '@/components/report/WeekNotices';
 import { WeekSwitcher } from '@/components/report/WeekSwitcher';
 import { WorkBehind, workOf } from '@/components/report/WorkBehind';
 import { LOOKS } from '@/constants/looks';
 import { selectChild, useFamily } from '@/hooks/useFamily';
 import { useReports, useWeek } from '@/hooks/useReports';
 import { refresh } from '@/stores/family';
-import { comparedWith, doneOf, percent, rateChange } from '@/utils/report';
+import {
+  comparedWith,
+  doneOf,
+  isAssigned,
+  isUndecidedWork,
+  percent,
+  rateChange,
+  workInWords,
+} from '@/utils/report';
 import { plural } from '@/utils/text';
 
+/** The work behind a tapped figure. It is a selection, so an open sheet follows each change. */
+interface Selection {
+  title: string;
+  matches: (work: ReportWork, today: string) => boolean;
+}
+
+interface PartProps {
+  reports: WeeklyReport[];
+  show: (selection: Selection) => void;
+}
+
+function SelectionSheet({
+  reports,
+  title,
+  matches,
+  onClose,
+}: Selection & { reports: WeeklyReport[]; onClose: () => void }) {
+  const today = useFamily((family) => family.today);
+  const work = workOf(reports).filter((one) => matches(one, today));
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <Text tone="muted">{workInWords(work, today) || 'None in this week'}.</Text>
+      <WorkBehind work={work} groupBy="childId" onLeave={onClose} />
+    </Sheet>
+  );
+}
+
 /** What the children did together. */
-function FamilyTotal({ reports }: { reports: WeeklyReport[] }) {
-  const [opened, setOpened] = useState(false);
-  const close = () => setOpened(false);
+function FamilyTotal({ reports, show }: PartProps) {
   const sum = (of: (report: WeeklyReport) => number) =>
     reports.reduce((total, report) => total + of(report), 0);
   const total = { done: sum(({ done }) => done), assigned: sum(({ assigned }) => assigned) };
   if (total.assigned === 0) return null;
   return (
-    <>
-      <Card tone="brand" className="gap-1.5" onPress={() => setOpened(true)}>
-        <Text variant="label" tone="brand">
-          All together
-        </Text>
-        <Text variant="number">{doneOf(total)} done</Text>
-        <ProgressBar
-          value={total.done}
-          max={total.assigned}
-          label="Tasks done by all the children"
-        />
-        <Text variant="caption" tone="neutral">
-          {percent(rateOf(total))} of tasks, and{' '}
-          {plural(
-            sum(({ points }) => points.earned),
-            'point',
-          )}{' '}
-          earned.
-        </Text>
-      </Card>
-      {opened && (
-        <Sheet title="All together" onClose={close}>
-          <WorkBehind work={workOf(reports)} groupBy="childId" onLeave={close} />
-        </Sheet>
-      )}
-    </>
+    <Card
+      tone="brand"
+      className="gap-1.5"
+      onPress={() => show({ title: 'All together', matches: isAssigned })}
+    >
+      <Text variant="label" tone="brand">
+        All together
+      </Text>
+      <Text variant="number">{doneOf(total)} done</Text>
+      <ProgressBar value={total.done} max={total.assigned} label="Tasks done by all the children" />
+      <Text variant="caption" tone="neutral">
+        {percent(rateOf(total))} of tasks, and{' '}
+        {plural(
+          sum(({ points }) => points.earned),
+          'point',
+        )}{' '}
+        earned.
+      </Text>
+    </Card>
   );
 }
 
@@ -103,15 +137,15 @@ function ChildSummary({ child: { name, color }, report, onPress }: ChildSummaryP
 }
 
 /** Who approved the week's work. The lines add up to the tasks done. */
-function Approvers({ reports }: { reports: WeeklyReport[] }) {
+function Approvers({ reports, show }: PartProps) {
   const family = useFamily((view) => view);
-  const [opened, setOpened] = useState<{ id: string | null } | null>(null);
   const approved = byApprover(workOf(reports), family.today);
   if (approved.size === 0) return null;
 
   const ids = new Set([...family.caregivers.map(({ id }) => id), ...approved.keys()]);
   const nameOf = (id: string | null) => (id ? memberName(family, id) : 'Needed no approval');
-  const close = () => setOpened(null);
+  const open = (id: string | null) =>
+    show({ title: nameOf(id), matches: (one, today) => byApprover([one], today).has(id) });
   return (
     <Section title="Who approved">
       <ListCard>
@@ -123,16 +157,11 @@ function Approvers({ reports }: { reports: WeeklyReport[] }) {
               title={nameOf(id)}
               subtitle={plural(count, id ? 'approval' : 'task')}
               leading={id ? <Avatar name={nameOf(id)} /> : <IconCircle icon="flash" />}
-              onPress={count > 0 ? () => setOpened({ id }) : undefined}
+              onPress={count > 0 ? () => open(id) : undefined}
             />
           );
         })}
       </ListCard>
-      {opened && (
-        <Sheet title={nameOf(opened.id)} onClose={close}>
-          <WorkBehind work={approved.get(opened.id) ?? []} groupBy="childId" onLeave={close} />
-        </Sheet>
-      )}
     </Section>
   );
 }
@@ -148,6 +177,8 @@ export function FamilyReportScreen() {
   );
   const reports = states.flatMap(({ report }) => report ?? []);
   const missing = states.find(({ report }) => !report);
+  const [selection, show] = useState<Selection | null>(null);
+  const parts = { reports, show };
 
   function open(childId: string) {
     selectChild(childId);
@@ -157,7 +188,12 @@ export function FamilyReportScreen() {
   return (
     <Screen title="The family’s week" top={<WeekSwitcher week={week} />} onRefresh={refresh}>
       {children.length === 0 && <NoChildren />}
-      {!missing && children.length > 1 && <FamilyTotal reports={reports} />}
+      <WeekNotices
+        reports={reports}
+        incompleteSince={states.find((one) => one.incompleteSince)?.incompleteSince ?? null}
+        onReview={() => show({ title: 'Still undecided', matches: isUndecidedWork })}
+      />
+      {!missing && children.length > 1 && <FamilyTotal {...parts} />}
       {children.map((child) => {
         const report = reports.find(({ childId }) => childId === child.id);
         return (
@@ -171,7 +207,8 @@ export function FamilyReportScreen() {
           )
         );
       })}
-      {missing ? <ReportPending {...missing} /> : <Approvers reports={reports} />}
+      {missing ? <ReportPending {...missing} /> : <Approvers {...parts} />}
+      {selection && <SelectionSheet reports={reports} {...selection} onClose={() => show(null)} />}
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { PendingMark } from '@/components/sync/PendingMark';
 import { LOOKS } from '@/constants/looks';
 import { useChild, useFamily } from '@/hooks/useFamily';
 import { useIsNarrow } from '@/hooks/useLayout';
+import { useLockable } from '@/hooks/useLockable';
 import { refresh } from '@/stores/family';
 import { useParams } from '@/stores/navigation';
 import { WEEKDAYS } from '@/utils/dates';
@@ -41,6 +42,12 @@ function LessonDay({ childId, day }: { childId: string; day: (typeof WEEKDAYS)[n
   const navigation = useNavigation();
   const lessons = useFamily((family) => lessonsOn(family.lessons, childId, day.value));
   const isToday = useFamily(({ today }) => weekdayOf(today) === day.value);
+  const add = useLockable({
+    label: `Add a lesson on ${day.name}`,
+    icon: 'add-circle',
+    edits: true,
+    onPress: () => navigation.navigate('LessonEditor', { childId, weekday: String(day.value) }),
+  } as const);
   return (
     <View>
       <View className="flex-row items-center gap-2 py-1 pl-4 pr-1">
@@ -51,14 +58,7 @@ function LessonDay({ childId, day }: { childId: string; day: (typeof WEEKDAYS)[n
         <Text variant="caption" className="flex-1 text-right">
           {lessons.length === 0 ? 'Free' : ''}
         </Text>
-        <IconButton
-          icon="add-circle"
-          tone="brand"
-          label={`Add a lesson on ${day.name}`}
-          onPress={() =>
-            navigation.navigate('LessonEditor', { childId, weekday: String(day.value) })
-          }
-        />
+        <IconButton tone="brand" {...add} />
       </View>
       {lessons.length > 0 && (
         <View className="-mt-1.5 flex-row flex-wrap px-2.5 pb-2.5">

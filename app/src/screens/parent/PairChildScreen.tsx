@@ -155,7 +155,8 @@ function Pairing({ child }: { child: Child }) {
             variant="secondary"
             className="flex-1"
             loading={busy}
-            disabled={unsent || locked}
+            edits
+            disabled={unsent && !locked}
             onPress={request}
           />
           <Button

@@ -34,7 +34,7 @@ function Goal({ child }: { child: Child }) {
         {...LOOKS.piggyBank}
         title="No savings goal yet"
         text={`Choose something big with ${child.name}, who can then put points aside for it.`}
-        action={{ label: 'Set a goal', onPress: openEditor }}
+        action={{ label: 'Set a goal', edits: true, onPress: openEditor }}
       />
     );
   }
@@ -56,11 +56,13 @@ function Goal({ child }: { child: Child }) {
       <ListCard>
         <ListRow
           title="Change goal"
+          edits
           leading={<IconCircle icon="pencil" tone="info" />}
           onPress={openEditor}
         />
         <ListRow
           title="Clear goal"
+          edits
           titleTone="danger"
           subtitle="Saved points can be spent again."
           leading={<IconCircle icon="trash" tone="danger" />}

@@ -16,9 +16,12 @@ import { reportCsv } from '@/utils/reportCsv';
 import { reportPage } from '@/utils/reportPage';
 
 /** Both files are made on the device, so sharing works offline. */
-async function offerToShare(report: WeeklyReport, child: Child): Promise<void> {
+async function offerToShare(report: WeeklyReport, child: Child, isWhole: boolean): Promise<void> {
   const format = await choose({
     title: `Share ${child.name}’s week`,
+    message: isWhole
+      ? undefined
+      : 'Part of this week needs a connection, and will be missing from the file.',
     options: [
       {
         value: 'pdf',
@@ -83,7 +86,9 @@ function ChildReport({ child }: { child: Child }) {
             icon="share-outline"
             label="Share"
             disabled={!report}
-            onPress={() => report && void offerToShare(report, child)}
+            onPress={() =>
+              report && void offerToShare(report, child, state.incompleteSince === null)
+            }
           />
         </>
       }

@@ -83,7 +83,11 @@ function Ideas({ child, category }: { child: Child; category: Category }) {
         icon="bulb"
         title={`${child.name} has all of these`}
         text="Try another category, or write your own."
-        action={{ label: 'Add a task', onPress: () => navigation.navigate('TaskEditor') }}
+        action={{
+          label: 'Add a task',
+          edits: true,
+          onPress: () => navigation.navigate('TaskEditor'),
+        }}
       />
     );
   }

@@ -45,12 +45,12 @@ function TrialPill() {
 
 const SHOWN = 3;
 
-/** The newest alerts, leaving out approvals, which have their own list. */
+/** The newest alerts, leaving out work that waits, which has its own list. */
 function LatestAlerts() {
   const navigation = useNavigation();
   const alerts = useFamily((family) =>
     family.alerts
-      .filter(({ type }) => type !== 'approval')
+      .filter(({ type, undecided }) => !(type === 'approval' && undecided))
       .sort(newestFirst)
       .slice(0, SHOWN),
   );
@@ -112,7 +112,11 @@ export function HomeScreen() {
             icon="happy"
             title="Add your first child"
             text="Then set their tasks, approve their work and watch the points grow."
-            action={{ label: 'Add child', onPress: () => navigation.navigate('ChildEditor') }}
+            action={{
+              label: 'Add child',
+              edits: true,
+              onPress: () => navigation.navigate('ChildEditor'),
+            }}
           />
           <LatestAlerts />
         </>

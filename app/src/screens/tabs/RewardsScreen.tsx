@@ -151,7 +151,7 @@ export function RewardsScreen() {
               {...LOOKS.reward}
               title="The store is empty"
               text="Add something worth earning, such as a film night or an ice cream."
-              action={{ label: 'Add the first reward', onPress: add }}
+              action={{ label: 'Add the first reward', edits: true, onPress: add }}
             />
           </Card>
         }
