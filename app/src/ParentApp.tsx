@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { PushListener } from '@/components/alerts/PushListener';
 import { BadgeCelebration } from '@/components/badges/BadgeCelebration';
 import { ResumeInvitation } from '@/components/caregivers/ResumeInvitation';
@@ -5,7 +6,9 @@ import { OfflineReports } from '@/components/report/OfflineReports';
 import { SosAlarm } from '@/components/sos/SosAlarm';
 import { FamilyGate } from '@/components/sync/FamilyGate';
 import { SyncBanner } from '@/components/sync/SyncBanner';
+import { deleteSharedFiles } from '@/gateways/saveFile';
 import { ParentNavigator } from '@/navigation/ParentNavigator';
+import { bestEffort } from '@/offline/storage/rows';
 import { DataProvider } from '@/providers/DataProvider';
 import { UiProvider } from '@/providers/UiProvider';
 import { UnlockProvider } from '@/providers/UnlockProvider';
@@ -31,6 +34,7 @@ function ParentScreens() {
 }
 
 export default function ParentApp() {
+  useEffect(() => bestEffort(deleteSharedFiles()), []);
   return (
     <DataProvider app="parent">
       <UiProvider>

@@ -1,14 +1,23 @@
 import 'fake-indexeddb/auto';
 import { IDBFactory } from 'fake-indexeddb';
 import initSqlJs from 'sql.js';
-import { beforeEach, describe, expect, test, vi } from 'vitest';
-import { openStorage as onPhones } from '../../app/src/offline/storage/openStorage';
-import { openStorage as onTheWeb } from '../../app/src/offline/storage/openStorage.web';
+import { beforeEach, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { openStorage as onPhones, openVault } from '../../app/src/offline/storage/openStorage';
+import {
+  openStorage as onTheWeb,
+  openVault as webVault,
+} from '../../app/src/offline/storage/openStorage.web';
 
 const { Database } = await initSqlJs();
 const files = new Map();
 
-vi.mock('expo-secure-store', () => ({}));
+const keychain = new Map();
+vi.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 0,
+  getItemAsync: async (key) => keychain.get(key) ?? null,
+  setItemAsync: async (key, text) => keychain.set(key, text),
+  deleteItemAsync: async (key) => keychain.delete(key),
+}));
 
 // expo-sqlite's calls, on real SQLite.
 vi.mock('expo-sqlite', () => ({
@@ -78,4 +87,45 @@ test('a browser tab hears when another one writes', async () => {
   await first.update('', () => ({ a: '1' }));
   await vi.waitFor(() => expect(heard).toHaveBeenCalledOnce());
   stops.forEach((stop) => stop());
+});
+
+test('a token in the Keychain outlives an update of the app, but not a reinstall', async () => {
+  const launch = async () => {
+    await onPhones('parent').read('');
+    return openVault('parent').read();
+  };
+  // As 0.1.0 left it.
+  files.set('chores-parent.db', new Database());
+  files.get('chores-parent.db').exec('CREATE TABLE entries (key TEXT PRIMARY KEY, value TEXT)');
+  keychain.set('chores-parent-session', 'token');
+  expect(await launch()).toBe('token');
+
+  files.clear();
+  expect(await launch()).toBeNull();
+  await openVault('parent').write('next');
+  expect(await launch()).toBe('next');
+});
+
+test('SQLite leaves no deleted text in its file', async () => {
+  const storage = onPhones('parent');
+  await storage.update('', () => ({ a: 'A private note. '.repeat(2000), b: 'kept' }));
+  await storage.update('', () => ({ a: null }));
+  const file = Buffer.from(files.get('chores-parent.db').export());
+  expect([file.includes('private'), file.includes('kept')]).toEqual([false, true]);
+});
+
+test('a browser is asked to keep its storage, once somebody is signed in', async () => {
+  const [persist, items] = [vi.fn(), new Map()];
+  vi.stubGlobal('navigator', { storage: { persist } });
+  vi.stubGlobal('localStorage', {
+    getItem: (key) => items.get(key) ?? null,
+    setItem: (key, text) => items.set(key, text),
+  });
+  onTestFinished(() => void vi.unstubAllGlobals());
+  await webVault('child').read();
+  expect(persist).not.toHaveBeenCalled();
+  await webVault('child').write('token');
+  expect(persist).toHaveBeenCalledTimes(1);
+  await webVault('child').read();
+  expect(persist).toHaveBeenCalledTimes(2);
 });

@@ -3,6 +3,9 @@ import { type FileLabel, safeFileName, type TextFile, type WriteParts } from './
 /** A browser may still be reading the file after the click. */
 const KEEP_MS = 60_000;
 
+/** A download is the person's own, and the app keeps no copy. */
+export const deleteSharedFiles = async (): Promise<void> => {};
+
 /** Downloads a file. Its parts are blobs, which the browser may keep on disk. */
 export async function saveFileInParts({ name, mimeType }: FileLabel, write: WriteParts) {
   const parts: Blob[] = [];

@@ -4,6 +4,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { z } from 'zod';
 import { activeClient } from '@/offline/activeClient';
 import { bestEffort } from '@/offline/storage/rows';
+import { currentFamily } from '@/stores/family';
 import { celebrate } from '@/stores/toastStore';
 import { useFamily } from './useFamily';
 
@@ -20,7 +21,13 @@ const claimUnseen = (badges: Badge[], familyId: string) =>
     const stored = activeClient().setting(`badges/${familyId}`, z.array(z.string()));
     const seen = await stored.load();
     const unseen = badges.filter((badge) => !seen?.includes(keyOfBadge(badge)));
-    if (!seen || unseen.length > 0) await stored.save([...(seen ?? []), ...unseen.map(keyOfBadge)]);
+    // A deleted child's go with them.
+    const kept = seen?.filter((key) =>
+      currentFamily()?.children.some(({ id }) => key.startsWith(id)),
+    );
+    if (!seen || unseen.length > 0 || kept?.length !== seen.length) {
+      await stored.save([...(kept ?? []), ...unseen.map(keyOfBadge)]);
+    }
     return seen ? unseen : [];
   });
 

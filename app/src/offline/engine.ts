@@ -150,7 +150,7 @@ export function createEngine(parts: EngineParts) {
     const hadFamily = journal.state().cache !== null;
     live.close();
     parts.onNoFamily(hadFamily);
-    await journal.change(() => ({ cache: null }));
+    await journal.change(({ rows }) => ({ cache: null, remove: rows.map(({ key }) => key) }));
   }
 
   const fetcher = createWorker(

@@ -56,7 +56,7 @@ type Request = { [Name in CommandName]: { name: Name; input: ParsedOf<Name> } }[
 /** An edit that the server does not have yet. Checking `name` narrows `input`. */
 export type QueuedEdit = z.output<typeof entry> & Request;
 
-/** `name` is null for a lost part of a batch, an unreadable edit and one for another family. */
+/** `name` is null for a lost part of a batch, and for an unreadable edit. */
 export type RefusedEdit = z.output<typeof entry> &
   (Request | { name: null; input: null }) & { error: ErrorDetails };
 

@@ -1,8 +1,12 @@
 import { type EndpointName, endpoints, type Snapshot } from '@chores/core';
-import { type InfiniteData, type Query, QueryClient } from '@tanstack/react-query';
+import { type InfiniteData, QueryClient, type QueryKey } from '@tanstack/react-query';
 import { z } from 'zod';
+import type { StoreApi } from 'zustand/vanilla';
 import { troubleOf } from '../api/errors';
 import { readLeniently } from '../api/lenient';
+import type { Clock } from './clock';
+import { childAsked, withoutDeleted } from './deleted';
+import type { FamilyState } from './familyState';
 import { bestEffort, decode, type DeviceStorage, encode, removeAll } from './storage/rows';
 
 const MOST_QUERIES_KEPT = 60;
@@ -44,13 +48,7 @@ const firstPages = ({ pages, pageParams }: InfiniteData<unknown>) => ({
 });
 
 /** The child that a query is the report of, if it is one. */
-function reportedChild({ queryKey: [endpoint, input] }: Pick<Query, 'queryKey'>): string | null {
-  return endpoint === 'getReport' ? (input as { id: string }).id : null;
-}
-
-/** Takes a child's reports off this device, the stored ones too. */
-export const forgetReports = (queries: QueryClient, childId: string): void =>
-  queries.removeQueries({ predicate: (query) => reportedChild(query) === childId });
+const reportedChild = (key: QueryKey) => (key[0] === 'getReport' ? childAsked(key) : undefined);
 
 type List = {
   [Key in keyof Snapshot]: Snapshot[Key] extends unknown[] ? Key : never;
@@ -114,12 +112,12 @@ export function followServer(queries: QueryClient, old: Snapshot, next: Snapshot
 
 const EMPTY_ANSWERS = { getRoute: { points: [] }, getPosition: { position: null } };
 
-/** Drops the routes and position kept of a child whom anybody has deleted, or cleared them for. */
+/** Drops the routes and position kept of a child whom anybody has cleared them for. */
 function forgetLocations(queries: QueryClient, old: Snapshot, next: Snapshot): void {
   if (old.children === next.children) return;
   for (const { id, locationClearedAt } of old.children) {
     const child = next.children.find((one) => one.id === id);
-    if (child?.locationClearedAt === locationClearedAt) continue;
+    if (!child || child.locationClearedAt === locationClearedAt) continue;
     for (const [name, empty] of Object.entries(EMPTY_ANSWERS)) {
       for (const query of queries.getQueryCache().findAll({ queryKey: [name, { id }] })) {
         void query.cancel({ silent: true });
@@ -130,11 +128,25 @@ function forgetLocations(queries: QueryClient, old: Snapshot, next: Snapshot): v
   }
 }
 
+/** Changes whenever something that is kept may have been deleted, or have grown too old. */
+const deletionsIn = ({ today, children }: Snapshot): string =>
+  [today, ...children.map(({ id, locationClearedAt }) => id + locationClearedAt)].join();
+
+interface PersistParts {
+  queries: QueryClient;
+  storage: DeviceStorage;
+  family: StoreApi<FamilyState>;
+  clock: Clock;
+  ownerId: string;
+}
+
 /**
  * Loads an account's stored answers, and stores the latest ones until it is told to stop. Reports
  * are all kept, and each is read only when it is asked for, so a year of them slows no launch.
+ * What the server has deleted is taken out at launch, and whenever the view shows a deletion.
  */
-export function persistQueries(queries: QueryClient, storage: DeviceStorage, ownerId: string) {
+export function persistQueries({ queries, storage, family, clock, ownerId }: PersistParts) {
+  const cache = queries.getQueryCache();
   const recent = `${queriesPrefix(ownerId)}recent/`;
   const reportsOf = (childId: string) => `${queriesPrefix(ownerId)}report/${childId}/`;
   /** The keys under `recent`, the least recently fetched first. */
@@ -146,13 +158,43 @@ export function persistQueries(queries: QueryClient, storage: DeviceStorage, own
     const rows = [...(await storage.read(prefix))]
       .map(([key, text]) => ({ key, row: decode(queryRow, text) }))
       .sort((a, b) => (a.row?.at ?? 0) - (b.row?.at ?? 0));
-    for (const { row } of rows) {
+    for (const { key, row } of rows) {
+      // Nothing could be taken out of it later.
+      if (!row) bestEffort(removeAll(storage, key));
       if (stopped || !row || queries.getQueryData(row.key) !== undefined) continue;
       queries.setQueryData(row.key, row.data, { updatedAt: row.at });
     }
     return rows.map(({ key }) => key);
   }
-  bestEffort(load(recent).then((keys) => (kept = [...new Set([...keys, ...kept])])));
+
+  function remaining(key: QueryKey, data: unknown): unknown {
+    const { view } = family.getState();
+    return view ? withoutDeleted(key, data, view, clock.now()) : data;
+  }
+
+  /** Loads first, since another tab may have stored what this one has never seen. */
+  async function dropDeleted(): Promise<void> {
+    kept = [...new Set([...(await load(recent)), ...kept])];
+    for (const query of stopped ? [] : cache.getAll()) {
+      const { data, dataUpdatedAt: updatedAt } = query.state;
+      const left = data && remaining(query.queryKey, data);
+      if (left === data) continue;
+      if (left) query.setData(left, { updatedAt, manual: false });
+      else {
+        cache.remove(query);
+        bestEffort(removeAll(storage, recent + query.queryHash));
+      }
+    }
+  }
+
+  const stopFollowing = family.subscribe(({ view }, { view: old }) => {
+    if (!view || view === old || (old && deletionsIn(old) === deletionsIn(view))) return;
+    for (const { id } of old?.children ?? []) {
+      if (!view.children.some((one) => one.id === id))
+        bestEffort(removeAll(storage, reportsOf(id)));
+    }
+    bestEffort(dropDeleted());
+  });
 
   /** Returns the keys that this one pushes out. */
   function keepRecent(key: string): string[] {
@@ -165,27 +207,28 @@ export function persistQueries(queries: QueryClient, storage: DeviceStorage, own
     return dropped;
   }
 
-  const unsubscribe = queries.getQueryCache().subscribe((event) => {
+  const stopStoring = cache.subscribe((event) => {
     const { queryKey, queryHash, state } = event.query;
-    const childId = reportedChild(event.query);
+    const childId = reportedChild(queryKey);
     const key = (childId ? reportsOf(childId) : recent) + queryHash;
     if (childId && event.type === 'added') bestEffort(load(key));
-    if (childId && event.type === 'removed') bestEffort(removeAll(storage, reportsOf(childId)));
     if (event.type !== 'updated' || event.action.type !== 'success' || event.action.manual) return;
 
     const dropped = childId ? [] : keepRecent(key);
-    const data: unknown = queryKey[2] ? firstPages(state.data) : state.data;
+    // An answer can have been on its way during a deletion.
+    const data = remaining(queryKey, queryKey[2] ? firstPages(state.data) : state.data);
     bestEffort(
       storage.update(key, () => ({
         ...Object.fromEntries(dropped.map((old) => [old, null])),
-        [key]: encode({ key: queryKey, at: state.dataUpdatedAt, data }),
+        [key]: data ? encode({ key: queryKey, at: state.dataUpdatedAt, data }) : null,
       })),
     );
   });
 
   return () => {
     stopped = true;
-    unsubscribe();
+    stopFollowing();
+    stopStoring();
     queries.clear();
   };
 }

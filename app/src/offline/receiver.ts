@@ -10,24 +10,17 @@ import type { Api } from '../api/client';
 import type { Cache } from './cache';
 import type { Clock } from './clock';
 import type { Journal, JournalChange, JournalState } from './journal';
-import { type EditRow, isReplayed, mayBeApplied, noticeOf, type OutboxRow } from './outbox';
+import { type EditRow, isReplayed, mayBeApplied, type OutboxRow } from './outbox';
 import { share, shareRecords } from './share';
 
-const OTHER_FAMILY = {
-  code: 'other_family',
-  message: 'This was meant for a family that you are no longer in, so it was not sent.',
-};
-
-/** Takes the edits that a snapshot includes out of the outbox, along with storing it. */
+/** Takes out of the outbox what a snapshot includes, and whatever was meant for another family. */
 function settle(rows: OutboxRow[], cache: Cache, included: ReadonlySet<string>) {
   const put: OutboxRow[] = [];
   const remove: string[] = [];
   for (const row of rows) {
-    if (row.name === null) continue;
-    if (row.familyId !== cache.snapshot.family.id) {
-      if (row.state === 'sent' || row.state === 'included') remove.push(row.key);
-      else put.push(noticeOf(row, OTHER_FAMILY));
-    } else if (included.has(row.key)) {
+    // An unreadable edit names no family.
+    if (row.familyId && row.familyId !== cache.snapshot.family.id) remove.push(row.key);
+    else if (row.name !== null && included.has(row.key)) {
       const answerUnread = row.state !== 'sent' && commandNamed(row.name).lostParts;
       if (answerUnread) put.push({ ...row, state: 'included' });
       else remove.push(row.key);

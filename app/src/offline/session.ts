@@ -36,6 +36,7 @@ const SIGNED_OUT = {
   child: 'This device is no longer paired. Ask a parent for a new code.',
 };
 const REMOVED = 'You are no longer in that family: you were removed, or it was deleted.';
+const EDITS_LOST = 'Your changes that were waiting to be sent are gone too.';
 
 const SOS_LOST = 'Your SOS may not have arrived. Call a parent, or ask an adult near you.';
 
@@ -68,7 +69,23 @@ export function createSession(device: Device, clock: Clock, onPush: (push: Recei
 
   const selection = (ownerId: string) => setting(storage, `${ownerId}/child`, z.string());
 
+  /** All that an account keeps about its family, beside the snapshot and the outbox. */
+  async function forgetFamily(ownerId: string): Promise<void> {
+    const prefixes = [queriesPrefix(ownerId), `${ownerId}/child`, `${ownerId}/setting/badges/`];
+    await Promise.all(prefixes.map((prefix) => removeAll(storage, prefix)));
+  }
+
   family.subscribe(({ view }, old) => {
+    // The account has moved on to another family while this device was away.
+    if (active && view && old.view && view.family.id !== old.view.family.id) {
+      bestEffort(forgetFamily(active.ownerId));
+      void queries.resetQueries();
+    }
+    const { selectedChildId: id } = session.getState();
+    if (active && id && view && !view.children.some((child) => child.id === id)) {
+      session.setState({ selectedChildId: null });
+      bestEffort(removeAll(storage, `${active.ownerId}/child`));
+    }
     if (view && !old.view) session.setState({ stage: 'family', notice: null });
     if (!view && session.getState().stage === 'family') bestEffort(followOtherTab());
   });
@@ -105,12 +122,14 @@ export function createSession(device: Device, clock: Clock, onPush: (push: Recei
       onReconnected: () => void queries.invalidateQueries(),
       onSignedOut: () => bestEffort(end(SIGNED_OUT[device.app])),
       onNoFamily(hadFamily) {
-        session.setState({ stage: 'noFamily', ...(hadFamily && { notice: REMOVED }) });
+        const notice = family.getState().queued.length > 0 ? `${REMOVED} ${EDITS_LOST}` : REMOVED;
+        session.setState({ stage: 'noFamily', ...(hadFamily && { notice }) });
         queries.clear();
-        bestEffort(removeAll(storage, queriesPrefix(ownerId)));
+        bestEffort(forgetFamily(ownerId));
       },
     });
-    active = { ...given, engine, stopQueries: persistQueries(queries, storage, ownerId) };
+    const stopQueries = persistQueries({ queries, storage, family, clock, ownerId });
+    active = { ...given, engine, stopQueries };
     session.setState({ email, notice: null, selectedChildId: await selection(ownerId).load() });
     await engine.start();
     return engine;
@@ -132,7 +151,7 @@ export function createSession(device: Device, clock: Clock, onPush: (push: Recei
       if (await isTokenStored(ended.token)) await vault.write(null);
       await ended.engine.clearCache();
     }
-    if (ownerId) await removeAll(storage, erase ? `${ownerId}/` : queriesPrefix(ownerId));
+    if (ownerId) await (erase ? removeAll(storage, `${ownerId}/`) : forgetFamily(ownerId));
   }
 
   return {

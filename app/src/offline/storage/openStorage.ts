@@ -5,9 +5,13 @@ import { type AppName, type DeviceStorage, KEY_END, type Rows, type Vault } from
 
 async function open(app: AppName): Promise<SQLiteDatabase> {
   const db = await openDatabaseAsync(`chores-${app}.db`);
+  // The iPhone's Keychain outlives the app, so a new install would open as whoever had the last.
+  const tables = await db.getAllAsync("SELECT name FROM sqlite_master WHERE name = 'entries'");
+  if (tables.length === 0) await openVault(app).write(null);
   await db.execAsync(`
     PRAGMA journal_mode = WAL;
     PRAGMA synchronous = FULL;
+    PRAGMA secure_delete = ON;
     CREATE TABLE IF NOT EXISTS entries (key TEXT PRIMARY KEY NOT NULL, value TEXT NOT NULL);
   `);
   return db;

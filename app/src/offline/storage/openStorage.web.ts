@@ -58,11 +58,22 @@ export function openStorage(app: AppName): DeviceStorage {
   };
 }
 
+/** Asks the browser not to erase unsent edits to make room. Plain-http origins cannot ask. */
+function keepStorage(key: string): void {
+  if (localStorage.getItem(key)) void navigator.storage?.persist();
+}
+
 export function openVault(app: AppName): Vault {
   const key = `chores-${app}-session`;
   return {
-    read: async () => localStorage.getItem(key),
-    write: async (text) =>
-      text === null ? localStorage.removeItem(key) : localStorage.setItem(key, text),
+    async read() {
+      keepStorage(key);
+      return localStorage.getItem(key);
+    },
+    async write(text) {
+      if (text === null) localStorage.removeItem(key);
+      else localStorage.setItem(key, text);
+      keepStorage(key);
+    },
   };
 }
