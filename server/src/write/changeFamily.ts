@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 import {
   type Changes,
   type Dated,
@@ -11,7 +12,7 @@ import {
 } from '@chores/core';
 import { dequal } from 'dequal/lite';
 import { Batch } from '../db/batch';
-import type { Db } from '../db/database';
+import type { Database, Db } from '../db/database';
 import { families, type FamilyRow } from '../db/schema';
 import type { Services } from '../services';
 import { familyOffsets, realTimeZone } from '../timeZones';
@@ -30,103 +31,133 @@ export interface Job<Result> {
   apply(change: Change): Promise<Result> | Result;
 }
 
-/** What a transaction has done: a step of time, the job, or only a look at the clock. */
+/** A family under its lock, with its version raised. */
+interface Locked {
+  db: Db;
+  row: FamilyRow;
+  members: Members;
+}
+
 interface Outcome<Result> {
   row: FamilyRow;
   batch: Batch;
   change?: Change;
   changes?: Changes;
-  finished?: { result: Result | undefined };
+  result?: Result;
 }
 
 const datedOf = (details: FamilyRow): Dated => ({ details, offsets: familyOffsets(details) });
 
-async function run<Result>(db: Db, row: FamilyRow, members: Members, step: Step<Result>) {
-  const dated = datedOf(row);
+/** `clock` is null for a step of time, after which devices need a whole snapshot. */
+async function take<Result>(
+  { db, row: before, members }: Locked,
+  step: Step<Result>,
+  clock: string | null,
+): Promise<Outcome<Result>> {
+  const dated = datedOf(before);
   const { children, caregivers } = members;
   const loaded = await readFamily(db, dated, members, step.reads ?? {}, step.moment);
   const lookUpZone = (typed: string) => {
     const name = realTimeZone(typed);
-    return { name, offsets: familyOffsets({ ...row, timeZone: name }) };
+    return { name, offsets: familyOffsets({ ...before, timeZone: name }) };
   };
   const data = { ...loaded, ...dated, children, caregivers, formerCaregivers: [], lookUpZone };
-  const change: Change = { db, family: openDraft(data, step.moment), batch: new Batch() };
+  const [family, batch] = [openDraft(data, step.moment), new Batch()];
+  const change: Change = { db, family, batch, resyncs: clock === null };
   const result = await step.apply(change);
-  if (!change.erased) settle(change.family);
-  return { change, result };
+  if (change.erased) return { row: before, batch: new Batch(), change, result };
+
+  settle(family);
+  const row = { ...before, ...family.details };
+  if (clock === null || family.details !== before) Object.assign(row, spanOf(datedOf(row), clock));
+  const changes = await store(change, row);
+  if (!dequal(row, before)) batch.upsert(families, row);
+  return { row, batch, change, changes, result };
 }
 
-async function transact<Result>(
-  db: Db,
-  { clock, log }: Services,
+/** The only way in which a family changes: locked, with its devices told after the commit. */
+async function underLock<Result>(
+  { database, bus, wakePushes }: Services,
   familyId: string,
-  job: Job<Result> | null,
-): Promise<Outcome<Result>> {
-  const { sessionId = null, changeId = null, reads } = job ?? {};
-  const [[locked], [members]] = await Promise.all([
-    lockFamily(db, { familyId }),
-    loadMembers(db, { familyId, sessionId, changeId, instanceIds: reads?.instances ?? [] }),
-  ]);
-  if (!locked?.family || !members) throw noFamily();
-  job?.admit?.(members);
-
-  const before = locked.family;
-  const dated = datedOf(before);
-  const now = clock.now();
-  const ofTime = isUpToDate(before, now) ? null : await nextStepOfTime(db, dated, now, log);
-  const withSpan = (row: FamilyRow) => ({ ...row, ...spanOf(datedOf(row), ofTime ? null : now) });
-
-  const step: Step | null =
-    ofTime ??
-    (job && {
-      ...job,
-      moment:
-        job.moment?.(dated, members, now) ??
-        momentOf(before, dated.offsets, { id: randomUUID(), actor: null, clock: now }),
-    });
-  if (!step) {
-    const [row, batch] = [withSpan({ ...before, version: before.version - 1 }), new Batch()];
-    batch.upsert(families, row);
-    return { row, batch, finished: { result: undefined } };
-  }
-
-  const { change, result } = await run(db, before, members, step);
-  const finished = ofTime ? undefined : { result: result as Result };
-  if (change.erased) return { row: before, batch: new Batch(), change, finished };
-  const stands = change.family.details === before && isUpToDate(before, now);
-  const row = stands ? { ...before } : withSpan({ ...before, ...change.family.details });
-  if (ofTime) change.resyncs = true;
-  const changes = await store(change, row);
-  if (!dequal(row, before)) change.batch.upsert(families, row);
-  return { row, batch: change.batch, change, changes, finished };
+  { sessionId, changeId, reads }: Partial<Job<Result>>,
+  work: (locked: Locked) => Promise<Outcome<Result>>,
+) {
+  const asked = { sessionId: sessionId ?? null, changeId: changeId ?? null };
+  const outcome = await database.transaction(
+    async (db) => {
+      const [[locked], [members]] = await Promise.all([
+        lockFamily(db, { familyId }),
+        loadMembers(db, { familyId, ...asked, instanceIds: reads?.instances ?? [] }),
+      ]);
+      if (!locked?.family || !members) throw noFamily();
+      return { db, ...(await work({ db, row: locked.family, members })) };
+    },
+    ({ db, batch }) => batch.flush(db),
+  );
+  const { row, change, changes } = outcome;
+  if (change?.revokes) bus.publish({ type: 'revoked', familyId });
+  if (change) bus.publish({ type: 'changed', familyId, version: row.version, changes });
+  if (change?.family.deliveries.length) wakePushes();
+  return outcome;
 }
 
 /**
- * The only way in which a family changes: locked, with its devices told after the commit. Whatever
- * time has to do comes first, each step in a transaction of its own, so that a long catch-up holds
- * up no other family.
+ * Each step of time is a transaction of its own, and is followed by a pause as long as itself, so
+ * that a long catch-up holds up no other family.
  */
-async function advance<Result>(services: Services, familyId: string, job: Job<Result> | null) {
-  const { database, bus, clock } = services;
+async function catchUp(services: Services, familyId: string): Promise<FamilyRow> {
+  const { clock, log } = services;
   for (;;) {
-    let connection: Db;
-    const { row, change, changes, finished } = await database.transaction(
-      (db) => transact((connection = db), services, familyId, job),
-      ({ batch }) => batch.flush(connection),
-    );
-    if (change?.revokes) bus.publish({ type: 'revoked', familyId });
-    if (change) bus.publish({ type: 'changed', familyId, version: row.version, changes });
-    if (change?.family.deliveries.length) services.wakePushes();
-    if (finished || (!job && isUpToDate(row, clock.now()))) return { row, ...finished };
+    let began = 0;
+    const { row } = await underLock(services, familyId, {}, async (locked) => {
+      began = performance.now();
+      const [dated, now] = [datedOf(locked.row), clock.now()];
+      const step = await nextStepOfTime(locked.db, dated, now, log);
+      if (step) return take(locked, step, null);
+      const row = { ...locked.row, ...spanOf(dated, now), version: locked.row.version - 1 };
+      const batch = new Batch();
+      batch.upsert(families, row);
+      return { row, batch };
+    });
+    if (isUpToDate(row, clock.now())) return row;
+    await sleep(performance.now() - began);
   }
 }
 
-export const changeFamily = async <Result>(
+const catchingUp = new WeakMap<Database, Map<string, Promise<FamilyRow>>>();
+
+/** Brings a family up to date and returns its row. All who ask meanwhile share the one run. */
+export function updatedFamily(services: Services, familyId: string): Promise<FamilyRow> {
+  const runs = catchingUp.get(services.database) ?? new Map<string, Promise<FamilyRow>>();
+  const run =
+    runs.get(familyId) ?? catchUp(services, familyId).finally(() => runs.delete(familyId));
+  catchingUp.set(services.database, runs.set(familyId, run));
+  return run;
+}
+
+/** Thrown to leave the transaction when time has something to do first. */
+class OutOfDate extends Error {}
+
+export async function changeFamily<Result>(
   services: Services,
   familyId: string,
   job: Job<Result>,
-) => (await advance(services, familyId, job)).result as Result;
-
-/** Brings a family up to date and returns its row. */
-export const updatedFamily = async (services: Services, familyId: string): Promise<FamilyRow> =>
-  (await advance(services, familyId, null)).row;
+): Promise<Result> {
+  try {
+    const { result } = await underLock(services, familyId, job, (locked) => {
+      const { row, members } = locked;
+      job.admit?.(members);
+      const [dated, clock] = [datedOf(row), services.clock.now()];
+      if (!isUpToDate(row, clock)) throw new OutOfDate();
+      const moment =
+        job.moment?.(dated, members, clock) ??
+        momentOf(row, dated.offsets, { id: randomUUID(), actor: null, clock });
+      return take(locked, { ...job, moment }, clock);
+    });
+    return result as Result;
+  } catch (error) {
+    if (!(error instanceof OutOfDate)) throw error;
+    await updatedFamily(services, familyId);
+    return changeFamily(services, familyId, job);
+  }
+}

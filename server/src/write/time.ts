@@ -20,10 +20,17 @@ import {
   validFrom,
   wallClock,
 } from '@chores/core';
-import { and, eq, gt, inArray, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, max, sql } from 'drizzle-orm';
 import type { FastifyBaseLogger } from 'fastify';
 import type { Db } from '../db/database';
-import { activities, alerts, type FamilyRow, pointEntries } from '../db/schema';
+import {
+  activities,
+  alerts,
+  childDays,
+  children,
+  type FamilyRow,
+  pointEntries,
+} from '../db/schema';
 import { offsetsOf } from '../timeZones';
 import type { Change } from './store';
 
@@ -39,7 +46,7 @@ export interface Step<Result = unknown> {
 /** A computer that has lost the time starts from a date before this. */
 export const EARLIEST_CLOCK = '2020';
 
-const DAYS_TAKEN_BACK_AT_A_TIME = 7;
+const DAYS_TAKEN_BACK_AT_A_TIME = 3;
 const RECHECK_MS = 60 * MINUTE_MS;
 
 export const isUpToDate = (family: Span, clock: string): boolean =>
@@ -95,10 +102,20 @@ async function redate({ db, family }: Change, isLast: boolean): Promise<void> {
 }
 
 /** A few days at a time, so that a year of them holds up nobody else. */
-function takeBack(dated: Dated, clock: string, log: FastifyBaseLogger): Step {
+async function takeBack(
+  db: Db,
+  dated: Dated,
+  clock: string,
+  log: FastifyBaseLogger,
+): Promise<Step> {
   const { id: familyId, today } = dated.details;
   const target = trueDay(dated, clock);
-  const day = laterOf(target, plusDays(today, -DAYS_TAKEN_BACK_AT_A_TIME));
+  const [last] = await db
+    .select({ date: max(childDays.date) })
+    .from(childDays)
+    .innerJoin(children, eq(children.id, childDays.childId))
+    .where(and(eq(children.familyId, familyId), lte(childDays.date, today)));
+  const day = laterOf(target, plusDays(last?.date ?? target, -DAYS_TAKEN_BACK_AT_A_TIME));
   return {
     moment: momentAt(clock, day),
     reads: { plans: 'all' },
@@ -144,7 +161,7 @@ export async function nextStepOfTime(
     return { moment, reads: { plans: 'all' }, apply: ({ family }) => restart(family) };
   }
   if (clock < validFrom(dated)) {
-    if (!(await isBehind(db, dated, clock))) return takeBack(dated, clock, log);
+    if (!(await isBehind(db, dated, clock))) return takeBack(db, dated, clock, log);
     log.warn({ familyId, clock, today }, 'The clock is behind this family’s day. Set it right');
     return null;
   }
