@@ -62,9 +62,15 @@ const droppedFrom = (given: unknown, parsed: unknown): string[] =>
       )
     : [];
 
+const isDeeperThan = (levels: number, value: unknown): boolean =>
+  isObject(value) &&
+  (levels === 0 || Object.values(value).some((one) => isDeeperThan(levels - 1, one)));
+
+const MOST_LEVELS = 12;
 const MOST_UNKNOWN_NAMED = 5;
 
 function parseWhole(schema: z.ZodType | undefined, given: unknown): unknown {
+  if (isDeeperThan(MOST_LEVELS, given)) throw invalid({ body: 'The body is nested too deeply.' });
   const parsed = schema && parseInput(schema, given ?? {});
   const unknown = droppedFrom(given, parsed ?? {}).slice(0, MOST_UNKNOWN_NAMED);
   if (unknown.length === 0) return parsed;

@@ -10,6 +10,7 @@ export const changesSince = z.object({ difference, capabilities });
 
 export const idempotencyKey = z
   .string()
+  .refine(storable, 'An Idempotency-Key has a character that cannot be stored.')
   .max(
     LIMITS.idempotencyKeyLength,
     `An Idempotency-Key can have at most ${LIMITS.idempotencyKeyLength} characters.`,
