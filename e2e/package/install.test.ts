@@ -6,8 +6,7 @@ import { pathToFileURL } from 'node:url';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { run } from '../../scripts/lib/run';
 import { ApiClient } from '../../server/src/client/apiClient';
-import { ROOT } from '../../server/src/paths';
-import { version } from '../../server/src/version';
+import { ROOT, version } from '../../server/src/installation';
 import { createFamily } from '../../server/test/support';
 import { launch, launchServer } from '../support/command';
 

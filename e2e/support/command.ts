@@ -2,7 +2,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { execa } from 'execa';
 import { onTestFinished } from 'vitest';
-import { ROOT } from '../../server/src/paths';
+import { ROOT } from '../../server/src/installation';
 
 export const BUILT_COMMAND = [process.execPath, join(ROOT, 'dist/server/main.js')];
 

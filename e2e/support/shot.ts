@@ -1,6 +1,6 @@
 import { join } from 'node:path';
 import type { Page } from '@playwright/test';
-import { ROOT } from '../../server/src/paths';
+import { ROOT } from '../../server/src/installation';
 
 const TRANSITION_MS = 400;
 

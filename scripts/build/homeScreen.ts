@@ -2,7 +2,7 @@ import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { generateSW } from 'workbox-build';
 import { THEMES } from '../../app/src/constants/tokens';
-import { ROOT } from '../../server/src/paths';
+import { ROOT } from '../../server/src/installation';
 import { APP_PATHS, webAppDir, type AppName } from '../../server/src/web/apps';
 
 const ICON_SIZES = [192, 512];

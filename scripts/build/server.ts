@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { ROOT } from '../../server/src/paths';
+import { ROOT } from '../../server/src/installation';
 import { run } from '../lib/run';
 import { buildIfStale } from './stamp';
 

@@ -3,7 +3,7 @@ import { existsSync } from 'node:fs';
 import { readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { glob } from 'tinyglobby';
-import { ROOT } from '../../server/src/paths';
+import { ROOT } from '../../server/src/installation';
 import { step } from '../lib/run';
 
 export interface Target {

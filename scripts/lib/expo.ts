@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { tmpdir, userInfo } from 'node:os';
 import { join } from 'node:path';
-import { ROOT } from '../../server/src/paths';
+import { ROOT } from '../../server/src/installation';
 import type { AppName } from '../../server/src/web/apps';
 
 /** How the Expo CLI is started for one of the two apps. */

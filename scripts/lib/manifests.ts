@@ -4,7 +4,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import configPlugins from 'expo/config-plugins.js';
 import { glob } from 'tinyglobby';
-import { ROOT } from '../../server/src/paths';
+import { ROOT } from '../../server/src/installation';
 import type { AppName } from '../../server/src/web/apps';
 import { expoOptions } from './expo';
 import { run } from './run';

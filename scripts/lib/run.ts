@@ -1,5 +1,5 @@
 import { execa, ExecaError, type Options } from 'execa';
-import { ROOT } from '../../server/src/paths';
+import { ROOT } from '../../server/src/installation';
 import { StartupError } from '../../server/src/startupError';
 
 /** Runs a program from the repository's root. Its output is shown only if it fails. */

@@ -12,7 +12,7 @@ import { loggable, noSuchRoute, sendError } from './middleware/errors';
 import { Router } from './middleware/router';
 import type { Services } from './services';
 import { StartupError } from './startupError';
-import { version } from './version';
+import { version } from './installation';
 
 const LIVE_MESSAGE_BYTES = 1024;
 

@@ -17,7 +17,7 @@ import { restoreBackup } from '../src/backup/restore';
 import { MovableClock } from '../src/clock';
 import { readConfig } from '../src/config';
 import { openDatabase } from '../src/db/open';
-import { ROOT } from '../src/paths';
+import { ROOT } from '../src/installation';
 import { createFamily, freshDatabase, START, startTestServer } from './support';
 
 // A backup starts a second process, from the sources.

@@ -9,7 +9,7 @@ import { writeBackup } from '../src/backup/write';
 import { ApiClient } from '../src/client/apiClient';
 import { readConfig } from '../src/config';
 import { openDatabase } from '../src/db/open';
-import { ROOT } from '../src/paths';
+import { ROOT } from '../src/installation';
 import { createFamily, freshDatabase, startTestServer } from './support';
 
 const dir = mkdtempSync(join(tmpdir(), 'chores-backup-'));

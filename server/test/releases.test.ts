@@ -5,7 +5,7 @@ import { DAY_MS, plusMs } from '@chores/core';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { restoreBackup } from '../src/backup/restore';
 import { ApiClient } from '../src/client/apiClient';
-import { ROOT } from '../src/paths';
+import { ROOT } from '../src/installation';
 import { GIFT, KEPT_KEY } from './releases/choreWeek';
 import { PASSWORD, startTestServer } from './support';
 import { careApp, HOME } from './support/careApp';

@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { afterAll, expect, test } from 'vitest';
 import { restoreBackup } from '../src/backup/restore';
 import { ApiClient } from '../src/client/apiClient';
-import { ROOT } from '../src/paths';
+import { ROOT } from '../src/installation';
 import { startTestServer } from './support';
 import { recountOf } from './support/recount';
 

@@ -5,7 +5,6 @@ import { caregiver, displayName } from '../family/schemas';
 
 export const caregiverFields = z.object({ displayName });
 export const caregiverPatch = patchOf(caregiverFields.shape);
-export type CaregiverPatch = z.infer<typeof caregiverPatch>;
 
 export const activeCaregiver = caregiver.extend({
   lastActiveAt: instant.describe('When they last changed something or had the app open.'),

@@ -170,9 +170,6 @@ export const rejectInput = z.object({
 });
 export const undoInput = z.object({ decisionId: id.optional() });
 export type TickInput = z.infer<typeof tickInput>;
-export type ApproveInput = z.infer<typeof approveInput>;
-export type RejectInput = z.infer<typeof rejectInput>;
-export type UndoInput = z.infer<typeof undoInput>;
 
 export const approveManyInput = z.object({
   items: z
@@ -180,7 +177,6 @@ export const approveManyInput = z.object({
     .min(1, 'Choose something to approve.')
     .max(LIMITS.batchItems, `Approve at most ${LIMITS.batchItems} tasks at a time.`),
 });
-export type ApproveManyInput = z.infer<typeof approveManyInput>;
 export const approveManyAnswer = z.object({
   approved: z.array(taskInstance),
   lost: z.array(z.object({ id, error: errorDetails })).describe('Decided by somebody else first.'),

@@ -50,7 +50,6 @@ const familyFields = { name: line('The family name', LIMITS.familyName), timeZon
 export const familyInput = z.object({ id: id.optional(), ...familyFields, displayName });
 export const familyPatch = patchOf(familyFields);
 export type FamilyInput = z.infer<typeof familyInput>;
-export type FamilyPatch = z.infer<typeof familyPatch>;
 
 export const caregiver = z.object({
   id,
@@ -88,7 +87,6 @@ const childFields = {
 export const childInput = z.object({ id: id.optional(), ...childFields });
 export const childPatch = patchOf(childFields);
 export type ChildInput = z.infer<typeof childInput>;
-export type ChildPatch = z.infer<typeof childPatch>;
 
 export const CODE_LENGTH = 6;
 

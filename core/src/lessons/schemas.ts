@@ -22,4 +22,3 @@ export const lessonInput = z
 export type LessonInput = z.infer<typeof lessonInput>;
 
 export const lessonPatch = patchOf(lessonFields);
-export type LessonPatch = z.infer<typeof lessonPatch>;

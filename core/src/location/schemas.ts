@@ -39,8 +39,6 @@ export const zoneFields = z.object({
 });
 export const zoneInput = zoneFields.extend({ id: id.optional(), childId: id });
 export const zonePatch = patchOf(zoneFields.shape);
-export type ZoneInput = z.infer<typeof zoneInput>;
-export type ZonePatch = z.infer<typeof zonePatch>;
 
 export const routeQuery = z.object({
   date: day.optional().describe('In the family’s time zone. Today by default.'),
@@ -49,7 +47,6 @@ export const routeQuery = z.object({
     .default('full')
     .describe(`Simplified keeps the shape in at most ${LIMITS.simplifiedRoutePoints} points.`),
 });
-export type RouteQuery = z.infer<typeof routeQuery>;
 
 export const newCareLink = z.object({
   secret: z.string().describe('Traccar Client’s device id, and OwnTracks’ password.'),
@@ -62,4 +59,3 @@ export const careLinkStatus = z.object({
   state: z.enum(['none', 'waiting', 'connected']).describe('Connected from its first point on.'),
   serverUrl: z.string().describe('The address that set-up links give to a care app.'),
 });
-export type CareLinkStatus = z.infer<typeof careLinkStatus>;

@@ -40,7 +40,6 @@ export const adjustmentInput = z.object({
   ),
   note: requiredText('The note', LIMITS.note),
 });
-export type AdjustmentInput = z.infer<typeof adjustmentInput>;
 
 export const badgeType = z.enum([
   'first_task',

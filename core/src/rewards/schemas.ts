@@ -26,7 +26,6 @@ export const rewardInput = z.object({
 });
 export const rewardPatch = patchOf(rewardFields);
 export type RewardInput = z.infer<typeof rewardInput>;
-export type RewardPatch = z.infer<typeof rewardPatch>;
 
 /** What a child asks for, and a caregiver decides once. */
 const request = {
@@ -67,7 +66,6 @@ export const proposalInput = z.object({
   id: id.optional(),
   text: line('The idea', LIMITS.proposalText),
 });
-export type ProposalInput = z.infer<typeof proposalInput>;
 
 export const piggyBank = z.object({
   childId: id,
@@ -84,7 +82,6 @@ export const goal = z.object({
 export type Goal = z.infer<typeof goal>;
 
 export const goalPatch = patchOf(goal.shape);
-export type GoalPatch = z.infer<typeof goalPatch>;
 
 export const shownGoal = z.object({
   shownAs: goal.shape.goalName
@@ -95,13 +92,11 @@ export const shownGoal = z.object({
 export const depositInput = shownGoal.extend({
   points: wholeNumber('Points', 1, LIMITS.goalTarget),
 });
-export type DepositInput = z.infer<typeof depositInput>;
 
 export const purchaseInput = z.object({
   id: id.optional(),
   was: goal.optional().describe('The goal as it was shown. Another one is refused.'),
 });
-export type PurchaseInput = z.infer<typeof purchaseInput>;
 
 export type ChildRequest = Redemption | Proposal;
 

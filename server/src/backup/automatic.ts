@@ -8,7 +8,7 @@ import { hasAccounts } from '../api/accounts/queries';
 import type { Clock, ClockWatch } from '../clock';
 import type { Config } from '../config';
 import type { Database, Db } from '../db/database';
-import { ROOT } from '../paths';
+import { ROOT } from '../installation';
 import { StartupError } from '../startupError';
 import { DRAFT_SUFFIX, writeBackupOn } from './write';
 

@@ -8,7 +8,7 @@ import { type MigrationMeta, readMigrationFiles } from 'drizzle-orm/migrator';
 import pg from 'pg';
 import type { Database, Db } from '../db/database';
 import { accounts, differences, families, VERSION_SPREAD } from '../db/schema';
-import { ROOT } from '../paths';
+import { ROOT } from '../installation';
 import { StartupError } from '../startupError';
 import { batch, header } from './format';
 import { tableNames } from './tables';

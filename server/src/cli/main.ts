@@ -2,7 +2,7 @@
 import { parseArgs } from 'node:util';
 import { readConfig } from '../config';
 import { StartupError } from '../startupError';
-import { version } from '../version';
+import { version } from '../installation';
 import { COMMANDS } from './commands';
 import { help, PROGRAM, usageOf } from './help';
 

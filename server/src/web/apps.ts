@@ -1,5 +1,5 @@
 import { join } from 'node:path';
-import { ROOT } from '../paths';
+import { ROOT } from '../installation';
 
 export const APP_NAMES = ['parent', 'child'] as const;
 export type AppName = (typeof APP_NAMES)[number];

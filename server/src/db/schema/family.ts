@@ -195,3 +195,16 @@ export const guesses = pgTable('guesses', {
   count: count(),
   resetAt: instant().notNull(),
 });
+
+/** Codes that let somebody who forgot their password set a new one. */
+export const resetCodes = pgTable(
+  'reset_codes',
+  {
+    codeHash: text().primaryKey(),
+    accountId: uuid()
+      .notNull()
+      .references(() => accounts.id, { onDelete: 'cascade' }),
+    expiresAt: instant().notNull(),
+  },
+  (table) => [index().on(table.accountId)],
+);

@@ -1,4 +1,3 @@
-export * from './accounts';
 export * from './alerts';
 export * from './chores';
 export * from './family';
