@@ -129,6 +129,24 @@ describe('a child’s tick', () => {
     expect(() => daily.tick(TUE, at(TUE))).toThrow('already ticked');
   });
 
+  test('cannot be dated back to an older price, past a day off, or onto a sibling’s turn', () => {
+    const task = home.addTask({ points: 100 });
+    const dishes = home.addTask({ childIds: [LEO, MIA], takeTurns: true });
+    home.goTo(MON, '12:00');
+    task.edit({ points: 2 });
+    dishes.edit({ title: 'Dishes' });
+    home.daysOff(WED);
+    expect(() => dishes.tick(MON, at(MON, '11:00'))).toThrow('no longer there');
+    home.goTo(WED);
+    expect(() => task.tick(WED, at(TUE))).toThrow('excused');
+    home.goTo(FRI);
+    expect(task.tick(FRI, at(MON, '11:00'))).toMatchObject({ points: 2, doneAt: at(FRI, '00:00') });
+
+    const added = home.addTask();
+    added.edit({ title: 'New' });
+    expect(() => added.tick(THU, at(THU))).toThrow('no longer there');
+  });
+
   test('cannot make up work, or reach a sibling’s', () => {
     const task = home.addTask({ weekdays: [1], childIds: [LEO] });
     const tick = (id, madeAt) => () => home.run('tickInstance', { id }, { by: MIA, madeAt });
@@ -222,6 +240,17 @@ describe('points', () => {
     expect([closingOf(MON), closingOf(TUE)]).toEqual([0, 0]);
   });
 
+  test.each([{ active: false }, { weekdays: [5] }, { type: 'once', dueDate: FRI }])(
+    'are taken back by an undo whose work goes after %j',
+    (patch) => {
+      const task = home.addTask();
+      task.decide('tickInstance', MON);
+      task.edit(patch);
+      task.decide('undoInstance', MON);
+      expect([task.row(MON), home.child().points]).toEqual([undefined, 0]);
+    },
+  );
+
   test('follow an edit once a mark-done is undone', () => {
     const task = home.addTask();
     task.decide('tickInstance', MON);
@@ -244,6 +273,19 @@ describe('the streak', () => {
     expect([home.child().streakDays, home.badges()]).toEqual([2, ['first_task']]);
     piano.edit({ active: false });
     home.goTo(THU);
+    expect(home.badges()).toContain('streak_3');
+  });
+
+  test('earns no badge from an approval during a pause, and one at once when all is done', () => {
+    const [bed, piano] = [home.addTask(), home.addTask({ weekdays: [3] })];
+    for (const day of [MON, TUE, WED]) {
+      home.goTo(day);
+      if (day === WED) piano.edit({ active: false });
+      bed.decide('tickInstance', day);
+    }
+    piano.edit({ active: true });
+    expect(home.badges()).toEqual(['first_task']);
+    piano.decide('tickInstance', WED);
     expect(home.badges()).toContain('streak_3');
   });
 

@@ -71,6 +71,18 @@ function expectSound({ data }: Home, ticked: Set<string>): void {
       child.approvedCount === work.filter(({ status }) => status === 'approved').length,
       'the count',
     );
+    const earned = sum(
+      ledger.filter(({ reason }) => reason === 'task' || reason === 'undo'),
+      'delta',
+    );
+    demand(
+      earned ===
+        sum(
+          work.filter(({ status }) => status === 'approved'),
+          'points',
+        ),
+      'only approved work is paid',
+    );
     for (const entry of ledger) {
       demand(
         sum(

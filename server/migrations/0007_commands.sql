@@ -14,10 +14,12 @@ ALTER TABLE "instances" ADD COLUMN "excusedAt" timestamp(3) with time zone;--> s
 ALTER TABLE "tasks" ADD COLUMN "passedOver" json DEFAULT '[]'::json NOT NULL;--> statement-breakpoint
 ALTER TABLE "tasks" ADD COLUMN "doneBy" uuid[] DEFAULT '{}' NOT NULL;--> statement-breakpoint
 ALTER TABLE "tasks" ADD COLUMN "earlier" json DEFAULT '[]'::json NOT NULL;--> statement-breakpoint
+ALTER TABLE "activities" ADD COLUMN "arrivedAt" timestamp(3) with time zone;--> statement-breakpoint
 ALTER TABLE "activities" ADD COLUMN "what" json;--> statement-breakpoint
 ALTER TABLE "families" ADD COLUMN "lastAlertSeq" bigint DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "families" ADD COLUMN "zoneChangedOn" date;--> statement-breakpoint
 ALTER TABLE "families" ADD COLUMN "validFrom" timestamp(3) with time zone DEFAULT '1970-01-01T00:00:00.000Z' NOT NULL;--> statement-breakpoint
+ALTER TABLE "child_days" ADD COLUMN "removed" integer DEFAULT 0 NOT NULL;--> statement-breakpoint
 ALTER TABLE "differences" ADD CONSTRAINT "differences_familyId_families_id_fk" FOREIGN KEY ("familyId") REFERENCES "public"."families"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "pushes_expiresAt_index" ON "pushes" USING btree ("expiresAt");--> statement-breakpoint
 CREATE INDEX "families_validFrom_index" ON "families" USING btree ("validFrom");--> statement-breakpoint
@@ -33,10 +35,13 @@ UPDATE tasks SET "doneBy" = done."childIds" FROM (
 	SELECT "taskId", array_agg(DISTINCT "childId") AS "childIds" FROM instances
 	WHERE "oneTime" AND status IN ('done_pending', 'approved') GROUP BY "taskId") done
 WHERE id = done."taskId";--> statement-breakpoint
--- The points of tasks, each with the family's day on which they moved.
+-- The points of tasks, each with the family's day on which they moved. That may be a day out where
+-- the family has changed its zone, or the database does not know it.
 CREATE TEMPORARY TABLE task_points AS
 	WITH known_zones AS MATERIALIZED (SELECT DISTINCT ON (lower(name)) name FROM pg_timezone_names)
-	SELECT e.id, e."childId", e.reason, (e.at AT TIME ZONE coalesce(z.name, 'UTC'))::date AS made
+	SELECT e.id, e."childId", e.reason, (e.at AT TIME ZONE coalesce(z.name, 'UTC'))::date AS made,
+		(z.name IS NULL OR f.id IN (
+			SELECT "familyId" FROM activities WHERE kind = 'family' AND summary LIKE 'changed the time zone to %'))::int AS slack
 	FROM point_entries e JOIN children c ON c.id = e."childId" JOIN families f ON f.id = c."familyId"
 		LEFT JOIN known_zones z ON lower(z.name) = lower(f."timeZone")
 	WHERE e.reason = 'undo' OR (e.reason = 'task' AND e.date >= (e.at AT TIME ZONE 'UTC')::date);--> statement-breakpoint
@@ -44,7 +49,7 @@ CREATE TEMPORARY TABLE task_points AS
 CREATE TEMPORARY TABLE redated ("childId" uuid);--> statement-breakpoint
 WITH moved AS (
 	UPDATE point_entries e SET date = p.made FROM task_points p
-	WHERE p.id = e.id AND e.date > p.made RETURNING e."childId")
+	WHERE p.id = e.id AND e.date > p.made + p.slack RETURNING e."childId")
 INSERT INTO redated SELECT * FROM moved;--> statement-breakpoint
 -- An undo that made a day close below zero counts for the day on which it was made.
 WITH closings AS MATERIALIZED (

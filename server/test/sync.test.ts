@@ -33,6 +33,32 @@ test('a write counts from its Made-At, and a tick stands against a later deletio
   ).toHaveProperty('Made-At');
 });
 
+test('a late edit brings back nothing of a child who has been deleted since', async () => {
+  const { family, owner, mia, task, edit } = await setUp();
+  const leo = await family.addChild('Leo');
+  await edit({ childIds: [mia.id, leo.id] });
+  goTo(TUE);
+  await edit({ childIds: [mia.id] });
+  await owner.call('deleteChild', { id: leo.id });
+  await owner.call(
+    'updateTask',
+    { id: task.id, body: { title: 'Bed' } },
+    { 'made-at': `${MON}T18:00:00Z` },
+  );
+  expect(
+    JSON.stringify(await server.sql('select * from tasks where id = $1', [task.id])),
+  ).not.toContain(leo.id);
+});
+
+test('an SOS gets through whatever year its device is in', async () => {
+  const { mia } = await setUp();
+  for (const year of ['0000', '1970', '9999']) {
+    expect((await mia.send('sendSos', {}, { 'made-at': `${year}-06-01T00:00:00Z` })).status).toBe(
+      200,
+    );
+  }
+});
+
 test('a field that a route does not know is refused by name, wherever it stands', async () => {
   const { owner, task, id } = await setUp();
   for (const [name, input, field] of [

@@ -86,6 +86,21 @@ test('what people did while the clock was ahead stays, with its points', async (
   });
 });
 
+test('edits that arrive during a short jump neither keep the family ahead nor stay refused', async () => {
+  const { family, owner, mia, bed } = await household();
+  const bonus = { id: mia.id, body: { delta: 1, note: 'Kind' } };
+  const made = { 'made-at': server.clock.now() };
+  const tick = () =>
+    mia.send('tickInstance', { id: bed.on(TUE) }, { ...made, 'idempotency-key': 'k' });
+  goTo('2027-01-15');
+  await owner.call('adjustPoints', bonus, made);
+  await owner.call('adjustPoints', bonus);
+  expect((await tick()).error.code).toBe('too_old');
+  goTo(TUE);
+  expect((await family.snapshot()).today).toBe(TUE);
+  expect((await tick()).status).toBe(200);
+});
+
 test.each(['1970-01-01', '2026-01-05', MON])(
   'a clock that falls back to %s changes nothing',
   async (day) => {

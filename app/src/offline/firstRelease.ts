@@ -25,7 +25,7 @@ export function fromFirstRelease(stored: object): object {
   const days = new Map<string, ChildDay>();
   for (const one of instances) {
     const { childId, date } = one;
-    const day = days.get(dayKey(one)) ?? { childId, date, ...emptyTally() };
+    const day = days.get(dayKey(one)) ?? { childId, date, removed: 0, ...emptyTally() };
     day[COUNTED_AS[one.status]] += 1;
     if (isApproved(one) && date <= today) day.earned += one.points;
     if (date >= workFrom) days.set(dayKey(one), day);

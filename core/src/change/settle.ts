@@ -1,7 +1,7 @@
 import { raiseAlert, tellOfNote, withdrawAlert } from '../alerts/raise';
 import type { TaskInstance } from '../chores/schemas';
 import { afterItsTime, isApproved } from '../chores/work';
-import { addToDay, movePoints, settleStreaks } from '../points/ledger';
+import { addToDay, countRemoval, movePoints, settleStreaks } from '../points/ledger';
 import { COUNTED_AS } from '../points/tally';
 import { earlierOf } from '../time/dates';
 import { wallClock } from '../time/wallClock';
@@ -12,20 +12,21 @@ import type { RowChange } from './table';
 function pay(family: Draft, { before, after }: RowChange<TaskInstance>): void {
   const paid = (one?: TaskInstance) => (one && isApproved(one) ? one.points : 0);
   const delta = paid(after) - paid(before);
-  if (delta === 0 || !after) return;
-  const approval = (delta > 0 ? after : before)?.attempts.at(-1);
+  const approved = delta > 0 ? after : before;
+  if (delta === 0 || !approved) return;
+  const approval = approved.attempts.at(-1);
   const approvedOn =
     delta < 0 && approval?.decidedAt
       ? wallClock(family.offsets, approval.decidedAt).day
       : family.moment.day;
   movePoints(family, {
-    childId: after.childId,
+    childId: approved.childId,
     delta,
     reason: delta > 0 ? 'task' : 'undo',
-    refId: after.id,
-    label: after.title,
+    refId: approved.id,
+    label: approved.title,
     note: delta > 0 ? approval?.comment : null,
-    date: earlierOf(after.date, approvedOn),
+    date: earlierOf(approved.date, approvedOn),
   });
 }
 
@@ -46,20 +47,17 @@ export function settle(family: Draft): void {
     if (after?.status === 'open') instances.put(afterItsTime(family, after));
   }
 
-  const decidedFor = new Set<string>();
   for (const change of instances.changes.values()) {
     const { before, after } = change;
     const one = after ?? before;
     if (!one || before?.status === after?.status || !family.children.get(one.childId)) continue;
     if (before) addToDay(family, before, { [COUNTED_AS[before.status]]: -1 });
     if (after) addToDay(family, after, { [COUNTED_AS[after.status]]: 1 });
+    if (one.date === family.today && !(before && after)) countRemoval(family, one, after ? -1 : 1);
     pay(family, change);
     if (before?.status === 'done_pending') withdrawAlert(family, 'approval', before.id);
     if (after?.status === 'done_pending') askForApproval(family, after);
     if (after && isApproved(after) && after.approvedBy === null) tellOfNote(family, after);
-    if (after && before && (isApproved(after) || after.status === 'excused')) {
-      decidedFor.add(after.childId);
-    }
   }
-  settleStreaks(family, decidedFor);
+  settleStreaks(family);
 }

@@ -4,7 +4,7 @@ import { type ActorMoment, cameAfter } from '../change/moment';
 import { LIMITS } from '../common/limits';
 import { conflict, found, refused } from '../common/refusal';
 import { earlierOf, earliestChangeableDay, laterOf } from '../time/dates';
-import { wallClock } from '../time/wallClock';
+import { instantAt, wallClock } from '../time/wallClock';
 import {
   assertUnclaimed,
   labelled,
@@ -35,20 +35,28 @@ function unknownWork(family: Draft, id: string, moment: ActorMoment): TaskInstan
     const ahead = task.type === 'recurring' && date > family.today;
     if ((task === stored && !ahead) || !fallsOn(task, date)) continue;
     const childId = task.childIds.find((one) => instanceId(task.id, one, date) === id);
-    if (!childId || date < moment.day) continue;
+    if (!childId || date < moment.day || cameAfter(stored.createdAt, moment)) continue;
+    const isSiblingsTurn = (one: TaskInstance) => one.taskId === task.id && one.date === date;
+    const stillShared = task.takeTurns && stored.childIds.includes(childId);
+    if (stillShared && family.instances.where(isSiblingsTurn).length > 0) continue;
     const work = newInstance(task, childId, ahead ? family.today : date);
     return family.instances.get(work.id) ?? work;
   }
   return undefined;
 }
 
+/** Recurring work cannot have been ticked before its day began, whatever the sender's clock said. */
+const earliestTick = ({ offsets }: Draft, work: TaskInstance, { now, arrivedAt }: ActorMoment) =>
+  work.oneTime ? now : laterOf(now, earlierOf(instantAt(offsets, work.date), arrivedAt));
+
 /** A tick stands against whatever was done to its task afterwards, at the price of its time. */
-function workAsTicked(family: Draft, id: string, moment: ActorMoment): Ticked {
+function workAsTicked(family: Draft, id: string, sent: ActorMoment): Ticked {
   const known = family.instances.get(id);
-  const candidate = known ?? unknownWork(family, id, moment);
-  const sibling = moment.actor.role === 'child' && candidate?.childId !== moment.actor.id;
+  const candidate = known ?? unknownWork(family, id, sent);
+  const sibling = sent.actor.role === 'child' && candidate?.childId !== sent.actor.id;
   let work = found(sibling ? null : candidate, 'task');
   assertUnclaimed(family, work);
+  const moment = { ...sent, now: earliestTick(family, work, sent) };
 
   const excusedSince = cameAfter(work.excusedAt, moment);
   if (work.status === 'excused') {
@@ -80,11 +88,12 @@ function assertUnpaid(family: Draft, { taskId, childId, oneTime }: TaskInstance)
 
 function attemptAt(family: Draft, work: TaskInstance, moment: ActorMoment): Attempt {
   const byChild = moment.actor.role === 'child';
-  const doneAt = byChild ? earlierOf(moment.claimedAt, moment.arrivedAt) : moment.now;
-  const done = wallClock(family.offsets, doneAt);
   const { date, dueTime, openUntil } = work;
-  const early = work.oneTime && done.day < date;
   const ended = openUntil < family.today;
+  const claimedAt = earlierOf(moment.claimedAt, moment.arrivedAt);
+  const doneAt = byChild && ended ? claimedAt : earliestTick(family, work, moment);
+  const done = wallClock(family.offsets, doneAt);
+  const early = work.oneTime && done.day < date;
 
   if (ended && byChild && !(done.day <= openUntil && (early || done.day >= date))) {
     throw refused('day_ended', 'That day has ended. A caregiver can still mark this done.');

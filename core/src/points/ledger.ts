@@ -35,9 +35,21 @@ export function addToDay(
     if (family.data.isSnapshot) return;
     throw new Error('A command changed a day from before those that it reads.');
   }
-  const day = { childId, date, ...emptyTally(), ...family.days.get(dayKey({ childId, date })) };
+  const day = {
+    childId,
+    date,
+    removed: 0,
+    ...emptyTally(),
+    ...family.days.get(dayKey({ childId, date })),
+  };
   addTally(day, { ...emptyTally(), ...more });
   family.days.put(day);
+}
+
+/** Notes that an edit has taken work off a day, or with -1 that work has come back. */
+export function countRemoval(family: Draft, work: { childId: string; date: string }, by: number) {
+  const day = family.days.get(dayKey(work));
+  if (day) family.days.put({ ...day, removed: Math.max(0, day.removed + by) });
 }
 
 /** The lowest balance at the end of any day from `date` on. */
@@ -87,7 +99,7 @@ export function awardBadge(family: Draft, childId: string, type: BadgeType): voi
   family.badges.put({ childId, type, earnedAt: family.moment.now });
 }
 
-function settleStreak(family: Draft, child: Child, added: number, countsToday: boolean): void {
+function settleStreak(family: Draft, child: Child, added: number): void {
   const days = daysOf(family, child.id);
   const { streakDays, lastFullDay } = seedOf(family, child.id) ?? FIRST_STANDING;
   const closing = days.reduce((balance, day) => balance - netPoints(day), child.points);
@@ -101,7 +113,9 @@ function settleStreak(family: Draft, child: Child, added: number, countsToday: b
     else if (!dequal(updated, day)) family.days.put(updated);
     if (day.date > family.today) continue;
     current = standing;
-    if (countsToday || day.date < family.today) longest = Math.max(longest, standing.streakDays);
+    // A day that is full because a task was paused may not stay full.
+    if (day.date < family.today || day.removed === 0)
+      longest = Math.max(longest, standing.streakDays);
   }
 
   const approvedCount = child.approvedCount + added;
@@ -117,11 +131,8 @@ function settleStreak(family: Draft, child: Child, added: number, countsToday: b
   if (!dequal(after, child)) family.children.put(after);
 }
 
-/**
- * Works streaks out again from the days, and awards the badges reached. Today earns one only for
- * the children in `decidedFor`: a day that is full because a task was paused may not stay full.
- */
-export function settleStreaks(family: Draft, decidedFor: ReadonlySet<string>): void {
+/** Works streaks out again from the days, and awards the badges reached. */
+export function settleStreaks(family: Draft): void {
   const approvals = new Map<string, number>();
   // Work that was approved early joins the streak when its date comes.
   const isNewDay = family.today !== family.data.details.today;
@@ -132,6 +143,6 @@ export function settleStreaks(family: Draft, decidedFor: ReadonlySet<string>): v
     approvals.set(after.childId, (approvals.get(after.childId) ?? 0) + added);
   }
   for (const [id, added] of approvals) {
-    settleStreak(family, family.child(id), added, isNewDay || decidedFor.has(id));
+    settleStreak(family, family.child(id), added);
   }
 }

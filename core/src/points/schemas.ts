@@ -71,6 +71,7 @@ export const childDay = z.object({
   date: day,
   ...workCounts.shape,
   ...pointSums.shape,
+  removed: z.int().default(0).describe('Work that an edit took off it while it was today.'),
 });
 export type ChildDay = z.infer<typeof childDay>;
 

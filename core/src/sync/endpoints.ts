@@ -19,8 +19,8 @@ export const idempotencyKey = z
 /** Any time will do, since a device's clock may be years off. */
 export const madeAt = z.iso
   .datetime({ offset: true, error: 'Made-At must be a timestamp in ISO 8601 form.' })
-  .transform((value) => new Date(value).toISOString())
-  .pipe(z.iso.datetime('Made-At must be in the years 0 to 9999.'));
+  .transform((value) => new Date(Math.max(0, Date.parse(value))).toISOString())
+  .pipe(z.iso.datetime('Made-At must be before the year 10000.'));
 
 const queuedEdit = z.object({
   key: idempotencyKey.min(1).describe('Its Idempotency-Key.'),

@@ -129,8 +129,10 @@ export async function store(change: Change, row: tables.FamilyRow): Promise<Chan
   }
   storeRows(change);
   await storePushes(change);
+  const { now: at, arrivedAt } = family.moment;
+  const times = { at, arrivedAt: arrivedAt === at ? null : arrivedAt };
   for (const line of family.activity) {
-    batch.insert(tables.activities, { ...line, id: randomUUID(), familyId, at: family.moment.now });
+    batch.insert(tables.activities, { ...line, ...times, id: randomUUID(), familyId });
   }
 
   const workFrom = earliestChangeableDay(family.today);

@@ -26,6 +26,7 @@ import type { Db } from '../db/database';
 import {
   activities,
   alerts,
+  answers,
   childDays,
   children,
   type FamilyRow,
@@ -62,6 +63,8 @@ export function spanOf(family: Dated, clock: string | null = null): Span {
   };
 }
 
+const ARRIVAL = sql`coalesce("arrivedAt", at)`;
+
 /**
  * A clock that has gone back was ahead before, unless the family has really lived through the days
  * in between: people did things on two of the next 14, or on 30 of them all.
@@ -69,10 +72,10 @@ export function spanOf(family: Dated, clock: string | null = null): Span {
 async function isBehind(db: Db, { details, offsets }: Dated, clock: string): Promise<boolean> {
   if (clock < EARLIEST_CLOCK || plusMs(clock, MINUTE_MS) < details.createdAt) return true;
   const { day } = wallClock(offsets, clock);
-  const local = sql`(at at time zone 'UTC') + make_interval(mins => ${offsetAt(offsets, clock)})`;
+  const local = sql`(${ARRIVAL} at time zone 'UTC') + make_interval(mins => ${offsetAt(offsets, clock)})`;
   const { rows } = await db.execute<{ ahead: number }>(sql`
     select distinct (${local})::date - ${day}::date as ahead from ${activities}
-    where "familyId" = ${details.id} and at > ${clock}`);
+    where "familyId" = ${details.id} and ${ARRIVAL} > ${clock}`);
   const lived = rows.filter(({ ahead }) => ahead > 0);
   return lived.filter(({ ahead }) => ahead <= 14).length >= 2 || lived.length >= 30;
 }
@@ -93,12 +96,19 @@ async function redate({ db, family }: Change, isLast: boolean): Promise<void> {
     .update(pointEntries)
     .set({ date: day, at: sql`least(${pointEntries.at}, ${now})` })
     .where(and(inArray(pointEntries.childId, childIds), gt(pointEntries.date, day)));
-  for (const table of isLast ? [activities, alerts] : []) {
-    await db
-      .update(table)
-      .set({ at: now })
-      .where(and(eq(table.familyId, family.details.id), gt(table.at, now)));
-  }
+  if (!isLast) return;
+  const inFamily = sql`"familyId" = ${family.details.id}`;
+  await db
+    .update(alerts)
+    .set({ at: now })
+    .where(and(inFamily, gt(alerts.at, now)));
+  await db
+    .update(activities)
+    .set({ at: sql`least(at, ${now})`, arrivedAt: null })
+    .where(and(inFamily, gt(ARRIVAL, now)));
+  // Edits that the wrong clock made look too old can now be sent again.
+  const outdated = sql`status = 422 and body ~ '"code":"(too_old|past_due_date|day_ended)"'`;
+  await db.delete(answers).where(and(inFamily, outdated));
 }
 
 /** A few days at a time, so that a year of them holds up nobody else. */

@@ -71,14 +71,18 @@ async function takeOffTasks({ db, family, batch }: Write, childId: string): Prom
   const assigned = await db
     .select()
     .from(tasks)
-    .where(and(eq(tasks.familyId, family.details.id), arrayContains(tasks.childIds, [childId])));
+    .where(and(eq(tasks.familyId, family.details.id), sql`strpos(${tasks}::text, ${childId}) > 0`));
   const others = (ids: string[]) => ids.filter((id) => id !== childId);
   const theirs = family.instances.where((one) => one.childId === childId);
   for (const { id } of theirs) family.instances.delete(id);
 
   for (const task of assigned) {
     const childIds = others(task.childIds);
-    const finished = task.type === 'once' && task.takeTurns && task.doneBy.includes(childId);
+    const finished =
+      task.childIds.includes(childId) &&
+      task.type === 'once' &&
+      task.takeTurns &&
+      task.doneBy.includes(childId);
     if (childIds.length === 0 || finished) {
       batch.delete(tasks, task);
       continue;

@@ -146,6 +146,8 @@ export const activities = pgTable(
     seq: sequence(),
     id: uuid().notNull(),
     at: instant().notNull(),
+    /** Null where it arrived as it was made. */
+    arrivedAt: instant(),
     actorId: uuid(),
     childIds: uuid().array().notNull(),
     kind: text().$type<Activity['kind']>().notNull(),

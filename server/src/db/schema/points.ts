@@ -45,6 +45,7 @@ export const childDays = pgTable(
     adjusted: count(),
     spent: count(),
     saved: count(),
+    removed: count().default(0),
     streakDays: count(),
     lastFullDay: day(),
     closing: count(),
