@@ -34,8 +34,8 @@ export function InstanceRow({ instance, onPress, dayLabel, status, action }: Ins
   const decided = useFamily((family) => decidedHow(family, instance));
   const note = noteOn(instance);
   const words = [
-    note && `Note: ${quoted(note)}`,
     isSentBack(instance) && rejectReason && quoted(rejectReason),
+    note && `Note: ${quoted(note)}`,
   ];
   const due = dueTime && isNotDone(instance) && `Due ${formatTime(dueTime)}`;
   return (

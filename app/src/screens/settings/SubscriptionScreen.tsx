@@ -52,7 +52,11 @@ function useBilling(gateway: BillingGateway) {
   return {
     error,
     /** The props of the button for a step. */
-    button: (step: Step) => ({ loading: busy === step, onPress: () => void run(step) }),
+    button: (step: Step) => ({
+      loading: busy === step,
+      disabled: busy !== null && busy !== step,
+      onPress: () => void run(step),
+    }),
   };
 }
 
