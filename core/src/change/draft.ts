@@ -98,7 +98,8 @@ export function openDraft(data: FamilyData, moment: Moment) {
     LISTS.map((name) => [name, new Table<never>(name, KEYS[name], data[name] as never[])]),
   ) as unknown as Tables;
 
-  const draft = {
+  return {
+    ...tables,
     data,
     moment,
     details: data.details,
@@ -130,6 +131,4 @@ export function openDraft(data: FamilyData, moment: Moment) {
         memberId,
       ),
   };
-  // Not a spread: Babel can compile one into a copy, which would freeze `today`.
-  return Object.assign(draft, tables);
 }
