@@ -85,7 +85,7 @@ test('work is sent back with a reason, redone, and approved by somebody else whi
   await expectAccessible(page);
   await shot(page, 'reject');
   await button(page.getByRole('dialog'), 'Send back').click();
-  await expect(page.getByTestId('instance-row')).toContainText(/Sent back.*by you.*Not finished/);
+  await expect(page.getByTestId('instance-row')).toContainText(/Sent back.*by you.*Not finished/s);
   await expect
     .poll(() => family.instance(id))
     .toMatchObject({ status: 'open', rejectReason: 'Not finished yet' });

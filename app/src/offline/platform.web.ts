@@ -1,12 +1,20 @@
-import Constants from 'expo-constants';
-
-/** An iPhone also says that it is like a Mac, and Android that it is Linux. */
+// In this order, since Edge also says that it is Chrome, Chrome Safari, and an iPhone a Mac.
+const BROWSERS = {
+  Edge: /Edg/,
+  Firefox: /Firefox|FxiOS/,
+  Chrome: /Chrome|CriOS/,
+  Safari: /Safari/,
+};
 const SYSTEMS = ['iPhone', 'iPad', 'Android', 'Windows', 'Mac', 'Linux'];
-const system = SYSTEMS.find((name) => navigator.userAgent.includes(name));
+
+const { userAgent } = navigator;
+const [browser = 'Browser'] =
+  Object.entries(BROWSERS).find(([, mark]) => mark.test(userAgent)) ?? [];
+const system = SYSTEMS.find((name) => userAgent.includes(name)) ?? 'a computer';
 
 export const canChooseServer: boolean = false;
 export const defaultAddress: string = window.location.origin;
-export const deviceName: string = `${Constants.deviceName ?? 'Browser'} on ${system ?? 'a computer'}`;
+export const deviceName: string = `${browser} on ${system}`;
 
 export function watchDevice(listener: () => void): () => void {
   const watching = new AbortController();

@@ -1,4 +1,11 @@
-import { formatDateRange, formatDay, formatTime, formatWeekdays, timeAgo } from './dates';
+import {
+  formatDateRange,
+  formatDay,
+  formatTime,
+  formatWeekdays,
+  fromPlainTime,
+  timeAgo,
+} from './dates';
 
 test.each([
   ['2027-01-06', 'Today'],
@@ -34,4 +41,14 @@ test('weeks and weekdays are named briefly', () => {
       [7, 6],
     ].map(formatWeekdays),
   ).toEqual(['Mon, Wed', 'Weekends']);
+});
+
+test('a picker’s time is today’s, or tomorrow’s on a day when the clocks change', () => {
+  jest.useFakeTimers({ now: new Date(2027, 0, 6, 12) });
+  expect(fromPlainTime('02:30')).toEqual(new Date(2027, 0, 6, 2, 30));
+  const offsets = jest.spyOn(Date.prototype, 'getTimezoneOffset');
+  offsets.mockReturnValueOnce(-60).mockReturnValueOnce(-120);
+  expect(fromPlainTime('02:30')).toEqual(new Date(2027, 0, 7, 2, 30));
+  offsets.mockRestore();
+  jest.useRealTimers();
 });
