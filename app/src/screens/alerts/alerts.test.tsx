@@ -1,5 +1,6 @@
 import { alertId } from '@chores/core';
 import { QueryClientProvider } from '@tanstack/react-query';
+import { File } from 'expo-file-system';
 import * as System from 'expo-notifications';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
@@ -19,19 +20,7 @@ import { toast, useToastStore } from '@/stores/toastStore';
 import { AlertsScreen } from './AlertsScreen';
 import { NotificationSettingsScreen } from './NotificationSettingsScreen';
 
-const mockFiles = {};
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'cache' },
-  File: function (folder, name) {
-    const uri = `${folder}/${name}`;
-    return {
-      uri,
-      create: () => (mockFiles[uri] = ''),
-      write: (text, { append }) => (mockFiles[uri] = (append ? mockFiles[uri] : '') + text),
-    };
-  },
-}));
 
 const press = (name, role = 'button') =>
   act(async () => fireEvent.press(screen.getByRole(role, { name })));
@@ -182,7 +171,7 @@ test('an export is written part by part into one JSON file, and shared', async (
   const answers = { exportFamily: () => parts.shift(), listDevices: () => ({ items: [] }) };
   await renderScreen(AccountScreen, { wrapper: (await signedIn({ answers })).wrapper });
   await press(/^Export family data/);
-  expect(JSON.parse(mockFiles[shareAsync.mock.calls[0][0]]).tables).toEqual({
+  expect(JSON.parse(await new File(shareAsync.mock.calls[0][0]).text()).tables).toEqual({
     alerts: [],
     tasks: [{ n: 1 }, { n: 2 }],
     zones: [{ n: 3 }],

@@ -10,13 +10,14 @@ import { FamilyReportScreen } from './FamilyReportScreen';
 import { ReportScreen } from './ReportScreen';
 
 jest.mock('expo-print', () => ({
-  printToFileAsync: jest.fn(async () => ({ uri: 'file:///print/1.pdf' })),
+  printToFileAsync: jest.fn(async () => {
+    const { File, Paths } = jest.requireActual('expo-file-system');
+    const printed = new File(Paths.cache, '1.pdf');
+    printed.create();
+    return printed;
+  }),
 }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('expo-file-system', () => ({
-  Paths: { cache: 'file:///cache' },
-  File: jest.fn((...parts) => ({ uri: parts.join('/'), move: async () => {} })),
-}));
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['queueMicrotask', 'nextTick', 'setImmediate'] }));
 afterEach(() => jest.useRealTimers());
@@ -45,7 +46,7 @@ test('approving from a day of the chart updates the report offline, and it share
   await act(async () => fireEvent.press(screen.getByText('PDF')));
   expect(jest.mocked(printToFileAsync).mock.calls[0][0]?.html).toContain('1 of 2');
   expect(shareAsync).toHaveBeenCalledWith(
-    'file:///cache/Mia-week-of-2026-03-02.pdf',
+    expect.stringMatching('/shared/Mia-week-of-2026-03-02.pdf$'),
     expect.objectContaining({ mimeType: 'application/pdf' }),
   );
 });
