@@ -108,3 +108,16 @@ test('the care routes are in the OpenAPI document', async () => {
   expect(Object.keys(paths['/care/traccar'])).toEqual(['get', 'post']);
   expect(paths['/care/owntracks'].post.security).toEqual([{ careSecret: [] }]);
 });
+
+test('a link is replaced or revoked only while it is the one that was shown', async () => {
+  const { id } = await addChild('Leo');
+  const shown = async () => (await owner.call('getCareLink', { id })).linkId;
+  const none = await shown();
+  const { linkId } = await owner.call('createCareLink', { id, query: { shownAs: none } });
+  for (const name of ['createCareLink', 'revokeCareLink']) {
+    const { status, body } = await owner.send(name, { id, query: { shownAs: none } });
+    expect([status, body.error.code, await shown()]).toEqual([409, 'care_link_changed', linkId]);
+  }
+  await owner.call('revokeCareLink', { id, query: { shownAs: linkId } });
+  expect(await shown()).toBe(none);
+});

@@ -60,6 +60,13 @@ test("the status is the best of the trial and each caregiver's latest receipt, a
   expect(await verify(sam, 'expired')).toBe('expired');
 });
 
+test('a caregiver who never paid ends nothing, and Activity does not say that they did', async () => {
+  const alex = await (await createFamily(server)).addCaregiver();
+  const before = await alex.call('listActivity', {});
+  expect(await verify(alex, 'expired')).toBe('active');
+  expect(await alex.call('listActivity', {})).toEqual(before);
+});
+
 test('while locked, writes and location reads answer 402, and other reads and signing in work', async () => {
   const { family, sam, mia } = await trialFamily();
   const task = await family.addTask(mia);

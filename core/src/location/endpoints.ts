@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { defineEndpoints } from '../common/endpoint';
 import { done } from '../common/fields';
-import { careLinkStatus, locationPoint, newCareLink, routeQuery } from './schemas';
+import { careLinkStatus, locationPoint, newCareLink, routeQuery, shownCareLink } from './schemas';
 
 export const locationEndpoints = defineEndpoints({
   getCareLink: {
@@ -16,6 +16,7 @@ export const locationEndpoints = defineEndpoints({
     path: '/children/:id/care-link',
     summary: 'Make the secret for a child’s care app, which cancels the last',
     needs: 'editLocation',
+    query: shownCareLink,
     response: newCareLink,
     secret: true,
   },
@@ -24,6 +25,7 @@ export const locationEndpoints = defineEndpoints({
     path: '/children/:id/care-link',
     summary: 'Cancel the secret of a child’s care app',
     needs: 'editLocation',
+    query: shownCareLink,
     response: done,
     whenExpired: true,
   },

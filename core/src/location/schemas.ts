@@ -48,7 +48,19 @@ export const routeQuery = z.object({
     .describe(`Simplified keeps the shape in at most ${LIMITS.simplifiedRoutePoints} points.`),
 });
 
+export const NO_CARE_LINK = 'none';
+
+const linkId = z
+  .string()
+  .max(64)
+  .describe(`Names a link, and is no secret. “${NO_CARE_LINK}” where there is none.`);
+
+export const shownCareLink = z.object({
+  shownAs: linkId.optional().describe('The `linkId` that was shown. Another is refused.'),
+});
+
 export const newCareLink = z.object({
+  linkId,
   secret: z.string().describe('Traccar Client’s device id, and OwnTracks’ password.'),
   traccarUrl: z.string().describe('A link that sets up Traccar Client.'),
   ownTracksUrl: z.string().describe('A link that sets up OwnTracks.'),
@@ -56,6 +68,7 @@ export const newCareLink = z.object({
 export type NewCareLink = z.infer<typeof newCareLink>;
 
 export const careLinkStatus = z.object({
+  linkId,
   state: z.enum(['none', 'waiting', 'connected']).describe('Connected from its first point on.'),
   serverUrl: z.string().describe('The address that set-up links give to a care app.'),
 });

@@ -116,8 +116,9 @@ export const piggyBankCommands = {
       ...saving,
       apply(family, { id, body }) {
         const bank = bankIn(family, id);
-        if (body.goalName === undefined && body.was?.goalName)
-          goalIn(family, bank, body.was.goalName);
+        // A target belongs to the goal that was on screen. Only a new name alone can be a clash.
+        const mustBeShown = body.goalName === undefined || (body.target && goalOf(bank));
+        if (mustBeShown && body.was?.goalName) goalIn(family, bank, body.was.goalName);
         const goal = goalOf(applyPatch(bank, body));
         if (!goal) {
           throw refused(

@@ -34,7 +34,11 @@ const position = { lat: 52.52, lng: 13.405, accuracyM: 12, at: NOW };
 const answers = {
   getPosition: () => ({ position }),
   getRoute: () => ({ points: [{ ...position, lat: 52.51 }, position] }),
-  getCareLink: () => ({ state: 'connected', serverUrl: 'https://chores.example.com' }),
+  getCareLink: () => ({
+    linkId: 'first',
+    state: 'connected',
+    serverUrl: 'https://chores.example.com',
+  }),
 };
 // No Google Maps key is set here, so Android draws its own map.
 const isDrawn = Platform.OS === 'android';

@@ -16,9 +16,6 @@ export async function storeResetCode(db: Db, { email, ...code }: IssuedCode): Pr
   return account !== undefined;
 }
 
-export const countResetCodes = (db: Db, accountId: string, now: string) =>
-  db.$count(resetCodes, and(eq(resetCodes.accountId, accountId), gt(resetCodes.expiresAt, now)));
-
 /** Uses a code up, and returns its account. Of two who try at once, one gets nothing. */
 export async function takeResetCode(db: Db, codeHash: string, now: string) {
   const [row] = await db

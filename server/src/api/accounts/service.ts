@@ -9,7 +9,7 @@ import {
 } from '@chores/core';
 import type { z } from 'zod';
 import type { Db } from '../../db/database';
-import type { AccountCall, Call } from '../../middleware/router';
+import { type AccountCall, type Call, headersOf } from '../../middleware/router';
 import { throttled } from '../../middleware/throttle';
 import { digest, newToken } from '../../secrets';
 import { hangUpSignedOut } from './devices';
@@ -76,11 +76,11 @@ export async function signIn(call: Call, { email, password, deviceName }: Creden
 }
 
 /** Asks a signed-in person to prove who they are. Wrong answers count with those at sign-in. */
-export async function confirmPassword(call: AccountCall, password: string) {
+export async function confirmPassword(call: AccountCall, ...passwords: string[]) {
   const account = await accountById(call.database.db, call.session.accountId);
   if (!account) throw notSignedIn();
   await throttled(call, 'password', account.email, async () => {
-    if (await isPassword(account.passwordHash, password)) return;
+    for (const one of passwords) if (await isPassword(account.passwordHash, one)) return;
     throw refused('wrong_password', 'That password is wrong.', 'password');
   });
   return account;
@@ -99,7 +99,9 @@ export async function replacePassword(
 }
 
 export async function changePassword(call: AccountCall, input: PasswordChange): Promise<void> {
-  const { id, email, passwordHash } = await confirmPassword(call, input.password);
+  // A repeat, sent because the answer was lost, finds the new password in place.
+  const repeated = headersOf(call.request).key ? [input.newPassword] : [];
+  const { id, email, passwordHash } = await confirmPassword(call, input.password, ...repeated);
   const newHash = await hashPassword(input.newPassword);
   await call.database.transaction(async (db) => {
     if ((await lockAccount(db, email))?.passwordHash !== passwordHash) {

@@ -2,6 +2,8 @@ import { randomBytes } from 'node:crypto';
 import {
   CARE_PATHS,
   type Caregiver,
+  conflict,
+  NO_CARE_LINK,
   OWNTRACKS_USER,
   raiseAlert,
   record,
@@ -57,20 +59,35 @@ export async function endLinksMadeBy({ db, family }: Change, maker: Caregiver): 
   }
 }
 
+const idOf = (link?: { secretHash: string }) =>
+  link ? digest(link.secretHash).slice(0, 16) : NO_CARE_LINK;
+
+async function assertAsShown({ db, family }: Change, childId: string, shownAs?: string) {
+  const { name } = family.child(childId);
+  if (shownAs === undefined || shownAs === idOf((await linkOf(db, { childId }))[0])) return;
+  throw conflict(
+    'care_link_changed',
+    `The set-up of ${name}’s care app has changed meanwhile, and was left as it is.`,
+  );
+}
+
 export function careLinkRoutes(router: Router): void {
   router.read('getCareLink', async (read, { id: childId }) => {
     await readChild(read, childId);
     const [link] = await linkOf(read.db, { childId });
     const linked = link?.firstPointAt ? 'connected' : 'waiting';
-    return { state: link ? linked : 'none', serverUrl: serverUrlOf(read) };
+    return { linkId: idOf(link), state: link ? linked : 'none', serverUrl: serverUrlOf(read) };
   });
 
-  router.write('createCareLink', ({ family, batch, actor }, { id }, call) => {
+  router.write('createCareLink', async (write, { id, query }, call) => {
+    const { family, batch, actor } = write;
+    await assertAsShown(write, id, query.shownAs);
     // In hex, since somebody may have to type it into the care app.
     const secret = randomBytes(16).toString('hex');
+    const secretHash = digest(secret);
     batch.upsert(careLinks, {
       childId: family.child(id).id,
-      secretHash: digest(secret),
+      secretHash,
       createdBy: actor.id,
       createdAt: family.moment.now,
       firstPointAt: null,
@@ -79,10 +96,17 @@ export function careLinkRoutes(router: Router): void {
     withdrawAlert(family, 'care_link_ended', id);
     record(family, { kind: 'care_link_made' }, [id]);
     const url = serverUrlOf(call);
-    return { secret, traccarUrl: traccarUrl(url, secret), ownTracksUrl: ownTracksUrl(url, secret) };
+    return {
+      linkId: idOf({ secretHash }),
+      secret,
+      traccarUrl: traccarUrl(url, secret),
+      ownTracksUrl: ownTracksUrl(url, secret),
+    };
   });
 
-  router.write('revokeCareLink', async ({ db, family }, { id }) => {
+  router.write('revokeCareLink', async (write, { id, query }) => {
+    const { db, family } = write;
+    await assertAsShown(write, id, query.shownAs);
     const { rowCount } = await deleteLink(db, family.child(id).id);
     if (rowCount) record(family, { kind: 'care_link_ended' }, [id]);
   });

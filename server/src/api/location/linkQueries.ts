@@ -76,7 +76,7 @@ export const markConnected = (db: Db, secretHash: string, now: string) =>
 
 export const linkOf = prepared('care link of child', (db) =>
   db
-    .select({ firstPointAt: careLinks.firstPointAt })
+    .select({ firstPointAt: careLinks.firstPointAt, secretHash: careLinks.secretHash })
     .from(careLinks)
     .where(eq(careLinks.childId, placeholder('childId'))),
 );

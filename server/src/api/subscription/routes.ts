@@ -28,7 +28,8 @@ export function subscriptionRoutes(router: Router): void {
 
       const { family, actor } = write;
       const payer = found(family.caregivers.get(actor.id), 'caregiver');
-      if (payer.receiptStatus !== receiptStatus) {
+      // Whoever never paid has nothing to end.
+      if ((payer.receiptStatus ?? 'expired') !== receiptStatus) {
         family.caregivers.put({ ...payer, receiptStatus });
         record(family, { kind: `receipt_${receiptStatus}` });
         await applyReceipts(write);
