@@ -6,14 +6,14 @@ import { DataProvider } from '@/providers/DataProvider';
 import { UiProvider } from '@/providers/UiProvider';
 import { UnlockProvider } from '@/providers/UnlockProvider';
 import { useSession } from '@/stores/session';
-import { toast } from '@/stores/toastStore';
+import { showNews, toast } from '@/stores/toastStore';
 
 const askForParent = () => toast({ message: 'Ask a parent to subscribe first.', tone: 'info' });
 
 function ChildScreens() {
   const paired = useSession(({ stage }) => stage === 'family');
   usePushReceived(({ title, body }) =>
-    toast({ message: [title, body].filter(Boolean).join('\n'), tone: 'info' }),
+    showNews({ message: [title, body].filter(Boolean).join('\n') }),
   );
   return <ChildNavigator stage={paired ? 'paired' : 'unpaired'} statusBanner={<SyncBanner />} />;
 }

@@ -57,6 +57,12 @@ jest.mock('expo-audio', () => ({
 // Nothing is painted here.
 jest.mock('@/hooks/useAfterPaint', () => ({ useAfterPaint: (value: unknown) => value }));
 
+// Nor does a test take a moment to aim, and nothing has a place.
+jest.mock('@/hooks/useSettled', () => ({ useSettled: () => true }));
+Object.assign(jest.requireActual('react-native').View.prototype, {
+  getBoundingClientRect: () => ({ top: 0, height: 0 }),
+});
+
 // The mock of Reanimated makes no worklets, which gesture-handler reports for every swipeable row.
 const logError = console.error;
 console.error = (message, ...rest) => {

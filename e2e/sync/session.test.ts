@@ -34,7 +34,8 @@ test("unsent edits wait for their own account, and never go out as another's", a
   device.network = down;
   await device.edit('createChild', newChild);
   await device.client.signOut();
-  expect([...device.disk.rows.keys()]).toEqual(device.outboxKeys());
+  const kept = [...device.disk.rows.keys()].filter((key) => !key.startsWith('device/signOut/'));
+  expect(kept).toEqual(device.outboxKeys());
 
   device.network = working;
   await device.client.signIn({ email: theirs.owner.email, password: PASSWORD });

@@ -7,6 +7,15 @@ export class NoConnection extends Error {
   }
 }
 
+/** A write has had no answer, which does not mean that it never arrived. */
+export class Unconfirmed extends NoConnection {
+  constructor() {
+    super(
+      'No connection to the server, so this may or may not have worked. Check your network and try again.',
+    );
+  }
+}
+
 /** A proxy has answered that the server behind it is not there. */
 export class ServerDown extends NoConnection {
   constructor() {

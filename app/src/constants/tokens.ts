@@ -97,3 +97,6 @@ export const SHADOWS = {
 /** The width of the centred column on tablets and in wide browsers. */
 export const COLUMN_WIDTH = 560;
 export const GUTTER = 20;
+
+/** The second tap of a double tap begins within this time, and this many pixels, of the first. */
+export const DOUBLE_TAP = { ms: 350, reach: 24 };

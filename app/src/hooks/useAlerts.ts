@@ -26,10 +26,25 @@ const isAlertType = (kind: Push['kind']): kind is AlertType => kind in ALERT_LOO
 export const newestFirst = (a: Alert, b: Alert): number =>
   b.at.localeCompare(a.at) || b.seq - a.seq;
 
+/** The unread among the newest alerts. With older ones unseen, an unread oldest may not be the last. */
+function countUnread(alerts: readonly Alert[], hasOlder: boolean) {
+  const oldest = alerts
+    .filter(({ undecided }) => !undecided)
+    .sort(newestFirst)
+    .at(-1);
+  const count = alerts.filter(({ read }) => !read).length;
+  return { count, orMore: hasOlder && oldest?.read === false };
+}
+
+const isFullPage = (alerts: readonly Alert[]) =>
+  alerts.filter(({ undecided }) => !undecided).length >= LIMITS.pageSize;
+
+export const useUnread = () => useFamily(({ alerts }) => countUnread(alerts, isFullPage(alerts)));
+
 /** The snapshot's alerts and, where it may have left some out, older ones from the server. */
 export function useAlerts() {
   const recent = useFamily(({ alerts }) => alerts);
-  const hasOlder = recent.filter(({ undecided }) => !undecided).length >= LIMITS.pageSize;
+  const hasOlder = isFullPage(recent);
   const pages = usePagedQuery('listAlerts', {}, { enabled: hasOlder });
   const queued = useQueuedEdits();
 
@@ -46,6 +61,7 @@ export function useAlerts() {
   const incomplete = hasOlder && (pages.items === undefined || pages.hasMore);
   return {
     alerts,
+    unread: countUnread(alerts, incomplete),
     loading: hasOlder && (pages.isPending || pages.isLoadingMore),
     loadMore: pages.loadMore,
     retry: incomplete && pages.error ? pages.refetch : undefined,

@@ -24,13 +24,13 @@ export async function decide(action: () => Promise<void>): Promise<boolean> {
     return true;
   } catch (error) {
     const tone = hasCode(error, 'already_approved') ? 'info' : 'danger';
-    toast({ message: messageOf(error), tone });
+    toast({ message: messageOf(error), tone }, true);
     return false;
   }
 }
 
-const offerUndo = (message: string, undo: () => Promise<unknown>): void =>
-  toast({ message, action: { label: 'Undo', onPress: () => void undo() } });
+const offerUndo = (message: string, about: string[], undo: () => Promise<unknown>): void =>
+  toast({ message, about, action: { label: 'Undo', onPress: () => void undo() } });
 
 function childNameOf({ childId }: TaskInstance): string {
   const family = currentFamily();
@@ -45,8 +45,8 @@ const queueUndo = ({ id, decisionId }: Pick<TaskInstance, 'id' | 'decisionId'>) 
 
 const undoDecision = ({ id, title }: TaskInstance, decisionId: string | null) =>
   decide(async () => {
-    await queueUndo({ id, decisionId });
-    toast({ message: `Undone: ${quoted(title)}`, tone: 'info' });
+    const about = [await queueUndo({ id, decisionId })];
+    toast({ message: `Undone: ${quoted(title)}`, tone: 'info', about });
   });
 
 /** Approves the attempt that `instance` shows, never a later one. */
@@ -55,19 +55,25 @@ export const approveWork = (instance: TaskInstance, praise?: string | null) =>
     const body = { attempt: instance.attempts.length, note: praise || undefined };
     const decisionId = await edit('approveInstance', { id: instance.id, body });
     celebrate();
-    offerUndo(`Approved: ${pointsFor(instance)}`, () => undoDecision(instance, decisionId));
+    offerUndo(`Approved: ${pointsFor(instance)}`, [decisionId], () =>
+      undoDecision(instance, decisionId),
+    );
   });
 
 export const markDone = (instance: TaskInstance) =>
   decide(async () => {
     const decisionId = await edit('tickInstance', { id: instance.id, body: {} });
-    offerUndo(`Marked done: ${pointsFor(instance)}`, () => undoDecision(instance, decisionId));
+    offerUndo(`Marked done: ${pointsFor(instance)}`, [decisionId], () =>
+      undoDecision(instance, decisionId),
+    );
   });
 
 export const excuseWork = (instance: TaskInstance) =>
   decide(async () => {
     const decisionId = await edit('excuseInstance', { id: instance.id });
-    offerUndo(`Excused: ${quoted(instance.title)}`, () => undoDecision(instance, decisionId));
+    offerUndo(`Excused: ${quoted(instance.title)}`, [decisionId], () =>
+      undoDecision(instance, decisionId),
+    );
   });
 
 /** Undoes what these batches approved, leaving alone whatever somebody else decided first. */
@@ -96,7 +102,7 @@ export const approveAll = (work: readonly TaskInstance[]) =>
     }
     celebrate();
     const message = `Approved ${plural(work.length, 'task')}: ${plural(pointsIn(work), 'point')}`;
-    offerUndo(message, () => undoBatches(decisionIds));
+    offerUndo(message, decisionIds, () => undoBatches(decisionIds));
   });
 
 /** "Mia · Mon 4 Jan", since a title alone is the same on every day and for every child. */

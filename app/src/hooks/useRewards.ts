@@ -58,7 +58,10 @@ export async function redeemFor(child: Child, { id, name, cost }: Reward, byChil
       message: `It costs ${points(cost)}, which leaves ${formatNumber(left)}.`,
       confirmLabel: `Spend ${points(cost)}`,
     },
-    () => edit('redeemReward', { body: { rewardId: id, childId: child.id, maxCost: cost } }),
+    () =>
+      edit('redeemReward', {
+        body: { rewardId: id, childId: child.id, maxCost: cost, shownAs: name },
+      }),
     byChild ? `Now ask a parent for ${quoted(name)}` : `${quoted(name)} redeemed for ${child.name}`,
   );
   if (redeemed && byChild) celebrate();
@@ -111,7 +114,7 @@ export const clearGoal = (child: Child, { goalName }: Goal, saved: number) =>
       confirmLabel: 'Clear goal',
       danger: true,
     },
-    () => edit('clearGoal', { id: child.id }),
+    () => edit('clearGoal', { id: child.id, query: { shownAs: goalName } }),
     'Goal cleared',
   );
 

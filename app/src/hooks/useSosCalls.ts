@@ -8,7 +8,7 @@ import {
 } from '@chores/core';
 import { edit } from '@/stores/family';
 import { navigationRef } from '@/stores/navigation';
-import { useSheetStore } from '@/stores/sheetStore';
+import { dismissQuestion } from '@/stores/sheetStore';
 import { showError } from '@/stores/toastStore';
 import { useFamily } from './useFamily';
 import { useNow } from './useTime';
@@ -63,6 +63,6 @@ export const mapLabel = ({ sos }: SosCall) => (sos.positionAt ? 'Show on map' : 
 
 export function showOnMap({ sos }: SosCall): void {
   // A question belongs to no screen, so it would stay on top of the map.
-  useSheetStore.getState().question?.answer(null);
+  dismissQuestion();
   navigationRef.navigate('Map', { childId: sos.childId, sosId: sos.id });
 }

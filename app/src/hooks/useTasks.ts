@@ -11,7 +11,7 @@ import {
   type TaskInstance,
   type TaskPatch,
 } from '@chores/core';
-import { edit } from '@/stores/family';
+import { amend, edit } from '@/stores/family';
 import { choose, confirmed } from '@/stores/sheetStore';
 import { announced } from '@/stores/toastStore';
 import { formatDate, formatDay } from '@/utils/dates';
@@ -93,7 +93,7 @@ export function useStoredTask(taskId: string | undefined, childId: string): Task
 }
 
 const change = ({ id, title }: Task, body: TaskPatch, what: string) =>
-  announced(() => edit('updateTask', { id, body }), `${quoted(title)} ${what}`);
+  announced(() => amend('updateTask', { id, body }), `${quoted(title)} ${what}`);
 
 export const pauseOrResume = (task: Task) =>
   change(task, { active: !task.active }, task.active ? 'paused' : 'resumed');

@@ -4,19 +4,21 @@ import {
   type EndpointName,
   notSignedIn,
   parseInput,
-  Refusal,
   refused,
   timeIn,
 } from '@chores/core';
 import { z } from 'zod';
 import { createApi } from '../api/client';
+import { Unconfirmed } from '../api/errors';
 import { serverAddress } from '../api/serverAddress';
 import type { AnswerOf, InputOf } from '../api/types';
 import { createClock } from './clock';
 import type { Device } from './device';
 import type { ReceivedPush } from './live';
+import { isRepeatable, isUnanswered, sendTwice } from './lostAnswers';
 import { createSession } from './session';
-import { bestEffort, setting } from './storage/rows';
+import { createSignOuts } from './signOuts';
+import { setting } from './storage/rows';
 
 const STORAGE_ERROR =
   'The storage of this device could not be opened. Free up some space, or leave private browsing.';
@@ -37,6 +39,8 @@ export function createDataClient(device: Device) {
   const address = () => session.getState().serverAddress;
   const anonymous = createApi({ http: device.http, address });
 
+  const signOuts = createSignOuts(device);
+
   function engine() {
     const running = sessions.engine();
     if (!running) throw notSignedIn();
@@ -48,6 +52,7 @@ export function createDataClient(device: Device) {
       const [stored] = await Promise.all([storedAddress.load(), clock.load()]);
       if (stored) session.setState({ serverAddress: stored });
       await sessions.resume();
+      signOuts.send();
     } catch {
       sessions.stop();
       family.setState({ loadError: STORAGE_ERROR });
@@ -59,8 +64,12 @@ export function createDataClient(device: Device) {
     return (await sessions.engine()?.refresh()) ?? false;
   }
 
-  const call = <Name extends EndpointName>(name: Name, input: InputOf<Name>, key?: string) =>
-    (sessions.engine()?.api ?? anonymous).call(name, input, key) as Promise<AnswerOf<Name>>;
+  function call<Name extends EndpointName>(name: Name, input: InputOf<Name>, given?: string) {
+    const api = sessions.engine()?.api ?? anonymous;
+    const key = given ?? (isRepeatable(name) ? device.newId() : undefined);
+    const send = () => api.call(name, input, key);
+    return (isRepeatable(name) ? sendTwice(name, send) : send()) as Promise<AnswerOf<Name>>;
+  }
 
   async function logIn(name: 'register' | 'signIn', login: Login): Promise<void> {
     const body = { ...login, deviceName: device.name };
@@ -68,15 +77,16 @@ export function createDataClient(device: Device) {
     await sessions.open({ token, ownerId: accountId, email: login.email.trim() });
   }
 
-  /** If the answer was lost, a second try is refused, and the snapshot shows that the first worked. */
+  /** If an answer was lost, the snapshot shows whether the request worked all the same. */
   async function enterFamily(request: Promise<unknown>): Promise<void> {
     const before = family.getState().view?.family.id;
     const entered = () => family.getState().view?.family.id !== before;
     try {
       await request;
     } catch (error) {
-      if (!(error instanceof Refusal) || !(await refresh()) || !entered()) throw error;
-      return;
+      const checked = await refresh();
+      if (checked && entered()) return;
+      throw !checked && isUnanswered(error) ? new Unconfirmed() : error;
     }
     if (!(await refresh()) && session.getState().stage === 'noFamily') {
       session.setState({ stage: 'loading' });
@@ -90,8 +100,14 @@ export function createDataClient(device: Device) {
     family,
     queries,
     start,
-    stop: sessions.stop,
-    wake: () => sessions.engine()?.wake(),
+    stop(): void {
+      sessions.stop();
+      signOuts.stop();
+    },
+    wake(): void {
+      sessions.engine()?.wake();
+      signOuts.send();
+    },
     refresh,
     call,
     newId: device.newId,
@@ -147,10 +163,8 @@ export function createDataClient(device: Device) {
 
     /** Works offline. Unsent edits stay on the device until the same account signs in again. */
     async signOut(): Promise<void> {
-      const api = sessions.engine()?.api;
-      const ended = sessions.end(null);
-      if (api && device.app === 'parent') bestEffort(api.call('signOut', {}));
-      await ended;
+      const token = device.app === 'parent' && sessions.token();
+      await Promise.all([sessions.end(null), token && signOuts.add({ address: address(), token })]);
     },
 
     /** After the account was deleted: signs out and removes its outbox too. */

@@ -159,6 +159,7 @@ export function createSession(device: Device, clock: Clock, onPush: (push: Recei
     family,
     queries,
     engine: () => active?.engine ?? null,
+    token: () => active?.token,
     end,
     stop,
 

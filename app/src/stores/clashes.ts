@@ -13,6 +13,7 @@ import { bodyOf, splitClash, type Values } from '@/offline/clashes';
 import { type Detail, detailsOf } from '@/utils/editDetails';
 import { refusalInWords } from '@/utils/messages';
 import { choose } from './sheetStore';
+import { toast } from './toastStore';
 
 /** An edit's changed fields, and the record as somebody else has meanwhile left it. */
 export interface Clash {
@@ -83,7 +84,8 @@ export async function chooseVersions(clash: Clash) {
 
 /**
  * Saves an edit. Where somebody else changed some of its fields while it was being made, the others
- * are saved first, and then the person is asked. Null when nothing of it was left to save.
+ * are saved first, and then the person is asked. Null when nothing of it was left to save, or
+ * they kept a value of the other's, which this then says.
  */
 export async function saveSettling(
   name: CommandName,
@@ -104,6 +106,10 @@ export async function saveSettling(
     const saved = agreed && (await client.edit(name, withBody(input, agreed)));
     const body = await chooseVersions({ patch: disputed, current });
     if (body === undefined) throw error;
-    return body ? saveSettling(name, withBody(input, body), replacedKey) : saved;
+    const settled = body && (await saveSettling(name, withBody(input, body), replacedKey));
+    if (clashingFields(current, disputed).every((field) => body && field in body)) return settled;
+    const rest = (settled ?? saved) ? 'Your other changes are saved.' : 'Nothing was changed.';
+    toast({ message: `Their version stays. ${rest}`, tone: 'info' });
+    return null;
   }
 }

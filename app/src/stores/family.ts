@@ -13,6 +13,10 @@ import { saveSettling } from './clashes';
 export const edit = async <Name extends CommandName>(name: Name, ...[input]: InputArgs<Name>) =>
   (await saveSettling(name, input as InputOf<CommandName>)) ?? activeClient().newId();
 
+/** The same for a change to a record's fields. Null when somebody else's value was kept. */
+export const amend = <Name extends CommandName>(name: Name, ...[input]: InputArgs<Name>) =>
+  saveSettling(name, input as InputOf<CommandName>);
+
 /** One request, now. It needs a connection. */
 export const call = <Name extends EndpointName>(name: Name, ...[input]: InputArgs<Name>) =>
   activeClient().call(name, input as InputOf<Name>);

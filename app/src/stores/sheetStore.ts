@@ -37,9 +37,12 @@ interface SheetState {
 
 export const useSheetStore = create<SheetState>(() => ({ question: null, layers: [] }));
 
+/** Answers the open question, if there is one, with no. */
+export const dismissQuestion = (): void => useSheetStore.getState().question?.answer(null);
+
 function ask(content: Confirmation | Choice<unknown>): Promise<number | null> {
   // A double tap asks twice, and only one of its callers may hear "yes".
-  useSheetStore.getState().question?.answer(null);
+  dismissQuestion();
   Keyboard.dismiss();
   return new Promise((resolve) => {
     const answer = (index: number | null) => {

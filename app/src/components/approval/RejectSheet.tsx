@@ -34,8 +34,12 @@ export function RejectSheet({
     defaultValues: { reason: '' },
     toInput: (values) => ({ ...values, attempt }),
     onSubmit: async (body) => {
-      await edit('rejectInstance', { id: instance.id, body });
-      toast({ message: `Sent ${quoted(instance.title)} back to ${childName}`, tone: 'info' });
+      const about = [await edit('rejectInstance', { id: instance.id, body })];
+      toast({
+        message: `Sent ${quoted(instance.title)} back to ${childName}`,
+        tone: 'info',
+        about,
+      });
       onRejected();
     },
   });

@@ -1,12 +1,13 @@
-import type { Child, NewCareLink } from '@chores/core';
+import { type Child, type NewCareLink, NO_CARE_LINK } from '@chores/core';
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { isLoopback } from '@/api/serverAddress';
+import type { InputOf } from '@/api/types';
 import { Banner, Button, IconCircle, ListCard, ListRow } from '@/components/common';
-import { useApiCall } from '@/hooks/useApi';
+import { apiQuery, useApiCall } from '@/hooks/useApi';
 import { useLocked } from '@/hooks/useFamily';
 import { useCareLink } from '@/hooks/useLocation';
-import { confirm } from '@/stores/sheetStore';
+import { confirm, type Confirmation } from '@/stores/sheetStore';
 import { showError, toast } from '@/stores/toastStore';
 import { ClearHistoryRow } from './ClearHistoryRow';
 import { SetupCode, SetupSteps } from './SetupSteps';
@@ -27,41 +28,53 @@ function useCareAppSetup({ id, name }: Child) {
     void queries.invalidateQueries({ queryKey: ['getPosition'] });
   }, [justConnected, name, queries]);
 
-  async function change(work: () => Promise<NewCareLink | null>) {
+  /** Both changes end the link that there is, so they name it, and ask first. */
+  async function change(
+    question: Confirmation,
+    send: (input: InputOf<'createCareLink'>) => Promise<NewCareLink | null>,
+  ) {
     try {
-      const link = await work();
-      await refetch();
+      const shown = status?.linkId ? status : (await refetch({ throwOnError: true })).data;
+      if (!shown || (shown.state !== 'none' && !(await confirm(question)))) return;
+      const link = await send({ id, query: { shownAs: shown.linkId } });
+      const { linkId = NO_CARE_LINK } = link ?? {};
+      const { queryKey } = apiQuery('getCareLink', { id });
+      await queries.cancelQueries({ queryKey });
+      queries.setQueryData(queryKey, { ...shown, linkId, state: link ? 'waiting' : 'none' });
       setMade(link);
     } catch (error) {
       showError(error);
+      void refetch();
     }
   }
 
-  async function makeCode() {
-    const sure =
-      state === 'none' ||
-      (await confirm({
+  const makeCode = () =>
+    change(
+      {
         title: 'Make a new set-up code?',
         message: `The last one stops working. No position arrives until ${name}’s phone has the new one.`,
         confirmLabel: 'Make new code',
-      }));
-    if (sure) await change(() => creating.run({ id }));
-  }
+      },
+      creating.run,
+    );
 
-  async function disconnect() {
-    const sure = await confirm({
-      title: 'Disconnect the care app?',
-      message: `${name}’s phone can no longer send a position or an SOS through it. The history stays.`,
-      confirmLabel: 'Disconnect',
-      danger: true,
-    });
-    if (sure) await change(() => revoking.run({ id }).then(() => null));
-  }
+  const disconnect = () =>
+    change(
+      {
+        title: 'Disconnect the care app?',
+        message: `${name}’s phone can no longer send a position or an SOS through it. The history stays.`,
+        confirmLabel: 'Disconnect',
+        danger: true,
+      },
+      (input) => revoking.run(input).then(() => null),
+    );
 
+  const isCurrent = made?.linkId === status?.linkId;
   return {
     state,
     serverUrl: status?.serverUrl,
-    link: state === 'waiting' ? made : null,
+    link: state === 'waiting' && isCurrent ? made : null,
+    replaced: made !== null && !isCurrent,
     making: creating.busy,
     makeCode: () => void makeCode(),
     disconnect: () => void disconnect(),
@@ -70,7 +83,7 @@ function useCareAppSetup({ id, name }: Child) {
 
 /** Takes a caregiver from no care app to its first point, and lets them disconnect it again. */
 export function CareAppSetup({ child }: { child: Child }) {
-  const { state, serverUrl, link, making, makeCode, disconnect } = useCareAppSetup(child);
+  const { state, serverUrl, link, replaced, making, makeCode, disconnect } = useCareAppSetup(child);
   const locked = useLocked();
   const disconnectRow = state !== 'none' && (
     <ListRow
@@ -122,6 +135,12 @@ export function CareAppSetup({ child }: { child: Child }) {
           text={`${serverUrl} works only on the computer that runs it. Ask whoever set it up to give it an address that phones can reach.`}
         />
       ) : null}
+      {replaced && (
+        <Banner
+          tone="points"
+          text="The code that you made no longer works: it was replaced or cancelled."
+        />
+      )}
       <SetupSteps
         childName={child.name}
         renderCode={(app) =>

@@ -61,8 +61,10 @@ async function cancelBreak(days: Break, childId: string): Promise<void> {
   const range = childIds && (await askWhichDays(days, family.today));
   if (!range) return;
   await decide(async () => {
-    for (const id of childIds) await edit('cancelDaysOff', { id, body: range });
-    toast({ message: `Days off cancelled: ${formatBreak(range)}`, tone: 'info' });
+    const about = await Promise.all(
+      childIds.map((id) => edit('cancelDaysOff', { id, body: range })),
+    );
+    toast({ message: `Days off cancelled: ${formatBreak(range)}`, tone: 'info', about });
   });
 }
 

@@ -2,8 +2,10 @@ import { ActivityIndicator, View } from 'react-native';
 import { SHADOWS, type Tone } from '@/constants/tokens';
 import type { Action, IconName } from '@/constants/types';
 import { useColors, useShades } from '@/hooks/useColors';
+import { useIsNarrow } from '@/hooks/useLayout';
 import { type Lockable, useLockable } from '@/hooks/useLockable';
 import { Icon } from './Icon';
+import { IconButton } from './IconButton';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
@@ -64,9 +66,12 @@ export function Button(given: ButtonProps) {
   );
 }
 
-/** A screen's main action as a floating round button. Pass it to Screen's `fab`. */
+/** A screen's main action as a round button. Pass it to Screen's `fab`. */
 export function Fab(action: Action) {
   const { label, icon = 'add', ...press } = useLockable({ ...action, edits: true });
+  const { on } = useColors().brand;
+  if (useIsNarrow())
+    return <IconButton {...{ label, icon }} {...press} tone="brand" variant="fill" />;
   return (
     <Touchable
       aria-label={label}
@@ -74,7 +79,7 @@ export function Fab(action: Action) {
       className="h-[58px] w-[58px] items-center justify-center rounded-full bg-brand-fill"
       style={SHADOWS.floating}
     >
-      <Icon name={icon} size={30} color={useColors().brand.on} />
+      <Icon name={icon} size={30} color={on} />
     </Touchable>
   );
 }

@@ -74,7 +74,7 @@ function QuestionSheet({ question }: { question: Question }) {
 
 /**
  * Shows what `toast`, `celebrate`, `confirm` and `choose` ask for. The app has one and each open
- * sheet another. Only the topmost draws, as iOS presents a modal only from inside the last one.
+ * sheet another. Only the topmost draws, as a sheet covers all that is outside it.
  */
 export function Overlays({ layer }: { layer?: string }) {
   const isTopmost = useSheetStore((state) => state.layers.at(-1) === layer);
@@ -84,7 +84,7 @@ export function Overlays({ layer }: { layer?: string }) {
     <>
       <Confetti />
       <ToastHost atTop={layer !== undefined} />
-      {question && <QuestionSheet question={question} />}
+      {question && <QuestionSheet key={question.title} question={question} />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import {
   BottomClearanceContext,
   StatusBannerContext,
   TabBarHeightContext,
+  useIsNarrow,
 } from '@/hooks/useLayout';
 import { usePullToRefresh } from '@/hooks/usePullToRefresh';
 import { useToastStore } from '@/stores/toastStore';
@@ -94,6 +95,7 @@ interface ScreenProps {
   onRefresh?: () => unknown;
   /** Pinned at the bottom, and above the keyboard. */
   footer?: ReactNode;
+  /** Floats over the body or, where it would hide too much of a row, joins the header. */
   fab?: ReactNode;
   hideStatus?: boolean;
   children?: ReactNode;
@@ -129,11 +131,19 @@ export function Screen({
 
   const edge = tabBarHeight || insets.bottom;
   const floor = footer ? 0 : edge;
-  const fabRoom = fab ? FAB_ROOM : 0;
+  const narrow = useIsNarrow();
+  const floats = Boolean(fab) && !narrow;
+  const fabRoom = floats ? FAB_ROOM : 0;
   const clearance = floor + fabRoom + 24;
   useToastClearance((footer ? footerHeight : edge) + fabRoom);
 
-  const header = { subtitle: props.subtitle, actions: props.actions };
+  const actions = (
+    <>
+      {props.actions}
+      {narrow && fab}
+    </>
+  );
+  const header = { subtitle: props.subtitle, actions };
   const isFirst = navigation?.getState().routes[0]?.key === route?.key;
   const goBack = navigation && !isFirst ? () => navigation.goBack() : undefined;
   const back = onBack === null ? undefined : (onBack ?? goBack);
@@ -164,7 +174,7 @@ export function Screen({
               props.children
             )}
           </BottomClearanceContext>
-          {fab ? (
+          {floats ? (
             <View className="absolute right-5" style={{ bottom: floor + 16 }}>
               {fab}
             </View>

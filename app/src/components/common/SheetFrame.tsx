@@ -3,6 +3,7 @@ import { Animated, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'rea
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { COLUMN_WIDTH } from '@/constants/tokens';
 import { useEntrance } from '@/hooks/useMotion';
+import { useTapGuard } from '@/hooks/useTapGuard';
 import { IconButton } from './IconButton';
 import { Scroller } from './Scroller';
 import { Text } from './Text';
@@ -25,10 +26,11 @@ export function SheetFrame({
   children,
 }: SheetFrameProps & { overlay?: ReactNode }) {
   const insets = useSafeAreaInsets();
+  const { onPressIn, onPress } = useTapGuard(onClose);
   const entrance = useEntrance();
   const translateY = entrance.interpolate({ inputRange: [0, 1], outputRange: [320, 0] });
   return (
-    <Window transparent aria-label={title} onRequestClose={onClose}>
+    <Window transparent title={title} onClose={onClose}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, { opacity: entrance }]} />
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View className="flex-1 items-center justify-end" style={{ paddingTop: insets.top + 24 }}>
@@ -56,7 +58,8 @@ export function SheetFrame({
             aria-hidden
             accessible={false}
             tabIndex={-1}
-            onPress={onClose}
+            onPressIn={onPressIn}
+            onPress={onPress}
             style={StyleSheet.absoluteFill}
           />
         </View>

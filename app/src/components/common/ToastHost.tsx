@@ -1,10 +1,12 @@
 import { useDeferredValue, useEffect } from 'react';
 import { Animated, KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useShallow } from 'zustand/react/shallow';
 import { COLUMN_WIDTH, SHADOWS, THEMES } from '@/constants/tokens';
 import { useColors } from '@/hooks/useColors';
 import { useEntrance } from '@/hooks/useMotion';
-import { dismissToast, type Toast, useToastStore } from '@/stores/toastStore';
+import { useSettled } from '@/hooks/useSettled';
+import { dismissToast, PLACES, type ShownToast, useToastStore } from '@/stores/toastStore';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -15,22 +17,24 @@ const ICONS = {
   danger: 'alert-circle',
 } as const;
 
-function ToastCard({ message, tone = 'brand', action }: Toast) {
+function ToastCard({ id, message, tone = 'brand', action }: ShownToast) {
   // A toast's ground is the opposite of the page's, so it takes the other theme's inks.
   const inverse = useColors() === THEMES.dark ? THEMES.light : THEMES.dark;
   const entrance = useEntrance(180);
   const scale = entrance.interpolate({ inputRange: [0, 1], outputRange: [0.9, 1] });
   const duration = action || tone === 'danger' ? 7000 : 3500;
   useEffect(() => {
-    const timer = setTimeout(dismissToast, duration);
+    const timer = setTimeout(() => dismissToast(id), duration);
     return () => clearTimeout(timer);
-  }, [duration]);
+  }, [id, duration]);
+  // A tap that comes as it appears was aimed at the row under it, and gets there.
+  const takesTaps = useSettled() && action;
 
   return (
     <Animated.View style={[styles.passThrough, { transform: [{ scale }] }]}>
       <View
         className="min-h-[52px] flex-row items-center gap-2.5 rounded-2xl bg-neutral-fill px-4"
-        style={[SHADOWS.floating, action ? null : styles.untouchable]}
+        style={[SHADOWS.floating, takesTaps ? null : styles.untouchable]}
       >
         <Icon name={ICONS[tone]} color={inverse[tone].text} />
         <Text variant="label" className="flex-1 py-3 text-neutral-on">
@@ -40,7 +44,7 @@ function ToastCard({ message, tone = 'brand', action }: Toast) {
           <Touchable
             className="min-h-11 min-w-11 items-end justify-center"
             onPress={() => {
-              dismissToast();
+              dismissToast(id);
               action.onPress();
             }}
           >
@@ -57,7 +61,9 @@ function ToastCard({ message, tone = 'brand', action }: Toast) {
 /** The live region for toasts: above the screen's pinned parts, or at the top over a sheet. */
 export function ToastHost({ atTop }: { atTop: boolean }) {
   // What a tap did is drawn before the toast that tells of it.
-  const current = useDeferredValue(useToastStore((state) => state.current));
+  const toasts = useDeferredValue(
+    useToastStore(useShallow((state) => PLACES.map((place) => state[place]))),
+  );
   const clearance = useToastStore((state) => state.clearance);
   const { top } = useSafeAreaInsets();
   const place = atTop
@@ -66,7 +72,7 @@ export function ToastHost({ atTop }: { atTop: boolean }) {
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.layer, styles.passThrough]}>
       <View aria-live="polite" testID="toast" style={[styles.region, styles.passThrough, place]}>
-        {current && <ToastCard key={current.id} {...current} />}
+        {toasts.map((one) => one && <ToastCard key={one.id} {...one} />)}
       </View>
     </KeyboardAvoidingView>
   );
@@ -74,7 +80,13 @@ export function ToastHost({ atTop }: { atTop: boolean }) {
 
 const styles = StyleSheet.create({
   layer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'flex-end' },
-  region: { width: '100%', maxWidth: COLUMN_WIDTH, paddingHorizontal: 16, paddingVertical: 12 },
+  region: {
+    gap: 8,
+    width: '100%',
+    maxWidth: COLUMN_WIDTH,
+    paddingHorizontal: 16,
+    paddingVertical: 12,
+  },
   passThrough: { pointerEvents: 'box-none' },
   untouchable: { pointerEvents: 'none' },
 });

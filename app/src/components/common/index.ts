@@ -19,6 +19,5 @@ export * from './Sheet';
 export * from './Skeleton';
 export * from './SwipeRow';
 export * from './SwitchRow';
-export * from './TapGuard';
 export * from './Text';
 export * from './Touchable';

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import { Avatar, Chip, ChipRow } from '@/components/common';
 import { toggled } from '@/components/form/ChoiceField';
 import { FieldFrame } from '@/components/form/FieldFrame';
@@ -10,6 +11,11 @@ export function ChildrenField() {
   const { value: chosen, error, change, frameRef } = useField<string[]>();
   const everyone = children.map(({ id }) => id);
   const allChosen = everyone.every((id) => chosen.includes(id));
+  // A deleted child has no chip, so nobody could take them off the form.
+  useEffect(() => {
+    const present = chosen.filter((id) => children.some((child) => child.id === id));
+    if (present.length < chosen.length) change(present);
+  }, [chosen, children, change]);
   return (
     <FieldFrame ref={frameRef} label="Children" error={error}>
       <ChipRow label="Children" role="group">

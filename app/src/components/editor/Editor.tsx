@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Button, Screen } from '@/components/common';
+import { Banner, Button, Screen } from '@/components/common';
 import type { SchemaForm } from '@/components/form/Form';
 import type { Action } from '@/constants/types';
 import { Gone } from './Gone';
@@ -33,6 +33,13 @@ export function Editor<Values>({
       {children}
       {remove && <Button {...remove} edits icon="trash" variant="secondary" tone="danger" />}
     </Screen>
+  );
+}
+
+/** Heads a form whose record was deleted while it was open. What was typed is not lost. */
+export function DeletedMeanwhile({ what }: { what: string }) {
+  return (
+    <Banner tone="points" icon="trash" text={`This ${what} was deleted. Save adds it again.`} />
   );
 }
 

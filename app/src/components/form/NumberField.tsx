@@ -48,6 +48,7 @@ export function NumberField({
         tone="brand"
         label={`${verb} ${label}`}
         feedback="select"
+        repeats
         disabled={next === value}
         onPress={() => change(next)}
       />

@@ -12,7 +12,6 @@ import {
   ListCard,
   ListRow,
   Section,
-  TapGuard,
 } from '@/components/common';
 import { CardList } from '@/components/common/CardList';
 import { ChildSwitcher } from '@/components/family/ChildSwitcher';
@@ -42,32 +41,30 @@ function WaitingApprovals() {
 
   return (
     <Section title="Waiting for approval" count={waiting.length} countTone="points">
-      <TapGuard showing={waiting.length}>
-        <ListCard>
-          {waiting.length === 0 && (
-            <ListRow
-              title="All caught up"
-              subtitle="Ticked tasks arrive here."
-              leading={<IconCircle icon="checkmark-done" tone="brand" />}
-            />
-          )}
-          {waiting.slice(0, SHOWN).map(({ child: { name, color }, instance }) => {
-            const { id, date, doneAt } = instance;
-            const when = date === today ? timeAgo(doneAt ?? now, now) : formatDay(date, today);
-            const row = { instance, name, color, caption: `${name} · ${when}` };
-            return <WaitingRow key={id} {...row} />;
-          })}
-          {waiting.length > 1 && (
-            <Button
-              label={`See all ${waiting.length}`}
-              variant="ghost"
-              size="small"
-              icon="list"
-              onPress={() => navigation.navigate('Approvals')}
-            />
-          )}
-        </ListCard>
-      </TapGuard>
+      <ListCard>
+        {waiting.length === 0 && (
+          <ListRow
+            title="All caught up"
+            subtitle="Ticked tasks arrive here."
+            leading={<IconCircle icon="checkmark-done" tone="brand" />}
+          />
+        )}
+        {waiting.slice(0, SHOWN).map(({ child: { name, color }, instance }) => {
+          const { id, date, doneAt } = instance;
+          const when = date === today ? timeAgo(doneAt ?? now, now) : formatDay(date, today);
+          const row = { instance, name, color, caption: `${name} · ${when}` };
+          return <WaitingRow key={id} {...row} />;
+        })}
+        {waiting.length > 1 && (
+          <Button
+            label={`See all ${waiting.length}`}
+            variant="ghost"
+            size="small"
+            icon="list"
+            onPress={() => navigation.navigate('Approvals')}
+          />
+        )}
+      </ListCard>
     </Section>
   );
 }

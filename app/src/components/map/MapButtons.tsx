@@ -11,8 +11,8 @@ export function MapButtons({ onRecentre, onZoom }: MapButtonsProps) {
     <View className="absolute bottom-2.5 right-2.5 flex-row gap-2">
       {onZoom && (
         <Card padded={false} className="flex-row">
-          <IconButton icon="remove" label="Zoom out" onPress={() => onZoom(0.5)} />
-          <IconButton icon="add" label="Zoom in" onPress={() => onZoom(2)} />
+          <IconButton icon="remove" label="Zoom out" repeats onPress={() => onZoom(0.5)} />
+          <IconButton icon="add" label="Zoom in" repeats onPress={() => onZoom(2)} />
         </Card>
       )}
       <Card padded={false}>

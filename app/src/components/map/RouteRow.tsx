@@ -74,6 +74,7 @@ function DayCalendar({ value, today, onChange }: DayCalendarProps) {
         <IconButton
           icon="chevron-back"
           label="Previous month"
+          repeats
           disabled={month <= earliest}
           onPress={() => setMonth(monthOf(plusDays(month, -1)))}
         />
@@ -83,6 +84,7 @@ function DayCalendar({ value, today, onChange }: DayCalendarProps) {
         <IconButton
           icon="chevron-forward"
           label="Next month"
+          repeats
           disabled={month >= monthOf(today)}
           onPress={() => setMonth(monthOf(plusDays(month, 31)))}
         />

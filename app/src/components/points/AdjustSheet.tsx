@@ -44,15 +44,16 @@ export function AdjustSheet({ child, way, onSaved, onClose }: AdjustSheetProps) 
     schema: adjustmentForm,
     defaultValues: BLANK,
     onSubmit: async ({ delta, note }): Promise<void> => {
+      let id: string;
       try {
-        await edit('adjustPoints', { id: child.id, body: { delta: sign * delta, note } });
+        id = await edit('adjustPoints', { id: child.id, body: { delta: sign * delta, note } });
       } catch (error) {
         if (!hasCode(error, 'not_enough_points')) throw error;
         return showFieldErrors(form, { delta: messageOf(error) });
       }
       onSaved();
       onClose();
-      toast({ message: `${done} ${plural(delta, 'point')}` });
+      toast({ message: `${done} ${plural(delta, 'point')}`, about: [id] });
     },
   });
   const close = useSheetGuard(form, onClose);

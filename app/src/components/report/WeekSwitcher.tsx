@@ -106,6 +106,7 @@ export function WeekSwitcher({ week }: { week: Week }) {
       <IconButton
         icon="chevron-back"
         label="Previous week"
+        repeats
         tone="brand"
         variant="tint"
         disabled={start === first}
@@ -114,6 +115,7 @@ export function WeekSwitcher({ week }: { week: Week }) {
       <IconButton
         icon="chevron-forward"
         label="Next week"
+        repeats
         tone="brand"
         variant="tint"
         disabled={isCurrent}

@@ -15,21 +15,22 @@ interface DepositProps {
 }
 
 function DepositSheet({ child, bank, onClose }: DepositProps & { onClose: () => void }) {
+  const [shownAs] = useState(bank.goalName ?? undefined);
   const lacking = stillToSave(bank);
   const most = Math.min(child.points, lacking);
   const form = useSchemaForm({
     schema: depositInput,
     defaultValues: NO_AMOUNT,
     onSubmit: async (body) => {
-      await edit('depositPoints', { id: child.id, body });
+      const about = [await edit('depositPoints', { id: child.id, body: { ...body, shownAs } })];
       onClose();
-      toast({ message: `${plural(Math.min(body.points, lacking), 'point')} saved` });
+      toast({ message: `${plural(Math.min(body.points, lacking), 'point')} saved`, about });
       if (body.points >= lacking) celebrate();
     },
   });
   return (
     <Sheet
-      title={`Save for ${bank.goalName}`}
+      title={`Save for ${shownAs}`}
       onClose={onClose}
       footer={
         <form.AppForm>

@@ -1,41 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, Keyboard, Platform, ScrollView, View } from 'react-native';
+import { AccessibilityInfo, Keyboard, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FullWindowOverlay } from 'react-native-screens';
 import { Banner, Icon, Text } from '@/components/common';
 import { Window } from '@/components/common/Window';
 import { COLUMN_WIDTH } from '@/constants/tokens';
 import type { SirenTrouble } from '@/gateways/sirenTypes';
 import { useShades } from '@/hooks/useColors';
 import { useSheetStore } from '@/stores/sheetStore';
-
-interface AlarmWindowProps {
-  title: string;
-  /** Android's back, and Escape. */
-  onClose: () => void;
-  children: ReactNode;
-}
-
-/** Covers everything, sheets included. */
-function AlarmWindow({ title, onClose, children }: AlarmWindowProps) {
-  // The window that opened last is on top, so this one opens anew whenever a sheet does.
-  const sheets = useSheetStore(({ layers, question }) => [...layers, question?.title].join());
-
-  // iOS would refuse a second modal beside an open sheet.
-  if (Platform.OS === 'ios') {
-    return (
-      <FullWindowOverlay key={sheets} unstable_accessibilityContainerViewIsModal>
-        {children}
-      </FullWindowOverlay>
-    );
-  }
-  return (
-    <Window key={sheets} aria-label={title} onRequestClose={onClose}>
-      {children}
-    </Window>
-  );
-}
 
 const TROUBLES: Record<SirenTrouble, string> = {
   blocked: 'Your browser is blocking the sound. Tap anywhere to turn it on.',
@@ -65,13 +37,15 @@ function Beacon() {
 
 export function AlarmScreen({ title, trouble, onClose, children }: AlarmScreenProps) {
   const insets = useSafeAreaInsets();
+  // The window that opened last is on top, so this one opens anew whenever a sheet does.
+  const sheets = useSheetStore(({ layers, question }) => [...layers, question?.title].join());
   useEffect(() => {
     Keyboard.dismiss();
     AccessibilityInfo.announceForAccessibility(title);
   }, [title]);
 
   return (
-    <AlarmWindow title={title} onClose={onClose}>
+    <Window key={sheets} urgent title={title} onClose={onClose}>
       <StatusBar style="light" />
       <ScrollView
         bounces={false}
@@ -97,6 +71,6 @@ export function AlarmScreen({ title, trouble, onClose, children }: AlarmScreenPr
           {children}
         </View>
       </ScrollView>
-    </AlarmWindow>
+    </Window>
   );
 }

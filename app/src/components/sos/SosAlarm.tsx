@@ -44,6 +44,7 @@ export function SosAlarm() {
 
   return (
     <AlarmScreen
+      key={call.sos.childId}
       title={`SOS from ${call.childName}`}
       trouble={trouble}
       onClose={leaveFor(showOnMap)}

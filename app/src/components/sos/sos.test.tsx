@@ -128,9 +128,9 @@ test('only the owner is offered the purchase, and a status set in the local stor
   expect(screen.getByText('Ask Sam, who owns the family, to subscribe.')).toBeTruthy();
   expect(screen.queryByRole('button', { name: 'Subscribe' })).toBeNull();
 
-  await localPurchase().save({ status: 'grace', verified: false });
-  await act(async () => expect(await localBilling.getStatus()).toBe('grace'));
-  await localBilling.getStatus();
+  await localPurchase().save({ status: 'grace' });
+  await act(async () => expect(await localBilling.restore()).toBe('grace'));
+  await act(() => localBilling.getStatus());
 
   expect(verifySubscription.mock.calls).toMatchObject([[{ body: { receipt: 'local:grace' } }]]);
 });

@@ -7,13 +7,20 @@ import { PagedList } from '@/components/common/PagedList';
 import { markRead, useAlerts } from '@/hooks/useAlerts';
 import { refresh } from '@/stores/family';
 
-function UnreadBar({ alerts }: { alerts: Alert[] }) {
-  const unread = alerts.filter(({ read }) => !read).length;
+function UnreadBar({
+  alerts,
+  count: unread,
+  orMore,
+}: {
+  alerts: Alert[];
+  count: number;
+  orMore: boolean;
+}) {
   const markAll = () => markRead({ upTo: Math.max(...alerts.map(({ seq }) => seq)) });
   return (
     <View className="min-h-11 flex-row items-center justify-between gap-2">
       <Text variant="label" tone={unread > 0 ? 'info' : 'muted'} className="shrink">
-        {unread > 0 ? `${unread} unread` : 'You are up to date'}
+        {unread > 0 ? `${unread}${orMore ? '+' : ''} unread` : 'You are up to date'}
       </Text>
       {unread > 0 && (
         <Button
@@ -30,7 +37,7 @@ function UnreadBar({ alerts }: { alerts: Alert[] }) {
 
 export function AlertsScreen() {
   const navigation = useNavigation();
-  const { alerts, loading, loadMore, retry } = useAlerts();
+  const { alerts, unread, loading, loadMore, retry } = useAlerts();
   return (
     <Screen
       title="Alerts"
@@ -42,7 +49,7 @@ export function AlertsScreen() {
           onPress={() => navigation.navigate('NotificationSettings')}
         />
       }
-      top={alerts.length > 0 && <UnreadBar alerts={alerts} />}
+      top={alerts.length > 0 && <UnreadBar alerts={alerts} {...unread} />}
     >
       <PagedList
         items={alerts}

@@ -113,7 +113,7 @@ test('an alarm is no toast, a push spares Undo, and an answered SOS leaves the p
     snapshot: { ...sampleFamily(), alerts: [sos] },
   });
   const receive = (push) => act(async () => sendLive(push));
-  const message = () => useToastStore.getState().current?.message;
+  const message = () => useToastStore.getState().news?.message;
 
   await receive(pushOf(sos, true));
   expect(message()).toBeUndefined();
@@ -122,7 +122,7 @@ test('an alarm is no toast, a push spares Undo, and an answered SOS leaves the p
   expect(message()).toBe('About zone_exit');
   await act(async () => toast({ message: 'Approved', action: { label: 'Undo', onPress() {} } }));
   await receive(pushOf(alertOf('zone_enter', IDS.read)));
-  expect(message()).toBe('Approved');
+  expect(screen.getByTestId('toast')).toHaveTextContent(/About zone_enter.*ApprovedUndo/);
 
   const { version } = server.snapshot;
   server.snapshot = {

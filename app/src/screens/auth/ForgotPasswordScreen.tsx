@@ -1,11 +1,12 @@
 import { invalid, LIMITS, passwordReset, resetRequest } from '@chores/core';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { hasCode, messageOf } from '@/api/errors';
 import { PasswordField } from '@/components/account/AccountFields';
 import { Intro } from '@/components/account/Intro';
 import { Banner, Button, ErrorState, Screen, SkeletonList } from '@/components/common';
 import { useSchemaForm } from '@/components/form/Form';
 import { useApiQuery } from '@/hooks/useApi';
+import { isUnanswered } from '@/offline/lostAnswers';
 import { deviceName } from '@/offline/platform';
 import { call } from '@/stores/family';
 import { useParams } from '@/stores/navigation';
@@ -50,13 +51,23 @@ function explained(error: unknown): never {
 }
 
 function NewPasswordForm({ email }: { email: string }) {
+  const unanswered = useRef(false);
   const form = useSchemaForm({
     schema: passwordReset,
     defaultValues: { email, code: '', password: '' },
     onSubmit: async (reset) => {
-      const body = { ...reset, deviceName };
-      const { token, accountId } = await call('resetPassword', { body }).catch(explained);
-      await session.signInWith({ token, ownerId: accountId, email: reset.email });
+      const { email, password } = reset;
+      try {
+        const { token, accountId } = await call('resetPassword', {
+          body: { ...reset, deviceName },
+        });
+        await session.signInWith({ token, ownerId: accountId, email });
+      } catch (error) {
+        unanswered.current ||= isUnanswered(error);
+        if (!unanswered.current) explained(error);
+        // The code may be used up by a try whose answer was lost. The new password works then.
+        await session.signIn({ email, password }).catch(() => explained(error));
+      }
     },
   });
   return (

@@ -68,7 +68,8 @@ function JoinForm({ code, children }: { code: string; children: ReactNode }) {
     defaultValues: { code, displayName: before?.me.displayName ?? '' },
     onSubmit: async (input) => {
       try {
-        await session.joinFamily(input);
+        // An earlier try may have worked, though its answer never came.
+        if (currentFamily()?.family.id === before?.family.id) await session.joinFamily(input);
       } catch (error) {
         if (!hasCode(error, 'code_expired')) throw error;
         showFieldErrors(form, { code: EXPIRED });

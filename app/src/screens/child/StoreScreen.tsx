@@ -38,10 +38,10 @@ function SuggestReward({ onSent }: { onSent: () => void }) {
     schema: proposalInput,
     defaultValues: NO_IDEA,
     onSubmit: async (body) => {
-      await edit('createProposal', { body });
+      const about = [await edit('createProposal', { body })];
       setOpen(false);
       form.reset();
-      toast({ message: 'Your parents will see your idea' });
+      toast({ message: 'Your parents will see your idea', about });
       onSent();
     },
   });

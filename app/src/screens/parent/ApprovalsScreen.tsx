@@ -3,21 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { type ComponentProps, memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { WaitingRow } from '@/components/approval/WaitingRow';
-import {
-  Avatar,
-  Button,
-  EmptyState,
-  Pill,
-  PointsPill,
-  Screen,
-  TapGuard,
-  Text,
-} from '@/components/common';
+import { Avatar, Button, EmptyState, Pill, PointsPill, Screen, Text } from '@/components/common';
 import { CardList } from '@/components/common/CardList';
 import { FamilyTimeNote } from '@/components/family/FamilyTimeNote';
 import { approveAll } from '@/hooks/useDecisions';
 import { useFamily, useLatest } from '@/hooks/useFamily';
-import { type ChildsQueue, useQueue, useWaitingCount } from '@/hooks/useQueue';
+import { type ChildsQueue, useQueue } from '@/hooks/useQueue';
 import { refresh } from '@/stores/family';
 import { formatDay, formatTime } from '@/utils/dates';
 import { formatSigned } from '@/utils/text';
@@ -36,6 +27,7 @@ const ChildHeading = memo(function ChildHeading({ child, work }: ChildsQueue) {
       </View>
       {work.length > 1 && (
         <Pill
+          key={work.length}
           label="Approve all"
           edits
           aria-label={`Approve all for ${child.name}`}
@@ -110,6 +102,8 @@ const Queue = memo(function Queue({ queues }: { queues: ChildsQueue[] }) {
       footer={
         work.length > 1 && (
           <Button
+            // With other work behind it, it is a new button, which takes no tap for a moment.
+            key={work.length}
             label={`Approve all ${work.length}`}
             edits
             icon="checkmark-done"
@@ -125,9 +119,5 @@ const Queue = memo(function Queue({ queues }: { queues: ChildsQueue[] }) {
 
 export function ApprovalsScreen() {
   const queues = useDeferredValue(useQueue());
-  return (
-    <TapGuard showing={useWaitingCount()} className="flex-1">
-      <Queue queues={queues} />
-    </TapGuard>
-  );
+  return <Queue queues={queues} />;
 }

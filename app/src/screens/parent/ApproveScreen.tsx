@@ -11,7 +11,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { RejectSheet } from '@/components/approval/RejectSheet';
 import { EarlierAttempts, Outcome, WorkCard } from '@/components/approval/WorkCard';
-import { Banner, Button, EmptyState, Pill, Screen, TapGuard } from '@/components/common';
+import { Banner, Button, EmptyState, Pill, Screen } from '@/components/common';
 import { type SchemaForm, useFormValues, useSchemaForm } from '@/components/form/Form';
 import { QuickPhrases } from '@/components/form/QuickPhrases';
 import { approveWork, askToUndo, undoLabel } from '@/hooks/useDecisions';
@@ -187,9 +187,5 @@ export function ApproveScreen() {
   const instance = useFamily(({ instances }) => instances.find(({ id }) => id === instanceId));
   const child = useChild(instance?.childId);
   if (!child || !instance?.attempts.length) return <NothingToReview />;
-  return (
-    <TapGuard showing={instance.id} className="flex-1">
-      <Review key={instance.id} instance={instance} child={child} />
-    </TapGuard>
-  );
+  return <Review key={instance.id} instance={instance} child={child} />;
 }

@@ -31,8 +31,8 @@ export function DaysOffEditorScreen() {
     schema: daysOffForm,
     defaultValues,
     onSubmit: async ({ childIds, ...body }) => {
-      for (const id of childIds) await edit('giveDaysOff', { id, body });
-      toast({ message: `Days off: ${formatBreak(body)}` });
+      const about = await Promise.all(childIds.map((id) => edit('giveDaysOff', { id, body })));
+      toast({ message: `Days off: ${formatBreak(body)}`, about });
       leave();
     },
   });

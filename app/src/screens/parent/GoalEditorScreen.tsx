@@ -29,7 +29,8 @@ function GoalForm({ child }: { child: Child }) {
       // A goal that was cleared or bought meanwhile is set afresh.
       const body =
         opened && goalOf(bank) ? patchBetween(opened, edited) : { ...edited, was: NO_GOAL };
-      if (body) await edit('setGoal', { id: child.id, body });
+      const was = { goalName: opened?.goalName, ...body?.was };
+      if (body) await edit('setGoal', { id: child.id, body: { ...body, was } });
       leave();
     },
   });

@@ -10,10 +10,11 @@ import {
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Card, Text } from '@/components/common';
-import { Deleted, Editor } from '@/components/editor/Editor';
+import { Deleted, DeletedMeanwhile, Editor } from '@/components/editor/Editor';
+import { ChildGone } from '@/components/editor/Gone';
 import { useFormValues, useSchemaForm } from '@/components/form/Form';
 import { useFormDirty, useLeaveGuard, useOpened } from '@/hooks/useEditing';
-import { useFamily } from '@/hooks/useFamily';
+import { useChild, useFamily } from '@/hooks/useFamily';
 import { edit } from '@/stores/family';
 import { useParams } from '@/stores/navigation';
 import { confirmed } from '@/stores/sheetStore';
@@ -53,7 +54,7 @@ function OtherLessons({ childId, weekday, except }: OtherLessonsProps) {
 const DAYS = WEEKDAYS.map(({ value, short }) => ({ value, label: short }));
 
 async function save(input: LessonInput, opened?: Lesson) {
-  if (!opened) return edit('createLesson', { body: input });
+  if (!opened) return edit('createLesson', { body: { ...input, id: undefined } });
   const body = patchBetween(opened, input);
   if (body) return edit('updateLesson', { id: opened.id, body });
 }
@@ -70,18 +71,22 @@ export function LessonEditorScreen() {
   const weekday = Number(day);
   const lesson = useOpened(useFamily(({ lessons }) => lessons.find(({ id }) => id === lessonId)));
   const slot = useFamily(({ lessons }) => nextSlot(lessonsOn(lessons, childId, weekday)));
+  if (!useChild(childId)) return <ChildGone title="Lesson" />;
   if (lessonId && !lesson) return <Deleted what="lesson" />;
   return <LessonForm opened={lesson} blank={{ childId, weekday, subject: '', ...slot }} />;
 }
 
 function LessonForm({ opened, blank }: { opened?: Lesson; blank: Omit<Lesson, 'id'> }) {
   const [defaultValues] = useState(opened ?? blank);
+  const kept = useFamily(({ lessons }) => lessons.some(({ id }) => id === opened?.id))
+    ? opened
+    : undefined;
   const childName = useFamily((family) => memberName(family, defaultValues.childId));
   const form = useSchemaForm({
     schema: lessonInput,
     defaultValues,
     onSubmit: async (input) => {
-      await save(input, opened);
+      await save(input, kept);
       leave();
     },
   });
@@ -96,9 +101,9 @@ function LessonForm({ opened, blank }: { opened?: Lesson; blank: Omit<Lesson, 'i
   const keepLength = ({ value: end }: { value: string | null }) => {
     minutes.current = lengthOf(form.getFieldValue('start'), end) ?? minutes.current;
   };
-  const remove = opened && {
+  const remove = kept && {
     label: 'Delete lesson',
-    onPress: () => void deleteLesson(opened).then((deleted) => deleted && leave()),
+    onPress: () => void deleteLesson(kept).then((deleted) => deleted && leave()),
   };
 
   return (
@@ -108,6 +113,7 @@ function LessonForm({ opened, blank }: { opened?: Lesson; blank: Omit<Lesson, 'i
       form={form}
       remove={remove}
     >
+      {opened && !kept && <DeletedMeanwhile what="lesson" />}
       <form.AppField name="subject">
         {(field) => <field.TextField label="Subject" placeholder="Maths" />}
       </form.AppField>

@@ -11,14 +11,14 @@ import {
   shortened,
 } from '@chores/core';
 import { Banner } from '@/components/common';
-import { Deleted, Editor } from '@/components/editor/Editor';
+import { Deleted, DeletedMeanwhile, Editor } from '@/components/editor/Editor';
 import { useSchemaForm } from '@/components/form/Form';
 import { useFormDirty, useLeaveGuard, useOpened } from '@/hooks/useEditing';
 import { useFamily } from '@/hooks/useFamily';
 import { deleteReward } from '@/hooks/useRewards';
-import { edit } from '@/stores/family';
+import { amend, edit } from '@/stores/family';
 import { useParams } from '@/stores/navigation';
-import { toast } from '@/stores/toastStore';
+import { reportDone } from '@/stores/toastStore';
 
 const COMMON_COSTS = [10, 25, 50, 100];
 
@@ -26,15 +26,16 @@ async function save(input: RewardInput, opened?: Reward, idea?: Proposal) {
   const proposalId = idea && isUndecided(idea) ? idea.id : undefined;
   if (!opened) return edit('createReward', { body: { ...input, proposalId } });
   const body = patchBetween(opened, input);
-  if (body) return edit('updateReward', { id: opened.id, body });
+  if (body) return amend('updateReward', { id: opened.id, body });
 }
 
 export function RewardEditorScreen() {
   const { rewardId, proposalId } = useParams<'RewardEditor'>() ?? {};
-  const reward = useOpened(useFamily(({ rewards }) => rewards.find(({ id }) => id === rewardId)));
+  const stored = useFamily(({ rewards }) => rewards.find(({ id }) => id === rewardId));
+  const reward = useOpened(stored);
   const idea = useFamily(({ proposals }) => proposals.find(({ id }) => id === proposalId));
   if (rewardId && !reward) return <Deleted what="reward" />;
-  return <RewardForm key={idea?.id} opened={reward} idea={idea} />;
+  return <RewardForm key={idea?.id} opened={reward} stored={stored} idea={idea} />;
 }
 
 function IdeaNote({ idea }: { idea: Proposal }) {
@@ -47,7 +48,14 @@ function IdeaNote({ idea }: { idea: Proposal }) {
   return <Banner icon="bulb" title={`${child}’s idea: ${quoted(idea.text)}`} text={text} />;
 }
 
-function RewardForm({ opened, idea }: { opened?: Reward; idea?: Proposal }) {
+interface RewardFormProps {
+  opened?: Reward;
+  /** As it is now, unless it has been deleted. */
+  stored?: Reward;
+  idea?: Proposal;
+}
+
+function RewardForm({ opened, stored, idea }: RewardFormProps) {
   const form = useSchemaForm({
     schema: rewardInput,
     defaultValues: {
@@ -56,19 +64,20 @@ function RewardForm({ opened, idea }: { opened?: Reward; idea?: Proposal }) {
       stock: opened?.stock ?? null,
     },
     onSubmit: async (input) => {
-      await save(input, opened, idea);
-      toast({ message: `${quoted(input.name)} ${opened ? 'saved' : 'is in the store'}` });
+      const saved = await save(input, stored && opened, idea);
+      reportDone(saved, `${quoted(input.name)} ${stored ? 'saved' : 'is in the store'}`);
       leave();
     },
   });
   const leave = useLeaveGuard(useFormDirty(form));
-  const remove = opened && {
+  const remove = stored && {
     label: 'Delete reward',
-    onPress: () => void deleteReward(opened).then((deleted) => deleted && leave()),
+    onPress: () => void deleteReward(stored).then((deleted) => deleted && leave()),
   };
 
   return (
     <Editor title={opened ? 'Edit reward' : 'New reward'} form={form} remove={remove}>
+      {opened && !stored && <DeletedMeanwhile what="reward" />}
       {idea && <IdeaNote idea={idea} />}
       <form.AppField name="name">
         {(field) => <field.TextField label="Name" placeholder="Film night" />}

@@ -14,7 +14,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { Banner, IconCircle, ListCard, ListRow, Screen, Text } from '@/components/common';
 import { ChildrenField } from '@/components/editor/ChildrenField';
-import { Deleted, Editor } from '@/components/editor/Editor';
+import { Deleted, DeletedMeanwhile, Editor } from '@/components/editor/Editor';
 import { NoChildren } from '@/components/family/ChildSwitcher';
 import { FamilyTimeNote } from '@/components/family/FamilyTimeNote';
 import { useSchemaForm } from '@/components/form/Form';
@@ -24,9 +24,9 @@ import { useFormDirty, useLeaveGuard, useOpened } from '@/hooks/useEditing';
 import { selectChild, useFamily, useSelectedChild } from '@/hooks/useFamily';
 import { askToDelete, pauseOrResume, useStoredTask } from '@/hooks/useTasks';
 import { useFamilyMoment } from '@/hooks/useTime';
-import { currentFamily, edit } from '@/stores/family';
+import { amend, currentFamily, edit } from '@/stores/family';
 import { type ParentParams, useParams } from '@/stores/navigation';
-import { toast } from '@/stores/toastStore';
+import { reportDone } from '@/stores/toastStore';
 import { formatDay } from '@/utils/dates';
 import { ideasByAge } from '@/utils/taskIdeas';
 import { blankValues, copiedValues, inputOf, type TaskValues, valuesOf } from '@/utils/taskValues';
@@ -35,7 +35,7 @@ async function save(opened: Task | undefined, input: TaskInput) {
   // A copy, or a task that is added again, must not take the id of the one it came from.
   if (!opened) return edit('createTask', { body: { ...input, id: undefined } });
   const body = patchBetween(opened, input);
-  if (body) return edit('updateTask', { id: opened.id, body });
+  if (body) return amend('updateTask', { id: opened.id, body });
 }
 
 /** A task that is not due today is not in Today, where its author looks for it first. */
@@ -56,11 +56,11 @@ function useTaskForm(task: Task | undefined, startValues: TaskValues) {
     defaultValues: start.values,
     toInput: inputOf,
     onSubmit: async (input) => {
-      await save(task && start.task, input);
+      const saved = await save(task && start.task, input);
       // The list shows one child, who should be one that has this task.
       const [first] = input.childIds;
       if (first && !input.childIds.some((id) => id === child?.id)) selectChild(first);
-      toast({ message: `${quoted(input.title)} ${task ? 'saved' : added(input)}` });
+      reportDone(saved, `${quoted(input.title)} ${task ? 'saved' : added(input)}`);
       leave();
     },
   });
@@ -71,9 +71,7 @@ function useTaskForm(task: Task | undefined, startValues: TaskValues) {
 /** Says why a stored task is not coming up. `task` is absent once somebody has deleted it. */
 function TaskNotice({ task }: { task: Task | undefined }) {
   const today = useFamily((family) => family.today);
-  if (!task) {
-    return <Banner tone="points" icon="trash" text="This task was deleted. Save adds it again." />;
-  }
+  if (!task) return <DeletedMeanwhile what="task" />;
   if (!task.active) {
     return (
       <Banner

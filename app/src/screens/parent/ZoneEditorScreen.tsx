@@ -1,16 +1,16 @@
 import { type Child, LIMITS, patchBetween, quoted, type Zone, zoneFields } from '@chores/core';
 import { useState } from 'react';
 import { z } from 'zod';
-import { Deleted, Editor } from '@/components/editor/Editor';
+import { Deleted, DeletedMeanwhile, Editor } from '@/components/editor/Editor';
 import { ChildGone } from '@/components/editor/Gone';
 import { useFormValues, useSchemaForm } from '@/components/form/Form';
 import { CentreField } from '@/components/map/CentreField';
 import { useFormDirty, useLeaveGuard, useOpened } from '@/hooks/useEditing';
 import { useChild, useFamily } from '@/hooks/useFamily';
-import { edit } from '@/stores/family';
+import { amend, edit } from '@/stores/family';
 import { useParams } from '@/stores/navigation';
 import { confirmed } from '@/stores/sheetStore';
-import { toast } from '@/stores/toastStore';
+import { reportDone } from '@/stores/toastStore';
 import { formatPlace, readPlace } from '@/utils/map';
 
 const CENTRE_ERROR =
@@ -42,11 +42,12 @@ function useZoneForm(childId: string, opened: Zone | undefined) {
         // The text is rounded, so an untouched centre would otherwise move by a little.
         const { lat, lng } = typed.centre === defaultValues.centre ? opened : centre;
         const body = patchBetween(opened, { ...fields, lat, lng });
-        if (body) await edit('updateZone', { id: opened.id, body });
+        const saved = body ? await amend('updateZone', { id: opened.id, body }) : undefined;
+        reportDone(saved, `${quoted(fields.name)} saved`);
       } else {
-        await edit('createZone', { body: { ...fields, ...centre, childId } });
+        const added = await edit('createZone', { body: { ...fields, ...centre, childId } });
+        reportDone(added, `${quoted(fields.name)} added`);
       }
-      toast({ message: `${quoted(fields.name)} ${opened ? 'saved' : 'added'}` });
       leave();
     },
   });
@@ -67,15 +68,19 @@ function useZoneForm(childId: string, opened: Zone | undefined) {
 }
 
 function ZoneForm({ child, opened }: { child: Child; opened?: Zone }) {
-  const { form, remove } = useZoneForm(child.id, opened);
+  const kept = useFamily(({ zones }) => zones.some(({ id }) => id === opened?.id))
+    ? opened
+    : undefined;
+  const { form, remove } = useZoneForm(child.id, kept);
   const { name, radiusM } = useFormValues(form);
   return (
     <Editor
       title={opened ? 'Edit zone' : 'New zone'}
       subtitle={child.name}
       form={form}
-      remove={opened && { label: 'Delete zone', onPress: () => void remove(opened) }}
+      remove={kept && { label: 'Delete zone', onPress: () => void remove(kept) }}
     >
+      {opened && !kept && <DeletedMeanwhile what="zone" />}
       <form.AppField name="name">
         {(field) => <field.TextField label="Name" placeholder="Such as Home or School" />}
       </form.AppField>

@@ -1,5 +1,5 @@
 import { memberName } from '@chores/core';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { messageOf } from '@/api/errors';
 import {
@@ -17,7 +17,6 @@ import { PinnedSos } from '@/components/sos/PinnedSos';
 import { type BillingGateway, localBilling } from '@/gateways/billing';
 import { useFamily } from '@/hooks/useFamily';
 import { usePlan } from '@/hooks/usePlan';
-import { bestEffort } from '@/offline/storage/rows';
 import { refresh } from '@/stores/family';
 import { toast } from '@/stores/toastStore';
 import { iPay } from '@/utils/payers';
@@ -33,10 +32,8 @@ const SUCCESS: Partial<Record<Step, string>> = {
 function useBilling(gateway: BillingGateway) {
   const [busy, setBusy] = useState<Step | null>(null);
   const [error, setError] = useState<string | null>(null);
-  useEffect(() => bestEffort(gateway.getStatus()), [gateway]);
 
   async function run(step: Step): Promise<void> {
-    if (busy) return;
     setBusy(step);
     setError(null);
     try {

@@ -13,19 +13,19 @@ import {
 } from '@/components/common';
 import { FamilyDay } from '@/components/home/FamilyDay';
 import { PinnedSos } from '@/components/sos/PinnedSos';
-import { newestFirst } from '@/hooks/useAlerts';
+import { newestFirst, useUnread } from '@/hooks/useAlerts';
 import { useFamily } from '@/hooks/useFamily';
 import { usePlan } from '@/hooks/usePlan';
 import { refresh } from '@/stores/family';
 
 function AlertsButton() {
   const navigation = useNavigation();
-  const unread = useFamily(({ alerts }) => alerts.filter(({ read }) => !read).length);
+  const unread = useUnread();
   return (
     <IconButton
       icon="notifications-outline"
       label="Alerts"
-      count={unread}
+      {...unread}
       onPress={() => navigation.navigate('Alerts')}
     />
   );

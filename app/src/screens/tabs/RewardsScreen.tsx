@@ -11,7 +11,6 @@ import {
   ListCard,
   Screen,
   Section,
-  TapGuard,
 } from '@/components/common';
 import { PagedList } from '@/components/common/PagedList';
 import { ChildSwitcher } from '@/components/family/ChildSwitcher';
@@ -88,13 +87,11 @@ function WaitingRequests({ title, list }: WaitingRequestsProps) {
   if (waiting.length === 0) return null;
   return (
     <Section title={title} count={waiting.length} countTone="points">
-      <TapGuard showing={waiting.length}>
-        <ListCard>
-          {waiting.slice(0, rows).map((request) => (
-            <WaitingRequest key={request.id} request={request} />
-          ))}
-        </ListCard>
-      </TapGuard>
+      <ListCard>
+        {waiting.slice(0, rows).map((request) => (
+          <WaitingRequest key={request.id} request={request} />
+        ))}
+      </ListCard>
       {waiting.length > rows && (
         <Button label="Show more" variant="ghost" onPress={() => setRows(rows * 3)} />
       )}
