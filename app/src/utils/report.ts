@@ -181,8 +181,8 @@ export function rateChange({ rate, assigned, missed, previous }: WeeklyReport): 
   return { now: rate, before, atBest: rateOf({ assigned, done: assigned - missed }) ?? rate };
 }
 
-const undecidedPoints = ({ work, today }: WeeklyReport): number =>
-  pointsIn(work.filter((one) => ['waiting', 'open'].includes(outcomeOf(one, today))));
+const undecidedSoFar = ({ work, today }: WeeklyReport) =>
+  work.filter((one) => ['waiting', 'open'].includes(outcomeOf(one, today)));
 
 const HEADLINES = {
   earned: { label: 'Points earned', of: (week) => week.points.earned },
@@ -200,10 +200,12 @@ export function headlineOf(name: HeadlineName, report: WeeklyReport) {
   const now = of(report);
   if (name === 'spent' && now < 0) return { label: 'Points refunded', now: -now, change: null };
   const reachable: Partial<Record<HeadlineName, number>> = {
-    earned: now + undecidedPoints(report),
+    earned: now + pointsIn(undecidedSoFar(report)),
     streak: report.streakAtBest,
   };
   const atBest = reachable[name] ?? now;
   const change = report.previous && { now, before: Math.max(0, of(report.previous)), atBest };
-  return { label, now, change };
+  // A report cannot tell which badges undecided work will bring, so it makes no claim yet.
+  const isOpen = name === 'badges' && undecidedSoFar(report).length > 0;
+  return { label, now, change: isOpen && change && now < change.before ? null : change };
 }

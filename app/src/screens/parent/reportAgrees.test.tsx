@@ -122,24 +122,26 @@ test.each([
   }
 });
 
-test('the streak is not called down while waiting work can still keep it up', () => {
+test('neither streak nor badges are called down while waiting work can still keep them up', () => {
   let view = after(subscribed(), 'approveInstance', {
     id: instanceOf(subscribed(), IDS.makeBed, IDS.mia).id,
     body: {},
   });
   view = after(view, 'deleteTask', { id: IDS.read });
   const bed = () => ({ id: instanceOf(view, IDS.makeBed, IDS.mia).id, body: {} });
-  const streak = () =>
-    changeInWords(headlineOf('streak', reportOf(view, plusDays(MONDAY, 7))).change);
+  const changeOf = (name) => headlineOf(name, reportOf(view, plusDays(MONDAY, 7))).change;
+  const streak = () => changeInWords(changeOf('streak'));
 
   const at = dayAt(7);
 
   view = passTime(view, at);
   view = after(view, 'tickInstance', bed(), { by: IDS.mia, at });
   expect(streak()).toBe('Can still match 1');
+  expect(changeOf('badges')).toBeNull();
   view = after(view, 'rejectInstance', { ...bed(), body: { reason: 'No' } }, { at });
   view = after(view, 'excuseInstance', { id: bed().id }, { at });
   expect(streak()).toBe('Down from 1');
+  expect(changeInWords(changeOf('badges'))).toBe('Down from 1');
 });
 
 test('work approved after months of waiting is in this week’s opening balance', () => {
