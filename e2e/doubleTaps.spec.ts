@@ -1,6 +1,6 @@
 import type { Locator, Page } from '@playwright/test';
 import { addReward, childWith } from '../server/test/support/shop';
-import { button, expect, shot, test } from './support';
+import { button, cutApi, expect, shot, test } from './support';
 import { day } from './support/reportFamily';
 import { field } from './support/screens';
 
@@ -165,6 +165,19 @@ test('a double tap goes two weeks back, but pays one task of the report’s list
   await expect
     .poll(async () => (await family.snapshot()).sosEvents.filter(({ ackBy }) => ackBy))
     .toMatchObject([{ childId: mia.id }]);
+});
+
+test('a pending mark moves no row from under the next tap', async ({ family, openParent }) => {
+  const mia = await family.addChild();
+  for (const title of ['Read', 'Sweep']) await family.addTask(mia, { title });
+  const page = await openParent(family.owner, { ...PHONE, path: `/children/${mia.id}/days` });
+  const row = page.getByTestId('instance-row').filter({ hasText: 'Read', visible: true });
+  const { height } = await row.boundingBox();
+  cutApi(page);
+  await button(page, 'Mark Read done').tap();
+  await expect(row).toContainText('Pending');
+  await shot(page, 'pending-row');
+  expect((await row.boundingBox()).height).toBe(height);
 });
 
 test('a row that somebody else’s decision has just moved takes no tap, while the rest do', async ({

@@ -39,6 +39,7 @@ export function TaskLayout({
       {...row}
       chevron={narrow ? false : undefined}
       title={task.title}
+      mark={pendingMark}
       leading={<CategoryIcon category={task.category} />}
       subtitle={
         <>
@@ -50,7 +51,6 @@ export function TaskLayout({
                 {details}
               </Text>
             ) : null}
-            {pendingMark}
           </View>
           {footnote ? <Text variant="caption">{footnote}</Text> : null}
         </>

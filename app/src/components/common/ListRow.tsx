@@ -9,6 +9,8 @@ import { Touchable } from './Touchable';
 export interface ListRowProps {
   title: string;
   titleTone?: TextTone;
+  /** Beside the title, where coming and going it moves no row under a finger. */
+  mark?: ReactNode;
   subtitle?: ReactNode;
   leading?: ReactNode;
   /** Something to read, such as a pill. It is part of the row's button. */
@@ -26,6 +28,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   titleTone,
+  mark,
   subtitle,
   leading,
   trailing,
@@ -42,13 +45,23 @@ export function ListRow({
     'aria-label': spoken,
   } = useLockable({ ...press, label: title, icon: sign });
   const layout = `min-h-[60px] flex-1 flex-row items-center gap-3 py-3 pl-4 ${action ? 'pr-2' : 'pr-4'}`;
+  const heading = (
+    <Text variant="strong" tone={titleTone}>
+      {title}
+    </Text>
+  );
   const content = (
     <>
       {leading}
       <View className="flex-1 gap-0.5">
-        <Text variant="strong" tone={titleTone}>
-          {title}
-        </Text>
+        {mark ? (
+          <View className="flex-row items-start gap-x-1.5">
+            <View className="flex-1">{heading}</View>
+            <View className="-my-0.5">{mark}</View>
+          </View>
+        ) : (
+          heading
+        )}
         {typeof subtitle === 'string'
           ? subtitle !== '' && <Text variant="caption">{subtitle}</Text>
           : subtitle}
