@@ -96,12 +96,14 @@ test('asking again and again neither floods an inbox nor spoils the first code',
 });
 
 test('a fourth code is refused in so many words, whether or not there is an account', async () => {
-  for (const email of [(await createAccount(server)).email, 'unknown@example.com']) {
+  const known = (await createAccount(server)).email;
+  for (const email of [known, 'unknown@example.com']) {
     for (let asked = 0; asked < 3; asked++) await ask(email);
     expect((await ask(email)).body.error.message).toBe(
       'No new code was sent: 3 have been asked for already. Use one of those, or wait 30 min.',
     );
   }
+  await eventually(() => smtp.mailsTo(known)).toHaveLength(3);
 });
 
 test('a mail that the SMTP server refuses leaves no code behind', async () => {
