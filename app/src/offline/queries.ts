@@ -73,9 +73,9 @@ const FOLLOWS: Partial<Record<EndpointName, List[]>> = {
   listProposals: ['proposals'],
   listAlerts: ['alerts'],
   listTimeZones: [],
-  // These are polled, since a new point is no change of the family.
-  getPosition: ['sosEvents'],
-  getRoute: [],
+  // These are also polled, since a point changes the family only by an SOS or by crossing a zone.
+  getPosition: ['sosEvents', 'zones'],
+  getRoute: ['sosEvents', 'zones'],
   getCareLink: ['alerts'],
 };
 
