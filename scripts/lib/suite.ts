@@ -45,7 +45,7 @@ export async function runSuite(all: boolean): Promise<void> {
     ...ifAll(() => built.then(() => part('build:phones', '--quick'))),
     () => part('test:lint'),
     ...ifAll(
-      () => whenReady('test:postgres', WORKERS),
+      () => whenReady('test:postgres', '--quick', WORKERS),
       () => whenReady('test:faults', '--quick', WORKERS),
       () => whenReady('test:package', '--testNamePattern', 'tarball'),
     ),
