@@ -110,7 +110,7 @@ test('the map is to scale, goes grey, shows an SOS and past days, and can be cle
   await expect.poll(async () => (await line()).x).toBeCloseTo(fitted.x + 100, 0);
   await page.mouse.wheel(0, -250);
   await expect.poll(async () => (await line()).width).toBeCloseTo(2 * fitted.width, 0);
-  // A turn of the wheel counts as a gesture until it has rested, and no other starts meanwhile.
+  // A turn of the wheel ends once it has rested, which would also end a pinch begun meanwhile.
   await page.clock.runFor(1000);
   const { x: left, y: top } = (await map(page).boundingBox())!;
   const touchScreen = await page.context().newCDPSession(page);
