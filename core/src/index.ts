@@ -18,6 +18,7 @@ export * from './change/run';
 export * from './change/settle';
 export * from './change/table';
 export * from './change/takeBack';
+export * from './chores/dayPlan';
 export * from './chores/days';
 export * from './chores/decisions';
 export * from './chores/planning';

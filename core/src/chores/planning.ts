@@ -1,44 +1,11 @@
 import { dequal } from 'dequal/lite';
 import type { Draft } from '../change/draft';
 import { cameAfter, type Moment } from '../change/moment';
-import type { Snapshot } from '../sync/snapshot';
-import { daysFrom, earliestChangeableDay, laterOf, plusDays } from '../time/dates';
+import { daysFrom, laterOf, plusDays } from '../time/dates';
 import { instantAt, wallClock } from '../time/wallClock';
-import type { DayOff, StoredTask, Task, TaskFields, TaskInstance } from './schemas';
-import {
-  excused,
-  excusedAtItsEnd,
-  fallsOn,
-  instanceId,
-  isClaimed,
-  isDayOff,
-  reopened,
-  wasOpenAt,
-  wasTickedByChild,
-} from './work';
-
-type Turn = Pick<Task, 'nextChildId' | 'passedOver'>;
-
-type Plannable = TaskFields & Pick<Task, 'id' | 'doneBy'> & Turn;
-
-/** The children in the order of their coming turns. */
-function turnOrder({ childIds, nextChildId }: Pick<Task, 'childIds' | 'nextChildId'>): string[] {
-  const start = Math.max(0, childIds.indexOf(nextChildId ?? ''));
-  return [...childIds.slice(start), ...childIds.slice(0, start)];
-}
-
-const following = ({ childIds }: TaskFields, childId: string) =>
-  childIds[(childIds.indexOf(childId) + 1) % childIds.length] ?? null;
-
-/** The turn survives an edit. If that child was taken off the task, it passes to the next. */
-export function keptTurn(
-  before: Task | null,
-  { takeTurns, childIds }: Pick<TaskFields, 'takeTurns' | 'childIds'>,
-): string | null {
-  if (!takeTurns) return null;
-  const waiting = before?.takeTurns ? turnOrder(before) : [];
-  return waiting.find((id) => childIds.includes(id)) ?? childIds[0] ?? null;
-}
+import { keptTurn, type Plan, planDay, type Turn, withPlan } from './dayPlan';
+import type { StoredTask, Task, TaskInstance } from './schemas';
+import { excusedAtItsEnd, fallsOn, reopened, wasTickedByChild } from './work';
 
 /** A task as it stood when a change was made, or at a later instant `now`. */
 export function taskAsOf(task: StoredTask, moment: Moment, now = moment.now): StoredTask {
@@ -46,124 +13,8 @@ export function taskAsOf(task: StoredTask, moment: Moment, now = moment.now): St
   return version ? { ...task, ...version } : task;
 }
 
-export const pricing = ({ title, category, points }: TaskFields) => ({ title, category, points });
-
-const terms = ({ dueTime, reminderTime, needsApproval, type }: TaskFields) => ({
-  dueTime,
-  reminderTime,
-  needsApproval,
-  oneTime: type === 'once',
-});
-
-export const newInstance = (task: Plannable, childId: string, date: string): TaskInstance => ({
-  id: instanceId(task.id, childId, date),
-  taskId: task.id,
-  childId,
-  date,
-  status: 'open',
-  ...pricing(task),
-  ...terms(task),
-  openUntil: date,
-  doneAt: null,
-  approvedBy: null,
-  rejectReason: null,
-  excusedFor: null,
-  excusedBy: null,
-  excusedAt: null,
-  decisionId: null,
-  attempts: [],
-});
-
-interface Planning {
-  day: string;
-  moment: Moment;
-  daysOff: readonly DayOff[];
-  /** Gives the day's turn out anew, even where somebody holds it. */
-  retake?: boolean;
-}
-
-/**
- * A task's work as it should be on one day, given its work from that day on. Creating, editing,
- * pausing and deleting a task and opening a day all come down to this, and running it twice changes
- * nothing.
- */
-function planDay(task: Plannable, unordered: readonly TaskInstance[], planning: Planning) {
-  const { day, moment, daysOff, retake } = planning;
-  // The server and the apps hold work in different orders, and must pick the same turn.
-  const order = turnOrder(task);
-  const work = [...unordered].sort(
-    (a, b) => order.indexOf(a.childId) - order.indexOf(b.childId) || a.date.localeCompare(b.date),
-  );
-  const date = task.dueDate ?? day;
-  const once = task.type === 'once';
-  const assigned = ({ childId }: TaskInstance) => task.childIds.includes(childId);
-  const editable = (one: TaskInstance) =>
-    one.date >= day &&
-    (wasOpenAt(one, moment) || (one.status === 'excused' && one.date > moment.day));
-  const loose = (one: TaskInstance) => editable(one) && !wasTickedByChild(one);
-
-  // A one-time task pays a child once, and is open to them on one date at a time.
-  const sentBack = work.filter((one) => once && wasTickedByChild(one) && assigned(one));
-  const elsewhere = sentBack.filter(
-    (one) => one.date !== date && one.openUntil >= day && wasOpenAt(one, moment),
-  );
-  const busy = once ? [...task.doneBy, ...elsewhere.map(({ childId }) => childId)] : [];
-  const due = date >= day && fallsOn(task, date) && !(task.takeTurns && busy.length > 0);
-  let wanted = due ? task.childIds.filter((childId) => !busy.includes(childId)) : [];
-
-  const onDate = work.filter((one) => one.date === date);
-  let { nextChildId, passedOver } = task;
-  if (task.takeTurns) {
-    const fixed = onDate.find((one) => !loose(one));
-    const held = onDate.filter((one) => (once ? one.oneTime || one.date <= day : !retake));
-    const kept = held.find((one) => wanted.includes(one.childId));
-    const holder = fixed ?? kept ?? sentBack.find((one) => !isClaimed(one) && one.openUntil < day);
-    if (holder) {
-      wanted = wanted.filter((childId) => childId === holder.childId);
-      if (retake && !once && !holder.oneTime && assigned(holder))
-        nextChildId = following(task, holder.childId);
-    } else {
-      // A turn that an edit takes away unused goes back to the child who had it.
-      const unused = retake && !once ? undefined : work.find((one) => loose(one) && assigned(one));
-      nextChildId = unused?.childId ?? nextChildId;
-      const queue = wanted.length > 0 ? turnOrder({ ...task, nextChildId }) : [];
-      const free = queue.find((childId) => !isDayOff(daysOff, childId, date));
-      // When everybody is off, nobody uses up their turn.
-      wanted = free ? [free] : queue.slice(0, 1);
-      if (free && !once) {
-        const [childId = free] = queue;
-        passedOver = passedOver.filter(
-          (one) => one.date >= earliestChangeableDay(day) && one.date < day,
-        );
-        if (childId !== free) passedOver = [...passedOver, { childId, date }];
-      }
-      if (free) nextChildId = following(task, free);
-    }
-  }
-
-  const stays = (one: TaskInstance) => one.date === date && wanted.includes(one.childId);
-  const updated = work
-    .filter((one) => editable(one) && stays(one))
-    .map((one) => ({ ...one, ...terms(task), ...(loose(one) && pricing(task)) }));
-  const created = wanted
-    .filter((childId) => !onDate.some((one) => one.childId === childId))
-    .map((childId) => newInstance(task, childId, date))
-    .map((one) =>
-      isDayOff(daysOff, one.childId, date)
-        ? excused(one, 'day_off', { id: one.id, now: moment.now, actor: null })
-        : one,
-    );
-  const removed = work.filter((one) => loose(one) && !stays(one));
-  return { turn: { nextChildId, passedOver }, updated, created, removed };
-}
-
-type Plan = ReturnType<typeof planDay>;
-
-const withPlan = (work: readonly TaskInstance[], { updated, created, removed }: Plan) => [
-  ...work.filter(({ id }) => ![...updated, ...removed].some((one) => one.id === id)),
-  ...updated,
-  ...created,
-];
+const taskAtEndOf = ({ moment, offsets }: Draft, task: StoredTask, day: string) =>
+  taskAsOf(task, moment, instantAt(offsets, plusDays(day, 1)));
 
 /** Work on a day that ended before its task arrived is nobody's miss. */
 function carryOut(family: Draft, plan: Plan): Plan {
@@ -231,7 +82,7 @@ export function planTask(family: Draft, before: StoredTask | null, task: StoredT
     // A day that was locked, or lost to an outage, stays without work.
     const neverOpened = before && fallsOn(before, day) && !work.some((one) => one.date === day);
     if (day < today && neverOpened) continue;
-    const then = day < today ? taskAsOf(task, moment, instantAt(offsets, plusDays(day, 1))) : task;
+    const then = day < today ? taskAtEndOf(family, task, day) : task;
     const known = work.filter((one) => one.oneTime || one.date <= day || one.date === then.dueDate);
     const planning = { day, moment, daysOff, retake: day !== days[0] };
     const plan = carryOut(family, planDay({ ...then, ...turn }, known, planning));
@@ -249,7 +100,7 @@ export function planTask(family: Draft, before: StoredTask | null, task: StoredT
 
 /** Brings a task's work in line after a decision about one piece of it. */
 export function planAround(family: Draft, decided: TaskInstance): void {
-  const { moment, offsets } = family;
+  const { moment } = family;
   const task = family.tasks.get(decided.taskId);
   const { day } = moment;
   if (!task || task.archived) {
@@ -266,44 +117,9 @@ export function planAround(family: Draft, decided: TaskInstance): void {
       saveTurn(family, current, carryOut(family, plan).turn);
     }
   } else if (decided.status === 'open' && decided.date >= day) {
-    const then = taskAsOf(task, moment, instantAt(offsets, plusDays(day, 1)));
+    const then = taskAtEndOf(family, task, day);
     const known = workOf(family, task.id).filter((one) => one.oneTime || one.date <= day);
     const { turn } = carryOut(family, planDay(then, known, { day, moment, daysOff }));
     if (day === family.today) saveTurn(family, task, turn);
   }
-}
-
-export interface PlannedDate {
-  date: string;
-  /** Empty when everybody that it falls to is excused. */
-  childIds: string[];
-}
-
-/**
- * The next dates of a task and whose they are. It plans the coming days as the server will, so
- * the two cannot disagree. `saved` is the task before these `fields`.
- */
-export function upcomingDates(
-  fields: TaskFields,
-  saved: Task | null,
-  { today, daysOff, instances: all }: Pick<Snapshot, 'today' | 'daysOff' | 'instances'>,
-  count: number,
-): PlannedDate[] {
-  const turn = { nextChildId: keptTurn(saved, fields), passedOver: [] };
-  const task: Plannable = { ...fields, id: saved?.id ?? '', doneBy: saved?.doneBy ?? [], ...turn };
-  const instances = all.filter((one) => one.taskId === task.id && one.openUntil >= today);
-  const dates: PlannedDate[] = [];
-  const days = task.type === 'once' ? 1 : count * 7;
-  let [work, planned] = [instances, task];
-  for (let ahead = 0; ahead < days && dates.length < count; ahead++) {
-    const day = plusDays(today, ahead);
-    const moment = { id: '', actor: null, day, now: '', arrivedAt: '', claimedAt: '' };
-    const plan = planDay(planned, work, { day, moment, daysOff });
-    [work, planned] = [withPlan(work, plan), { ...planned, ...plan.turn }];
-    const date = task.dueDate ?? day;
-    const due = work.filter((one) => one.date === date && date >= today);
-    const childIds = due.filter(({ status }) => status !== 'excused').map((one) => one.childId);
-    if (due.length > 0) dates.push({ date, childIds });
-  }
-  return dates;
 }

@@ -13,7 +13,8 @@ import {
   withApproval,
   withItsTask,
 } from './decisions';
-import { newInstance, pricing, taskAsOf } from './planning';
+import { newInstance, pricing } from './dayPlan';
+import { taskAsOf } from './planning';
 import { type Attempt, type TaskInstance, taskInstance, tickInput } from './schemas';
 import { fallsOn, instanceId, isClaimed, reopened, wasTickedByChild } from './work';
 
